@@ -1,0 +1,2 @@
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -1,0 +1,20 @@
+import { Button } from './Button';
+import { DialogCard } from './DialogCard';
+import { useDialogs } from './dialogs';
+
+/** Shows the oldest question that waits for an answer. Mounted once, at the root. */
+export function Dialog() {
+  const question = useDialogs(({ waiting }) => waiting[0]);
+  if (!question) return null;
+  return (
+    <DialogCard
+      title={question.title}
+      message={question.message}
+      onDismiss={() => question.answer()}
+    >
+      {question.choices.map(({ label, kind }, index) => (
+        <Button key={label} label={label} kind={kind} onPress={() => question.answer(index)} />
+      ))}
+    </DialogCard>
+  );
+}

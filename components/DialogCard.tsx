@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Overlay } from './Overlay';
+import { themed } from './theme';
+import { Typography } from './Typography';
+import { useDismiss } from './useDismiss';
+
+interface Props {
+  title: string;
+  message?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+export function DialogCard({ title, message, onDismiss, children }: Props) {
+  const styles = useStyles();
+  useDismiss(true, onDismiss);
+  return (
+    <Overlay label={title}>
+      <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
+        <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+          <Typography role="heading" variant="title" color="title" centered>
+            {title}
+          </Typography>
+          {!!message && (
+            <Typography color="secondary" centered>
+              {message}
+            </Typography>
+          )}
+          <View style={styles.controls}>{children}</View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    scrim: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.scrim,
+    },
+    card: {
+      flexGrow: 0,
+      width: '80%',
+      maxWidth: 344,
+      maxHeight: '80%',
+      borderRadius: 20,
+      backgroundColor: colors.surface,
+    },
+    content: { padding: 24, paddingBottom: 16, gap: 8 },
+    controls: { gap: 8, marginTop: 8 },
+  }),
+);

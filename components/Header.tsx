@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CONTROL_HEIGHT } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+/** A screen opened by a link has nothing behind it, and falls back to the Grid. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface Props {
+  title: string;
+  /** `null` for a tab, which has no way back. */
+  onBack?: (() => unknown) | null;
+  /** Controls at the right. */
+  children?: ReactNode;
+}
+
+export function Header({ title, onBack = goBack, children }: Props) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+      </View>
+      <Typography role="heading" variant="title" color="title" centered style={styles.title}>
+        {title}
+      </Typography>
+      <View style={[styles.side, styles.end]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With the buttons' own margin, this puts their icons on the page's 20 pt padding.
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 10,
+  },
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 88 },
+  end: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

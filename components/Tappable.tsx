@@ -1,0 +1,48 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { TOUCH_TARGET } from '@/constants/theme';
+
+import { showError } from './dialogs';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** What it throws or rejects with is shown to the person. */
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: thumb-sized, and dimmed while pressed. */
+export function Tappable({ onPress, style, disabled, ...rest }: TappableProps) {
+  async function press() {
+    try {
+      await onPress();
+    } catch (error) {
+      await showError(error);
+    }
+  }
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => void press()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.35 },
+});

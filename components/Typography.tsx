@@ -1,0 +1,16 @@
+import { Text, type TextProps } from 'react-native';
+
+import { type Palette, typeScale } from '@/constants/theme';
+
+import { usePalette } from './theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: keyof Palette;
+  centered?: boolean;
+}
+
+export function Typography({ variant = 'body', color = 'text', centered, style, ...rest }: Props) {
+  const tint = { color: usePalette()[color], textAlign: centered ? 'center' : 'auto' } as const;
+  return <Text maxFontSizeMultiplier={2} style={[typeScale[variant], tint, style]} {...rest} />;
+}

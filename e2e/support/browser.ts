@@ -1,0 +1,8 @@
+import { findBrowser } from '../../scripts/browser.mjs';
+
+export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+
+export const launchOptions = {
+  executablePath: findBrowser(),
+  args: ['--disable-quic', '--disable-sync', '--enable-unsafe-swiftshader'],
+};

@@ -1,0 +1,93 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const TESTS = ['**/__tests__/**', '__mocks__/**', 'testing/**', 'e2e/**', 'bench/**'];
+
+/** What each top-level folder may import besides itself. */
+const LAYERS = {
+  app: ['features'],
+  features: ['components', 'lib', 'constants', 'protocol'],
+  components: ['constants'],
+  lib: ['constants', 'protocol'],
+  constants: [],
+  protocol: [],
+  server: ['protocol'],
+};
+
+/** Reached only through lib/device, where each has a browser twin or needs none. */
+const DEVICE_MODULES = [
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/netinfo',
+  '@react-native-google-signin/google-signin',
+  'expo-clipboard',
+  'expo-crypto',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-iap',
+  'expo-image-manipulator',
+  'expo-image-picker',
+  'expo-media-library',
+  'expo-secure-store',
+  'idb-keyval',
+  'react-native-cloud-storage',
+];
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.expo', 'test-results', 'expo-env.d.ts', 'ios', 'android']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    // The compiler checks these, far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-empty': 'error',
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(png|otf|ttf|woff2|wasm)$'] },
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: Object.entries(LAYERS).map(([layer, allowed]) => ({
+            target: layer,
+            from: [...Object.keys(LAYERS), 'testing'].filter(
+              (other) => other !== layer && !allowed.includes(other),
+            ),
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['lib/device/**', ...TESTS],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: DEVICE_MODULES, message: 'Use its interface in lib/device.' }] },
+      ],
+    },
+  },
+  {
+    files: ['*.js', '**/*.mjs', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright's fixtures take `({}, use)`.
+  {
+    files: ['e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
+]);

@@ -1,0 +1,75 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { reloadAppAsync } from 'expo';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { describeError } from '@/components/dialogs';
+import { EmptyState } from '@/components/EmptyState';
+import { fontFiles } from '@/components/fontFiles';
+import { iconFont } from '@/components/Icon';
+import { JobDialog } from '@/components/JobDialog';
+import { Screen } from '@/components/Screen';
+import { Toast } from '@/components/Toast';
+import { RootStack } from '@/features/navigation/RootStack';
+import { useStorageHealth } from '@/lib/storage/recordStore';
+
+import { StorageNotices } from './StorageNotices';
+import { useLaunch } from './useLaunch';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot() {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
+  const { launch, retry } = useLaunch();
+  const isTakenOver = useStorageHealth((health) => health.isTakenOver);
+  const isWaiting = launch.state === 'loading' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isWaiting) SplashScreen.hide();
+  }, [isWaiting]);
+
+  if (isWaiting) return null;
+  if (launch.state === 'failed') {
+    return (
+      <Screen>
+        <EmptyState
+          icon="warning-outline"
+          title="Your plan didn’t open"
+          message={`${describeError(launch.error)} Nothing has been changed.`}
+        >
+          <Button label="Try again" onPress={retry} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (isTakenOver) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="browsers-outline"
+          title="Open in another tab"
+          message="Your plan is open in one tab at a time, so that neither overwrites the other."
+        >
+          <Button label="Use it here" onPress={() => reloadAppAsync()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <GestureHandlerRootView>
+      <StatusBar />
+      <StorageNotices />
+      <BottomSheetModalProvider>
+        <RootStack />
+      </BottomSheetModalProvider>
+      <Toast />
+      <JobDialog />
+      <Dialog />
+    </GestureHandlerRootView>
+  );
+}

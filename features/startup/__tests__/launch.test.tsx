@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { files } from '@/lib/device/files';
+import { launchApp } from '@/testing/app';
+import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
+
+const plan = storedPlan([profileRecord('demo')], [postRecord('a', 'demo')]);
+const nameOf = (seed) => `${mediaOf(seed).sha256}.jpg`;
+
+test('the first launch asks for a profile, and takes a pasted handle', async () => {
+  await launchApp();
+  expect(screen.getByText('Add your first profile')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByTestId('handle-input'), 'no spaces');
+  fireEvent.press(screen.getByTestId('profile-save'));
+  expect(await screen.findByText(/Use only letters/)).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByTestId('handle-input'), '@demo.feed ');
+  fireEvent.press(screen.getByTestId('profile-save'));
+  expect(await screen.findByTestId('add-photos')).toBeOnTheScreen();
+  const key = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith('profile:'));
+  expect(JSON.parse(await AsyncStorage.getItem(key)).handle).toBe('demo.feed');
+});
+
+test('a launch deletes only the files that nothing uses', async () => {
+  for (const seed of ['a', 'stray']) await files.write('media', nameOf(seed), Uint8Array.of(1));
+  await launchApp(plan);
+  expect(await files.list('media')).toEqual([nameOf('a')]);
+});
+
+test('a failed load is not an empty plan, and cleans nothing up', async () => {
+  await files.write('media', nameOf('a'), Uint8Array.of(1));
+  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('The disk is busy.'));
+  await launchApp(plan);
+  expect(screen.getByText(/The disk is busy/)).toBeOnTheScreen();
+  expect(await files.list('media')).toContain(nameOf('a'));
+
+  fireEvent.press(screen.getByText('Try again'));
+  expect(await screen.findByTestId('add-photos')).toBeOnTheScreen();
+});
+
+test('a damaged post is set aside with its picture, and reported', async () => {
+  const damaged = JSON.stringify(postRecord('b', 'demo')).slice(0, -9);
+  await files.write('media', nameOf('b'), Uint8Array.of(1));
+  await launchApp([...plan, ['post:b', damaged]]);
+  expect(await screen.findByText(/1 damaged record had to be set aside/)).toBeOnTheScreen();
+  expect(Object.values(AsyncStorage.__INTERNAL_MOCK_STORAGE__)).toContain(damaged);
+  expect(await files.list('media')).toContain(nameOf('b'));
+});
+
+test('a plan of a newer format is refused, untouched', async () => {
+  const newer = [...plan, ['format', '2'], ['post:b', '{"new":true}']];
+  await launchApp(newer);
+  expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+  expect(AsyncStorage.__INTERNAL_MOCK_STORAGE__).toEqual(Object.fromEntries(newer));
+});

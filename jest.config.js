@@ -1,0 +1,49 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/dist/'];
+const untransformed = (packages) => [
+  `/node_modules/(?!(${packages.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** The app's tests run once as an iPhone and once as an Android phone, with real Skia pixels. */
+function phone(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: [`<rootDir>/{components,features,lib}/**/__tests__/*.test?(.${platform}).ts?(x)`],
+    testPathIgnorePatterns: ['\\.node\\.test\\.'],
+    testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
+    setupFiles: [...preset.setupFiles, '<rootDir>/testing/phoneSetup.js'],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
+    modulePathIgnorePatterns,
+    transformIgnorePatterns: untransformed([
+      'react-native',
+      '@react-native',
+      'expo',
+      '@expo',
+      '@shopify',
+      '@gorhom',
+      'standard-navigation',
+      'pretendard',
+    ]),
+  };
+}
+
+/** The server, the build's checks, and whatever else needs real sockets. */
+const node = {
+  displayName: 'node',
+  testMatch: [
+    '<rootDir>/{server,protocol,checks}/**/__tests__/*.test.ts',
+    '<rootDir>/{features,lib}/**/__tests__/*.node.test.ts',
+  ],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+  },
+  transformIgnorePatterns: untransformed(['expo/virtual']),
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+};
+
+module.exports = { projects: [phone('ios'), phone('android'), node], testTimeout: 60_000 };

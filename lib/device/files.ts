@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { newId } from './crypto';
+import type { FileStore, Folder } from './fileStore';
+
+// Thumbnails can be made again, so the system may clear them and backups skip them.
+const directoryOf = (folder: Folder) =>
+  new Directory(folder === 'thumbnails' ? Paths.cache : Paths.document, folder);
+
+function existing(folder: Folder, name: string) {
+  const file = new File(directoryOf(folder), name);
+  return file.exists ? file : null;
+}
+
+export const files: FileStore = {
+  async write(folder, name, bytes) {
+    const directory = directoryOf(folder);
+    directory.create({ idempotent: true });
+    const partialName = `${newId()}.partial`;
+    try {
+      const partial = new File(directory, partialName);
+      partial.write(bytes);
+      await partial.move(new File(directory, name), { overwrite: true });
+    } finally {
+      existing(folder, partialName)?.delete();
+    }
+  },
+  read: async (folder, name) => existing(folder, name)?.bytes() ?? null,
+  uri: async (folder, name) => existing(folder, name)?.uri ?? null,
+  async list(folder) {
+    const directory = directoryOf(folder);
+    return directory.exists ? directory.list().map((file) => file.name) : [];
+  },
+  async remove(folder, names) {
+    for (const name of names) existing(folder, name)?.delete();
+  },
+};

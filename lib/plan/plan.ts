@@ -1,0 +1,63 @@
+import { type Entry, isTombstone, keyOf, type Kind, type RecordOf, stampOf } from './records';
+
+type Tables = { readonly [K in Kind]: ReadonlyMap<string, RecordOf<K>> };
+
+/** Every record, in tables that are replaced rather than changed. */
+export type Plan = Tables & {
+  /** Tombstones by record key. */
+  readonly deleted: ReadonlyMap<string, Entry>;
+  readonly highestStamp: number;
+};
+
+/** What an edit does to one record, before it is stamped. `null` deletes it. */
+export type Change = {
+  [K in Kind]: { kind: K; id: string; value: Omit<RecordOf<K>, 'updatedAt'> | null };
+}[Kind];
+
+export const emptyPlan: Plan = {
+  profile: new Map(),
+  post: new Map(),
+  order: new Map(),
+  look: new Map(),
+  deleted: new Map(),
+  highestStamp: 0,
+};
+
+export const put = <K extends Kind>(
+  kind: K,
+  value: Omit<RecordOf<K>, 'updatedAt'> & { id: string },
+) => ({ kind, id: value.id, value }) as unknown as Change;
+
+export const remove = (kind: Kind, id: string): Change => ({ kind, id, value: null });
+
+/** The changes that would take `changes` back, once they are made to `plan`. */
+export const inverseOf = (plan: Plan, changes: Change[]) =>
+  changes.map(({ kind, id }) => ({ kind, id, value: plan[kind].get(id) ?? null }) as Change);
+
+/** Stamps later than anything seen, so that a wrong clock can't beat a later edit. */
+export function stamp(plan: Plan, changes: Change[], now: number): Entry[] {
+  const time = Math.max(now, plan.highestStamp + 1);
+  return changes.map(
+    ({ kind, id, value }) =>
+      ({ kind, id, value: value ? { ...value, updatedAt: time } : { deletedAt: time } }) as Entry,
+  );
+}
+
+/** Tables that no entry touches keep their identity, so their readers don't render again. */
+export function withEntries(plan: Plan, entries: Entry[]): Plan {
+  const copies: Partial<Record<Kind | 'deleted', Map<string, unknown>>> = {};
+  const table = (name: Kind | 'deleted') => (copies[name] ??= new Map<string, unknown>(plan[name]));
+  let { highestStamp } = plan;
+  for (const entry of entries) {
+    const key = keyOf(entry);
+    if (isTombstone(entry.value)) {
+      table(entry.kind).delete(entry.id);
+      table('deleted').set(key, entry);
+    } else {
+      table(entry.kind).set(entry.id, entry.value);
+      if ((copies.deleted ?? plan.deleted).has(key)) table('deleted').delete(key);
+    }
+    highestStamp = Math.max(highestStamp, stampOf(entry));
+  }
+  return { ...plan, ...copies, highestStamp } as Plan;
+}

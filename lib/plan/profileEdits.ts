@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { MAX_HANDLE_LENGTH } from '@/constants/instagram';
+import { MAX_DISPLAY_NAME_LENGTH, MAX_PROFILES } from '@/constants/limits';
+
+import { type Change, type Plan, put, remove } from './plan';
+import { deletePosts } from './postEdits';
+import { gridOf, profilesOf } from './queries';
+
+/** Handles copied from other apps carry an "@", spaces, invisible marks or full-width letters. */
+const cleanHandle = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .replace(/^@/, '');
+
+/** The rules of the profile form. A profile being renamed may keep its own handle. */
+export const profileFormSchema = (plan: Plan, ownId?: string) =>
+  z.object({
+    handle: z
+      .string()
+      .overwrite(cleanHandle)
+      .min(1, 'Enter the handle of the profile.')
+      .max(MAX_HANDLE_LENGTH, `A handle has at most ${MAX_HANDLE_LENGTH} characters.`)
+      .regex(/^[a-z0-9._]*$/i, 'Use only letters A to Z, digits, "." and "_".')
+      .refine(
+        (handle) =>
+          !profilesOf(plan).some(
+            (other) => other.id !== ownId && other.handle.toLowerCase() === handle.toLowerCase(),
+          ),
+        'You already have a profile with this handle.',
+      ),
+    displayName: z
+      .string()
+      .trim()
+      .max(MAX_DISPLAY_NAME_LENGTH, `A name has at most ${MAX_DISPLAY_NAME_LENGTH} characters.`)
+      .transform((name) => name || undefined),
+  });
+export type ProfileFields = z.output<ReturnType<typeof profileFormSchema>>;
+
+export function addProfile(plan: Plan, id: string, fields: ProfileFields, now: number): Change[] {
+  if (plan.profile.size >= MAX_PROFILES) {
+    throw new Error(`You can plan up to ${MAX_PROFILES} profiles. Delete one to add another.`);
+  }
+  const sortIndex = (profilesOf(plan).at(-1)?.sortIndex ?? -1) + 1;
+  return [put('profile', { id, ...fields, sortIndex, createdAt: now })];
+}
+
+export function renameProfile(plan: Plan, id: string, fields: ProfileFields): Change[] {
+  const profile = plan.profile.get(id);
+  return profile ? [put('profile', { ...profile, ...fields })] : [];
+}
+
+export const deleteProfile = (plan: Plan, id: string): Change[] => [
+  ...deletePosts(gridOf(plan, id).map((post) => post.id)),
+  ...[...plan.look.values()]
+    .filter((look) => look.profileId === id)
+    .map((look) => remove('look', look.id)),
+  remove('order', id),
+  remove('profile', id),
+];

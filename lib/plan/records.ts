@@ -1,0 +1,67 @@
+// The records of a plan, as they are stored and synced. Times are milliseconds since 1970.
+import { z } from 'zod';
+
+import { partSchema } from './composition';
+import { lookSchema } from './look';
+
+const profileSchema = z.object({
+  id: z.string(),
+  handle: z.string().min(1),
+  displayName: z.string().optional(),
+  sortIndex: z.int(),
+  createdAt: z.int(),
+  updatedAt: z.int(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+const postSchema = z.object({
+  id: z.string(),
+  profileId: z.string(),
+  status: z.enum(['planned', 'posted']),
+  caption: z.string(),
+  scheduledNote: z.string().optional(),
+  parts: z.tuple([partSchema], partSchema),
+  createdAt: z.int(),
+  updatedAt: z.int(),
+});
+export type Post = z.infer<typeof postSchema>;
+export type PostStatus = Post['status'];
+
+/** Apart from the posts, so that a drag can't overwrite a caption. Its id is the profile's. */
+const orderSchema = z.object({ id: z.string(), postIds: z.array(z.string()), updatedAt: z.int() });
+
+export const recordSchemas = {
+  profile: profileSchema,
+  post: postSchema,
+  order: orderSchema,
+  look: lookSchema,
+};
+export type Kind = keyof typeof recordSchemas;
+export type RecordOf<K extends Kind> = z.infer<(typeof recordSchemas)[K]>;
+
+const tombstoneSchema = z.strictObject({ deletedAt: z.int() });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+/** One record, or the content-free mark of its deletion. */
+export type Entry = { [K in Kind]: { kind: K; id: string; value: RecordOf<K> | Tombstone } }[Kind];
+
+export const keyOf = ({ kind, id }: { kind: Kind; id: string }) => `${kind}:${id}`;
+
+export const isTombstone = (value: object): value is Tombstone => 'deletedAt' in value;
+
+export const stampOf = ({ value }: Entry) =>
+  isTombstone(value) ? value.deletedAt : value.updatedAt;
+
+const isKind = (name: string): name is Kind => Object.hasOwn(recordSchemas, name);
+
+export const isPlanKey = (key: string) => isKind(key.slice(0, key.indexOf(':')));
+
+/** Throws if the key names no record, or the value is not that record. */
+export function parseEntry(key: string, json: unknown): Entry {
+  const kind = key.slice(0, key.indexOf(':'));
+  const id = key.slice(kind.length + 1);
+  if (!isKind(kind)) throw new Error(`"${key}" is not a record of a plan.`);
+  const value = (isTombstone(Object(json)) ? tombstoneSchema : recordSchemas[kind]).parse(json);
+  if (!isTombstone(value) && value.id !== id) throw new Error(`"${key}" holds another record.`);
+  return { kind, id, value } as Entry;
+}

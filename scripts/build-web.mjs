@@ -1,0 +1,41 @@
+// Builds the production web app into dist/web, unless it is already built from these sources.
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { root, run } from './run.mjs';
+
+const FOLDERS = [
+  'app',
+  'assets',
+  'components',
+  'constants',
+  'features',
+  'lib',
+  'protocol',
+  'public',
+];
+const FILES = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'];
+
+const sources = [
+  ...FILES.map((file) => path.join(root, file)),
+  ...FOLDERS.flatMap((folder) =>
+    readdirSync(path.join(root, folder), { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile() && !entry.parentPath.includes('__tests__'))
+      .map((entry) => path.join(entry.parentPath, entry.name)),
+  ),
+];
+const hash = createHash('sha256');
+for (const file of sources.sort()) hash.update(file).update(readFileSync(file));
+const fingerprint = hash.digest('hex');
+
+const stamp = path.join(root, 'dist', 'web.sha256');
+const isFresh =
+  existsSync(path.join(root, 'dist', 'web', 'index.html')) &&
+  existsSync(stamp) &&
+  readFileSync(stamp, 'utf8') === fingerprint;
+
+if (!isFresh) {
+  run('expo export --platform web --output-dir dist/web');
+  writeFileSync(stamp, fingerprint);
+}
