@@ -1,3 +1,7 @@
 import { Redirect } from 'expo-router';
 
-export const NotFoundScreen = () => <Redirect href="/" />;
+import { useActiveProfile } from '@/lib/storage/activeProfile';
+
+export function NotFoundScreen() {
+  return <Redirect href={useActiveProfile() ? '/' : '/welcome'} />;
+}
