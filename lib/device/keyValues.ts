@@ -22,6 +22,7 @@ export const keyValues: KeyValueStore = {
       await apply(JSON.parse(journal) as Write[]);
       await AsyncStorage.removeItem(JOURNAL);
     }
+    isJournalOpen = false;
     const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     return new Map(pairs.map(([key, text]) => [key, text ?? '']));
   },

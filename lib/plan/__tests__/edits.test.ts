@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+
+import { editRuns, PROFILE_IDS } from '@/testing/editRuns';
+import { mediaOf, postRecord, profileRecord } from '@/testing/plans';
+
+import { photoPart } from '../composition';
+import { emptyPlan, put, stamp, withEntries } from '../plan';
+import { addPosts, setOrder, setStatus, updatePost } from '../postEdits';
+import { gridOf } from '../queries';
+
+const apply = (plan, changes, now = 1000) => withEntries(plan, stamp(plan, changes, now));
+const idsIn = (plan, profileId = 'one') => gridOf(plan, profileId).map((post) => post.id);
+const start = apply(
+  emptyPlan,
+  PROFILE_IDS.map((id) => put('profile', profileRecord(id))),
+);
+const withPosts = (...ids) =>
+  apply(
+    start,
+    addPosts(
+      start,
+      ids.map((id) => postRecord(id, 'one')),
+    ),
+  );
+
+test('any run of edits gives each post one position, planned first, and spares other profiles', () => {
+  fc.assert(
+    fc.property(editRuns(40), (steps) => {
+      let plan = start;
+      for (const { edit, name, profileId, to } of steps) {
+        const before = plan;
+        plan = apply(plan, edit(plan));
+        const touched = [profileId, name === 'move' && PROFILE_IDS[to % PROFILE_IDS.length]];
+        for (const id of PROFILE_IDS) {
+          const grid = gridOf(plan, id);
+          const own = [...plan.post.values()].filter((post) => post.profileId === id);
+          expect(idsIn(plan, id).sort()).toEqual(own.map((post) => post.id).sort());
+          expect(grid.map((post) => post.status).join()).not.toContain('posted,planned');
+          if (!touched.includes(id)) expect(grid).toEqual(gridOf(before, id));
+        }
+      }
+    }),
+    { seed: 20270106, numRuns: 40 },
+  );
+});
+
+test('a drag changes the order and stamps no post', () => {
+  const plan = withPosts('a', 'b', 'c');
+  const dragged = apply(plan, setOrder('one', ['c', 'a', 'b']));
+  expect(idsIn(dragged)).toEqual(['c', 'a', 'b']);
+  expect(dragged.post).toBe(plan.post);
+});
+
+test('a post that the order lacks goes to the top of its section', () => {
+  const planned = withPosts('a', 'b');
+  const plan = apply(planned, [
+    ...setStatus(planned, 'one', ['b'], 'posted'),
+    put('post', postRecord('y', 'one')),
+    put('post', postRecord('z', 'one', { status: 'posted' })),
+  ]);
+  expect(idsIn(plan)).toEqual(['y', 'a', 'z', 'b']);
+});
+
+test('posting in order moves no tile, and out of order tops the posted section', () => {
+  let plan = withPosts('a', 'b', 'c', 'd');
+  for (const id of ['d', 'c']) plan = apply(plan, setStatus(plan, 'one', [id], 'posted'));
+  expect(idsIn(plan)).toEqual(['a', 'b', 'c', 'd']);
+  expect(idsIn(apply(plan, setStatus(plan, 'one', ['a'], 'posted')))).toEqual(['b', 'a', 'c', 'd']);
+});
+
+test('a clock that is behind still stamps later than everything seen', () => {
+  const plan = apply(start, addPosts(start, [postRecord('a', 'one')]), 9000);
+  const edited = apply(plan, updatePost(plan, 'a', { caption: 'Dawn' }), 5);
+  expect(edited.post.get('a').updatedAt).toBe(9001);
+});
+
+test('a 21st slide is refused with the limit', () => {
+  const parts = Array.from({ length: 21 }, () => photoPart(mediaOf('a')));
+  expect(() => updatePost(withPosts('a'), 'a', { parts })).toThrow('up to 20 slides');
+  expect(() => addPosts(start, [postRecord('a', 'one', { parts })])).toThrow('up to 20 slides');
+});
