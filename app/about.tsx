@@ -1,0 +1,2 @@
+export { AboutScreen as default } from '@/features/privacy/AboutScreen';
+export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+
+import { UsageSwitch } from './UsageSwitch';
+
+/** What the first screen says about usage events. Nothing is sent before the person moves on. */
+export function UsageDisclosure() {
+  return (
+    <View>
+      <UsageSwitch
+        testID="usage-toggle"
+        detail="Notes such as “app opened” or “carousel sliced”, with a random id and the time. Never your photos, captions or handles."
+      />
+      <Button
+        compact
+        kind="quiet"
+        label="About and privacy"
+        onPress={() => router.push('/about')}
+      />
+    </View>
+  );
+}
