@@ -1,7 +1,8 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/'];
+const ES_MODULES = ['image-meta', 'p-limit', 'yocto-queue'];
 const untransformed = (packages) => [
-  `/node_modules/(?!(${packages.join('|')}))`,
+  `/node_modules/(?!(${[...packages, ...ES_MODULES].join('|')}))`,
   '/node_modules/react-native-reanimated/plugin/',
   '/node_modules/@react-native/babel-preset/',
 ];
@@ -12,6 +13,7 @@ function phone(platform) {
   return {
     ...preset,
     displayName: platform,
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     testMatch: [`<rootDir>/{components,features,lib}/**/__tests__/*.test?(.${platform}).ts?(x)`],
     testPathIgnorePatterns: ['\\.node\\.test\\.'],
     testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
@@ -39,7 +41,7 @@ const node = {
     '<rootDir>/{features,lib}/**/__tests__/*.node.test.ts',
   ],
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
   transformIgnorePatterns: untransformed(['expo/virtual']),
   moduleNameMapper,
