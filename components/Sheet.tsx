@@ -5,45 +5,52 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_PADDING } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { SheetLayer } from './SheetLayer';
 import { themed } from './theme';
 import { Typography } from './Typography';
 import { useDismiss } from './useDismiss';
 
 export const InsideSheet = createContext(false);
 
+const SLIDE = { duration: 220 };
+
 interface Props {
   title: string;
-  isOpen: boolean;
   onClose: () => void;
-  /** Drawn at the app's root, so the contexts around the sheet don't reach them. */
+  /**
+   * Drawn at the app's root and a render late. The contexts around the sheet don't reach them, and
+   * the text of a field belongs in their own state, or its caret jumps.
+   */
   children: ReactNode;
 }
 
-export function Sheet({ title, isOpen, onClose, children }: Props) {
+/** Each opening is a new modal: the library's can't be opened again while it is closing. */
+export function Sheet({ isOpen, ...sheet }: Props & { isOpen: boolean }) {
+  return isOpen ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({ title, onClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
-  const isPresented = useRef(false);
-  useDismiss(isOpen, onClose);
+  useDismiss(true, onClose);
 
-  useEffect(() => {
-    // Dismissing a sheet that isn't there stops it from ever being presented.
-    if (isOpen) modal.current?.present();
-    else if (isPresented.current) modal.current?.dismiss();
-    isPresented.current = isOpen;
-  }, [isOpen]);
-
-  function handleDismiss() {
-    isPresented.current = false;
-    onClose();
-  }
+  useLayoutEffect(() => {
+    const opened = modal.current;
+    Keyboard.dismiss();
+    opened?.present();
+    return () => {
+      Keyboard.dismiss();
+      opened?.dismiss();
+    };
+  }, []);
 
   return (
     <BottomSheetModal
@@ -54,9 +61,15 @@ export function Sheet({ title, isOpen, onClose, children }: Props) {
       stackBehavior="push"
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      // In a browser this gesture takes the touches that scroll, and the drags that select text.
+      enableContentPanningGesture={Platform.OS !== 'web'}
+      enableOverDrag={false}
       topInset={insets.top + 24}
-      animationConfigs={{ duration: 220 }}
-      onDismiss={handleDismiss}
+      animationConfigs={SLIDE}
+      // A sheet that its owner closed reports that late, when the next one may be open.
+      onDismiss={() => modal.current && onClose()}
+      containerComponent={SheetLayer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -99,7 +112,12 @@ function Background({ style }: BottomSheetBackgroundProps) {
 }
 
 function Handle() {
-  return <View style={useStyles().handle} />;
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
 }
 
 const useStyles = themed((colors) =>
@@ -109,14 +127,8 @@ const useStyles = themed((colors) =>
       borderTopLeftRadius: 20,
       borderTopRightRadius: 20,
     },
-    handle: {
-      alignSelf: 'center',
-      width: 36,
-      height: 4,
-      marginTop: 8,
-      borderRadius: 2,
-      backgroundColor: colors.rule,
-    },
+    handle: { alignItems: 'center', paddingVertical: 8 },
+    grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.rule },
     content: { paddingHorizontal: PAGE_PADDING, gap: 12 },
     heading: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
     title: { flex: 1 },

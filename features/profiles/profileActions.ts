@@ -1,10 +1,39 @@
+import { askToConfirm } from '@/components/dialogs';
+import { countOf } from '@/components/wording';
 import { newId } from '@/lib/device/crypto';
-import { addProfile, type ProfileFields } from '@/lib/plan/profileEdits';
+import {
+  addProfile,
+  deleteProfile,
+  type ProfileFields,
+  renameProfile,
+} from '@/lib/plan/profileEdits';
+import { gridOf, postCountOf } from '@/lib/plan/queries';
+import type { Profile } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
-import { commitForGood } from '@/lib/storage/planStore';
+import { releaseMedia } from '@/lib/storage/cleanUp';
+import { commit, commitForGood, currentPlan, forgetHistory, usePlanStore } from '@/lib/storage/planStore';
 
 export function createProfile(fields: ProfileFields) {
   const id = newId();
   void commitForGood((plan) => addProfile(plan, id, fields, Date.now()));
   return switchProfile(id);
+}
+
+export const saveProfile = (id: string, fields: ProfileFields) =>
+  commit('Rename profile', (plan) => renameProfile(plan, id, fields));
+
+export const confirmDeletion = ({ id, handle }: Profile) =>
+  askToConfirm({
+    title: `Delete @${handle}?`,
+    message: `This removes the profile and its ${countOf(postCountOf(currentPlan(), id), 'post')} from Feed Planner, and can’t be undone. Your photo library isn’t touched.`,
+    action: 'Delete profile',
+    danger: true,
+  });
+
+/** The history goes too: its steps hold the profile's photos, and could bring its posts back. */
+export async function deleteProfileForGood(id: string) {
+  const { plan, past, future } = usePlanStore.getState();
+  const saved = commitForGood((current) => deleteProfile(current, id));
+  forgetHistory();
+  if (await saved) await releaseMedia([gridOf(plan, id), past, future]);
 }
