@@ -5,9 +5,23 @@ import { type Mood, SCENERY } from '@/constants/scenery';
 
 /** Each ridge's peaks, far to near, as `[x, y]` in picture heights along an endless range. */
 const RIDGES = [
-  [[0.2, 0.4], [0.95, 0.3], [1.6, 0.46], [2.25, 0.34]],
-  [[0.55, 0.52], [1.35, 0.58], [1.95, 0.5]],
-  [[0, 0.68], [0.9, 0.76], [1.65, 0.72], [2.4, 0.66]],
+  [
+    [0.2, 0.4],
+    [0.95, 0.3],
+    [1.6, 0.46],
+    [2.25, 0.34],
+  ],
+  [
+    [0.55, 0.52],
+    [1.35, 0.58],
+    [1.95, 0.5],
+  ],
+  [
+    [0, 0.68],
+    [0.9, 0.76],
+    [1.65, 0.72],
+    [2.4, 0.66],
+  ],
 ] as const;
 const SUN = { x: 1.42, y: 0.26, size: 0.2 };
 const STEEPNESS = 0.72;
@@ -33,9 +47,7 @@ export function Landscape({ mood, width, height, from = 0, radius = 0 }: Props) 
   return (
     <View style={[styles.picture, { width, height, borderRadius: radius }]}>
       <LinearGradient colors={sky} locations={[0, 0.65]} style={StyleSheet.absoluteFill} />
-      <View
-        style={[styles.sun, square(SUN.x, SUN.y, SUN.size), { backgroundColor: sun }]}
-      />
+      <View style={[styles.sun, square(SUN.x, SUN.y, SUN.size), { backgroundColor: sun }]} />
       {RIDGES.flatMap((peaks, depth) =>
         peaks.map(([x, y]) => (
           <View

@@ -21,12 +21,12 @@ const TONES = [
 ] as const;
 
 const voiceSchema = z.object({
-  tone: z.enum(TONES.map(({ value }) => value)),
+  tone: z.literal(TONES.map(({ value }) => value)),
   hasEmoji: z.boolean(),
 });
 type Voice = z.infer<typeof voiceSchema>;
 
-const lastVoice = localRecord('local:caption-voice', voiceSchema, {
+const lastVoice = localRecord<Voice>('local:caption-voice', voiceSchema, {
   tone: 'casual',
   hasEmoji: false,
 });

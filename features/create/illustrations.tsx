@@ -67,7 +67,10 @@ export function PhotoStack(room: Room) {
   return (
     <View style={[styles.row, styles.stack]}>
       {(['night', 'noon', 'dune'] as const).map((mood, index) => (
-        <View key={mood} style={[index > 0 && overlap, { transform: [{ scale: 0.8 + index / 10 }] }]}>
+        <View
+          key={mood}
+          style={[index > 0 && overlap, { transform: [{ scale: 0.8 + index / 10 }] }]}
+        >
           <Landscape mood={mood} from={1} radius={6} {...slide} />
         </View>
       ))}

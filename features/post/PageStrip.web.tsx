@@ -16,7 +16,16 @@ export function PageStrip({ label, page, onPageChange, children }: PageStripProp
   const turnTo = (strip: HTMLElement, target: number) =>
     strip.scrollTo({ left: target * strip.clientWidth, behavior });
 
+  function notePlace(strip: HTMLElement) {
+    if (strip.clientWidth === 0) return;
+    const nearest = Math.round(strip.scrollLeft / strip.clientWidth);
+    onPageChange(nearest);
+    const hasLanded = Math.abs(strip.scrollLeft - nearest * strip.clientWidth) < 1;
+    if (hasLanded && !drag.current) strip.style.scrollSnapType = SNAP;
+  }
+
   function grab({ currentTarget: strip, pointerType, pointerId, button, clientX }: Pointer) {
+    strip.style.scrollSnapType = SNAP;
     if (pointerType !== 'mouse' || button !== 0) return;
     drag.current = { x: clientX, page };
     strip.setPointerCapture(pointerId);
@@ -56,12 +65,7 @@ export function PageStrip({ label, page, onPageChange, children }: PageStripProp
       data-testid="slide-pager"
       tabIndex={0}
       style={stripStyle}
-      onScroll={({ currentTarget: strip }) => {
-        if (strip.clientWidth > 0) onPageChange(Math.round(strip.scrollLeft / strip.clientWidth));
-      }}
-      onScrollEnd={({ currentTarget: strip }) => {
-        if (!drag.current) strip.style.scrollSnapType = SNAP;
-      }}
+      onScroll={(event) => notePlace(event.currentTarget)}
       onPointerDown={grab}
       onPointerMove={follow}
       onLostPointerCapture={release}

@@ -38,7 +38,12 @@ function Pages<Page>({ pages, width, height, renderPage }: Props<Page>) {
         </PageStrip>
         {pages.length > 1 && (
           <View style={styles.counter}>
-            <Typography testID="slide-position" aria-live="polite" variant="small" color="onCharcoal">
+            <Typography
+              testID="slide-position"
+              aria-live="polite"
+              variant="small"
+              color="onCharcoal"
+            >
               {shown + 1}/{pages.length}
             </Typography>
           </View>

@@ -29,7 +29,13 @@ export function ProfileList({ onAdd, ...actions }: Actions & { onAdd: () => void
         ))}
       </View>
       {profiles.length < MAX_PROFILES ? (
-        <Button label="Add profile" icon="add" kind="secondary" testID="profile-add" onPress={onAdd} />
+        <Button
+          label="Add profile"
+          icon="add"
+          kind="secondary"
+          testID="profile-add"
+          onPress={onAdd}
+        />
       ) : (
         <Typography variant="note" color="secondary" centered>
           You can plan up to {MAX_PROFILES} profiles. Delete one to add another.

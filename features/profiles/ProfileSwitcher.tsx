@@ -10,7 +10,12 @@ import type { ProfileFields } from '@/lib/plan/profileEdits';
 import type { Profile } from '@/lib/plan/records';
 import { switchProfile, useActiveProfile } from '@/lib/storage/activeProfile';
 
-import { confirmDeletion, createProfile, deleteProfileForGood, saveProfile } from './profileActions';
+import {
+  confirmDeletion,
+  createProfile,
+  deleteProfileForGood,
+  saveProfile,
+} from './profileActions';
 import { ProfileForm } from './ProfileForm';
 import { ProfileList } from './ProfileList';
 

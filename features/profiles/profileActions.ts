@@ -11,7 +11,13 @@ import { gridOf, postCountOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
 import { releaseMedia } from '@/lib/storage/cleanUp';
-import { commit, commitForGood, currentPlan, forgetHistory, usePlanStore } from '@/lib/storage/planStore';
+import {
+  commit,
+  commitForGood,
+  currentPlan,
+  forgetHistory,
+  usePlanStore,
+} from '@/lib/storage/planStore';
 
 export function createProfile(fields: ProfileFields) {
   const id = newId();
