@@ -15,7 +15,13 @@ const FOLDERS = [
   'protocol',
   'public',
 ];
-const FILES = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'];
+const FILES = [
+  'app.config.ts',
+  'index.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+];
 
 const sources = [
   ...FILES.map((file) => path.join(root, file)),

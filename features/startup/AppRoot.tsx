@@ -16,7 +16,6 @@ import { JobDialog } from '@/components/JobDialog';
 import { Screen } from '@/components/Screen';
 import { Toast } from '@/components/Toast';
 import { RootStack } from '@/features/navigation/RootStack';
-import { useStorageHealth } from '@/lib/storage/recordStore';
 
 import { StorageNotices } from './StorageNotices';
 import { useLaunch } from './useLaunch';
@@ -25,8 +24,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot() {
   const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
-  const { launch, retry } = useLaunch();
-  const isTakenOver = useStorageHealth((health) => health.isTakenOver);
+  const { launch, isTakenOver, retry } = useLaunch();
   const isWaiting = launch.state === 'loading' || !(areFontsLoaded || fontError);
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { deleteUnused, listStoredFiles } from '@/lib/storage/cleanUp';
 import { loadPlan } from '@/lib/storage/planStore';
+import { useStorageHealth } from '@/lib/storage/recordStore';
 
 import { startServices } from './services';
 
@@ -11,9 +12,9 @@ type Launch = { state: 'loading' | 'ready' } | { state: 'failed'; error: unknown
 export function useLaunch() {
   const [launch, setLaunch] = useState<Launch>({ state: 'loading' });
   const { state } = launch;
+  const isTakenOver = useStorageHealth((health) => health.isTakenOver);
 
   useEffect(() => {
-    if (state === 'ready') return startServices();
     if (state !== 'loading') return;
     loadPlan()
       .then(listStoredFiles)
@@ -24,5 +25,9 @@ export function useLaunch() {
       );
   }, [state]);
 
-  return { launch, retry: () => setLaunch({ state: 'loading' }) };
+  useEffect(() => {
+    if (state === 'ready' && !isTakenOver) return startServices();
+  }, [state, isTakenOver]);
+
+  return { launch, isTakenOver, retry: () => setLaunch({ state: 'loading' }) };
 }

@@ -1,0 +1,2 @@
+import '@/features/startup/configureZod';
+import 'expo-router/entry';
