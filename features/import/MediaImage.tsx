@@ -1,0 +1,73 @@
+import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import { type StyleProp, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { themed } from '@/components/theme';
+import { Typography } from '@/components/Typography';
+import type { Media } from '@/lib/plan/composition';
+
+import { type MediaSize, useMediaUri } from './useMediaUri';
+
+interface Props {
+  media: Media;
+  /** A thumbnail holds only the picture's middle 3:4. */
+  size: MediaSize;
+  contentFit?: ImageContentFit;
+  style?: StyleProp<ImageStyle>;
+  /** Makes the placeholder a button. Leave it out inside another control. */
+  onRelink?: () => unknown;
+}
+
+/** A stored picture, or a placeholder until its file arrives. Whatever holds it gives it a name. */
+export function MediaImage({ media, size, contentFit = 'cover', style, onRelink }: Props) {
+  const { uri, onError } = useMediaUri(media, size);
+  if (uri === null) return <MissingMedia style={style} onRelink={onRelink} />;
+  return (
+    <Image
+      source={uri}
+      recyclingKey={media.sha256}
+      contentFit={contentFit}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      draggable={false}
+      onError={onError}
+      style={style}
+    />
+  );
+}
+
+function MissingMedia({ style, onRelink }: Pick<Props, 'style' | 'onRelink'>) {
+  const styles = useStyles();
+  const notice = (
+    <>
+      <Icon name="image-outline" color="secondary" />
+      <Typography variant="small" centered maxFontSizeMultiplier={1.4}>
+        Re-link photo
+      </Typography>
+    </>
+  );
+  return (
+    <View style={[styles.missing, style]}>
+      {onRelink ? (
+        <Tappable onPress={onRelink} style={styles.notice}>
+          {notice}
+        </Tappable>
+      ) : (
+        <View style={styles.notice}>{notice}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    missing: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      backgroundColor: colors.stone,
+    },
+    notice: { alignItems: 'center', gap: 4, padding: 4 },
+  }),
+);

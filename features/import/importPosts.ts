@@ -1,0 +1,67 @@
+// Photos become posts one by one, behind the Grid, which stays usable meanwhile.
+import { create } from 'zustand';
+
+import { reportUsage } from '@/lib/backend/usageEvents';
+import { newId } from '@/lib/device/crypto';
+import type { PickedPhoto } from '@/lib/photo/picked';
+import { type Media, photoPart } from '@/lib/plan/composition';
+import { addPosts } from '@/lib/plan/postEdits';
+import type { Post } from '@/lib/plan/records';
+import { newPost } from '@/lib/storage/newPost';
+import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
+
+import { importInOrder } from './importInOrder';
+
+export type Destination = Pick<Post, 'profileId' | 'status'>;
+
+interface Run {
+  done: number;
+  total: number;
+  cancel: () => void;
+}
+
+export const useImports = create<Record<string, Run>>(() => ({}));
+
+/** The first photo goes to the top of its section and the rest follow it, as one undo step. */
+export async function importPosts(photos: PickedPhoto[], { profileId, status }: Destination) {
+  const run = newId();
+  const controller = new AbortController();
+  const added: string[] = [];
+  let done = 0;
+
+  function cancel() {
+    controller.abort();
+    useImports.setState(({ [run]: _, ...others }) => others, true);
+  }
+  const showProgress = () => useImports.setState({ [run]: { done, total: photos.length, cancel } });
+
+  function isInPlace(id: string) {
+    const post = currentPlan().post.get(id);
+    return post?.profileId === profileId && post.status === status;
+  }
+
+  function add(media: Media) {
+    const post = newPost({ profileId, status, parts: [photoPart(media)] });
+    void commit('Add photos', (plan) => addPosts(plan, [post], added.findLast(isInPlace)), run);
+    added.push(post.id);
+    if (status === 'planned') reportUsage('post_created(single)');
+  }
+
+  // Undoing what has arrived, or deleting the profile, calls off the rest.
+  const stopWatching = usePlanStore.subscribe(({ plan, past, future }, before) => {
+    const isUndone = future.length > before.future.length && before.past.at(-1)?.run === run;
+    if ((isUndone && past !== before.past) || !plan.profile.has(profileId)) cancel();
+  });
+
+  showProgress();
+  try {
+    await importInOrder(photos, controller.signal, (media) => {
+      if (media) add(media);
+      done++;
+      showProgress();
+    });
+  } finally {
+    stopWatching();
+    cancel();
+  }
+}

@@ -1,0 +1,63 @@
+// What the phone's codec and the browser's both do, and the sizes that they share.
+import { TILE_ASPECT } from '@/constants/instagram';
+import { IMPORT_LONG_EDGE } from '@/constants/limits';
+
+import type { Bytes } from './fileStore';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** An encoded photo and what its header says. The size is as stored, before any turn. */
+export interface PhotoFile extends Size {
+  bytes: Bytes;
+  type: string;
+  animated: boolean;
+}
+
+/** Both show what a tile shows: the picture's middle 3:4. */
+export interface Previews {
+  /** A JPEG. */
+  thumbnail: Bytes;
+  /** RGBA pixels of SAMPLE_SIZE, from which colours are worked out. */
+  sample: Bytes;
+}
+
+export interface ImportedPhoto extends Size, Previews {
+  /** Upright, sRGB, on white and free of metadata. */
+  jpeg: Bytes;
+  /** The upright size before scaling. */
+  source: Size;
+}
+
+export interface PhotoCodec {
+  /** How many photos are worth decoding at once. */
+  lanes: number;
+  convert(file: PhotoFile): Promise<ImportedPhoto>;
+  /** Takes the bytes of stored media. */
+  preview(bytes: Bytes): Promise<Previews>;
+}
+
+export const PHOTO_QUALITY = 95;
+export const THUMBNAIL_QUALITY = 88;
+export const SAMPLE_SIZE = { width: 24, height: 32 };
+// A third of the widest phone, at three pixels a point.
+const THUMBNAIL_WIDTH = 432;
+
+const scaled = ({ width, height }: Size, scale: number) => ({
+  width: Math.max(1, Math.round(width * Math.min(1, scale))),
+  height: Math.max(1, Math.round(height * Math.min(1, scale))),
+});
+
+export const importSizeOf = (size: Size) =>
+  scaled(size, IMPORT_LONG_EDGE / Math.max(size.width, size.height));
+
+export function tileCropOf(size: Size) {
+  const width = Math.min(size.width, Math.max(1, Math.round(size.height * TILE_ASPECT)));
+  const height = Math.min(size.height, Math.round(size.width / TILE_ASPECT));
+  const x = Math.floor((size.width - width) / 2);
+  return { x, y: Math.floor((size.height - height) / 2), width, height };
+}
+
+export const thumbnailSizeOf = (crop: Size) => scaled(crop, THUMBNAIL_WIDTH / crop.width);

@@ -1,0 +1,125 @@
+// The system's decoders read, turn and shrink a photo off the main thread. Skia then settles its
+// colours and encodes it, which leaves no metadata behind.
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { IMPORT_LONG_EDGE } from '@/constants/limits';
+
+import {
+  importSizeOf,
+  PHOTO_QUALITY,
+  type PhotoCodec,
+  type PhotoFile,
+  type Previews,
+  SAMPLE_SIZE,
+  type Size,
+  THUMBNAIL_QUALITY,
+  thumbnailSizeOf,
+  tileCropOf,
+} from './codec';
+import type { Bytes } from './fileStore';
+import { type Keep, present, withDisposal } from './skiaObjects';
+import { decodeSrgb } from './srgb';
+import { withTemporaryFile } from './temporaryFile';
+
+const longEdgeOf = ({ width, height }: Size) => Math.max(width, height);
+
+async function decodeUpright(uri: string, file: PhotoFile) {
+  // The manipulator decodes at full size; expo-image shrinks as it decodes, but keeps animations.
+  const isLargeStill = longEdgeOf(file) > IMPORT_LONG_EDGE && !file.animated && file.type !== 'gif';
+  const shrunk = isLargeStill
+    ? await Image.loadAsync(uri, { maxWidth: IMPORT_LONG_EDGE, maxHeight: IMPORT_LONG_EDGE })
+    : null;
+  const context = ImageManipulator.manipulate(shrunk ?? uri);
+  const held: ({ release(): void } | null)[] = [shrunk, context];
+  try {
+    const upright = await context.renderAsync();
+    held.push(upright);
+    const isOpaque = file.type === 'jpg' || file.type === 'heic';
+    const format = isOpaque ? SaveFormat.JPEG : SaveFormat.PNG;
+    const saved = new File((await upright.saveAsync({ format, compress: 1 })).uri);
+    return await saved.bytes().finally(() => saved.delete());
+  } finally {
+    for (const object of held) object?.release();
+    // expo-image files away a copy of what it loads, location and all.
+    if (shrunk) await Image.clearDiskCache();
+  }
+}
+
+const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
+
+function drawOnWhite(
+  keep: Keep,
+  image: SkImage,
+  size: Size,
+  crop = { x: 0, y: 0, ...sizeOf(image) },
+) {
+  const surface = keep(Skia.Surface.Make(size.width, size.height));
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('white'));
+  canvas.scale(size.width / crop.width, size.height / crop.height);
+  canvas.drawImageOptions(image, -crop.x, -crop.y, FilterMode.Linear, MipmapMode.Linear);
+  return keep(surface.makeImageSnapshot());
+}
+
+const jpegOf = (image: SkImage, quality: number) =>
+  present(image.encodeToBytes(ImageFormat.JPEG, quality)) as Bytes;
+
+function previewsOf(keep: Keep, image: SkImage): Previews {
+  const crop = tileCropOf(sizeOf(image));
+  const thumbnail = drawOnWhite(keep, image, thumbnailSizeOf(crop), crop);
+  const sample = drawOnWhite(keep, thumbnail, SAMPLE_SIZE).readPixels(0, 0, {
+    ...SAMPLE_SIZE,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  return { thumbnail: jpegOf(thumbnail, THUMBNAIL_QUALITY), sample: present(sample) as Bytes };
+}
+
+/** The header's size, turned the way the decoder turned the photo. */
+function sourceSizeOf(stored: Size, decoded: Size): Size {
+  // A raw file's header describes only its embedded preview.
+  if (longEdgeOf(decoded) >= longEdgeOf(stored)) return decoded;
+  const { width, height } = stored;
+  const isTurned = (width - height) * (decoded.width - decoded.height) < 0;
+  return isTurned ? { width: height, height: width } : { width, height };
+}
+
+export const photoCodec: PhotoCodec = {
+  // The system decodes the next photo while Skia encodes this one.
+  lanes: 2,
+  async convert(file) {
+    const bytes = await withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
+      decodeUpright(uri, file),
+    );
+    return withDisposal((keep) => {
+      const decoded = keep(decodeSrgb(bytes));
+      const size = importSizeOf(sizeOf(decoded));
+      const photo = drawOnWhite(keep, decoded, size);
+      return {
+        ...size,
+        source: sourceSizeOf(file, sizeOf(decoded)),
+        jpeg: jpegOf(photo, PHOTO_QUALITY),
+        ...previewsOf(keep, photo),
+      };
+    });
+  },
+  async preview(bytes) {
+    // Skia blocks the thread, so taps get a turn between pictures.
+    await new Promise((resolve) => setTimeout(resolve));
+    return withDisposal((keep) => {
+      const data = keep(Skia.Data.fromBytes(bytes));
+      return previewsOf(keep, keep(Skia.Image.MakeImageFromEncoded(data)));
+    });
+  },
+};

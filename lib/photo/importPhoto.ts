@@ -1,0 +1,54 @@
+import pLimit from 'p-limit';
+
+import { photoCodec } from '@/lib/device/photoCodec';
+import type { Media, Original } from '@/lib/plan/composition';
+import { releaseMedia } from '@/lib/storage/cleanUp';
+import { saveMedia } from '@/lib/storage/mediaStore';
+
+import { readPhotoFile, UnreadablePhotoError } from './header';
+import { saveOriginal } from './originals';
+import type { PickedPhoto } from './picked';
+import { savePreviews } from './thumbnails';
+
+export { pickedFromBytes } from './picked';
+
+// However many are asked for, only this many photos are in memory.
+const inLane = pLimit(photoCodec.lanes);
+
+function stopIfCancelled(signal?: AbortSignal) {
+  if (signal?.aborted) throw new Error('The import was cancelled.');
+}
+
+async function convert(picked: PickedPhoto, signal?: AbortSignal) {
+  try {
+    stopIfCancelled(signal);
+    const file = await readPhotoFile(picked);
+    const photo = await photoCodec.convert(file).catch((cause: unknown) => {
+      const reason = `is damaged, or a kind of ${file.type.toUpperCase()} file that can’t be opened here.`;
+      throw new UnreadablePhotoError(picked.name, reason, cause);
+    });
+    stopIfCancelled(signal);
+    const { jpeg, width, height } = photo;
+    const media = await saveMedia(jpeg, { format: 'jpg', width, height });
+    await savePreviews(media, photo);
+    return { media, bytes: file.bytes, source: photo.source };
+  } finally {
+    picked.discard?.();
+  }
+}
+
+/** Stores a picked file as upright sRGB media, with its thumbnail. */
+export const importPhoto = (picked: PickedPhoto, signal?: AbortSignal): Promise<Media> =>
+  inLane(async () => (await convert(picked, signal)).media);
+
+/** Also keeps the file itself, for slicing at its full size. */
+export const importWithOriginal = (picked: PickedPhoto, signal?: AbortSignal) =>
+  inLane(async (): Promise<{ media: Media; original: Original }> => {
+    const { media, bytes, source } = await convert(picked, signal);
+    try {
+      return { media, original: await saveOriginal(bytes, source) };
+    } catch (error) {
+      await releaseMedia(media);
+      throw error;
+    }
+  });

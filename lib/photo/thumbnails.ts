@@ -1,0 +1,50 @@
+// Thumbnails are a cache: made with an import, or else when first wanted.
+import pLimit from 'p-limit';
+
+import type { Previews } from '@/lib/device/codec';
+import { files } from '@/lib/device/files';
+import { photoCodec } from '@/lib/device/photoCodec';
+import type { Media } from '@/lib/plan/composition';
+import { readMedia } from '@/lib/storage/mediaStore';
+
+const EXTENSIONS = { thumbnail: 'jpg', sample: 'rgba' } as const;
+const nameOf = (media: Media, kind: keyof Previews) => `${media.sha256}.${EXTENSIONS[kind]}`;
+
+/** A full disk costs only the cache: whoever needs a preview gets it without one. */
+export async function savePreviews(media: Media, previews: Previews) {
+  const save = (kind: keyof Previews) =>
+    files.write('thumbnails', nameOf(media, kind), previews[kind]);
+  await Promise.allSettled([save('thumbnail'), save('sample')]);
+}
+
+const inLane = pLimit(photoCodec.lanes);
+const making = new Map<string, Promise<Previews | null>>();
+
+function makePreviews(media: Media) {
+  const made =
+    making.get(media.sha256) ??
+    inLane(async () => {
+      const bytes = await readMedia(media);
+      const previews = bytes && (await photoCodec.preview(bytes));
+      if (previews) await savePreviews(media, previews);
+      return previews;
+    }).finally(() => making.delete(media.sha256));
+  making.set(media.sha256, made);
+  return made;
+}
+
+const readPreview = async (media: Media, kind: keyof Previews) =>
+  (await files.read('thumbnails', nameOf(media, kind))) ??
+  (await makePreviews(media))?.[kind] ??
+  null;
+
+/** A small JPEG of the picture's middle 3:4, or null if the picture is missing. */
+export const readThumbnail = (media: Media) => readPreview(media, 'thumbnail');
+
+export const readSample = (media: Media) => readPreview(media, 'sample');
+
+/** Null if the picture is missing or there is no room for its thumbnail. */
+export async function thumbnailUri(media: Media) {
+  const stored = () => files.uri('thumbnails', nameOf(media, 'thumbnail'));
+  return (await stored()) ?? makePreviews(media).then(stored);
+}
