@@ -17,11 +17,8 @@ export const library = {
     library.allowed = files;
     listeners.forEach((listener) => listener());
   },
+  reset: () => Object.assign(library, { access: 'all', mayAdd: true, allowed: [], added: [] }),
 };
-
-beforeEach(() => {
-  Object.assign(library, { access: 'all', mayAdd: true, allowed: [], added: [] });
-});
 
 export const requestPermissionsAsync = jest.fn(async (writeOnly = false) => {
   const granted = writeOnly ? library.mayAdd : library.access !== 'none';
