@@ -49,7 +49,7 @@ export const textStyleSchema = z.object({
 export type TextStyle = z.infer<typeof textStyleSchema>;
 
 /** `x` and `y` are the centre of the text's block, as fractions of the picture. */
-const textLayerSchema = textStyleSchema.extend({
+export const textLayerSchema = textStyleSchema.extend({
   id: z.string(),
   text: z.string().min(1),
   x: fraction,
@@ -88,7 +88,7 @@ export const gridStyleSchema = z.object({
 });
 
 /** Cells beyond the layout's count are kept, so that changing layout and back loses no photo. */
-const gridSchema = gridStyleSchema.extend({
+export const gridSchema = gridStyleSchema.extend({
   layout: gridLayoutSchema,
   ratio: ratioSchema,
   cells: z.array(placedPhotoSchema.nullable()).max(9),
@@ -105,7 +105,7 @@ export const frameStyleSchema = z.object({
   bgBlur: z.boolean(),
 });
 
-const frameSchema = frameStyleSchema.extend({
+export const frameSchema = frameStyleSchema.extend({
   layout: z.literal('frame'),
   ratio: ratioSchema,
   photo: placedPhotoSchema,
