@@ -1,0 +1,1 @@
+export const SLIDE_JPEG_QUALITY = 95;

@@ -1,0 +1,12 @@
+export {
+  AlphaType,
+  ClipOp,
+  ColorType,
+  FilterMode,
+  FontWeight,
+  MipmapMode,
+  Skia,
+  TextAlign,
+  TextDirection,
+  TileMode,
+} from '@shopify/react-native-skia';

@@ -1,0 +1,12 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+// A phone falls back to its system fonts for emoji and other scripts, so no more are bundled.
+export const emojiFaces: number[] = [];
+export const scriptFaces = (_text: string, _isBold: boolean): number[] => [];
+
+/** Reads a font that ships inside the app. */
+export async function readFace(face: number) {
+  const { localUri, uri } = await Asset.fromModule(face).downloadAsync();
+  return new File(localUri ?? uri).bytes();
+}
