@@ -13,7 +13,11 @@ function phone(platform) {
   return {
     ...preset,
     displayName: platform,
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.(otf|ttf)$': '<rootDir>/testing/phoneFonts.js',
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     testMatch: [`<rootDir>/{components,features,lib}/**/__tests__/*.test?(.${platform}).ts?(x)`],
     testPathIgnorePatterns: ['\\.node\\.test\\.'],
     testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
