@@ -1,0 +1,87 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TOUCH_TARGET } from '@/constants/theme';
+
+import { FieldError, InputBox } from './Field';
+import { type Range, readNumber } from './readNumber';
+import { SliderTrack } from './SliderTrack';
+import { Typography } from './Typography';
+import { useReadout } from './useReadout';
+import { useTypedValue } from './useTypedValue';
+
+export interface SliderTrackProps {
+  label: string;
+  range: Range;
+  value: number;
+  /** Each step while the thumb is held. */
+  onSlide: (value: number) => void;
+  onChange: (value: number) => void;
+}
+
+interface Props extends Omit<SliderTrackProps, 'onSlide' | 'onChange'> {
+  unit?: string;
+  onSlide?: (value: number) => void;
+  /** A release of the thumb, or a typed number, whose keystrokes share a `run`. */
+  onChange: (value: number, run?: string) => void;
+  /** Of the number's input. */
+  testID?: string;
+}
+
+/** A whole number, by slider or by typing. */
+export function SliderField({ label, range, unit, value, onSlide, onChange, testID }: Props) {
+  const { ref, text, show } = useReadout();
+  const scale = Math.min(useWindowDimensions().fontScale, 2);
+  const { input, error, forget } = useTypedValue({
+    label,
+    value,
+    onChange,
+    read: (typed) => readNumber(typed, range),
+  });
+
+  function slide(next: number) {
+    show(String(next));
+    onSlide?.(next);
+  }
+
+  function release(next: number) {
+    show(undefined);
+    forget();
+    onChange(next);
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <Typography variant="label" color="title" style={{ width: 84 * scale }}>
+          {label}
+        </Typography>
+        <View style={styles.controls}>
+          <SliderTrack {...{ label, range, value }} onSlide={slide} onChange={release} />
+          <InputBox
+            {...input}
+            {...{ ref }}
+            testID={testID}
+            value={text ?? input.value}
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+            style={[styles.number, { width: 52 * scale }]}
+          />
+          {!!unit && (
+            <Typography aria-hidden variant="note" color="secondary">
+              {unit}
+            </Typography>
+          )}
+        </View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 8, flexGrow: 1, flexBasis: 180 },
+  number: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, textAlign: 'center' },
+});

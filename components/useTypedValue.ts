@@ -1,0 +1,56 @@
+import { createContext, useContext, useEffect, useId, useState } from 'react';
+
+/** What typed text means. An unfinished one may still become right, so it isn't pointed out yet. */
+export type Reading<Value> = { value: Value } | { problem: string; isUnfinished?: boolean };
+
+/** The problems of the fields inside a form, which reads them before it saves. */
+export const FieldProblems = createContext<Map<string, string> | null>(null);
+
+/** Pasted and full-width text, as plain characters without spaces. */
+export const plainText = (typed: string) => typed.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
+
+interface Options<Value> {
+  label: string;
+  value: Value;
+  read: (typed: string) => Reading<Value>;
+  /** `run` is the same for the keystrokes of one visit to the field. */
+  onChange: (value: Value, run: string) => void;
+}
+
+/** Ties a text input to a value. Good text counts as it is typed; bad text stays, with why. */
+export function useTypedValue<Value>({ label, value, read, onChange }: Options<Value>) {
+  const id = useId();
+  const problems = useContext(FieldProblems);
+  const [visits, setVisits] = useState(0);
+  const [typed, setTyped] = useState<{ text: string; value: Value; visit: number }>();
+  // A slider, a swatch or undo has changed the value since.
+  if (typed && typed.value !== value) setTyped(undefined);
+
+  const reading = typed && read(typed.text);
+  const fault = reading && 'problem' in reading ? reading : undefined;
+  const problem = fault?.problem;
+
+  useEffect(() => {
+    if (!problem) return;
+    problems?.set(id, `${label}: ${problem}`);
+    return () => void problems?.delete(id);
+  }, [id, label, problem, problems]);
+
+  return {
+    error: fault?.isUnfinished && typed?.visit === visits ? undefined : problem,
+    forget: () => setTyped(undefined),
+    input: {
+      'aria-label': label,
+      value: typed?.text ?? String(value),
+      onChangeText(text: string) {
+        const next = read(text);
+        setTyped({ text, value: 'value' in next ? next.value : value, visit: visits });
+        if ('value' in next) onChange(next.value, `${id}${visits}`);
+      },
+      onBlur() {
+        setVisits(visits + 1);
+        if (!fault) setTyped(undefined);
+      },
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import type { Rect } from '@/lib/picture/geometry';
+
+import type { Draft } from './draft';
+
+/** The style that lays a view over a box of the picture. `scale` is points for each export pixel. */
+export function over({ x, y, width, height }: Rect, scale: number) {
+  'worklet';
+  return {
+    position: 'absolute',
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  } as const;
+}
+
+/** Outlines and targets over the picture. They step aside while a gesture or slider moves it. */
+export function Marks<Value>({ draft, children }: { draft: Draft<Value>; children: ReactNode }) {
+  const opacity = useSharedValue(1);
+  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    const update = () => opacity.set(draft.get() === draft.getSettled() ? 1 : 0);
+    const stops = [draft.subscribe(update), draft.onSettled(update)];
+    return () => stops.forEach((stop) => stop());
+  }, [draft, opacity]);
+
+  return <Animated.View style={[StyleSheet.absoluteFill, style]}>{children}</Animated.View>;
+}

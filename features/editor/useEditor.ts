@@ -1,0 +1,54 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { ask } from '@/components/dialogs';
+
+import { type EditorKind, openEditor } from './openEditor';
+import { restoreAddress } from './restoreAddress';
+
+const askAboutDraft = () =>
+  ask({
+    title: 'Leave without saving?',
+    message: 'A draft waits on the Create tab until you come back to it.',
+    choices: [
+      { label: 'Keep draft', value: 'keep', kind: 'secondary' },
+      { label: 'Discard changes', value: 'discard', kind: 'danger' },
+      { label: 'Keep editing', value: undefined, kind: 'quiet' },
+    ],
+  });
+
+/** Opens an editor on the route's post or draft, and asks before any way out loses changes. */
+export function useEditor<Value>(kind: EditorKind<Value>) {
+  const params = useLocalSearchParams<Record<string, string>>();
+  const navigation = useNavigation();
+  const [editor] = useState(() => openEditor(kind, params));
+  const hasChanges = useStore(editor.draft.history, editor.hasChanges);
+  const isAsking = useRef(false);
+
+  useEffect(() => editor.start(), [editor]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (!editor.hasChanges()) editor.close('keep');
+      }),
+    [editor, navigation],
+  );
+
+  usePreventRemove(hasChanges, async ({ data: { action } }) => {
+    if (!editor.isClosed()) {
+      restoreAddress(action.type);
+      if (isAsking.current) return;
+      isAsking.current = true;
+      const fate = await askAboutDraft();
+      isAsking.current = false;
+      if (!fate) return;
+      editor.close(fate);
+    }
+    navigation.dispatch(action);
+  });
+
+  return editor;
+}
