@@ -1,13 +1,8 @@
 // What the phone's codec and the browser's both do, and the sizes that they share.
-import { TILE_ASPECT } from '@/constants/instagram';
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
+import { type Size, tileWindow } from '@/lib/picture/geometry';
 
 import type { Bytes } from './fileStore';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** An encoded photo and what its header says. The size is as stored, before any turn. */
 export interface PhotoFile extends Size {
@@ -53,11 +48,10 @@ const scaled = ({ width, height }: Size, scale: number) => ({
 export const importSizeOf = (size: Size) =>
   scaled(size, IMPORT_LONG_EDGE / Math.max(size.width, size.height));
 
-export function tileCropOf(size: Size) {
-  const width = Math.min(size.width, Math.max(1, Math.round(size.height * TILE_ASPECT)));
-  const height = Math.min(size.height, Math.round(size.width / TILE_ASPECT));
-  const x = Math.floor((size.width - width) / 2);
-  return { x, y: Math.floor((size.height - height) / 2), width, height };
+/** The size to draw a picture at for its thumbnail, and the whole pixels of it to keep. */
+export function thumbnailLayoutOf(picture: Size) {
+  const drawn = scaled(picture, THUMBNAIL_WIDTH / tileWindow(picture).width);
+  const { width, height } = scaled(tileWindow(drawn), 1);
+  const [x, y] = [(drawn.width - width) >> 1, (drawn.height - height) >> 1];
+  return { drawn, region: { x, y, width, height } };
 }
-
-export const thumbnailSizeOf = (crop: Size) => scaled(crop, THUMBNAIL_WIDTH / crop.width);

@@ -9,11 +9,10 @@ import {
   Skia,
   type SkImage,
 } from '@shopify/react-native-skia';
-import { File } from 'expo-file-system';
-import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
+import { rectOf, type Size } from '@/lib/picture/geometry';
 
 import {
   importSizeOf,
@@ -22,53 +21,34 @@ import {
   type PhotoFile,
   type Previews,
   SAMPLE_SIZE,
-  type Size,
   THUMBNAIL_QUALITY,
-  thumbnailSizeOf,
-  tileCropOf,
+  thumbnailLayoutOf,
 } from './codec';
 import type { Bytes } from './fileStore';
 import { type Keep, present, withDisposal } from './skiaObjects';
 import { decodeSrgb } from './srgb';
+import { loadUpright, takeBytes } from './systemImage';
 import { withTemporaryFile } from './temporaryFile';
 
 const longEdgeOf = ({ width, height }: Size) => Math.max(width, height);
 
 async function decodeUpright(uri: string, file: PhotoFile) {
-  // The manipulator decodes at full size; expo-image shrinks as it decodes, but keeps animations.
   const isLargeStill = longEdgeOf(file) > IMPORT_LONG_EDGE && !file.animated && file.type !== 'gif';
-  const shrunk = isLargeStill
-    ? await Image.loadAsync(uri, { maxWidth: IMPORT_LONG_EDGE, maxHeight: IMPORT_LONG_EDGE })
-    : null;
-  const context = ImageManipulator.manipulate(shrunk ?? uri);
-  const held: ({ release(): void } | null)[] = [shrunk, context];
-  try {
-    const upright = await context.renderAsync();
-    held.push(upright);
-    const isOpaque = file.type === 'jpg' || file.type === 'heic';
-    const format = isOpaque ? SaveFormat.JPEG : SaveFormat.PNG;
-    const saved = new File((await upright.saveAsync({ format, compress: 1 })).uri);
-    return await saved.bytes().finally(() => saved.delete());
-  } finally {
-    for (const object of held) object?.release();
-    // expo-image files away a copy of what it loads, location and all.
-    if (shrunk) await Image.clearDiskCache();
-  }
+  const upright = await loadUpright(uri, isLargeStill ? IMPORT_LONG_EDGE : undefined);
+  const isOpaque = file.type === 'jpg' || file.type === 'heic';
+  return takeBytes(upright, isOpaque ? SaveFormat.JPEG : SaveFormat.PNG);
 }
 
 const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
 
-function drawOnWhite(
-  keep: Keep,
-  image: SkImage,
-  size: Size,
-  crop = { x: 0, y: 0, ...sizeOf(image) },
-) {
-  const surface = keep(Skia.Surface.Make(size.width, size.height));
+/** Draws the image at a size, and keeps a region of that. */
+function drawOnWhite(keep: Keep, image: SkImage, drawn: Size, region = rectOf(drawn)) {
+  const surface = keep(Skia.Surface.Make(region.width, region.height));
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('white'));
-  canvas.scale(size.width / crop.width, size.height / crop.height);
-  canvas.drawImageOptions(image, -crop.x, -crop.y, FilterMode.Linear, MipmapMode.Linear);
+  canvas.translate(-region.x, -region.y);
+  canvas.scale(drawn.width / image.width(), drawn.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   return keep(surface.makeImageSnapshot());
 }
 
@@ -76,8 +56,8 @@ const jpegOf = (image: SkImage, quality: number) =>
   present(image.encodeToBytes(ImageFormat.JPEG, quality)) as Bytes;
 
 function previewsOf(keep: Keep, image: SkImage): Previews {
-  const crop = tileCropOf(sizeOf(image));
-  const thumbnail = drawOnWhite(keep, image, thumbnailSizeOf(crop), crop);
+  const { drawn, region } = thumbnailLayoutOf(sizeOf(image));
+  const thumbnail = drawOnWhite(keep, image, drawn, region);
   const sample = drawOnWhite(keep, thumbnail, SAMPLE_SIZE).readPixels(0, 0, {
     ...SAMPLE_SIZE,
     colorType: ColorType.RGBA_8888,

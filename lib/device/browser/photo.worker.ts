@@ -1,16 +1,18 @@
+import { rectOf, type Size } from '@/lib/picture/geometry';
+
 import {
   type ImportedPhoto,
   importSizeOf,
   PHOTO_QUALITY,
   type Previews,
   SAMPLE_SIZE,
-  type Size,
   THUMBNAIL_QUALITY,
-  thumbnailSizeOf,
-  tileCropOf,
+  thumbnailLayoutOf,
 } from '../codec';
 import type { Bytes } from '../fileStore';
 import { decodeBitmap } from './decodeBitmap';
+import { opaqueCanvas } from './opaqueCanvas';
+import { halveTowards, resampleRegion } from './resampleBitmap';
 import { answerRequests } from './workerCalls';
 
 export interface CodecRequest {
@@ -18,20 +20,23 @@ export interface CodecRequest {
   bytes: Bytes;
 }
 
-type Picture = ImageBitmap | OffscreenCanvas;
+// A band's pixels fit in the processor's cache, and a whole photo's are never copied at once.
+const BAND_ROWS = 256;
 
-function drawOnWhite(
-  picture: Picture,
-  { width, height }: Size,
-  crop = { x: 0, y: 0, width: picture.width, height: picture.height },
-) {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('The picture couldn’t be drawn.');
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(picture, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);
-  return context;
+/** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
+async function shrink(whole: ImageBitmap, drawn: Size, region = rectOf(drawn)) {
+  const bitmap = await halveTowards(whole, drawn);
+  try {
+    const context = opaqueCanvas(region);
+    for (let top = 0; top < region.height; top += BAND_ROWS) {
+      const height = Math.min(BAND_ROWS, region.height - top);
+      const { buffer } = resampleRegion(bitmap, drawn, { ...region, y: region.y + top, height });
+      context.putImageData(new ImageData(new Uint8ClampedArray(buffer), region.width), 0, top);
+    }
+    return context.canvas;
+  } finally {
+    bitmap.close();
+  }
 }
 
 async function jpegOf(canvas: OffscreenCanvas, quality: number) {
@@ -39,23 +44,25 @@ async function jpegOf(canvas: OffscreenCanvas, quality: number) {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-async function previewsOf(picture: Picture): Promise<Previews> {
-  const crop = tileCropOf(picture);
-  const { canvas } = drawOnWhite(picture, thumbnailSizeOf(crop), crop);
+async function preview(bitmap: ImageBitmap): Promise<Previews> {
+  const { drawn, region } = thumbnailLayoutOf(bitmap);
+  const canvas = await shrink(bitmap, drawn, region);
   const { width, height } = SAMPLE_SIZE;
-  const { data } = drawOnWhite(canvas, SAMPLE_SIZE).getImageData(0, 0, width, height);
-  return { thumbnail: await jpegOf(canvas, THUMBNAIL_QUALITY), sample: new Uint8Array(data) };
+  const small = opaqueCanvas(SAMPLE_SIZE);
+  small.imageSmoothingQuality = 'high';
+  small.drawImage(canvas, 0, 0, width, height);
+  const sample = new Uint8Array(small.getImageData(0, 0, width, height).data);
+  return { thumbnail: await jpegOf(canvas, THUMBNAIL_QUALITY), sample };
 }
 
 async function convert(bitmap: ImageBitmap): Promise<ImportedPhoto> {
   const source = { width: bitmap.width, height: bitmap.height };
   const size = importSizeOf(source);
-  const { canvas } = drawOnWhite(bitmap, size);
+  const canvas = await shrink(bitmap, size);
   const jpeg = await jpegOf(canvas, PHOTO_QUALITY);
-  return { ...size, source, jpeg, ...(await previewsOf(canvas)) };
+  return { ...size, source, jpeg, ...(await preview(canvas.transferToImageBitmap())) };
 }
 
-answerRequests(async ({ job, bytes }: CodecRequest) => {
-  const bitmap = await decodeBitmap(new Blob([bytes]));
-  return (job === 'convert' ? convert : previewsOf)(bitmap).finally(() => bitmap.close());
-});
+answerRequests(({ job, bytes }: CodecRequest) =>
+  decodeBitmap(new Blob([bytes])).then(job === 'convert' ? convert : preview),
+);

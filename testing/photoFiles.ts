@@ -1,0 +1,108 @@
+// Files as cameras, editors and failed downloads really leave them.
+import { crc32 } from 'node:zlib';
+
+import sharp from 'sharp';
+
+import { flatPicture, patternPicture, pixelsOf } from './pictures';
+
+export const CORNERS = [
+  [200, 40, 40],
+  [40, 160, 70],
+  [50, 80, 200],
+  [230, 190, 60],
+];
+
+/** Four colours, in reading order: a turn, a mirror or a shift of colour all show. */
+export function quarteredPicture(width = 120, height = 80) {
+  const raw = { width: 2, height: 2, channels: 3 };
+  return sharp(Buffer.from(CORNERS.flat()), { raw }).resize(width, height, {
+    fit: 'fill',
+    kernel: 'nearest',
+  });
+}
+
+/** The largest difference, in levels, between a picture's quarters and the colours they should be. */
+export async function cornerError(bytes, expected = CORNERS) {
+  const { at, width, height } = await pixelsOf(bytes);
+  const found = [1, 3].flatMap((y) =>
+    [1, 3].flatMap((x) => at((x * width) >> 2, (y * height) >> 2)),
+  );
+  return Math.max(...expected.flat().map((level, index) => Math.abs(level - found[index])));
+}
+
+// Each EXIF orientation is undone by another: itself, but for the two quarter turns.
+const UNDONE_BY = { 6: 8, 8: 6 };
+const GPS = {
+  IFD0: { Make: 'Pinhole' },
+  IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
+};
+
+/** A JPEG with a location, stored on its side or mirrored, that shows as the quartered picture. */
+export async function cameraJpeg(orientation, width, height) {
+  const tagged = await quarteredPicture(width, height)
+    .withMetadata({ orientation: UNDONE_BY[orientation] ?? orientation })
+    .png()
+    .toBuffer();
+  const stored = await sharp(tagged).autoOrient().png().toBuffer();
+  return sharp(stored)
+    .withMetadata({ orientation })
+    .withExifMerge(GPS)
+    .jpeg({ quality: 98 })
+    .toBuffer();
+}
+
+const jpeg = (picture, options = {}) => picture.jpeg({ quality: 98, ...options }).toBuffer();
+const named = (files) =>
+  Promise.all(
+    Object.entries(files).map(async ([name, buffer]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: await buffer,
+    })),
+  );
+
+/** Every one of these shows as the quartered picture, 120 by 80. */
+export const goodFiles = () =>
+  named({
+    ...Object.fromEntries(
+      [1, 2, 3, 4, 5, 6, 7, 8].map((turn) => [`${turn}.jpg`, cameraJpeg(turn)]),
+    ),
+    'p3.jpg': jpeg(quarteredPicture().withIccProfile('p3')),
+    'p3.png': quarteredPicture().withIccProfile('p3').png().toBuffer(),
+    'PROGRESSIVE.JPEG': jpeg(quarteredPicture(), { progressive: true }),
+    'no extension': jpeg(quarteredPicture()),
+    '夕焼け 🌅 غروب.jpg': quarteredPicture().png().toBuffer(),
+    'deep.png': quarteredPicture().toColourspace('rgb16').png().toBuffer(),
+    'small.webp': quarteredPicture().webp({ lossless: true }).toBuffer(),
+    'still.gif': quarteredPicture().gif().toBuffer(),
+    'motion.jpg': jpeg(quarteredPicture()).then((photo) =>
+      Buffer.concat([photo, Buffer.alloc(999, 7)]),
+    ),
+  });
+
+export const transparentPng = () =>
+  sharp({ create: { width: 60, height: 80, channels: 4, background: '#00000000' } })
+    .png()
+    .toBuffer();
+
+/** A small file whose header claims an enormous size. */
+export async function oversizedPng(width, height) {
+  const png = await flatPicture('red', 8, 8).png().toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
+export async function cutOff(format) {
+  const whole = await patternPicture(200, 200).toFormat(format).toBuffer();
+  return whole.subarray(0, Math.floor(whole.length * 0.8));
+}
+
+export const badFiles = () =>
+  named({
+    'empty.jpg': Buffer.alloc(0),
+    'half.jpg': cutOff('jpeg'),
+    'notes.jpg': Buffer.from('A shopping list, not a photo.'),
+    'huge.png': oversizedPng(20_000, 13_000),
+  });
