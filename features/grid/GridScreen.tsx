@@ -1,13 +1,117 @@
-import { Header } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
+
 import { Screen } from '@/components/Screen';
+import { useDismiss } from '@/components/useDismiss';
+import { profileColors } from '@/constants/profileColors';
+import { ImportProgress } from '@/features/import/ImportProgress';
+import { gridOf } from '@/lib/plan/queries';
+import type { Profile } from '@/lib/plan/records';
+import { useActiveProfile } from '@/lib/storage/activeProfile';
+import { usePlan } from '@/lib/storage/planStore';
+
+import { MainHeader } from './bars/MainHeader';
+import { ColourToggle, PlanTools } from './bars/PlanTools';
+import { openPost } from './gridActions';
+import { EmptyGrid, NothingPosted } from './Invitations';
+import { LayoutChoices } from './layouts/LayoutChoices';
+import { LayoutHeader } from './layouts/LayoutHeader';
+import { type Mode, PLAN, plannedCountOf, postsShownIn, toggled } from './mode';
+import { ProfileHeader } from './preview/ProfileHeader';
+import { SelectionHeader } from './select/SelectionHeader';
+import { TileArea } from './tiles/TileArea';
 
 export function GridScreen() {
+  const profile = useActiveProfile();
+  return <Screen isTab>{profile && <ProfileGrid profile={profile} />}</Screen>;
+}
+
+function ProfileGrid({ profile }: { profile: Profile }) {
+  const grid = usePlan((plan) => gridOf(plan, profile.id));
+  const [mode, setMode] = useState<Mode>(PLAN);
+  const [showsColours, setShowsColours] = useState(false);
+  const [chosenDark] = useState<boolean>();
+  const isPhoneDark = useColorScheme() === 'dark';
+  const isDark = chosenDark ?? isPhoneDark;
+  const colors = profileColors[isDark ? 'dark' : 'light'];
+
+  const { name } = mode;
+  const isPreview = name === 'preview';
+  const planned = plannedCountOf(grid);
+  const next = grid[planned - 1];
+  const posts = useMemo(() => postsShownIn(mode, grid), [mode, grid]);
+  const selection = mode.name === 'select' ? grid.filter(({ id }) => mode.ids.has(id)) : [];
+  const look = useMemo(
+    () => ({
+      showsStatus: name === 'plan' || name === 'select',
+      showsColours: showsColours && name !== 'preview',
+    }),
+    [name, showsColours],
+  );
+
+  const backToPlan = () => setMode(PLAN);
+  useDismiss(useIsFocused() && name !== 'plan', backToPlan);
+
+  const pressTile = useCallback(
+    (id: string) => {
+      if (name === 'select') setMode((now) => toggled(now, id));
+      else if (name !== 'layout') openPost(id);
+    },
+    [name],
+  );
+
+  const colours = { showsColours, onColours: setShowsColours };
   return (
-    <Screen isTab>
-      <Header title="Grid" onBack={null}>
-        <IconButton icon="add" label="Add photos" testID="add-photos" onPress={() => undefined} />
-      </Header>
-    </Screen>
+    <>
+      {mode.name === 'select' ? (
+        <SelectionHeader ids={selection.map(({ id }) => id)} onDone={backToPlan} />
+      ) : mode.name === 'layout' ? (
+        <LayoutHeader trial={mode.trial} onDone={backToPlan}>
+          <ColourToggle {...colours} />
+        </LayoutHeader>
+      ) : (
+        <MainHeader
+          isPreview={isPreview}
+          onPreview={(isOn) => setMode(isOn ? { name: 'preview', hidden: 0 } : PLAN)}
+        >
+          {isPreview
+            ? null
+            : grid.length > 0 && (
+                <PlanTools canLayOut={planned > 1} onMode={setMode} {...colours} />
+              )}
+        </MainHeader>
+      )}
+
+      {grid.length === 0 && !isPreview ? (
+        <EmptyGrid />
+      ) : (
+        <TileArea
+          key={profile.id}
+          posts={posts}
+          look={look}
+          nextId={look.showsStatus ? next?.id : undefined}
+          selected={mode.name === 'select' ? mode.ids : undefined}
+          canMove={name !== 'layout'}
+          onPressTile={pressTile}
+          background={isPreview ? colors.page : undefined}
+          header={
+            isPreview ? (
+              <ProfileHeader profile={profile} postCount={posts.length} colors={colors} />
+            ) : undefined
+          }
+          footer={name === 'plan' && planned === grid.length ? <NothingPosted /> : undefined}
+        />
+      )}
+
+      <ImportProgress />
+      {mode.name === 'layout' && (
+        <LayoutChoices
+          grid={grid}
+          chosen={mode.trial?.layout}
+          onTrial={(trial) => setMode({ name: 'layout', trial })}
+        />
+      )}
+    </>
   );
 }

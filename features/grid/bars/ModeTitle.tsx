@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { Typography } from '@/components/Typography';
+
+export function ModeTitle({ children }: { children: string }) {
+  return (
+    <Typography
+      role="heading"
+      aria-live="polite"
+      variant="title"
+      color="title"
+      style={styles.title}
+    >
+      {children}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1, paddingLeft: 10 } });

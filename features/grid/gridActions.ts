@@ -1,0 +1,63 @@
+// What the Grid's controls do to the open profile, and what they say about it.
+import { type Href, router } from 'expo-router';
+
+import { showToast } from '@/components/Toast';
+import { countOf } from '@/components/wording';
+import { arrangePosts, moveBy, swapPosts } from '@/lib/plan/orderEdits';
+import { moveToProfile, setStatus } from '@/lib/plan/postEdits';
+import { gridOf } from '@/lib/plan/queries';
+import type { PostStatus, Profile } from '@/lib/plan/records';
+import { activeProfile } from '@/lib/storage/activeProfile';
+import { commit, currentPlan, redo, undo } from '@/lib/storage/planStore';
+
+import { revealTile } from './tiles/reveal';
+
+export const TO_TOP = -Infinity;
+
+/** The ways to move tiles without dragging. */
+export const MOVES = [
+  { label: 'To top', spoken: 'Move to the top', icon: 'arrow-up', steps: TO_TOP },
+  { label: 'Earlier', spoken: 'Move earlier', icon: 'arrow-back', steps: -1 },
+  { label: 'Later', spoken: 'Move later', icon: 'arrow-forward', steps: 1 },
+] as const;
+
+export const openPost = (id: string) => router.navigate(`/post?id=${id}` as Href);
+
+export function movePosts(ids: string[], steps: number) {
+  const profileId = activeProfile().id;
+  const before = currentPlan();
+  void commit('move', (plan) => moveBy(plan, profileId, ids, steps));
+  if (currentPlan() === before) return showToast('That is as far as it goes in its section');
+  const index = gridOf(currentPlan(), profileId).findIndex(({ id }) => id === ids[0]);
+  revealTile(ids[0]);
+  showToast(`Moved to position ${index + 1}`);
+}
+
+export const swap = (one: string, other: string) =>
+  commit('swap', (plan) => swapPosts(plan, activeProfile().id, one, other));
+
+export const keepLayout = (ids: string[]) =>
+  commit('layout', (plan) => arrangePosts(plan, activeProfile().id, ids));
+
+export function markPosts(ids: string[], status: PostStatus) {
+  const isPosted = status === 'posted';
+  void commit(isPosted ? 'mark posted' : 'move back to planned', (plan) =>
+    setStatus(plan, activeProfile().id, ids, status),
+  );
+  showToast(`${countOf(ids.length, 'post')} ${isPosted ? 'marked posted' : 'back in the plan'}`);
+}
+
+export function sendToProfile(ids: string[], { id, handle }: Profile) {
+  void commit(`move to @${handle}`, (plan) => moveToProfile(plan, ids, id));
+  showToast(`${countOf(ids.length, 'post')} moved to @${handle}`);
+}
+
+export function undoAndSay() {
+  const label = undo();
+  if (label) showToast(`Undone: ${label}`);
+}
+
+export function redoAndSay() {
+  const label = redo();
+  if (label) showToast(`Redone: ${label}`);
+}

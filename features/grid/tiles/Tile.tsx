@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { themed } from '@/components/theme';
+import { slidesOf } from '@/lib/plan/queries';
+import type { Post } from '@/lib/plan/records';
+
+import { useLift } from '../drag/lift';
+import { movePosts, MOVES } from '../gridActions';
+import { TILE_GAP } from './slots';
+import { TileFace, type TileLook } from './TileFace';
+
+interface Props {
+  post: Post;
+  position: number;
+  look: TileLook;
+  isNext: boolean;
+  /** Undefined unless tiles are being selected. */
+  isSelected: boolean | undefined;
+  canMove: boolean;
+  onPress: (id: string) => void;
+}
+
+const SPOKEN_CAPTION_LENGTH = 80;
+const ACTIONS = MOVES.map(({ spoken }) => ({ name: spoken, label: spoken }));
+
+function describe(post: Post, position: number, isNext: boolean) {
+  const slides = slidesOf(post).length;
+  return [
+    `Post ${position}`,
+    isNext ? 'next up' : post.status,
+    slides > 1 && `carousel of ${slides}`,
+    post.caption.slice(0, SPOKEN_CAPTION_LENGTH),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const Tile = memo(function Tile(props: Props) {
+  const { post, position, look, isNext, isSelected, canMove, onPress } = props;
+  const styles = useStyles();
+
+  function act({ nativeEvent }: AccessibilityActionEvent) {
+    const move = MOVES.find(({ spoken }) => spoken === nativeEvent.actionName);
+    if (move) movePosts([post.id], move.steps);
+  }
+
+  return (
+    <Tappable
+      testID={`tile-${post.id}`}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={describe(post, position, isNext)}
+      accessibilityActions={canMove ? ACTIONS : undefined}
+      onAccessibilityAction={act}
+      // A scroll that starts on a tile shouldn't dim it.
+      unstable_pressDelay={80}
+      style={styles.tile}
+      // A mouse's drop is also a click.
+      onPress={() => useLift.getState() ?? onPress(post.id)}
+    >
+      <TileFace post={post} look={look} isNext={isNext} />
+      {isSelected && <View style={styles.outline} />}
+      {isSelected !== undefined && (
+        <View style={[styles.tick, isSelected && styles.ticked]}>
+          {isSelected && <Icon name="checkmark" size={16} color="onAccent" />}
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    tile: { flex: 1, marginRight: TILE_GAP, marginBottom: TILE_GAP, outlineOffset: -3 },
+    outline: { position: 'absolute', inset: 0, borderWidth: 3, borderColor: colors.accent },
+    tick: {
+      position: 'absolute',
+      right: 8,
+      bottom: 8,
+      width: 24,
+      height: 24,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 12,
+      borderWidth: 1.5,
+      borderColor: colors.onCharcoal,
+      backgroundColor: colors.scrim,
+    },
+    ticked: { backgroundColor: colors.accent },
+  }),
+);

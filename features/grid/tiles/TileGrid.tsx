@@ -1,0 +1,136 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-reanimated';
+
+import { GRID_COLUMNS } from '@/constants/instagram';
+import type { Post } from '@/lib/plan/records';
+
+import { CellContext, GlidingCell } from '../drag/GlidingCell';
+import { abandonLift, type Hover, liftTile, useLift } from '../drag/lift';
+import { LiftedTile } from '../drag/LiftedTile';
+import { useDragGesture } from '../drag/useDragGesture';
+import { useReveal } from './reveal';
+import { cornerOf, type Point, slotSizeFor, TILE_GAP, within } from './slots';
+import { Tile } from './Tile';
+import { TileFace, type TileLook } from './TileFace';
+import { useBrowserInput } from './useBrowserInput';
+
+interface Props {
+  posts: readonly Post[];
+  width: number;
+  look: TileLook;
+  nextId?: string;
+  /** Given only while selecting. */
+  selected?: ReadonlySet<string>;
+  canMove: boolean;
+  onPressTile: (id: string) => void;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+const DRAW_DISTANCE = 300;
+// Holding the visible tiles in place would make every reorder jump.
+const FREE_POSITION = { disabled: true };
+const idOf = (post: Post) => post.id;
+
+/** The recycling list of tiles, and the drag that reorders it. */
+export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
+  const { look, nextId, selected, canMove, onPressTile } = tiles;
+  const size = useMemo(() => slotSizeFor(width), [width]);
+  const area = useRef<View>(null);
+  const list = useRef<FlashListRef<Post>>(null);
+  const scroller = useAnimatedRef<ScrollView>();
+  useLayoutEffect(
+    () => void scroller(list.current?.getNativeScrollRef() as ScrollView),
+    [scroller],
+  );
+  const scroll = useScrollOffset(scroller);
+  const hover = useSharedValue<Hover | null>(null);
+
+  const measure = useCallback(
+    () => ({
+      top: list.current?.getFirstItemOffset() ?? 0,
+      windowHeight: list.current?.getWindowSize().height ?? 0,
+    }),
+    [],
+  );
+
+  const onLift = useCallback(
+    (finger: Point, offset: number) =>
+      liftTile({ posts, selected, size, ...measure() }, finger, offset),
+    [posts, selected, size, measure],
+  );
+  const { gesture, finger } = useDragGesture({ isEnabled: canMove, scroll, onLift });
+  const lift = useLift();
+  const held = lift && !lift.landing ? lift : undefined;
+  useEffect(() => abandonLift, []);
+  useBrowserInput(area, posts, canMove);
+
+  useReveal(posts, (index) => {
+    if (held) return;
+    const { top, windowHeight } = measure();
+    const y = top + cornerOf(index, size).y;
+    const offset =
+      index < GRID_COLUMNS ? 0 : within(scroll.get(), y + size.height - windowHeight, y);
+    list.current?.scrollToOffset({ offset, animated: false });
+  });
+
+  const shown = held?.posts ?? posts;
+  const total = held ? held.posts.length + held.ids.length - 1 : posts.length;
+  const cells = useMemo(
+    () => ({ posts: shown, total, size, hover, held }),
+    [shown, total, size, hover, held],
+  );
+
+  const renderItem = useCallback<NonNullable<FlashListProps<Post>['renderItem']>>(
+    ({ item, index }) => (
+      <Tile
+        post={item}
+        position={index + 1}
+        look={look}
+        isNext={item.id === nextId}
+        isSelected={selected?.has(item.id)}
+        canMove={canMove}
+        onPress={onPressTile}
+      />
+    ),
+    [look, nextId, selected, canMove, onPressTile],
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y" enableContextMenu={false}>
+      <View ref={area} collapsable={false} style={styles.area}>
+        <CellContext value={cells}>
+          <FlashList
+            ref={list}
+            testID="grid"
+            data={shown}
+            // Without it, a tile that only changed place would keep its old spoken position.
+            extraData={shown}
+            numColumns={GRID_COLUMNS}
+            keyExtractor={idOf}
+            renderItem={renderItem}
+            CellRendererComponent={GlidingCell}
+            drawDistance={DRAW_DISTANCE}
+            maintainVisibleContentPosition={FREE_POSITION}
+            // A browser's scroll bar would take width from the tiles.
+            showsVerticalScrollIndicator={Platform.OS !== 'web'}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+          />
+        </CellContext>
+        {lift && (
+          <LiftedTile key={lift.serial} {...{ lift, finger, hover, scroll, scroller }}>
+            <TileFace post={lift.post} look={{ ...look, showsStatus: false }} />
+          </LiftedTile>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, marginRight: -TILE_GAP, overflow: 'hidden' },
+});
