@@ -108,7 +108,7 @@ test('a thumbnail is the middle 3:4, and is made again once the system clears it
     background: 'red',
   });
   const media = await imported(middle);
-  for (const _ of ['made with the import', 'made again']) {
+  for (let round = 0; round < 2; round++) {
     const { width, height, at } = await pixelsOf(await readThumbnail(media));
     expect([width, height]).toEqual([432, 576]);
     for (const x of [16, 415]) expect(at(x, 300)[2]).toBeCloseTo(0xcc, -1);
