@@ -3,16 +3,14 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 
+import { USAGE_SUMMARY } from './usageSummary';
 import { UsageSwitch } from './UsageSwitch';
 
 /** What the first screen says about usage events. Nothing is sent before the person moves on. */
 export function UsageDisclosure() {
   return (
     <View>
-      <UsageSwitch
-        testID="usage-toggle"
-        detail="Notes such as “app opened” or “carousel sliced”, with a random id and the time. Never your photos, captions or handles."
-      />
+      <UsageSwitch testID="usage-toggle" detail={USAGE_SUMMARY} />
       <Button
         compact
         kind="quiet"

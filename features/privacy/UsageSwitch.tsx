@@ -1,14 +1,14 @@
+import type { RowProps } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
 import { usageSetting } from '@/lib/backend/usageSetting';
 
-export function UsageSwitch({ testID, detail }: { testID?: string; detail: string }) {
+export function UsageSwitch(row: Pick<RowProps, 'testID' | 'icon' | 'detail'>) {
   return (
     <SwitchRow
-      testID={testID}
       label="Send usage events"
-      detail={detail}
       value={usageSetting.useValue()}
       onChange={usageSetting.set}
+      {...row}
     />
   );
 }

@@ -1,10 +1,48 @@
 import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { Icon } from '@/components/Icon';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { UsageSwitch } from '@/features/privacy/UsageSwitch';
+import { useIsPro } from '@/features/pro/entitlement';
+import { ProSection } from '@/features/pro/ProSection';
+import { SyncSection } from '@/features/sync/SyncSection';
+
+import { LinkRow } from './LinkRow';
 
 export function SettingsScreen() {
+  const isPro = useIsPro();
   return (
-    <Screen isTab>
+    <Screen isTab background="surface">
       <Header title="Settings" onBack={null} />
+      <ScreenBody>
+        <ProSection />
+        <Section title="Desktop">
+          <LinkRow
+            href="/desktop-dashboard"
+            testID="desktop-dashboard"
+            icon="desktop-outline"
+            label="Desktop dashboard"
+            detail={isPro ? 'Beta' : 'Beta, with Pro'}
+          >
+            {!isPro && <Icon name="lock-closed-outline" size={18} color="secondary" />}
+          </LinkRow>
+        </Section>
+        <SyncSection />
+        <Section title="Privacy">
+          <UsageSwitch
+            testID="usage-toggle"
+            icon="pulse-outline"
+            detail="Never photos, captions or handles"
+          />
+          <LinkRow
+            href="/usage-events"
+            icon="list-outline"
+            label="Usage events"
+            detail="See or delete what was sent"
+          />
+          <LinkRow href="/about" icon="shield-checkmark-outline" label="About and privacy" />
+        </Section>
+      </ScreenBody>
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import { describeError } from '@/components/dialogs';
+import { showToast } from '@/components/Toast';
+import { countOf } from '@/components/wording';
+import { singleFlight } from '@/lib/backend/singleFlight';
+import { collectInbox } from '@/lib/desktop/inbox';
+import { refreshPairings } from '@/lib/desktop/pairingCode';
+import { activePairings } from '@/lib/desktop/pairings';
+import { runUploads } from '@/lib/desktop/uploadQueue';
+
+/** Why the latest check failed. The next one follows by itself. */
+export const useCheckProblem = create<string | null>(() => null);
+
+const takeDelivery = singleFlight(async () => {
+  const counts = new Map<string, number>();
+  await collectInbox((handle) => {
+    if (handle === undefined) {
+      const onPress = () => router.navigate('/desktop-dashboard');
+      return showToast('A photo from your desktop wasn’t added', { label: 'See why', onPress });
+    }
+    const count = (counts.get(handle) ?? 0) + 1;
+    counts.set(handle, count);
+    showToast(`${countOf(count, 'photo')} from your desktop added to ${handle}`);
+    runUploads();
+  });
+});
+
+/** Learns which desktops are paired, sends what changed and collects their photos. */
+export async function checkDesktops() {
+  runUploads();
+  try {
+    await refreshPairings();
+    if (activePairings().length > 0) await takeDelivery();
+    useCheckProblem.setState(null, true);
+  } catch (error) {
+    useCheckProblem.setState(describeError(error), true);
+  }
+}
