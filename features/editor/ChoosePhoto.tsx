@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
@@ -8,27 +8,41 @@ import { RADIUS } from '@/constants/theme';
 
 /** Stands in the picture's place until there is a photo. */
 export function ChoosePhoto({ label, onPress }: { label: string; onPress: () => unknown }) {
+  const styles = useStyles();
   return (
-    <Tappable testID="choose-photo" style={useStyles().area} onPress={onPress}>
-      <Icon name="image-outline" size={32} color="accent" />
-      <Typography variant="heading" color="accent" centered>
-        {label}
-      </Typography>
+    <Tappable testID="choose-photo" style={styles.area} onPress={onPress}>
+      <View style={styles.mat}>
+        <View style={styles.window}>
+          <Icon name="image-outline" size={32} color="accent" />
+          <Typography variant="heading" color="accent" centered>
+            {label}
+          </Typography>
+        </View>
+      </View>
     </Tappable>
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    area: {
+    area: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 12 },
+    mat: {
+      flexShrink: 1,
+      width: 264,
+      height: 330,
+      padding: 20,
+      borderRadius: RADIUS,
+      backgroundColor: colors.surface,
+    },
+    window: {
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 8,
-      margin: 20,
-      marginBottom: 6,
-      borderRadius: RADIUS,
-      backgroundColor: colors.surface,
+      borderRadius: 4,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.rule,
     },
   }),
 );

@@ -2,24 +2,40 @@ import { type ReactNode, useRef } from 'react';
 import { type HostInstance, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAGE_PADDING } from '@/constants/theme';
+import { clamp } from '@/lib/picture/geometry';
 
 const MARGIN = 12;
+/** For the field's error. */
+const ROOM_BELOW = 44;
 
-/** The scrolling controls. When the keyboard shrinks them, the field being typed in stays in view. */
+/** The scrolling controls. The field being typed in stays in view, above the keyboard. */
 export function Controls({ children }: { children: ReactNode }) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<Partial<HostInstance>>(undefined);
+  const view = useRef({ top: 0, height: 0 });
 
   function revealFocused() {
     if (!content.current) return;
-    focused.current?.measureLayout?.(content.current, (_x, y) =>
-      scroller.current?.scrollTo({ y: Math.max(0, y - MARGIN) }),
-    );
+    focused.current?.measureLayout?.(content.current, (_x, y, _width, fieldHeight) => {
+      const { top, height } = view.current;
+      const next = clamp(top, y + fieldHeight + ROOM_BELOW - height, Math.max(0, y - MARGIN));
+      if (next !== top) scroller.current?.scrollTo({ y: next, animated: false });
+    });
   }
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={revealFocused}>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+      onContentSizeChange={revealFocused}
+      onLayout={({ nativeEvent }) => {
+        view.current.height = nativeEvent.layout.height;
+        revealFocused();
+      }}
+    >
       <View
         ref={content}
         style={styles.content}

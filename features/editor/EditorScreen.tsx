@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { tell } from '@/components/dialogs';
 import { Header } from '@/components/Header';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { themed } from '@/components/theme';
@@ -63,16 +64,18 @@ export function EditorScreen<Value>(props: Props<Value>) {
       </Header>
       <View style={styles.picture}>
         {picture}
-        <Typography
-          role={notice ? 'alert' : undefined}
-          variant="note"
-          color={notice ? 'danger' : 'secondary'}
-          centered
-          maxFontSizeMultiplier={1.3}
-          style={styles.note}
-        >
-          {notice ?? hint}
-        </Typography>
+        <View role={notice ? 'alert' : undefined} style={styles.note}>
+          {!!notice && <Icon name="warning" size={16} color="danger" />}
+          <Typography
+            variant="note"
+            color={notice ? 'ink' : 'secondary'}
+            centered
+            maxFontSizeMultiplier={1.3}
+            style={styles.words}
+          >
+            {notice ?? hint}
+          </Typography>
+        </View>
       </View>
       <View style={styles.toolbar}>
         <IconButton
@@ -104,7 +107,16 @@ export function EditorScreen<Value>(props: Props<Value>) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     picture: { flex: 6, marginTop: 4, backgroundColor: colors.stone },
-    note: { minHeight: 24, paddingHorizontal: 8, paddingBottom: 6 },
+    note: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+      minHeight: 24,
+      paddingHorizontal: 8,
+      paddingBottom: 6,
+    },
+    words: { flexShrink: 1 },
     toolbar: {
       flexDirection: 'row',
       paddingHorizontal: 6,

@@ -32,7 +32,7 @@ export function TileGuideToggle() {
   }
   return (
     <IconButton
-      icon="scan-outline"
+      icon="grid-outline"
       label="Profile tile guide"
       role="switch"
       aria-checked={isOn}

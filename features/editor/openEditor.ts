@@ -43,8 +43,10 @@ export interface Editor<Value> {
   isOrphan: boolean;
   hasChanges: () => boolean;
   isClosed: () => boolean;
-  /** Restores and keeps the stored draft, until the function that it returns is called. */
+  /** Stores each change, until the function that it returns is called. */
   start: () => () => void;
+  /** On coming into view: a second copy of the screen may have left a newer draft. */
+  resume: () => void;
   save: () => Promise<void>;
   close: (draft: 'keep' | 'discard') => void;
   /** Opens another editor on one slide, or a new one. Resolves to what that editor saved. */
@@ -78,15 +80,26 @@ export function openEditor<Value>(
 
   const initial = kind.open({ parts, ratio: request?.ratio });
   const draft = createDraft(initial);
-  const stored = findDraft(home, slide);
-  const restored = stored && kind.schema.safeParse(stored.value);
-  if (restored?.success) draft.change(() => restored.data);
-
   /** Whatever has named a file during this visit. */
   const held = request?.held ?? [];
-  held.push(stored);
   const hasChanges = () => !isSame(draft.get(), initial);
   let state: 'open' | 'saving' | 'closed' = 'open';
+  /** What the person began from. The post's photos that it lacks would be dropped unseen. */
+  let basis = initial;
+
+  /** Takes up the stored draft, and returns what to say about it. */
+  function restore() {
+    const stored = findDraft(home, slide);
+    if (!stored || stored.value === draft.get()) return undefined;
+    held.push(stored);
+    const { success, data } = kind.schema.safeParse(stored.value);
+    if (!success) return 'Your earlier draft couldn’t be read.';
+    if (isSame(data, draft.get())) return undefined;
+    if (post && post.updatedAt > stored.savedAt) basis = data;
+    draft.change(() => data);
+    return 'Draft restored. Undo starts afresh.';
+  }
+  let news = restore();
 
   function keepDraft() {
     if (state === 'closed') return;
@@ -106,7 +119,7 @@ export function openEditor<Value>(
   async function renderAndStore() {
     draft.settle();
     const pieces = await kind.compose(draft.get(), parts);
-    if (!pieces || !(await agreesToDrop(parts, [initial, pieces]))) return;
+    if (!pieces || !(await agreesToDrop(parts, [basis, pieces]))) return;
     const posts = await renderPosts(pieces, (part) => held.push(part));
     if (!posts) return;
     // The post and the end of its draft share one write, so a crash leaves exactly one of them.
@@ -126,10 +139,11 @@ export function openEditor<Value>(
     hasChanges,
     isClosed: () => state === 'closed',
     close,
-    start() {
-      if (restored?.success === false) showToast('Your earlier draft couldn’t be read.');
-      else if (restored && hasChanges()) showToast('Draft restored. Undo starts afresh.');
-      return draft.onSettled(keepDraft);
+    start: () => draft.onSettled(keepDraft),
+    resume() {
+      news ??= restore();
+      if (news) showToast(news);
+      news = undefined;
     },
     async save() {
       if (state !== 'open') return;

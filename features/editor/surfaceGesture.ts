@@ -1,15 +1,13 @@
-// What fingers do to a picture. They run on the JavaScript thread, where the painter draws.
-import { Gesture } from 'react-native-gesture-handler';
-
+// What fingers and a wheel do to a picture. Apart from the recognisers in PhotoSurface, whose
+// callbacks the worklet compiler copies along with every variable that they use.
 import { panBy, photoBoxes, type Point, type Rect, sizeOf, zoomAt } from '@/lib/picture/geometry';
 import type { Composition, PlacedPhoto } from '@/lib/plan/composition';
 
 import type { Draft } from './draft';
 import { editPhotoAt, recentred } from './photoEdits';
 
-const HOLD_MS = 350;
 /** How far a finger may stray, in points, and still be resting. */
-const SLOP = 6;
+export const SLOP = 6;
 
 /** Something other than a photo that follows the finger. Lengths are export pixels. */
 export interface Drag {
@@ -35,9 +33,25 @@ export function boxIndexAt(composition: Composition, point: Point) {
   return boxes.length === 1 ? 0 : boxes.findIndex((box) => contains(box, point));
 }
 
+interface Touch {
+  origin: Point;
+  /** Where the fingers' middle last was, and how far they were from it. */
+  centre: Point;
+  spread: number;
+  fingers: number;
+  isMoving?: boolean;
+  drag?: Drag;
+}
+
 // One picture is touched at a time. Kept here, since a render in mid-touch builds the gesture anew.
-let touch: { run: string; origin: Point; drag?: Drag; isMoving?: boolean } | undefined;
-let touchCount = 0;
+let touch: Touch | undefined;
+
+function poseOf(points: Point[]) {
+  const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
+  const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
+  const spread = mean(points.map(({ x, y }) => Math.hypot(x - centre.x, y - centre.y)));
+  return { centre, spread, fingers: points.length };
+}
 
 export function surfaceGesture<Picture extends Composition>(
   picture: Draft<Picture>,
@@ -53,73 +67,56 @@ export function surfaceGesture<Picture extends Composition>(
     if (box) picture.preview(editPhotoAt(index, (photo) => edit(photo, box)));
   }
 
-  function settleAt(point: Point, run?: string) {
-    picture.settle(run);
+  function settleAt(point: Point) {
+    picture.settle();
     onMoved?.(boxIndexAt(picture.get(), point));
   }
 
-  const pan = Gesture.Pan()
-    .withTestId('pan')
-    .runOnJS(true)
-    .minDistance(SLOP)
-    .averageTouches(true)
-    .onBegin((event) => (touch = { run: `touch${touchCount++}`, origin: inPicture(event) }))
-    .onStart(() => {
-      if (!touch || touch.isMoving) return;
+  function land(points: Point[]) {
+    const pose = poseOf(points);
+    // Two fingers mean the cell between them, which may be too small to hold either.
+    const isUnderWay = points.length > 1 && (touch?.isMoving || touch?.drag);
+    touch = touch && isUnderWay ? { ...touch, ...pose } : { ...pose, origin: pose.centre };
+  }
+
+  function move(points: Point[]) {
+    if (!touch || points.length === 0) return;
+    const pose = poseOf(points);
+    if (pose.fingers !== touch.fingers) return void Object.assign(touch, pose);
+    const dx = pose.centre.x - touch.centre.x;
+    const dy = pose.centre.y - touch.centre.y;
+    if (!touch.isMoving && pose.fingers === 1) {
+      if (Math.hypot(dx, dy) < SLOP * scale()) return;
       touch.drag ??= grab?.(touch.origin);
-      touch.isMoving = true;
-    })
-    .onChange(({ changeX, changeY }) => {
-      const { x, y } = inPicture({ x: changeX, y: changeY });
-      if (touch?.drag) touch.drag.move(x, y);
-      else if (touch) editAt(touch.origin, (photo, box) => panBy(photo, box, x, y));
-    })
-    .onFinalize(() => {
-      if (touch?.drag) touch.drag.end();
-      else if (touch?.isMoving) settleAt(touch.origin, touch.run);
-      if (touch) touch.drag = undefined;
-    });
+    }
+    const factor = pose.spread && touch.spread ? pose.spread / touch.spread : 1;
+    Object.assign(touch, pose, { isMoving: true });
+    if (touch.drag) return touch.drag.move(dx, dy);
+    editAt(touch.origin, (photo, box) =>
+      zoomAt(panBy(photo, box, dx, dy), box, factor, pose.centre),
+    );
+  }
 
-  const pinch = Gesture.Pinch()
-    .withTestId('pinch')
-    .runOnJS(true)
-    .onStart(({ focalX, focalY }) => {
-      if (!touch) return;
-      // Two fingers mean the cell between them, which may be too small to hold either.
-      if (!touch.isMoving) touch.origin = inPicture({ x: focalX, y: focalY });
-      touch.isMoving = true;
-    })
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      if (!touch || touch.drag) return;
-      const focal = inPicture({ x: focalX, y: focalY });
-      editAt(touch.origin, (photo, box) => zoomAt(photo, box, scaleChange, focal));
-    })
-    .onEnd(() => touch && !touch.drag && settleAt(touch.origin, touch.run));
-
-  const longPress = Gesture.LongPress()
-    .withTestId('hold')
-    .runOnJS(true)
-    .minDuration(HOLD_MS)
-    .maxDistance(SLOP)
-    .enabled(hold !== undefined)
-    .onStart(() => {
-      if (touch && !touch.isMoving) touch.drag = grab?.(touch.origin) ?? hold?.(touch.origin);
-    });
-
-  const doubleTap = Gesture.Tap()
-    .withTestId('double-tap')
-    .runOnJS(true)
-    .numberOfTaps(2)
-    .maxDelay(300)
-    .maxDistance(3 * SLOP)
-    .onStart((event) => {
-      if (grab?.(inPicture(event))) return;
-      editAt(inPicture(event), recentred);
-      settleAt(inPicture(event));
-    });
+  function lift() {
+    const ended = touch;
+    touch = undefined;
+    if (ended?.drag) ended.drag.end();
+    else if (ended?.isMoving) settleAt(ended.origin);
+  }
 
   return {
-    gesture: Gesture.Simultaneous(pan, pinch, longPress, doubleTap),
+    land: (points: Point[]) => land(points.map(inPicture)),
+    move: (points: Point[]) => move(points.map(inPicture)),
+    lift,
+    hold() {
+      if (touch?.fingers !== 1 || touch.isMoving) return;
+      touch.drag = grab?.(touch.origin) ?? hold?.(touch.origin);
+    },
+    doubleTap(at: Point) {
+      if (grab?.(inPicture(at))) return;
+      editAt(inPicture(at), recentred);
+      settleAt(inPicture(at));
+    },
     wheel: {
       zoom: (factor: number, at: Point) =>
         editAt(inPicture(at), (photo, box) => zoomAt(photo, box, factor, inPicture(at))),

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
@@ -28,6 +28,10 @@ export function useEditor<Value>(kind: EditorKind<Value>) {
   const isAsking = useRef(false);
 
   useEffect(() => editor.start(), [editor]);
+  useFocusEffect(editor.resume);
+
+  // From iOS 26 a swipe anywhere goes back, which would fight with panning and sliders.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   useEffect(
     () =>

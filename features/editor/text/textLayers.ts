@@ -21,7 +21,7 @@ const BLANK = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 export const isBlank = (text: string) => BLANK.test(text);
 
 export function textProblem(text: string) {
-  if (isBlank(text)) return 'Text can’t be empty. Type something, or delete this text.';
+  if (isBlank(text)) return 'Text can’t be empty. Type something, or delete it on the Text tab.';
   if (text.length > MAX_TEXT_LENGTH) return `Text has at most ${MAX_TEXT_LENGTH} characters.`;
   return undefined;
 }
