@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { FieldError, InputBox } from '@/components/Field';
@@ -14,17 +14,21 @@ import { commit } from '@/lib/storage/planStore';
 import { CaptionIdeas } from './CaptionIdeas';
 import { reviewCaption, withIdea } from './captionText';
 
+interface Props extends Pick<TextInputProps, 'onFocus' | 'onBlur'> {
+  post: Post;
+}
+
 /** A post's caption, saved as it is typed. */
-export function CaptionEditor({ post: { id, caption } }: { post: Post }) {
+export function CaptionEditor({ post: { id, caption }, ...focusHandlers }: Props) {
   const [areIdeasOpen, setAreIdeasOpen] = useState(false);
   const { count, problem, hint } = reviewCaption(caption);
 
   const type = (text: string) =>
-    void commit('Edit caption', (plan) => updatePost(plan, id, { caption: text }), `caption ${id}`);
+    void commit('edit caption', (plan) => updatePost(plan, id, { caption: text }), `caption ${id}`);
 
   function insert(idea: string) {
     setAreIdeasOpen(false);
-    return commit('Add caption idea', (plan) =>
+    return commit('add caption idea', (plan) =>
       updatePost(plan, id, { caption: withIdea(caption, idea) }),
     );
   }
@@ -52,6 +56,7 @@ export function CaptionEditor({ post: { id, caption } }: { post: Post }) {
         value={caption}
         onChangeText={type}
         style={styles.input}
+        {...focusHandlers}
       />
       <FieldError message={problem} />
       {!!hint && (

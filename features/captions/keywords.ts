@@ -18,7 +18,7 @@ export function readKeywords(typed: string): { keywords: string[]; problem?: str
     .replace(INVISIBLE, '')
     .replace(HASHTAG, (_, tag: string) => `\n${wordsOfTag(tag)}\n`)
     .split(SEPARATOR)
-    .map((phrase) => phrase.replace(/\s+/g, ' ').replace(WRAPPING, ''))
+    .map((phrase) => phrase.replace(/[\s\p{Cc}]+/gu, ' ').replace(WRAPPING, ''))
     .filter(Boolean);
   const folded = phrases.map((phrase) => phrase.toLowerCase());
   const keywords = phrases.filter((phrase, at) => folded.indexOf(phrase.toLowerCase()) === at);

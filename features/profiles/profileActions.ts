@@ -26,7 +26,7 @@ export function createProfile(fields: ProfileFields) {
 }
 
 export const saveProfile = (id: string, fields: ProfileFields) =>
-  commit('Rename profile', (plan) => renameProfile(plan, id, fields));
+  commit('rename profile', (plan) => renameProfile(plan, id, fields));
 
 export const confirmDeletion = ({ id, handle }: Profile) =>
   askToConfirm({

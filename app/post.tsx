@@ -1,0 +1,2 @@
+export { PostScreen as default } from '@/features/post/PostScreen';
+export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

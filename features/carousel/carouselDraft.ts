@@ -1,0 +1,100 @@
+// What the carousel editor edits. Nothing is rendered until Save, and then only what changed.
+import { z } from 'zod';
+
+import { SLIDE_HEIGHTS } from '@/constants/instagram';
+import { isSame } from '@/features/editor/draft';
+import { newId } from '@/lib/device/crypto';
+import { sizeOf } from '@/lib/picture/geometry';
+import {
+  type Composition,
+  compositionSchema,
+  type Part,
+  partSchema,
+  type Ratio,
+  ratioSchema,
+} from '@/lib/plan/composition';
+
+/** `part` is the item as it was last rendered, and `cropped` its composition if that has changed. */
+const itemSchema = z.object({
+  key: z.string(),
+  part: partSchema,
+  cropped: compositionSchema.optional(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+export const carouselSchema = z.object({ ratio: ratioSchema, items: z.array(itemSchema) });
+export type Carousel = z.infer<typeof carouselSchema>;
+
+const itemsOf = (parts: readonly Part[]): Item[] => parts.map((part) => ({ key: newId(), part }));
+
+/** As on Instagram, the first slide sets the ratio. A plain photo takes the nearest to its shape. */
+function ratioFor(first: Part | undefined): Ratio {
+  if (!first) return '4:5';
+  const { height } = sizeOf(first.composition);
+  const distance = (ratio: Ratio) => Math.abs(SLIDE_HEIGHTS[ratio] - height);
+  return ratioSchema.options.reduce((best, ratio) =>
+    distance(ratio) < distance(best) ? ratio : best,
+  );
+}
+
+export const carouselOf = (parts: readonly Part[]): Carousel => ({
+  ratio: ratioFor(parts[0]),
+  items: itemsOf(parts),
+});
+
+export const slideCountOf = (items: readonly Item[]) =>
+  items.reduce((count, { part }) => count + part.slides.length, 0);
+
+export const compositionOf = ({ part, cropped }: Item, ratio: Ratio): Composition => ({
+  ...(cropped ?? part.composition),
+  ratio,
+});
+
+/** The item's slides if they still show it, otherwise the composition to render. */
+export const toSave = (item: Item, ratio: Ratio): Part | Composition =>
+  !item.cropped && item.part.composition.ratio === ratio ? item.part : compositionOf(item, ratio);
+
+/** The first photos of an empty carousel set its ratio. */
+export const addParts = (carousel: Carousel, parts: readonly Part[]): Carousel =>
+  carousel.items.length === 0
+    ? carouselOf(parts)
+    : { ...carousel, items: [...carousel.items, ...itemsOf(parts)] };
+
+/** The first part takes over the item's key, so it stays selected. */
+export const replaceItem = (carousel: Carousel, key: string, parts: readonly Part[]): Carousel => ({
+  ...carousel,
+  items: carousel.items.flatMap((item) =>
+    item.key === key ? itemsOf(parts).map((made, at) => (at ? made : { ...made, key })) : item,
+  ),
+});
+
+export const removeItem = (carousel: Carousel, key: string): Carousel => ({
+  ...carousel,
+  items: carousel.items.filter((item) => item.key !== key),
+});
+
+/** A gesture that ends where it began leaves the item as it was, with nothing to render. */
+export const cropItem = (carousel: Carousel, key: string, cropped: Composition): Carousel => ({
+  ...carousel,
+  items: carousel.items.map((item) => {
+    if (item.key !== key) return item;
+    const untouched = { key, part: item.part };
+    return isSame(cropped, compositionOf(untouched, carousel.ratio))
+      ? untouched
+      : { ...untouched, cropped };
+  }),
+});
+
+export function moveItem(carousel: Carousel, key: string, to: number): Carousel {
+  const moving = carousel.items.find((item) => item.key === key);
+  if (!moving || carousel.items[to] === moving || !carousel.items[to]) return carousel;
+  const { items } = removeItem(carousel, key);
+  return { ...carousel, items: [...items.slice(0, to), moving, ...items.slice(to)] };
+}
+
+/** The slides that an item makes, counted from 1: "3", or "3–5" for a panorama. */
+export function slideNumbersOf(items: readonly Item[], index: number) {
+  const first = slideCountOf(items.slice(0, index)) + 1;
+  const last = slideCountOf(items.slice(0, index + 1));
+  return last > first ? `${first}–${last}` : `${first}`;
+}

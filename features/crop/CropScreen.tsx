@@ -1,0 +1,100 @@
+import { useMemo, useState } from 'react';
+
+import { ChipChoice } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { Typography } from '@/components/Typography';
+import { ChoosePhoto } from '@/features/editor/ChoosePhoto';
+import { ColorField } from '@/features/editor/ColorField';
+import { bind, focusOn, useSettled } from '@/features/editor/draft';
+import { EditorScreen } from '@/features/editor/EditorScreen';
+import type { Editor } from '@/features/editor/openEditor';
+import { editPhotoAt } from '@/features/editor/photoEdits';
+import { PhotoTools } from '@/features/editor/PhotoTools';
+import { useEditor } from '@/features/editor/useEditor';
+import { choosePhotos } from '@/features/import/choosePhotos';
+import { sizeOf } from '@/lib/picture/geometry';
+import { centred, type PhotoComposition, ratioSchema, WHITE } from '@/lib/plan/composition';
+
+import { cropKind } from './cropKind';
+import { CropStage, softnessNotice } from './CropStage';
+
+type CropEditor = Editor<PhotoComposition | null>;
+
+const TITLE = 'Crop';
+
+const SHAPES = (['original', ...ratioSchema.options] as const).map((value) => ({
+  value,
+  label: value === 'original' ? 'Original' : value,
+  testID: `ratio-${value}`,
+}));
+
+async function choosePhoto({ draft }: CropEditor) {
+  const [media] = await choosePhotos(1);
+  if (!media) return;
+  draft.change((crop) => ({
+    ...(crop ?? { layout: 'photo', ratio: 'original', bgColor: WHITE }),
+    photo: centred(media, crop?.photo.fit),
+  }));
+}
+
+export function CropScreen() {
+  const editor = useEditor(cropKind);
+  const crop = useSettled(editor.draft);
+  if (crop) return <Cropper editor={editor} opened={crop} />;
+  return (
+    <EditorScreen
+      editor={editor}
+      title={TITLE}
+      picture={<ChoosePhoto label="Choose a photo" onPress={() => choosePhoto(editor)} />}
+    />
+  );
+}
+
+function Cropper({ editor, opened }: { editor: CropEditor; opened: PhotoComposition }) {
+  // Undo can take the photo away a moment before this goes.
+  const [standIn] = useState(opened);
+  const picture = useMemo(
+    () =>
+      focusOn(
+        editor.draft,
+        (crop) => crop ?? standIn,
+        (_, crop) => crop,
+      ),
+    [editor, standIn],
+  );
+  const crop = useSettled(picture);
+  const { width, height } = sizeOf(crop);
+
+  return (
+    <EditorScreen
+      editor={editor}
+      title={TITLE}
+      picture={<CropStage picture={picture} isCover />}
+      notice={softnessNotice(crop)}
+      hint="Drag or pinch the photo. Double-tap to reset."
+      tools={
+        <>
+          <IconButton
+            icon="image-outline"
+            label="Replace photo"
+            testID="choose-photo"
+            onPress={() => choosePhoto(editor)}
+          />
+          <PhotoTools
+            canFit
+            photo={crop.photo}
+            onChange={(edit) => picture.change(editPhotoAt(0, edit))}
+          />
+        </>
+      }
+    >
+      <ChipChoice label="Shape" options={SHAPES} {...bind(picture, 'ratio')} />
+      <Typography variant="note" color="secondary">
+        Saves at {width} × {height} px. The whole photo is kept, so you can crop it again.
+      </Typography>
+      {crop.photo.fit === 'fit' && (
+        <ColorField label="Background" photos={[crop.photo.media]} {...bind(picture, 'bgColor')} />
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { Row } from '@/components/Row';
+import { countOf } from '@/components/wording';
+import { returnToGrid } from '@/features/navigation/returnToGrid';
+import { piecesOf } from '@/lib/plan/carouselEdits';
+import type { Post } from '@/lib/plan/records';
+
+import { ChangeType } from './ChangeType';
+import { deleteWithUndo, duplicatePost, splitWithUndo } from './postActions';
+
+/** The actions that are used now and then. Each shows its result on the Grid. */
+export function PostMenu({ post, onDelete }: { post: Post; onDelete: () => void }) {
+  const pieceCount = piecesOf(post).length;
+
+  const thenLeave = (action: () => unknown) => () => {
+    const done = action();
+    returnToGrid();
+    return done;
+  };
+
+  return (
+    <View>
+      <ChangeType post={post} />
+      {pieceCount > 1 && (
+        <Row
+          icon="git-branch-outline"
+          label={`Split into ${countOf(pieceCount, 'post')}`}
+          testID="split-post"
+          onPress={thenLeave(() => splitWithUndo(post))}
+        />
+      )}
+      <Row
+        icon="duplicate-outline"
+        label="Duplicate"
+        testID="duplicate-post"
+        onPress={thenLeave(() => duplicatePost(post))}
+      />
+      <Row
+        danger
+        icon="trash-outline"
+        label="Delete"
+        testID="delete-post"
+        onPress={thenLeave(() => {
+          onDelete();
+          return deleteWithUndo([post.id]);
+        })}
+      />
+    </View>
+  );
+}

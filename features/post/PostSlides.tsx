@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MediaImage } from '@/features/import/MediaImage';
+import { relinkPhoto } from '@/features/import/relink';
+import { sizeOf } from '@/lib/picture/geometry';
+import { SLIDE_WIDTH } from '@/constants/instagram';
+import { slidesOf } from '@/lib/plan/queries';
+import type { Post } from '@/lib/plan/records';
+
+import { SlidePager } from './SlidePager';
+
+/** Leaves the start of the caption in view. */
+const SHARE_OF_WINDOW = 0.52;
+
+/** A post's slides in the shape that they are saved in. */
+export function PostSlides({ post }: { post: Post }) {
+  const window = useWindowDimensions();
+  const [room, setRoom] = useState(Math.min(window.width, 430) - 40);
+  const aspect = SLIDE_WIDTH / sizeOf(post.parts[0].composition).height;
+  const width = Math.floor(Math.min(room, window.height * SHARE_OF_WINDOW * aspect));
+  return (
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}>
+      <SlidePager
+        pages={slidesOf(post)}
+        width={width}
+        height={Math.round(width / aspect)}
+        renderPage={(media) => (
+          <MediaImage
+            media={media}
+            size="full"
+            contentFit="cover"
+            style={styles.slide}
+            onRelink={() => relinkPhoto(post.id, media)}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slide: { flex: 1 } });

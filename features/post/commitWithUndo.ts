@@ -1,0 +1,20 @@
+import { hideToast, showToast } from '@/components/Toast';
+import type { Change, Plan } from '@/lib/plan/plan';
+import { commit, undo, usePlanStore } from '@/lib/storage/planStore';
+
+const latestStep = () => usePlanStore.getState().past.at(-1);
+
+/** Makes an edit, and offers to undo it for as long as it is the latest. */
+export function commitWithUndo(label: string, message: string, edit: (plan: Plan) => Change[]) {
+  const before = latestStep();
+  const saved = commit(label, edit);
+  const step = latestStep();
+  if (step === before) return saved;
+  showToast(message, { label: 'Undo', onPress: undo });
+  const stopWatching = usePlanStore.subscribe(() => {
+    if (latestStep() === step) return;
+    stopWatching();
+    hideToast();
+  });
+  return saved;
+}

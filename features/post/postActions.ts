@@ -1,0 +1,103 @@
+import dayjs from 'dayjs';
+
+import { ask } from '@/components/dialogs';
+import { runJob } from '@/components/JobDialog';
+import { showToast } from '@/components/Toast';
+import { countOf } from '@/components/wording';
+import { reviewCaption } from '@/features/captions/captionText';
+import { saveToPhotos } from '@/features/import/saveToPhotos';
+import { copyText } from '@/lib/device/clipboard';
+import { newId } from '@/lib/device/crypto';
+import { slideFile } from '@/lib/picture/render';
+import { piecesOf, splitPost } from '@/lib/plan/carouselEdits';
+import { addPosts, deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
+import { slidesOf } from '@/lib/plan/queries';
+import type { Post, PostStatus } from '@/lib/plan/records';
+import { newPost } from '@/lib/storage/newPost';
+import { commit } from '@/lib/storage/planStore';
+
+import { commitWithUndo } from './commitWithUndo';
+
+/** Every file is made before the first is added, so a missing photo adds nothing to the library. */
+async function addSlidesToPhotos(post: Post) {
+  const slides = slidesOf(post);
+  const stem = `feed-planner-${dayjs().format('YYYYMMDD-HHmmss')}`;
+  const saved = await runJob('Saving to Photos', async ({ signal, onProgress }) => {
+    const files = [];
+    for (const [index, slide] of slides.entries()) {
+      if (signal.aborted) return false;
+      const { bytes, format } = await slideFile(slide);
+      files.push({ name: `${stem}-${String(index + 1).padStart(2, '0')}.${format}`, bytes });
+      onProgress(files.length / slides.length / 2);
+    }
+    return saveToPhotos(files, { signal, onProgress: (added) => onProgress((1 + added) / 2) });
+  });
+  return saved === true;
+}
+
+function savedWords(post: Post) {
+  const { length } = slidesOf(post);
+  return length === 1 ? 'Saved to Photos' : `${length} slides saved to Photos`;
+}
+
+/** Resolves to whether every slide was saved. */
+export async function saveSlides(post: Post) {
+  const isSaved = await addSlidesToPhotos(post);
+  if (isSaved) showToast(savedWords(post));
+  return isSaved;
+}
+
+/** Resolves to what the person should know about the caption. */
+async function copyForPosting(caption: string) {
+  if (caption.trim() === '') return 'This post has no caption.';
+  const { problem, hint } = reviewCaption(caption);
+  return copyText(caption).then(
+    () => ['The caption is copied.', problem, hint].filter(Boolean).join(' '),
+    () => 'The caption couldn’t be copied. Open the post to copy it.',
+  );
+}
+
+/** Readies a post for the person to publish. The app itself never posts. */
+export async function publishPost(post: Post) {
+  // A browser lets the clipboard be written only straight after a tap.
+  const copied = copyForPosting(post.caption);
+  if (!(await addSlidesToPhotos(post))) return;
+  const isPosted = await ask({
+    title: savedWords(post),
+    message: `${await copied} Post it in Instagram, then mark it here.`,
+    choices: [
+      { label: 'Mark posted', value: true },
+      { label: 'Not yet', value: false, kind: 'quiet' },
+    ],
+  });
+  if (isPosted) await changeStatus(post, 'posted');
+}
+
+export const changeStatus = ({ id, profileId }: Post, status: PostStatus) =>
+  commitWithUndo(`mark ${status}`, `Marked ${status}`, (plan) =>
+    setStatus(plan, profileId, [id], status),
+  );
+
+export const writeNote = (id: string, note: string) =>
+  commit(
+    'edit note',
+    (plan) => updatePost(plan, id, { scheduledNote: note || undefined }),
+    `note ${id}`,
+  );
+
+export const duplicatePost = ({ profileId, parts, caption, scheduledNote }: Post) =>
+  commitWithUndo('duplicate', 'Copy added at the top', (plan) =>
+    addPosts(plan, [newPost({ profileId, parts, caption, scheduledNote })]),
+  );
+
+export const splitWithUndo = (post: Post) =>
+  commitWithUndo('split carousel', `Split into ${countOf(piecesOf(post).length, 'post')}`, (plan) =>
+    splitPost(plan, post, newId, Date.now()),
+  );
+
+export const deleteWithUndo = (ids: readonly string[]) =>
+  commitWithUndo(
+    'delete',
+    ids.length === 1 ? 'Post deleted' : `${countOf(ids.length, 'post')} deleted`,
+    () => deletePosts(ids),
+  );
