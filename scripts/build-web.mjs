@@ -1,4 +1,4 @@
-// Builds the production web app into dist/web, unless it is already built from these sources.
+// Builds the web app into dist/web, unless it is already built from these sources, then the server.
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -45,3 +45,5 @@ if (!isFresh) {
   run('expo export --platform web --output-dir dist/web');
   writeFileSync(stamp, fingerprint);
 }
+
+await import('./build-server.mjs');
