@@ -1,65 +1,14 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-
 import type { Composition } from '@/lib/plan/composition';
 
-import type { Draft } from './draft';
 import { PictureCanvas } from './PictureCanvas';
-import { type Grips, SLOP, surfaceGesture } from './surfaceGesture';
-import { useWheel } from './useWheel';
+import { TouchArea, type TouchAreaProps } from './TouchArea';
 
-const HOLD_MS = 350;
-
-/** They run on the JavaScript thread, where the painter draws. */
-function recognisers(fingers: ReturnType<typeof surfaceGesture>) {
-  return Gesture.Simultaneous(
-    // This one pinches too: in a browser, the library's pinch starts late and misplaces its focus.
-    Gesture.Pan()
-      .withTestId('pan')
-      .runOnJS(true)
-      .minDistance(SLOP)
-      .onTouchesDown(({ allTouches }) => fingers.land(allTouches))
-      .onTouchesMove(({ allTouches }) => fingers.move(allTouches))
-      .onTouchesUp(({ numberOfTouches }) => numberOfTouches === 0 && fingers.lift())
-      .onFinalize(() => fingers.lift()),
-    Gesture.LongPress()
-      .withTestId('hold')
-      .runOnJS(true)
-      .minDuration(HOLD_MS)
-      .maxDistance(SLOP)
-      .onStart(() => fingers.hold()),
-    Gesture.Tap()
-      .withTestId('double-tap')
-      .runOnJS(true)
-      .numberOfTaps(2)
-      .maxDelay(300)
-      .maxDistance(3 * SLOP)
-      .onStart((event) => fingers.doubleTap(event)),
-  );
-}
-
-interface Props<Picture> extends Grips {
-  picture: Draft<Picture>;
-  /** On screen, of the whole picture. */
-  width: number;
-  /** Drawn over the picture. */
-  children?: ReactNode;
-}
-
-/** The picture as it will be saved. Its photos pan, pinch, and reset on a double tap. */
-export function PhotoSurface<Picture extends Composition>(props: Props<Picture>) {
-  const { picture, width, children, ...grips } = props;
-  const fingers = surfaceGesture(picture, width, grips);
-  const ref = useWheel(fingers.wheel);
+/** The picture as it will be saved, to pan and pinch. Its children are drawn over it. */
+export function PhotoSurface<Picture extends Composition>(props: TouchAreaProps<Picture>) {
   return (
-    <View ref={ref} testID="picture" style={{ width }}>
-      <GestureDetector gesture={recognisers(fingers)}>
-        <View collapsable={false}>
-          <PictureCanvas source={picture} width={width} />
-          {children}
-        </View>
-      </GestureDetector>
-    </View>
+    <TouchArea {...props}>
+      <PictureCanvas source={props.picture} width={props.width} />
+      {props.children}
+    </TouchArea>
   );
 }

@@ -1,4 +1,4 @@
-// What fingers and a wheel do to a picture. Apart from the recognisers in PhotoSurface, whose
+// What fingers and a wheel do to a picture. Apart from the recognisers in TouchArea, whose
 // callbacks the worklet compiler copies along with every variable that they use.
 import { panBy, photoBoxes, type Point, type Rect, sizeOf, zoomAt } from '@/lib/picture/geometry';
 import type { Composition, PlacedPhoto } from '@/lib/plan/composition';
@@ -16,6 +16,8 @@ export interface Drag {
 }
 
 export interface Grips {
+  /** How far below the top of the touched view the picture starts, in points. */
+  top?: number;
   /** What lies over the photo at a point, if anything: it is dragged in the photo's place. */
   grab?: (point: Point) => Drag | undefined;
   /** What a long press at a point lifts, if anything. */
@@ -56,10 +58,10 @@ function poseOf(points: Point[]) {
 export function surfaceGesture<Picture extends Composition>(
   picture: Draft<Picture>,
   width: number,
-  { grab, hold, onMoved }: Grips,
+  { top = 0, grab, hold, onMoved }: Grips,
 ) {
   const scale = () => sizeOf(picture.get()).width / width;
-  const inPicture = ({ x, y }: Point) => ({ x: x * scale(), y: y * scale() });
+  const inPicture = ({ x, y }: Point) => ({ x: x * scale(), y: (y - top) * scale() });
 
   function editAt(point: Point, edit: (photo: PlacedPhoto, box: Rect) => PlacedPhoto) {
     const index = boxIndexAt(picture.get(), point);

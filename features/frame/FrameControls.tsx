@@ -6,22 +6,12 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { PADDING_PX, RADIUS_PX } from '@/constants/limits';
 import { ColorField } from '@/features/editor/ColorField';
 import { bind, type Draft, slides, useSettled } from '@/features/editor/draft';
+import { FITS, RATIOS } from '@/features/editor/options';
 import type { FrameComposition } from '@/lib/plan/composition';
 
 import { withFit } from './frameEdits';
 import { PresetChoice } from './PresetChoice';
 import { withPreset } from './presets';
-
-const RATIOS = (['4:5', '1:1', '3:4'] as const).map((value) => ({
-  value,
-  label: value,
-  testID: `ratio-${value}`,
-}));
-
-const FITS = [
-  { value: 'fit', label: 'Fit' },
-  { value: 'fill', label: 'Fill' },
-] as const;
 
 interface Props {
   picture: Draft<FrameComposition>;
