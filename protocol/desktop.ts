@@ -99,6 +99,7 @@ export const desktopUploadSchema = z.object({
   profileId: recordId,
   name: line(255),
 });
+export type DesktopUpload = z.infer<typeof desktopUploadSchema>;
 
 /** What the desktop page shows. */
 export interface DesktopView extends Manifest {

@@ -1,12 +1,29 @@
-import { serve } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
 
-const app = new Hono()
-  .get('/health', (context) => context.json({ ok: true }))
-  .use(serveStatic({ root: 'dist/web' }))
-  .use(serveStatic({ path: 'dist/web/index.html' }));
+import { restrictDecoders } from './desktop/images';
+import { HELP, readSettings } from './settings';
+import { startServer } from './startServer';
 
-serve({ fetch: app.fetch, hostname: '127.0.0.1', port: Number(process.env.PORT ?? 8080) }, (info) =>
-  console.log(`Feed Planner is at http://127.0.0.1:${info.port}`),
-);
+// This file and its bundle are each one folder below the package's root.
+const builtDir = fileURLToPath(new URL('../dist', import.meta.url));
+
+async function main() {
+  const settings = readSettings(process.argv.slice(2), process.env);
+  if (!settings) return console.log(HELP);
+
+  restrictDecoders();
+  const server = await startServer(settings, builtDir);
+  // npm passes on the signal that the terminal has already sent, so it comes twice.
+  const askedToStop = new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+  console.log(`Feed Planner is at ${server.url}`);
+  await askedToStop;
+  await server.stop();
+}
+
+main().catch((error: Error) => {
+  console.error(`feed-planner: ${error.message}\nRun feed-planner --help for the options.`);
+  process.exit(1);
+});

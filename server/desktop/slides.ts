@@ -1,0 +1,80 @@
+import { type Manifest, slidesIn } from '@/protocol/desktop';
+
+import { inChunks } from '../database/inChunks';
+import type { Database } from '../database/tables';
+import { Refusal } from '../http/refusal';
+
+/** Whether each slide of the manifest has been uploaded. */
+async function slideStates(db: Database, pairingId: string) {
+  const rows = await db
+    .selectFrom('slides')
+    .select(['sha256', 'size'])
+    .where('pairing_id', '=', pairingId)
+    .execute();
+  return new Map(rows.map(({ sha256, size }) => [sha256, size > 0]));
+}
+
+export async function missingSlides(db: Database, pairingId: string, manifest: Manifest) {
+  const isUploaded = await slideStates(db, pairingId);
+  return slidesIn(manifest).filter((sha256) => !isUploaded.get(sha256));
+}
+
+export async function sharedWith(db: Database, pairingId: string) {
+  const { manifest, device_label } = await db
+    .selectFrom('pairings')
+    .select(['manifest', 'device_label'])
+    .where('id', '=', pairingId)
+    .executeTakeFirstOrThrow(() => new Refusal('unauthorised', 'This computer is not paired.'));
+  return { manifest: JSON.parse(manifest) as Manifest, deviceLabel: device_label };
+}
+
+export async function replaceManifest(db: Database, pairingId: string, manifest: Manifest) {
+  const before = await slideStates(db, pairingId);
+  const listed = new Set(slidesIn(manifest));
+  await db
+    .updateTable('pairings')
+    .set({ manifest: JSON.stringify(manifest) })
+    .where('id', '=', pairingId)
+    .execute();
+  await inChunks(
+    [...before.keys()].filter((sha256) => !listed.has(sha256)),
+    (gone) =>
+      db
+        .deleteFrom('slides')
+        .where('pairing_id', '=', pairingId)
+        .where('sha256', 'in', gone)
+        .execute(),
+  );
+  await inChunks(
+    [...listed].filter((sha256) => !before.has(sha256)),
+    (added) =>
+      db
+        .insertInto('slides')
+        .values(added.map((sha256) => ({ pairing_id: pairingId, sha256, size: 0 })))
+        .execute(),
+  );
+}
+
+const slideRow = (db: Database, pairingId: string, sha256: string) =>
+  db.selectFrom('slides').where('pairing_id', '=', pairingId).where('sha256', '=', sha256);
+
+/** The bytes that a listed slide takes up now. */
+export async function sizeOfSlide(db: Database, pairingId: string, sha256: string) {
+  const slide = await slideRow(db, pairingId, sha256).select('size').executeTakeFirst();
+  if (!slide) throw new Refusal('not_shared', 'The manifest doesn’t list this slide.');
+  return slide.size;
+}
+
+export const storeSlide = (db: Database, pairingId: string, sha256: string, bytes: Buffer) =>
+  db
+    .updateTable('slides')
+    .set({ bytes, size: bytes.length })
+    .where('pairing_id', '=', pairingId)
+    .where('sha256', '=', sha256)
+    .execute();
+
+export async function readSlide(db: Database, pairingId: string, sha256: string) {
+  const slide = await slideRow(db, pairingId, sha256).select('bytes').executeTakeFirst();
+  if (!slide?.bytes) throw new Refusal('not_found', 'The phone has not shared this slide.');
+  return new Uint8Array(slide.bytes);
+}
