@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_HEIGHT } from '@/constants/theme';
+import { CONTROL_HEIGHT, TOUCH_TARGET } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 10,
   },
-  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 88 },
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: TOUCH_TARGET },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
