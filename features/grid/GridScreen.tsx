@@ -12,13 +12,18 @@ import { useActiveProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { MainHeader } from './bars/MainHeader';
+import { NextUp } from './bars/NextUp';
 import { ColourToggle, PlanTools } from './bars/PlanTools';
 import { openPost } from './gridActions';
 import { EmptyGrid, NothingPosted } from './Invitations';
 import { LayoutChoices } from './layouts/LayoutChoices';
 import { LayoutHeader } from './layouts/LayoutHeader';
 import { type Mode, PLAN, plannedCountOf, postsShownIn, toggled } from './mode';
+import { PreviewTools } from './preview/PreviewTools';
 import { ProfileHeader } from './preview/ProfileHeader';
+import { savePreview } from './preview/savePreview';
+import { Scrubber } from './preview/Scrubber';
+import { SelectionActions } from './select/SelectionActions';
 import { SelectionHeader } from './select/SelectionHeader';
 import { TileArea } from './tiles/TileArea';
 
@@ -31,7 +36,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   const grid = usePlan((plan) => gridOf(plan, profile.id));
   const [mode, setMode] = useState<Mode>(PLAN);
   const [showsColours, setShowsColours] = useState(false);
-  const [chosenDark] = useState<boolean>();
+  const [chosenDark, setDark] = useState<boolean>();
   const isPhoneDark = useColorScheme() === 'dark';
   const isDark = chosenDark ?? isPhoneDark;
   const colors = profileColors[isDark ? 'dark' : 'light'];
@@ -75,11 +80,15 @@ function ProfileGrid({ profile }: { profile: Profile }) {
           isPreview={isPreview}
           onPreview={(isOn) => setMode(isOn ? { name: 'preview', hidden: 0 } : PLAN)}
         >
-          {isPreview
-            ? null
-            : grid.length > 0 && (
-                <PlanTools canLayOut={planned > 1} onMode={setMode} {...colours} />
-              )}
+          {isPreview ? (
+            <PreviewTools
+              isDark={isDark}
+              onDark={setDark}
+              onSave={() => savePreview(profile, posts, colors)}
+            />
+          ) : (
+            grid.length > 0 && <PlanTools canLayOut={planned > 1} onMode={setMode} {...colours} />
+          )}
         </MainHeader>
       )}
 
@@ -105,6 +114,17 @@ function ProfileGrid({ profile }: { profile: Profile }) {
       )}
 
       <ImportProgress />
+      {name === 'plan' && next && <NextUp post={next} />}
+      {isPreview && planned > 0 && (
+        <Scrubber
+          planned={planned}
+          published={plannedCountOf(posts)}
+          onChange={(published) => setMode({ name: 'preview', hidden: planned - published })}
+        />
+      )}
+      {name === 'select' && (
+        <SelectionActions profileId={profile.id} posts={selection} onDone={backToPlan} />
+      )}
       {mode.name === 'layout' && (
         <LayoutChoices
           grid={grid}

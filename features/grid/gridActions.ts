@@ -1,8 +1,9 @@
 // What the Grid's controls do to the open profile, and what they say about it.
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 
 import { showToast } from '@/components/Toast';
 import { countOf } from '@/components/wording';
+import { commitWithUndo } from '@/features/post/commitWithUndo';
 import { arrangePosts, moveBy, swapPosts } from '@/lib/plan/orderEdits';
 import { moveToProfile, setStatus } from '@/lib/plan/postEdits';
 import { gridOf } from '@/lib/plan/queries';
@@ -21,12 +22,12 @@ export const MOVES = [
   { label: 'Later', spoken: 'Move later', icon: 'arrow-forward', steps: 1 },
 ] as const;
 
-export const openPost = (id: string) => router.navigate(`/post?id=${id}` as Href);
+export const openPost = (id: string) => router.navigate({ pathname: '/post', params: { id } });
 
 export function movePosts(ids: string[], steps: number) {
   const profileId = activeProfile().id;
   const before = currentPlan();
-  void commit('move', (plan) => moveBy(plan, profileId, ids, steps));
+  void commit('Move', (plan) => moveBy(plan, profileId, ids, steps));
   if (currentPlan() === before) return showToast('That is as far as it goes in its section');
   const index = gridOf(currentPlan(), profileId).findIndex(({ id }) => id === ids[0]);
   revealTile(ids[0]);
@@ -34,23 +35,22 @@ export function movePosts(ids: string[], steps: number) {
 }
 
 export const swap = (one: string, other: string) =>
-  commit('swap', (plan) => swapPosts(plan, activeProfile().id, one, other));
+  commit('Swap', (plan) => swapPosts(plan, activeProfile().id, one, other));
 
 export const keepLayout = (ids: string[]) =>
-  commit('layout', (plan) => arrangePosts(plan, activeProfile().id, ids));
+  commit('Layout', (plan) => arrangePosts(plan, activeProfile().id, ids));
 
-export function markPosts(ids: string[], status: PostStatus) {
-  const isPosted = status === 'posted';
-  void commit(isPosted ? 'mark posted' : 'move back to planned', (plan) =>
+export const markPosts = (ids: string[], status: PostStatus) =>
+  commitWithUndo(`Mark ${status}`, `${countOf(ids.length, 'post')} marked ${status}`, (plan) =>
     setStatus(plan, activeProfile().id, ids, status),
   );
-  showToast(`${countOf(ids.length, 'post')} ${isPosted ? 'marked posted' : 'back in the plan'}`);
-}
 
-export function sendToProfile(ids: string[], { id, handle }: Profile) {
-  void commit(`move to @${handle}`, (plan) => moveToProfile(plan, ids, id));
-  showToast(`${countOf(ids.length, 'post')} moved to @${handle}`);
-}
+export const sendToProfile = (ids: string[], { id, handle }: Profile) =>
+  commitWithUndo(
+    `Move to @${handle}`,
+    `${countOf(ids.length, 'post')} moved to @${handle}`,
+    (plan) => moveToProfile(plan, ids, id),
+  );
 
 export function undoAndSay() {
   const label = undo();

@@ -3,13 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { TextTabs } from '@/components/TextTabs';
 import { themed } from '@/components/theme';
 import { addPlannedPhotos } from '@/features/import/addPhotos';
 import { ProfileSwitcher } from '@/features/profiles/ProfileSwitcher';
 
 import { Bar, Spacer } from './Bar';
 import { HistoryButtons } from './HistoryButtons';
-import { ViewTabs } from './ViewTabs';
+
+const VIEWS = [
+  { value: false, label: 'Plan', testID: 'plan-toggle' },
+  { value: true, label: 'Preview', testID: 'preview-toggle' },
+];
 
 interface Props {
   isPreview: boolean;
@@ -38,7 +43,13 @@ export function MainHeader({ isPreview, onPreview, children }: Props) {
         </Tappable>
       </Bar>
       <Bar place="tools">
-        <ViewTabs isPreview={isPreview} onChange={onPreview} />
+        <TextTabs
+          options={VIEWS}
+          value={isPreview}
+          // Preview is also a toggle: a second tap leaves it.
+          onChange={(wantsPreview) => onPreview(wantsPreview && !isPreview)}
+        />
+        <Spacer />
         {children}
       </Bar>
     </>

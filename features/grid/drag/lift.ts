@@ -86,7 +86,7 @@ export function dropTile(finger: Point, scroll: number, isReleased: boolean) {
   const to = isReleased ? hoveredSlot(frame, finger, scroll) : from;
   if (isReleased) {
     const next = posts[to < from ? to : to + 1];
-    void commit('move', (plan) => moveBefore(plan, post.profileId, ids, next?.id));
+    void commit('Move', (plan) => moveBefore(plan, post.profileId, ids, next?.id));
   }
   const { x, y } = cornerOf(to, frame.size);
   const landed = { ...lift, landing: { x, y: y + frame.top - scroll } };

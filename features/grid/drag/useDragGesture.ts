@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -45,14 +46,15 @@ export function useDragGesture({ isEnabled, scroll, onLift }: Options) {
           scheduleOnRN(dropTile, finger.get(), scroll.get(), isReleased);
         });
 
-    const byMouse = Gesture.Pan()
-      .minDistance(MOUSE_SLOP)
-      .onTouchesDown(({ pointerType }, manager) => {
+    const byHolding = dragging(Gesture.Pan().activateAfterLongPress(HOLD_MS)).withTestId('drag');
+    if (Platform.OS !== 'web') return byHolding;
+    const byMouse = dragging(Gesture.Pan().minDistance(MOUSE_SLOP)).onTouchesDown(
+      ({ pointerType }, manager) => {
         'worklet';
         if (pointerType !== MOUSE) manager.fail();
-      });
-    const byHolding = Gesture.Pan().activateAfterLongPress(HOLD_MS).withTestId('hold-and-drag');
-    return Gesture.Race(dragging(byHolding), dragging(byMouse));
+      },
+    );
+    return Gesture.Race(byHolding, byMouse);
   }, [isEnabled, finger, scroll, onLift]);
 
   return { gesture, finger };

@@ -6,6 +6,8 @@ import { countOf } from '@/components/wording';
 import type { ProfileColors } from '@/constants/profileColors';
 import type { Profile } from '@/lib/plan/records';
 
+import { initialOf } from './profileScene';
+
 const TABS = ['grid', 'play-circle-outline', 'person-circle-outline'] as const;
 
 interface Props {
@@ -23,7 +25,7 @@ export function ProfileHeader({ profile, postCount, colors }: Props) {
         <View aria-hidden style={[styles.ring, { borderColor: colors.fill }]}>
           <View style={[styles.avatar, { backgroundColor: colors.fill }]}>
             <Typography variant="display" allowFontScaling={false} style={[styles.initial, ink]}>
-              {profile.handle[0]}
+              {initialOf(profile)}
             </Typography>
           </View>
         </View>

@@ -1,0 +1,125 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { flatPicture, pixelsOf } from '../testing/pictures';
+import { downloadsFrom, tileOrder, tiles } from './support/actions';
+import { dragTile, expectOrder, tile } from './support/grid';
+import { openWithPosts, storedRecords } from './support/storage';
+import { expect, test } from './support/test';
+
+const flat = (colors) => Promise.all(colors.map((color) => flatPicture(color).jpeg().toBuffer()));
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const storedOrder = async (page) => (await storedRecords(page))['order:demo.feed'].postIds;
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
+
+test('a layout shows on the grid, and changes nothing until it is kept', async ({ page }) => {
+  // The fifth is posted, and dark.
+  const jpegs = await flat(['#eee', '#ddd', '#111', '#222', '#000']);
+  await openWithPosts(page, { planned: 4, posted: 1, jpegs });
+  const shades = async () =>
+    (await tileOrder(page)).map((id) => (id < 'p2' ? 'light' : 'dark')).join(' ');
+  const tryCheckerboard = async () => {
+    await page.getByTestId('try-layout').tap();
+    await page.getByRole('radio', { name: 'Checkerboard' }).tap();
+    await expect.poll(shades).toBe('dark light dark light dark');
+  };
+
+  await tryCheckerboard();
+  await page.getByTestId('colour-view').tap();
+  await expect(tile(page, 'p4').getByTestId('main-colour')).toHaveCSS(
+    'background-color',
+    'rgb(0, 0, 0)',
+  );
+  await expectAccessible(page);
+  await button(page, 'Cancel').tap();
+  await expectOrder(page, ['p0', 'p1', 'p2', 'p3', 'p4']);
+  expect(await storedOrder(page)).toEqual(['p0', 'p1', 'p2', 'p3', 'p4']);
+
+  await tryCheckerboard();
+  await button(page, 'Keep').tap();
+  await expect.poll(async () => (await storedOrder(page))[0]).not.toBe('p0');
+  await page.reload();
+  await expect.poll(shades).toBe('dark light dark light dark');
+});
+
+test('selected posts are dragged together, then combined into a carousel', async ({ page }) => {
+  await openWithPosts(page, { planned: 6, posted: 2 });
+  await page.getByTestId('select-posts').tap();
+  await tile(page, 'p3').tap();
+  await tile(page, 'p5').tap();
+  await expectAccessible(page);
+  await dragTile(page, 'p5', 'p1');
+  await expectOrder(page, ['p0', 'p3', 'p5', 'p1', 'p2', 'p4', 'p6', 'p7']);
+
+  await button(page, 'Combine into a carousel').tap();
+  await page.getByTestId('editor-save').tap();
+  await expect(tiles(page)).toHaveCount(7);
+  await expect(page.getByTestId('carousel-badge')).toHaveCount(1);
+  await page.getByTestId('grid-undo').tap();
+  await expectOrder(page, ['p0', 'p3', 'p5', 'p1', 'p2', 'p4', 'p6', 'p7']);
+});
+
+test('publishing the next post saves it, copies its caption and moves no tile', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openWithPosts(page, { planned: 2, posted: 1, jpegs: await flat(['red', 'blue', 'lime']) });
+  await expectAccessible(page);
+  await page.getByTestId('next-up').tap();
+  await page.getByTestId('caption-input').fill('Blue hour');
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('next-up')).toContainText('Blue hour');
+
+  const [slide] = await downloadsFrom(page.getByTestId('publish-next'), 1);
+  expect((await pixelsOf(slide.buffer)).at(9, 9)[2]).toBeGreaterThan(250);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Blue hour');
+  await button(page, 'Mark posted').tap();
+  await expect(tile(page, 'p0')).toHaveAccessibleName(/next up/);
+  await expect(tile(page, 'p1')).toHaveAccessibleName(/posted/);
+  await expectOrder(page, ['p0', 'p1', 'p2']);
+});
+
+test('Preview is saved as one image, as it is shown', async ({ page }) => {
+  await openWithPosts(page, { planned: 2, posted: 2, jpegs: await flat(['red', 'lime', 'blue']) });
+  await page.getByTestId('preview-toggle').tap();
+  await dragTile(page, 'p1', 'p0');
+  await expectOrder(page, ['p1', 'p0', 'p2', 'p3']);
+  await page.getByRole('switch', { name: 'Dark profile' }).tap();
+  await page.getByRole('slider').fill('1');
+  await expect(page.getByTestId('preview-header')).toContainText('3 posts');
+  await expectAccessible(page);
+
+  const [image] = await downloadsFrom(page.getByTestId('save-preview'), 1);
+  const { width, height, at } = await pixelsOf(image.buffer);
+  const primary = (x, y) => at(x, y).map((level) => Math.round(level / 255));
+  expect([width, primary(5, 5)]).toEqual([1080, [0, 0, 0]]);
+  expect([180, 540, 900].map((x) => primary(x, height - 200))).toEqual([
+    [1, 0, 0],
+    [0, 0, 1],
+    [1, 0, 0],
+  ]);
+});
+
+test.describe('with reduced motion', () => {
+  test.use({ reducedMotion: 'reduce' });
+
+  test('tiles take their new places without gliding', async ({ page }) => {
+    await openWithPosts(page, { planned: 3 });
+    const lefts = await tile(page, 'p2').evaluateHandle((node) => {
+      const seen = new Set();
+      const look = () => {
+        seen.add(Math.round(node.getBoundingClientRect().x));
+        requestAnimationFrame(look);
+      };
+      look();
+      return seen;
+    });
+    await tile(page, 'p2').press('Shift+Home');
+    await expectOrder(page, ['p2', 'p0', 'p1']);
+    expect(await lefts.evaluate((seen) => [...seen])).toEqual([261, 0]);
+  });
+});

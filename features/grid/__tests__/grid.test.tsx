@@ -1,0 +1,149 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { addPosts } from '@/lib/plan/postEdits';
+import { gridOf } from '@/lib/plan/queries';
+import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
+import { launchApp } from '@/testing/app';
+import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+
+/** Capital letters are posted. */
+const launch = (ids) =>
+  launchApp(
+    storedPlan(
+      [profileRecord('demo'), profileRecord('other', { sortIndex: 1 })],
+      [...ids].map((id) => postRecord(id, 'demo', { status: id < 'a' ? 'posted' : 'planned' })),
+    ),
+  );
+
+/** The order of a profile. A capital now means posted, whatever the id is. */
+const order = (profileId = 'demo') =>
+  gridOf(currentPlan(), profileId)
+    .map(({ id, status }) => (status === 'posted' ? id.toUpperCase() : id.toLowerCase()))
+    .join('');
+
+const tile = (id) => screen.getByTestId(`tile-${id}`);
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+async function select(ids) {
+  await press('Select posts');
+  for (const id of ids) await act(async () => fireEvent.press(tile(id)));
+}
+
+// The test renderer's window is 750 wide.
+const middleOf = (slot) => ({ x: (slot % 3) * 250 + 125, y: Math.floor(slot / 3) * 333 + 166 });
+const gesture = (handler, ...args) =>
+  act(async () => {
+    getByGestureTestId('drag').handlers[handler](...args);
+    jest.advanceTimersByTime(50);
+  });
+
+async function carry(from, to) {
+  await gesture('onBegin', middleOf(from));
+  await gesture('onStart');
+  await gesture('onUpdate', middleOf(to));
+}
+async function letGo(isReleased = true) {
+  await gesture('onEnd', {}, isReleased);
+  await act(async () => jest.advanceTimersByTime(300));
+}
+
+test('a drag holds sync off, and survives a post arriving meanwhile', async () => {
+  await launch('abcD');
+  await carry(2, 1);
+  expect(usePlanStore.getState().isDragging).toBe(true);
+  await act(() => commit('Add', (plan) => addPosts(plan, [postRecord('n', 'demo')])));
+  expect(screen.queryByTestId('tile-n')).toBeNull();
+  await letGo();
+  expect(order()).toBe('nacbD');
+  expect(usePlanStore.getState().isDragging).toBe(false);
+  expect(tile('c')).toHaveAccessibleName('Post 3, planned');
+});
+
+test('an interrupted drag, or one that goes nowhere, changes nothing', async () => {
+  await launch('abcD');
+  await carry(0, 2);
+  await letGo(false);
+  await carry(2, 3);
+  await letGo();
+  expect(usePlanStore.getState()).toMatchObject({ past: [], isDragging: false });
+});
+
+test('selected tiles are dragged together, and only within their section', async () => {
+  await launch('abcdeFG');
+  await select('acG');
+  await carry(0, 2);
+  await letGo();
+  expect(order()).toBe('bdaceFG');
+});
+
+test('a screen reader moves a tile, and undo and redo say what they did', async () => {
+  await launch('abcD');
+  const move = (id, actionName) =>
+    act(async () => fireEvent(tile(id), 'accessibilityAction', { nativeEvent: { actionName } }));
+  expect(tile('c').props.accessibilityActions).toHaveLength(3);
+  await move('c', 'Move later');
+  expect(screen.getByText(/as far as it goes/)).toBeOnTheScreen();
+  await move('c', 'Move to the top');
+  await move('a', 'Move later');
+  expect(order()).toBe('cbaD');
+  await move('a', 'Move earlier');
+  expect(screen.getByText('Moved to position 2')).toBeOnTheScreen();
+
+  await press('Undo Move');
+  expect(order()).toBe('cbaD');
+  expect(screen.getByText('Undone: Move')).toBeOnTheScreen();
+  await press('Redo Move');
+  expect(order()).toBe('cabD');
+});
+
+test('a selection moves together, swaps, and changes section or profile', async () => {
+  await launch('abcdEF');
+  await select('bd');
+  await press('Move to the top');
+  expect(order()).toBe('bdacEF');
+  await press('Move later');
+  expect(order()).toBe('abdcEF');
+  await press('Swap');
+  expect(order()).toBe('adbcEF');
+
+  await select('aF');
+  expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
+  await press('Mark posted');
+  expect(order()).toBe('dbcAEF');
+  await select('F');
+  await press('Move back to planned');
+  expect(order()).toBe('dbcfAE');
+
+  await select('dE');
+  await press('Move to another profile');
+  await press('@other');
+  expect([order(), order('other')]).toEqual(['bcfA', 'dE']);
+});
+
+test('deleting a selection offers Undo', async () => {
+  await launch('abcD');
+  await select('aD');
+  await press('Delete');
+  expect(order()).toBe('bc');
+  await act(async () => fireEvent.press(screen.getByText('Undo')));
+  expect(order()).toBe('abcD');
+});
+
+test('Preview drops the marks, and its scrubber steps back to today', async () => {
+  await launch('abC');
+  expect(screen.getAllByTestId('planned-dot')).toHaveLength(2);
+  expect(within(tile('b')).getByText('Next')).toBeOnTheScreen();
+  expect(within(tile('C')).getByTestId('posted-veil')).toBeOnTheScreen();
+
+  await act(async () => fireEvent.press(screen.getByTestId('preview-toggle')));
+  expect(screen.queryByTestId(/planned-dot|posted-veil/)).toBeNull();
+  expect(screen.getByText('3 posts')).toBeOnTheScreen();
+  await press('One post back');
+  expect(screen.getByText('After post 1 of 2')).toBeOnTheScreen();
+  expect(screen.queryByTestId('tile-a')).toBeNull();
+  await press('One post back');
+  expect(screen.getByText('1 post')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'One post back' })).toBeDisabled();
+  expect(order()).toBe('abC');
+});
