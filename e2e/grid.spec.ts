@@ -48,6 +48,11 @@ test('tiles make room, hold still at the drop, and stay in their section', async
 
   await dragTile(page, 'p8', 'p1');
   await expectOrder(page, ['p1', 'p2', 'p3', 'p4', 'p0', 'p8', 'p5', 'p6', 'p7']);
+
+  await tile(page, 'p2').tap();
+  await page.getByRole('button', { name: 'Mark posted' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await expectOrder(page, ['p1', 'p3', 'p4', 'p0', 'p2', 'p8', 'p5', 'p6', 'p7']);
 });
 
 test('among 1,000 posts, few tiles are mounted and a drop writes one record', async ({ page }) => {
@@ -77,6 +82,15 @@ test('among 1,000 posts, few tiles are mounted and a drop writes one record', as
   await drag(page, { x: 195, y: 600 }, { x: 195, y: 200 });
   expect(await scrollOf(page)).toBeGreaterThan(scrolled + 200);
   expect(await storedOrder(page)).toEqual(order);
+
+  await page.getByTestId('grid').evaluate((list) => (list.scrollTop = 30_000));
+  await tile(page, 'p525').tap();
+  await page.getByTestId('caption-input').fill('An edit while the grid is covered');
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await expect(tile(page, 'p525')).toBeInViewport();
+  await dragTile(page, 'p525', 'p526');
+  await expect.poll(async () => (await storedOrder(page))[526]).toBe('p525');
+  expect(await tiles(page).count()).toBeLessThanOrEqual(60);
 });
 
 test.describe('without a touch screen', () => {

@@ -25,6 +25,7 @@ import { savePreview } from './preview/savePreview';
 import { Scrubber } from './preview/Scrubber';
 import { SelectionActions } from './select/SelectionActions';
 import { SelectionHeader } from './select/SelectionHeader';
+import { revealTile } from './tiles/reveal';
 import { TileArea } from './tiles/TileArea';
 
 export function GridScreen() {
@@ -55,6 +56,11 @@ function ProfileGrid({ profile }: { profile: Profile }) {
     [name, showsColours],
   );
 
+  /** Preview and the layouts are about the top of the grid, so they start there. */
+  function enter(wanted: Mode) {
+    setMode(wanted);
+    if (wanted.name === 'preview' || wanted.name === 'layout') revealTile(grid[0]?.id);
+  }
   const backToPlan = () => setMode(PLAN);
   useDismiss(useIsFocused() && name !== 'plan', backToPlan);
 
@@ -78,7 +84,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
       ) : (
         <MainHeader
           isPreview={isPreview}
-          onPreview={(isOn) => setMode(isOn ? { name: 'preview', hidden: 0 } : PLAN)}
+          onPreview={(isOn) => enter(isOn ? { name: 'preview', hidden: 0 } : PLAN)}
         >
           {isPreview ? (
             <PreviewTools
@@ -87,7 +93,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
               onSave={() => savePreview(profile, posts, colors)}
             />
           ) : (
-            grid.length > 0 && <PlanTools canLayOut={planned > 1} onMode={setMode} {...colours} />
+            grid.length > 0 && <PlanTools canLayOut={planned > 1} onMode={enter} {...colours} />
           )}
         </MainHeader>
       )}

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import '@/lib/device/files';
 import { addPosts } from '@/lib/plan/postEdits';
 import { gridOf } from '@/lib/plan/queries';
 import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+
+// The router's test library swaps in a Reanimated that keeps no values and runs no frames.
+jest.dontMock('react-native-reanimated');
 
 /** Capital letters are posted. */
 const launch = (ids) =>

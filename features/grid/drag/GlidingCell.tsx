@@ -35,6 +35,12 @@ function shifted(offset: Point, from: number, to: number, size: SlotSize): Point
   return { x: offset.x + end.x - start.x, y: offset.y + end.y - start.y };
 }
 
+/** Also resumes a glide that was cut short when the screen was covered. */
+function glide(value: SharedValue<number>, lastTarget: number, target: number) {
+  'worklet';
+  if (target !== lastTarget || target !== value.get()) value.set(withTiming(target, GLIDE));
+}
+
 /**
  * React places a cell and the UI thread translates it, and the two can't change in the same frame.
  * So a reorder never changes the place: it adds to the translation at rest, which a drag has by
@@ -83,8 +89,8 @@ export function GlidingCell({ ref, index, style, children }: Props) {
         opacity.set(now.isHeld ? HELD_OPACITY : 1);
         return;
       }
-      if (to.x !== before.to.x) x.set(withTiming(to.x, GLIDE));
-      if (to.y !== before.to.y) y.set(withTiming(to.y, GLIDE));
+      glide(x, before.to.x, to.x);
+      glide(y, before.to.y, to.y);
       if (now.isHeld === before.isHeld) return;
       opacity.set(
         now.isHeld

@@ -9,8 +9,7 @@ import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
 import { countOf } from '@/components/wording';
 import { deleteWithUndo } from '@/features/post/postActions';
-import { requireRoom } from '@/lib/plan/postEdits';
-import { profilesOf, slidesOf } from '@/lib/plan/queries';
+import { profilesOf } from '@/lib/plan/queries';
 import type { Post, PostStatus } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
@@ -62,7 +61,6 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
   };
 
   function combine() {
-    requireRoom(posts.flatMap(slidesOf).length);
     router.navigate({ pathname: '/carousel', params: { combine: ids.join(',') } });
   }
 

@@ -1,5 +1,6 @@
-import { type ComponentProps, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, type ComponentProps, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TileGrid } from './TileGrid';
 
@@ -10,13 +11,16 @@ interface Props extends Omit<ComponentProps<typeof TileGrid>, 'width'> {
 /** Measures the room for the tiles, which is the window's width except in a wide browser. */
 export function TileArea({ background, ...grid }: Props) {
   const [width, setWidth] = useState(useWindowDimensions().width);
+  // A browser gives a covered screen no size, and the list would find room in it for every tile.
+  const isPaused = !useIsFocused() && Platform.OS === 'web';
   return (
     <View
       style={[styles.area, { backgroundColor: background }]}
-      // A browser gives a covered screen no size.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <TileGrid key={Math.round(width)} width={width} {...grid} />
+      <Activity mode={isPaused ? 'hidden' : 'visible'}>
+        <TileGrid key={Math.round(width)} width={width} {...grid} />
+      </Activity>
     </View>
   );
 }

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from 'react';
 import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-reanimated';
@@ -42,11 +49,9 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const area = useRef<View>(null);
   const list = useRef<FlashListRef<Post>>(null);
   const scroller = useAnimatedRef<ScrollView>();
-  useLayoutEffect(
-    () => void scroller(list.current?.getNativeScrollRef() as ScrollView),
-    [scroller],
-  );
-  const scroll = useScrollOffset(scroller);
+  useImperativeHandle(scroller, () => list.current?.getNativeScrollRef() as ScrollView, []);
+  const scroll = useSharedValue(0);
+  useScrollOffset(scroller, scroll);
   const hover = useSharedValue<Hover | null>(null);
 
   const measure = useCallback(
