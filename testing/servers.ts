@@ -11,7 +11,7 @@ import { startServer } from '@/server/startServer';
 
 import { createHttpDesktop } from './httpDesktop';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 /** .ci/run provides a PostgreSQL. */
 export const DATABASES = TEST_DATABASE_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
