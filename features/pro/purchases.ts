@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import { tell } from '@/components/dialogs';
 import { showToast } from '@/components/Toast';
+import { reportUsage } from '@/lib/backend/usageEvents';
+import { withSystemScreen } from '@/lib/device/appActivity';
 import { billing } from '@/lib/device/billing';
 import type { BillingStatus } from '@/lib/device/billingTypes';
 
@@ -20,6 +22,7 @@ export function applyStatus(status: BillingStatus) {
   if (status.state === 'owned') {
     const { transactionId, purchasedAt } = status;
     void entitlement.set({ pro: true, transactionId, purchasedAt });
+    if (current.isRequested && !status.wasOwned) reportUsage('pro_purchased');
   } else if (status.state === 'pending') {
     void entitlement.set({ ...current, pendingSince: now });
   } else if (status.state === 'none' && now - (current.pendingSince ?? now) > PENDING_LAPSES_MS) {
@@ -29,7 +32,7 @@ export function applyStatus(status: BillingStatus) {
 
 async function askStore(request: () => Promise<BillingStatus>) {
   useIsStoreBusy.setState(true);
-  const status = await request().finally(() => useIsStoreBusy.setState(false));
+  const status = await withSystemScreen(request).finally(() => useIsStoreBusy.setState(false));
   applyStatus(status);
   return status;
 }

@@ -1,0 +1,3 @@
+import type { Cloud } from './cloudTypes';
+
+export const cloud: Cloud | null = null;

@@ -1,0 +1,292 @@
+import { put } from '@/lib/plan/plan';
+import { deletePosts, setOrder, updatePost } from '@/lib/plan/postEdits';
+import { deleteProfile } from '@/lib/plan/profileEdits';
+import {
+  DAY,
+  HOUR,
+  memoryCloud,
+  memoryPhone,
+  pictureNameOf,
+  syncInTurn,
+} from '@/testing/syncPhones';
+
+let clock, cloud, first, second;
+
+const phoneNamed = (name, options) => memoryPhone(name, cloud, { clock, ...options });
+const type = (phone, id, caption) => phone.edit((plan) => updatePost(plan, id, { caption }));
+const captionOn = (phone, id) => phone.plan.post.get(id)?.caption;
+const cloudText = () => Buffer.concat([...cloud.files.plans.values()]).toString();
+const snapshot = () => [[...cloud.files.plans.keys()], [...cloud.files.media.keys()]];
+
+async function passDays(days, ...phones) {
+  for (let day = 0; day < days; day++) {
+    clock.now += DAY + HOUR;
+    await syncInTurn(...phones);
+  }
+}
+
+beforeEach(async () => {
+  clock = { now: 1e12 };
+  cloud = memoryCloud();
+  [first, second] = [phoneNamed('first'), phoneNamed('second')];
+  first.addProfile('demo');
+  first.addPosts('demo', ['a', 'b', 'c']);
+  await syncInTurn(first, second);
+  clock.now += 1000;
+});
+
+describe('conflicts', () => {
+  test('a later drag on one phone keeps the caption typed on another', async () => {
+    type(first, 'c', 'Golden hour');
+    clock.now += 1000;
+    second.edit(() => setOrder('demo', ['c', 'a', 'b']));
+    await syncInTurn(first, second, first);
+    for (const phone of [first, second]) {
+      expect(phone.grids()).toEqual([['demo', ['c', 'a', 'b']]]);
+      expect(captionOn(phone, 'c')).toBe('Golden hour');
+    }
+  });
+
+  test.each([
+    ['after', 1, undefined],
+    ['at the same moment as', 0, 'Kept'],
+    ['before', -1, 'Kept'],
+  ])('a deletion made %s an edit', async (_, delay, caption) => {
+    type(first, 'a', 'Kept');
+    clock.now += delay;
+    second.edit(() => deletePosts(['a']));
+    await syncInTurn(first, second, first);
+    expect([captionOn(first, 'a'), captionOn(second, 'a')]).toEqual([caption, caption]);
+  });
+
+  test('a clock a year ahead does not beat the edit that follows it', async () => {
+    const ahead = phoneNamed('ahead', { skew: 365 * DAY });
+    await ahead.sync();
+    type(ahead, 'a', 'Earlier');
+    await syncInTurn(ahead, first);
+    type(first, 'a', 'Later');
+    await syncInTurn(first, ahead);
+    expect(captionOn(ahead, 'a')).toBe('Later');
+  });
+
+  test('two edits with one stamp, uploaded at once, end the same on both phones', async () => {
+    type(first, 'a', 'One');
+    type(second, 'a', 'Two');
+    await Promise.all([first.sync(), second.sync()]);
+    await syncInTurn(first, second);
+    expect(captionOn(first, 'a')).toBe(captionOn(second, 'a'));
+  });
+
+  test('an edit made during a download is kept', async () => {
+    type(first, 'a', 'Older');
+    await first.sync();
+    clock.now += 1000;
+    const read = (...file) => (type(second, 'a', 'Typed meanwhile'), cloud.read(...file));
+    await second.engine.sync({ ...cloud, read });
+    await first.sync();
+    expect(captionOn(first, 'a')).toBe('Typed meanwhile');
+  });
+});
+
+describe('profiles', () => {
+  test('a handle added again on a new phone becomes one profile with all the posts', async () => {
+    const third = phoneNamed('third');
+    third.addProfile('again', 'Demo');
+    third.addPosts('again', ['y', 'x']);
+    await syncInTurn(third, first);
+    for (const phone of [first, third]) {
+      expect(phone.grids()).toEqual([['demo', ['y', 'x', 'a', 'b', 'c']]]);
+    }
+  });
+
+  test('deleting a profile deletes it everywhere', async () => {
+    first.edit((plan) => deleteProfile(plan, 'demo'));
+    await syncInTurn(first, second, first);
+    expect([first.grids(), second.grids()]).toEqual([[], []]);
+  });
+
+  test('a post added to a profile that was deleted elsewhere brings the profile back', async () => {
+    second.addPosts('demo', ['new']);
+    clock.now += 1000;
+    first.edit((plan) => deleteProfile(plan, 'demo'));
+    await syncInTurn(first, second, first);
+    for (const phone of [first, second]) expect(phone.grids()).toEqual([['demo', ['new']]]);
+  });
+
+  test('that post is recovered even if its phone is never seen again', async () => {
+    second.addPosts('demo', ['new']);
+    first.edit((plan) => deleteProfile(plan, 'demo'));
+    await syncInTurn(second, first);
+    await passDays(1, first);
+    expect(first.grids()).toEqual([['recovered.demo', ['new']]]);
+  });
+
+  test('the limit of 20 does not apply to a merge', async () => {
+    for (let index = 0; index < 19; index++) {
+      first.addProfile(`first${index}`);
+      second.addProfile(`second${index}`);
+    }
+    await syncInTurn(first, second);
+    expect(second.plan.profile.size).toBe(39);
+  });
+});
+
+describe('new and restored phones', () => {
+  test('a new phone gets a large plan whole, even from a cloud too full to write to', async () => {
+    first.addPosts(
+      'demo',
+      Array.from({ length: 1500 }, (_, index) => `post${index}`),
+    );
+    await first.sync();
+    const third = phoneNamed('third');
+    third.addProfile('again', 'demo');
+    third.folder = { ...cloud, write: () => Promise.reject(new Error('Full')) };
+    await expect(third.sync()).rejects.toThrow('Full');
+    expect(third.grids()).toEqual(first.grids());
+    expect([...third.pictures.keys()].sort()).toEqual([...first.pictures.keys()].sort());
+  });
+
+  test('a backup restored onto a second phone overwrites nothing of the first', async () => {
+    const twin = phoneNamed('first', { backupOf: first });
+    type(first, 'a', 'From the first');
+    type(twin, 'b', 'From the twin');
+    await Promise.all([first.sync(), twin.sync()]);
+    await second.sync();
+    expect(['a', 'b'].map((id) => captionOn(second, id))).toEqual([
+      'From the first',
+      'From the twin',
+    ]);
+  });
+
+  test('a record and a picture that the phone has lost come back at launch', async () => {
+    second.plan = { ...second.plan, post: new Map([...second.plan.post].slice(1)) };
+    second.pictures.clear();
+    second.relaunch();
+    await second.sync();
+    expect(second.grids()).toEqual(first.grids());
+    expect(second.pictures).toEqual(first.pictures);
+  });
+});
+
+describe('a cloud that misbehaves', () => {
+  test('an empty listing deletes nothing and uploads nothing', async () => {
+    const before = snapshot();
+    type(first, 'a', 'Private');
+    expect(await first.engine.sync({ ...cloud, list: async () => [] })).toEqual({
+      state: 'otherAccount',
+    });
+    expect(first.grids()).toEqual([['demo', ['a', 'b', 'c']]]);
+    expect(snapshot()).toEqual(before);
+    expect((await first.sync()).state).toBe('synced');
+  });
+
+  test('another account is left alone until the person adopts it', async () => {
+    cloud = memoryCloud();
+    const theirs = phoneNamed('theirs');
+    theirs.addProfile('other');
+    await theirs.sync();
+    first.folder = cloud;
+    expect(await first.sync()).toEqual({ state: 'otherAccount' });
+    expect(first.plan.profile.has('other')).toBe(false);
+    expect(cloudText()).not.toContain('demo');
+
+    first.engine.adoptAccount();
+    await syncInTurn(first, theirs);
+    expect(theirs.grids()).toEqual(first.grids());
+    expect(theirs.pictures.size).toBe(3);
+  });
+
+  test('a newer format pauses sync', async () => {
+    cloud.files.plans.set('plan-2-anything', Uint8Array.of(1));
+    const before = snapshot();
+    type(first, 'a', 'Waits');
+    expect(await first.sync()).toEqual({ state: 'newerFormat' });
+    expect(snapshot()).toEqual(before);
+  });
+
+  test('a picture with the wrong bytes is not stored, and is tried again', async () => {
+    first.addPosts('demo', ['d']);
+    await first.sync();
+    const read = async (area, name) =>
+      area === 'media' ? Uint8Array.of(1) : cloud.read(area, name);
+    expect(await second.engine.sync({ ...cloud, read })).toMatchObject({ picturesDue: 1 });
+    expect(second.pictures.has(pictureNameOf('d'))).toBe(false);
+    expect(await second.sync()).toMatchObject({ picturesDue: 0 });
+    expect(second.pictures).toEqual(first.pictures);
+  });
+
+  test('files lost from the cloud are put back', async () => {
+    const [marker] = cloud.files.plans;
+    cloud.files.plans = new Map([marker]);
+    cloud.files.media.clear();
+    await passDays(1, second);
+    const third = phoneNamed('third');
+    await third.sync();
+    expect([third.grids(), third.pictures]).toEqual([first.grids(), first.pictures]);
+  });
+});
+
+describe('what the cloud holds', () => {
+  test('a post is not there before its picture', async () => {
+    first.addPosts('demo', ['d']);
+    const write = (area, ...file) =>
+      area === 'media' ? Promise.reject(new Error('Offline')) : cloud.write(area, ...file);
+    await expect(first.engine.sync({ ...cloud, write })).rejects.toThrow('Offline');
+    expect(cloudText()).not.toContain('post:d');
+  });
+
+  test('only the listed fields of a record', async () => {
+    first.edit((plan) => [
+      put('post', { ...plan.post.get('a'), caption: 'Sent', uri: 'file://a' }),
+    ]);
+    await first.sync();
+    expect(cloudText()).toContain('Sent');
+    expect(cloudText()).not.toContain('file://');
+  });
+
+  test('one edit costs one listing and one small file, and no edit costs only the listing', async () => {
+    first.addPosts(
+      'demo',
+      Array.from({ length: 1000 }, (_, index) => `post${index}`),
+    );
+    await first.sync();
+    const calls = ['list', 'read', 'write', 'remove'].map((name) => jest.spyOn(cloud, name));
+    await first.sync();
+    type(first, 'a', 'One edit');
+    await first.sync();
+    expect(calls.map(({ mock }) => mock.calls.length)).toEqual([2, 0, 1, 0]);
+    expect(cloud.write.mock.calls[0][2].length).toBeLessThan(1000);
+  });
+
+  test('a deleted post’s words go within days, and its picture after two weeks', async () => {
+    type(first, 'a', 'A secret');
+    await first.sync();
+    first.edit(() => deletePosts(['a']));
+    await first.sync();
+    await passDays(3, first, second);
+    expect(cloudText()).not.toMatch(new RegExp(`A secret|${pictureNameOf('a').slice(0, 64)}`));
+    expect(cloud.files.media.size).toBe(3);
+    await passDays(14, first, second);
+    expect([...cloud.files.media.keys()]).toEqual(['b', 'c'].map(pictureNameOf));
+  });
+
+  test('no picture is removed while part of the plan can’t be read', async () => {
+    first.addPosts('demo', ['d']);
+    await first.sync();
+    second.folder = { ...cloud, read: async () => Uint8Array.of(1) };
+    await passDays(30, second);
+    expect(cloud.files.media.size).toBe(4);
+  });
+
+  test('many edits end up in one file, and then nothing more is written', async () => {
+    for (let index = 0; index < 60; index++) {
+      first.addPosts('demo', [`post${index}`]);
+      await first.sync();
+    }
+    await passDays(4, first, second);
+    const settled = snapshot();
+    expect(settled[0].filter((name) => name.startsWith('plan-'))).toHaveLength(1);
+    await passDays(3, first, second);
+    expect(snapshot()).toEqual(settled);
+  });
+});

@@ -1,0 +1,15 @@
+const TRANSFERS_AT_ONCE = 4;
+
+export const batchesOf = <Item>(items: Item[], size: number) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+/** A failure is thrown once its batch has ended, so that no transfer outlives its sync. */
+export async function transferEach<Item>(items: Item[], transfer: (item: Item) => Promise<void>) {
+  for (const batch of batchesOf(items, TRANSFERS_AT_ONCE)) {
+    const transfers = batch.map(transfer);
+    await Promise.allSettled(transfers);
+    await Promise.all(transfers);
+  }
+}

@@ -1,0 +1,64 @@
+import { newId, sha256Of } from '@/lib/device/crypto';
+import { files } from '@/lib/device/files';
+import { profilesOf } from '@/lib/plan/queries';
+import type { Entry } from '@/lib/plan/records';
+import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
+import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/storage/mediaStore';
+import { currentPlan, forgetHistory, mergeEntries, usePlanStore } from '@/lib/storage/planStore';
+import { readRecord, recordTexts, saveRecords, useStorageHealth } from '@/lib/storage/recordStore';
+
+import type { Phone } from './phone';
+
+const NOTE = 'local:sync:';
+
+const nextPlanState = () =>
+  new Promise<void>((resolve) => {
+    const stop = usePlanStore.subscribe(() => {
+      stop();
+      resolve();
+    });
+  });
+
+function store(entries: Entry[]) {
+  const profiles = profilesOf(currentPlan());
+  const shown = profiles.length > 0 ? activeProfile() : undefined;
+  const saved = mergeEntries(entries);
+  const isGone = ({ id }: { id: string }) => !currentPlan().profile.has(id);
+  // An undo could otherwise put a post back into a profile that no longer exists.
+  if (profiles.some(isGone)) forgetHistory();
+  if (shown && isGone(shown)) {
+    const heir = profilesOf(currentPlan()).find(
+      ({ handle }) => handle.toLowerCase() === shown.handle.toLowerCase(),
+    );
+    if (heir) void switchProfile(heir.id);
+  }
+  return saved;
+}
+
+export const thisPhone: Phone = {
+  plan: currentPlan,
+  async merge(decide) {
+    while (usePlanStore.getState().isDragging) await nextPlanState();
+    const entries = decide(currentPlan());
+    if (entries.length > 0 && !(await store(entries))) throw useStorageHealth.getState().saveError;
+  },
+  notes: {
+    names: () =>
+      [...recordTexts().keys()]
+        .filter((key) => key.startsWith(NOTE))
+        .map((key) => key.slice(NOTE.length)),
+    read: (name, parse) => readRecord(NOTE + name, parse),
+    write: (name, value) =>
+      void saveRecords([[NOTE + name, value === null ? null : JSON.stringify(value)]]),
+  },
+  media: {
+    nameOf: fileNameOf,
+    names: () => files.list('media'),
+    has: async (media) => (await mediaUri(media)) !== null,
+    read: readMedia,
+    save: saveMedia,
+  },
+  now: () => Date.now(),
+  newId,
+  sha256Of,
+};
