@@ -1,17 +1,16 @@
 // The real library, over a temporary folder with the refusals of CloudStorageCloudKit.swift.
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 
+import { Paths } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 
 const iCloud = {
   isSignedIn: false,
-  root: fs.mkdtempSync(path.join(os.tmpdir(), 'feed-planner-icloud-')),
+  root: fs.mkdtempSync(path.join(Paths.cache.path, '../icloud-')),
   /** Leaves only the stand-in of a file that isn't on the phone, until it is asked for. */
   evict: (name) => fs.renameSync(at(name), standInOf(name)),
 };
-afterAll(() => fs.rmSync(iCloud.root, { recursive: true, force: true }));
 
 function refuse(code) {
   throw Object.assign(new Error(code), { code });
