@@ -2,21 +2,24 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 import { rectOf, sizeOf, type Rect } from '@/lib/picture/geometry';
-import { sceneOf } from '@/lib/picture/scene';
+import { sceneOf, type Scene } from '@/lib/picture/scene';
 import type { Composition } from '@/lib/plan/composition';
 import { useMediaArrivals } from '@/lib/storage/mediaStore';
 
 import { PreviewView, type OpenPreview } from './PreviewView';
 
-interface Props {
-  source: { get(): Composition; subscribe(listener: () => void): () => void };
+interface Props<Picture> {
+  source: { get(): Picture; subscribe(listener: () => void): () => void };
   width: number;
   /** The part of the picture to show, in pixels of the export. The whole of it by default. */
   window?: Rect;
+  /** Draws something else in the place of the composition's own scene. */
+  toScene?: (picture: Picture) => Scene;
 }
 
 /** A composition as the painter draws it. It follows `source` without rendering again. */
-export function PictureCanvas({ source, width, window }: Props) {
+export function PictureCanvas<Picture extends Composition>(props: Props<Picture>) {
+  const { source, width, window, toScene = sceneOf } = props;
   const { x, y, width: across, height: down } = window ?? {};
   const [preview, setPreview] = useState<OpenPreview>();
   const windowOnto = useCallback(
@@ -38,11 +41,11 @@ export function PictureCanvas({ source, width, window }: Props) {
     const pixels = { width: toPixels(width), height: toPixels(height) };
     function show() {
       const composition = source.get();
-      preview?.show({ scene: sceneOf(composition), window: windowOnto(composition), pixels });
+      preview?.show({ scene: toScene(composition), window: windowOnto(composition), pixels });
     }
     show();
     return source.subscribe(show);
-  }, [preview, source, width, height, windowOnto]);
+  }, [preview, source, width, height, windowOnto, toScene]);
 
   useEffect(() => useMediaArrivals.subscribe(() => preview?.retry()), [preview]);
 

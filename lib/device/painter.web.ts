@@ -32,4 +32,6 @@ export const painter: typeof phonePainter = {
     await remote.paintSheet(sheet, output, proxy(listener));
   },
   measureBlock: async (item) => (await painterWorker()).remote.measureBlock(item),
+  // A failure is reported by whatever needs the painter next.
+  warmUp: () => void Promise.allSettled([painterWorker()]),
 };

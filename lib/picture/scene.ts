@@ -24,6 +24,7 @@ import {
   type Rect,
   type Size,
 } from './geometry';
+import { atOriginalSize, isCutFromCopy } from './slicing';
 
 /** Text wraps at the picture's width less this much on each side. */
 export const TEXT_MARGIN = 54;
@@ -92,11 +93,6 @@ export function textItem({ id: _, x, y, ...layer }: TextLayer, picture: Size): T
   };
 }
 
-/** A panorama's photo with the original's size, from which its slices are measured. */
-export function atOriginalSize({ photo, original }: SliceComposition): PlacedPhoto {
-  return { ...photo, media: { ...photo.media, width: original.width, height: original.height } };
-}
-
 // Rounding a cell last, over everything in it, leaves no fringe of its background along the curve.
 const gridItems = (grid: GridComposition) =>
   photoBoxes(grid).flatMap((rect, index): Item[] => {
@@ -153,7 +149,7 @@ export const wholeSheet = (scene: Scene): Sheet => ({ scene, windows: [rectOf(sc
 function sliceSheets(slice: SliceComposition): Sheet[] {
   const { ratio, photo, bgColor, wholePhotoSlide } = slice;
   const slide = slideSize(ratio);
-  const original = sliceItem(slice, slice.original);
+  const original = sliceItem(slice, isCutFromCopy(slice) ? photo.media : slice.original);
   // An original may be transparent, and lands on white as its small copy did.
   const items: Item[] = [{ kind: 'fill', rect: original.clip, color: WHITE }, original];
   const strip = {

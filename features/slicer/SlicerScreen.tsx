@@ -1,0 +1,139 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { runJob } from '@/components/JobDialog';
+import { Typography } from '@/components/Typography';
+import { ChoosePhoto } from '@/features/editor/ChoosePhoto';
+import { focusOn, useSettled } from '@/features/editor/draft';
+import { EditorScreen } from '@/features/editor/EditorScreen';
+import type { Editor } from '@/features/editor/openEditor';
+import { editPhotoAt } from '@/features/editor/photoEdits';
+import { PhotoTools } from '@/features/editor/PhotoTools';
+import { useEditor } from '@/features/editor/useEditor';
+import { chooseOriginal } from '@/features/import/choosePhotos';
+import { painter } from '@/lib/device/painter';
+import { renderPart } from '@/lib/picture/render';
+import { newSlice } from '@/lib/picture/slicing';
+import type { Part, SliceComposition } from '@/lib/plan/composition';
+
+import { cropSummary, narrowWarning } from './cropWording';
+import { ensureOriginal, nudgeSeams, replacePhoto } from './slicerActions';
+import { SlicerControls } from './SlicerControls';
+import { DEFAULT_RATIO, slicerKind } from './slicerKind';
+import { StripStage } from './StripStage';
+import { SwipePreview } from './SwipePreview';
+
+const TITLE = 'Slicer';
+
+type Slicer = Editor<SliceComposition | null>;
+
+export function SlicerScreen() {
+  const editor = useEditor(slicerKind);
+  const slice = useSettled(editor.draft);
+  useEffect(() => painter.warmUp(), []);
+  if (slice) return <SliceEditor editor={editor} first={slice} />;
+
+  async function choose() {
+    const panorama = await chooseOriginal();
+    if (panorama) editor.draft.change(() => newSlice(panorama, editor.fixedRatio ?? DEFAULT_RATIO));
+  }
+
+  return (
+    <EditorScreen
+      editor={editor}
+      title={TITLE}
+      picture={<ChoosePhoto label="Choose a wide photo" onPress={choose} />}
+      hint="It becomes a carousel whose slides join without a seam."
+    />
+  );
+}
+
+function SliceEditor({ editor, first }: { editor: Slicer; first: SliceComposition }) {
+  // Undo can take the photo away just before this goes.
+  const [standIn] = useState(first);
+  const picture = useMemo(
+    () =>
+      focusOn(
+        editor.draft,
+        (value) => value ?? standIn,
+        (_value, slice) => slice,
+      ),
+    [editor, standIn],
+  );
+  const slice = useSettled(picture);
+  const [previewed, setPreviewed] = useState<Part>();
+  const warning = narrowWarning(slice);
+
+  async function save() {
+    if (await ensureOriginal(picture)) await editor.save();
+  }
+
+  async function preview() {
+    if (!(await ensureOriginal(picture))) return;
+    setPreviewed(await runJob('Cutting slides', (job) => renderPart(picture.get(), job)));
+  }
+
+  const stage = (
+    <>
+      <StripStage picture={picture} />
+      {warning && (
+        <Typography
+          testID="narrow-warning"
+          role="alert"
+          variant="note"
+          color="ink"
+          centered
+          maxFontSizeMultiplier={1.3}
+          style={styles.warning}
+        >
+          {warning}
+        </Typography>
+      )}
+    </>
+  );
+
+  const tools = (
+    <>
+      <IconButton
+        icon="image-outline"
+        label="Replace photo"
+        testID="choose-photo"
+        onPress={() => replacePhoto(picture)}
+      />
+      <PhotoTools photo={slice.photo} onChange={(edit) => picture.change(editPhotoAt(0, edit))} />
+    </>
+  );
+
+  return (
+    <>
+      <EditorScreen
+        editor={{ ...editor, save }}
+        title={TITLE}
+        picture={stage}
+        tools={tools}
+        hint={cropSummary(slice)}
+      >
+        <SlicerControls picture={picture} hasFixedRatio={!!editor.fixedRatio}>
+          <View style={styles.actions}>
+            <Chip
+              label="Nudge seams"
+              icon="sparkles-outline"
+              style={styles.action}
+              onPress={() => nudgeSeams(picture)}
+            />
+            <Chip label="Swipe preview" icon="play-outline" style={styles.action} onPress={preview} />
+          </View>
+        </SlicerControls>
+      </EditorScreen>
+      {previewed && <SwipePreview part={previewed} onClose={() => setPreviewed(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: { paddingHorizontal: 20, paddingBottom: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+});

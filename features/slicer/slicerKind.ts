@@ -1,0 +1,26 @@
+import type { EditorKind } from '@/features/editor/openEditor';
+import { newSlice, ownOriginal } from '@/lib/picture/slicing';
+import { compositionSchema, photosOf, type SliceComposition } from '@/lib/plan/composition';
+
+export const DEFAULT_RATIO = '4:5';
+
+/** The value is null until there is a photo. */
+export const slicerKind: EditorKind<SliceComposition | null> = {
+  route: '/slicer',
+  schema: compositionSchema.options[1].nullable(),
+  open({ parts, ratio }) {
+    const compositions = parts.map(({ composition }) => composition);
+    const sliced = compositions.find((composition) => composition.layout === 'slice');
+    if (sliced) return { ...sliced, ratio: ratio ?? sliced.ratio };
+    const [photo] = compositions.flatMap(photosOf);
+    if (!photo) return null;
+    return newSlice(
+      { media: photo.media, original: ownOriginal(photo.media) },
+      ratio ?? DEFAULT_RATIO,
+    );
+  },
+  compose(slice) {
+    if (!slice) throw new Error('Choose a photo first.');
+    return [[slice]];
+  },
+};
