@@ -123,7 +123,12 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
               style={styles.action}
               onPress={() => nudgeSeams(picture)}
             />
-            <Chip label="Swipe preview" icon="play-outline" style={styles.action} onPress={preview} />
+            <Chip
+              label="Swipe preview"
+              icon="play-outline"
+              style={styles.action}
+              onPress={preview}
+            />
           </View>
         </SlicerControls>
       </EditorScreen>

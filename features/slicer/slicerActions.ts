@@ -43,5 +43,7 @@ export async function nudgeSeams(picture: Picture) {
   // The answer is for the crop that was looked at.
   if (picture.get() !== slice) return;
   picture.change(() => nudged);
-  showToast(nudged === slice ? 'The seams are already well placed.' : 'Seams moved to quieter spots.');
+  showToast(
+    nudged === slice ? 'The seams are already well placed.' : 'Seams moved to quieter spots.',
+  );
 }

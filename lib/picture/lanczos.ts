@@ -8,13 +8,13 @@ const BITS = 14;
 const ONE = 1 << BITS;
 
 /** For a run of output pixels along one axis: which source pixels each one mixes, and how. */
-export interface Taps {
+interface Taps {
   /** The run of source pixels that is read. */
   from: number;
   span: number;
   perPixel: number;
   starts: Int32Array;
-  weights: Int32Array;
+  weights: Float64Array;
 }
 
 const sinc = (x: number) => (x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x));
@@ -31,43 +31,62 @@ export function tapsFor(sourceLength: number, drawnLength: number, offset: numbe
 
   const from = startOf(0);
   const starts = new Int32Array(count);
-  const weights = new Int32Array(count * perPixel);
+  const weights = new Float64Array(count * perPixel);
   for (let index = 0; index < count; index++) {
     const start = startOf(index);
-    const shares = Array.from({ length: perPixel }, (_, tap) =>
-      kernel((start + tap - centreOf(index)) / stretch),
-    );
-    const sum = shares.reduce((total, share) => total + share);
+    const own = weights.subarray(index * perPixel, (index + 1) * perPixel);
+    let sum = 0;
+    for (let tap = 0; tap < perPixel; tap++) {
+      sum += own[tap] = kernel((start + tap - centreOf(index)) / stretch);
+    }
+    for (let tap = 0; tap < perPixel; tap++) own[tap] = Math.round((own[tap]! / sum) * ONE);
     starts[index] = start - from;
-    weights.set(
-      shares.map((share) => Math.round((share / sum) * ONE)),
-      index * perPixel,
-    );
   }
   return { from, span: startOf(count - 1) + perPixel - from, perPixel, starts, weights };
 }
 
 const toByte = (sum: number) => (sum < 0 ? 0 : sum >= 255 * ONE ? 255 : sum >> BITS);
+const toPixel = (red: number, green: number, blue: number) =>
+  toByte(red | 0) | (toByte(green | 0) << 8) | (toByte(blue | 0) << 16) | (255 << 24);
+
+/** A double has room for two rows' sums, the second times this, which halves the multiplying. */
+const LANE = 2 ** 26;
+const secondOf = (pair: number) => Math.floor(pair / LANE + 0.5);
 
 /** Resamples each row and writes it as a column, so that doing it twice covers both axes. */
 function resampleRows(source: Int32Array, { span, perPixel, starts, weights }: Taps) {
   const rows = source.length / span;
   const count = starts.length;
   const result = new Int32Array(rows * count);
-  for (let row = 0; row < rows; row++) {
+  const pairs = new Float64Array(span * 3);
+  for (let row = 0; row < rows; row += 2) {
+    const next = Math.min(row + 1, rows - 1);
+    for (let x = 0, at = 0; x < span; x++) {
+      const first = source[row * span + x]!;
+      const second = source[next * span + x]!;
+      pairs[at++] = (first & 255) + (second & 255) * LANE;
+      pairs[at++] = ((first >> 8) & 255) + ((second >> 8) & 255) * LANE;
+      pairs[at++] = ((first >> 16) & 255) + ((second >> 16) & 255) * LANE;
+    }
     for (let index = 0, weightAt = 0; index < count; index++) {
-      let red = ONE / 2;
-      let green = ONE / 2;
-      let blue = ONE / 2;
-      for (let at = row * span + starts[index]!, end = at + perPixel; at < end; at++) {
-        const pixel = source[at]!;
+      let red = (ONE / 2) * (1 + LANE);
+      let green = red;
+      let blue = red;
+      for (let at = starts[index]! * 3, end = at + perPixel * 3; at < end; at += 3) {
         const weight = weights[weightAt++]!;
-        red = (red + Math.imul(pixel & 255, weight)) | 0;
-        green = (green + Math.imul((pixel >> 8) & 255, weight)) | 0;
-        blue = (blue + Math.imul((pixel >> 16) & 255, weight)) | 0;
+        red += pairs[at]! * weight;
+        green += pairs[at + 1]! * weight;
+        blue += pairs[at + 2]! * weight;
       }
-      result[index * rows + row] =
-        toByte(red) | (toByte(green) << 8) | (toByte(blue) << 16) | (255 << 24);
+      const nextRed = secondOf(red);
+      const nextGreen = secondOf(green);
+      const nextBlue = secondOf(blue);
+      result[index * rows + next] = toPixel(nextRed, nextGreen, nextBlue);
+      result[index * rows + row] = toPixel(
+        red - nextRed * LANE,
+        green - nextGreen * LANE,
+        blue - nextBlue * LANE,
+      );
     }
   }
   return result;

@@ -1,0 +1,66 @@
+// Pictures for testing the painter, and ways to measure what it made.
+import sharp from 'sharp';
+
+import { pixelsOf } from './pictures';
+
+/** Rings that get finer outwards, until they are two pixels apart at the edges. */
+export function zonePlate(width, height) {
+  const data = Buffer.alloc(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const phase = (x - width / 2) ** 2 / width + (y - height / 2) ** 2 / height;
+      data[y * width + x] = Math.round(127.5 + 127.5 * Math.cos(Math.PI * phase));
+    }
+  }
+  return sharp(data, { raw: { width, height, channels: 1 } }).toColourspace('srgb');
+}
+
+/** The RMS distance from grey, where a zone plate at `scale` is too fine to show. */
+export function aliasingOf({ at, width, height }, scale) {
+  let sum = 0;
+  let count = 0;
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const fineness = Math.max(Math.abs((2 * x) / width - 1), Math.abs((2 * y) / height - 1));
+      if (fineness < scale * 1.2) continue;
+      sum += (at(x, y)[1] - 127.5) ** 2;
+      count++;
+    }
+  }
+  return Math.sqrt(sum / count);
+}
+
+/** The pixels of slides laid side by side. */
+export async function joined(slides) {
+  const files = slides.map((slide) => Buffer.from(slide));
+  const strip = sharp(files, { join: { across: files.length } });
+  return pixelsOf(await strip.png({ compressionLevel: 0 }).toBuffer());
+}
+
+/** The largest and the mean difference, in levels, between two pictures of one size. */
+export function differenceOf(a, b) {
+  if (a.length !== b.length) throw new Error(`Sizes differ: ${a.length} and ${b.length} bytes.`);
+  let largest = 0;
+  let sum = 0;
+  for (let at = 0; at < a.length; at++) {
+    const difference = a[at] > b[at] ? a[at] - b[at] : b[at] - a[at];
+    if (difference > largest) largest = difference;
+    sum += difference;
+  }
+  return { largest, mean: sum / a.length };
+}
+
+/** Grain over broad shapes, which compresses and resamples about as slowly as a photograph. */
+export async function photoLike(width, height, seed = 0) {
+  const noise = (across, down, sigma) =>
+    sharp({
+      create: { width: across, height: down, channels: 3, noise: { type: 'gaussian', sigma } },
+    }).png();
+  const shapes = await noise(Math.ceil(width / 90) + seed, Math.ceil(height / 90), 50).toBuffer();
+  const grain = await noise(512, 512, 7).toBuffer();
+  return sharp(shapes)
+    .resize(width, height, { fit: 'fill' })
+    .composite([{ input: grain, tile: true, blend: 'overlay' }])
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}
