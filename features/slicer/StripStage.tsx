@@ -1,13 +1,11 @@
 import { colord } from 'colord';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { usePalette } from '@/components/theme';
 import type { Draft } from '@/features/editor/draft';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
-import { surfaceGesture } from '@/features/editor/surfaceGesture';
-import { useWheel } from '@/features/editor/useWheel';
+import { TouchArea } from '@/features/editor/TouchArea';
 import { rectOf, type Size, sizeOf } from '@/lib/picture/geometry';
 import { type Item, type Scene, sceneOf } from '@/lib/picture/scene';
 import type { SliceComposition } from '@/lib/plan/composition';
@@ -56,8 +54,6 @@ function Strip({ picture, room }: { picture: Draft<SliceComposition>; room: Size
   const height = strip.height * scale;
   const top = (room.height - height) / 2;
 
-  const { gesture, wheel } = surfaceGesture(picture, width, { top });
-  const ref = useWheel(wheel);
   const toScene = useCallback(
     (slice: SliceComposition) => withSurroundings(slice, ground),
     [ground],
@@ -65,20 +61,18 @@ function Strip({ picture, room }: { picture: Draft<SliceComposition>; room: Size
   const window = { x: 0, y: -top / scale, width: strip.width, height: room.height / scale };
 
   return (
-    <View ref={ref} testID="picture" style={[styles.picture, { width }]}>
-      <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          accessible
-          role="img"
-          aria-label={`The photo across ${sliceCount} slides`}
-        >
-          <PictureCanvas {...{ width, window, toScene }} source={picture} />
-          <View testID="strip" style={[styles.strip, { top, width, height }]}>
-            <Seams picture={picture} count={sliceCount} slideWidth={width / sliceCount} />
-          </View>
+    <View
+      accessible
+      role="img"
+      aria-label={`The photo across ${sliceCount} slides`}
+      style={styles.picture}
+    >
+      <TouchArea {...{ picture, width, top }}>
+        <PictureCanvas {...{ width, window, toScene }} source={picture} />
+        <View testID="strip" style={[styles.strip, { top, width, height }]}>
+          <Seams picture={picture} count={sliceCount} slideWidth={width / sliceCount} />
         </View>
-      </GestureDetector>
+      </TouchArea>
     </View>
   );
 }

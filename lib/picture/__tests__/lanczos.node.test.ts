@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import sharp from 'sharp';
+
+import { aliasingOf, differenceOf, zonePlate } from '@/testing/painting';
+import { patternPicture, pixelsOf } from '@/testing/pictures';
+
+import { resample, tapsFor } from '../lanczos';
+
+async function resampler(picture) {
+  const { data, info } = await picture.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return (drawn, region = { x: 0, y: 0, ...drawn }) => {
+    const across = tapsFor(info.width, drawn.width, region.x, region.width);
+    const down = tapsFor(info.height, drawn.height, region.y, region.height);
+    return resample(cut(data, info.width, spanOf(across, down)).buffer, across, down);
+  };
+}
+
+const spanOf = (across, down) => ({
+  x: across.from,
+  y: down.from,
+  width: across.span,
+  height: down.span,
+});
+
+function cut(rgba, rowLength, { x, y, width, height }) {
+  const piece = new Uint8Array(width * height * 4);
+  for (let row = 0; row < height; row++) {
+    const start = ((y + row) * rowLength + x) * 4;
+    piece.set(rgba.subarray(start, start + width * 4), row * width * 4);
+  }
+  return piece;
+}
+
+test('at any scale, a piece has exactly the pixels of the whole', async () => {
+  const draw = await resampler(patternPicture(61, 37));
+  const anySpan = fc
+    .uniqueArray(fc.integer({ min: 0, max: 150 }), { minLength: 3, maxLength: 3 })
+    .map((edges) => edges.sort((a, b) => a - b));
+  fc.assert(
+    fc.property(anySpan, anySpan, ([x, right, width], [y, bottom, height]) => {
+      const region = { x, y, width: right - x, height: bottom - y };
+      const whole = cut(draw({ width, height }), width, region);
+      expect(differenceOf(draw({ width, height }, region), whole).largest).toBe(0);
+    }),
+    { seed: 3, numRuns: 60 },
+  );
+});
+
+test('an unscaled photo is untouched', async () => {
+  const draw = await resampler(patternPicture(61, 37));
+  const source = await patternPicture(61, 37).ensureAlpha().raw().toBuffer();
+  expect(differenceOf(draw({ width: 61, height: 37 }), source).largest).toBe(0);
+});
+
+test.each([1 / 4, 1 / 2, 2 / 3])('a zone plate at %f has next to no moiré', async (scale) => {
+  const size = { width: 600 * scale, height: 600 * scale };
+  const rgba = (await resampler(zonePlate(600, 600)))(size);
+  const file = await sharp(rgba, { raw: { ...size, channels: 4 } })
+    .png()
+    .toBuffer();
+  expect(aliasingOf(await pixelsOf(file), scale)).toBeLessThan(8);
+});

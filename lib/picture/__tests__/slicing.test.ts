@@ -1,0 +1,111 @@
+import { Image } from 'expo-image';
+import sharp from 'sharp';
+
+import { files } from '@/lib/device/files';
+import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
+import { unreleasedImages } from '@/testing/nativeImage';
+import { differenceOf, joined } from '@/testing/painting';
+import { manageColorLikeAPhone } from '@/testing/phoneColor';
+import { cameraJpeg, cornerError, quarteredPicture, transparentPng } from '@/testing/photoFiles';
+import { flatPicture, patternPicture, pixelsOf } from '@/testing/pictures';
+import { loadStored } from '@/testing/storedPlan';
+
+import { renderPart, renderScene } from '../render';
+import { sheetsOf } from '../scene';
+import { seamSample, withQuietSeams } from '../seams';
+import { newSlice } from '../slicing';
+import { boundsOf, slidesOf } from './fixtures';
+
+async function sliceOf(file, { photo, ratio = '1:1', ...fields } = {}) {
+  const bytes = new Uint8Array(await (file.png?.({ compressionLevel: 1 }).toBuffer() ?? file));
+  const slice = newSlice(await importWithOriginal(pickedFromBytes('panorama', bytes)), ratio);
+  return { ...slice, ...fields, photo: { ...slice.photo, ...photo } };
+}
+
+const asFile = ({ data, width, height }) =>
+  sharp(data, { raw: { width, height, channels: 3 } })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+
+beforeAll(manageColorLikeAPhone);
+beforeAll(() => loadStored([]));
+
+test('check 3: carousel slicing', async () => {
+  const slides = await slidesOf(await sliceOf(patternPicture(3240, 1350), { ratio: '4:5' }));
+  expect(slides).toHaveLength(3);
+  for (const slide of slides) {
+    expect(await sharp(slide).metadata()).toMatchObject({
+      format: 'png',
+      width: 1080,
+      height: 1350,
+    });
+  }
+  const source = await patternPicture(3240, 1350).raw().toBuffer();
+  expect(differenceOf((await joined(slides)).data, source).largest).toBe(0);
+  expect(unreleasedImages.size).toBe(0);
+});
+
+test('the slices of an enlarged, panned and turned photo are one strip, to within a level', async () => {
+  const photo = { cropScale: 1.37, cropX: 0.31, cropY: 0.83, quarterTurns: 1, flipped: true };
+  const slice = await sliceOf(patternPicture(701, 1103), { sliceCount: 2, photo });
+  const strip = await pixelsOf(await renderScene(sheetsOf(slice)[0].scene, 'png'));
+  const { largest } = differenceOf((await joined(await slidesOf(slice))).data, strip.data);
+  expect(largest).toBeLessThanOrEqual(1);
+});
+
+test('a large original on its side is decoded once, at its drawn size, and comes out upright', async () => {
+  const slice = await sliceOf(cameraJpeg(6, 3000, 1500));
+  const load = jest.spyOn(Image, 'loadAsync');
+  const slides = await slidesOf(slice);
+  expect(load.mock.calls).toEqual([[expect.any(String), { maxWidth: 2160, maxHeight: 2160 }]]);
+  expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(5);
+  expect((await sharp(slides[0]).metadata()).exif).toBeUndefined();
+});
+
+test('a Display P3 original keeps its colours', async () => {
+  const slides = await slidesOf(await sliceOf(quarteredPicture(2160, 1080).withIccProfile('p3')));
+  expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(3);
+});
+
+test('Fit and the whole-photo slide keep a small, tall, transparent photo whole and white', async () => {
+  const fields = { photo: { fit: 'fit' }, bgColor: '#000000', wholePhotoSlide: 'first' };
+  const [whole, ...slices] = await slidesOf(await sliceOf(transparentPng(), fields));
+  const isWhite = (red) => red > 250;
+  const size = { y: 0, width: 810, height: 1080, count: 810 * 1080 };
+  expect(boundsOf(await pixelsOf(whole), isWhite)).toEqual({ x: 135, ...size });
+  expect(boundsOf(await joined(slices), isWhite)).toEqual({ x: 675, ...size });
+});
+
+test('progress only rises, and cancelling or a missing original leaves no slide behind', async () => {
+  const slice = await sliceOf(quarteredPicture(4320, 1080).flop());
+  const before = await files.list('media');
+  const controller = new AbortController();
+  const progress = [];
+  function onProgress(fraction) {
+    progress.push(fraction);
+    if (fraction >= 0.5) controller.abort();
+  }
+  await expect(renderPart(slice, { signal: controller.signal, onProgress })).rejects.toThrow(
+    'cancelled',
+  );
+  expect(progress).toEqual([...progress].sort());
+  expect(progress.at(-1)).toBeLessThan(0.8);
+  expect(unreleasedImages.size).toBe(0);
+
+  await files.remove('originals', [slice.original.sha256]);
+  await expect(renderPart({ ...slice, wholePhotoSlide: 'first' })).rejects.toThrow('is missing');
+  expect(await files.list('media')).toEqual(before);
+});
+
+test('nudging moves a seam off a plain subject, within the free play, and then rests', async () => {
+  const subject = await flatPicture('#c22', 60, 100).png().toBuffer();
+  const scenery = flatPicture('#8ac', 780, 300).composite([{ input: subject, left: 365, top: 99 }]);
+  const nudged = async (slice) =>
+    withQuietSeams(slice, await renderScene(seamSample(slice), 'rgba'));
+
+  const slice = await nudged(await sliceOf(scenery, { sliceCount: 2 }));
+  const seamInPhoto = 180 * slice.photo.cropX + 300;
+  expect(seamInPhoto).toBeLessThan(365 - 5);
+  expect(seamInPhoto).toBeGreaterThan(365 - 30);
+  expect((await nudged(slice)).photo.cropX).toBeCloseTo(slice.photo.cropX, 1);
+});
