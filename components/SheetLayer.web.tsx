@@ -8,6 +8,10 @@ export function SheetLayer({ children }: PropsWithChildren) {
 
   useEffect(() => {
     const opener = document.activeElement;
+    // Hidden overflow still scrolls to a field that is focused while the sheet is sliding in.
+    for (const child of layer.current?.querySelectorAll<HTMLElement>(':scope > *') ?? []) {
+      child.style.overflow = 'clip';
+    }
     layer.current?.focus({ preventScroll: true });
     return () => {
       if (document.activeElement === document.body && opener instanceof HTMLElement) {

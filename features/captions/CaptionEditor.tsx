@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { FieldError, InputBox } from '@/components/Field';
@@ -14,12 +14,8 @@ import { commit } from '@/lib/storage/planStore';
 import { CaptionIdeas } from './CaptionIdeas';
 import { reviewCaption, withIdea } from './captionText';
 
-interface Props extends Pick<TextInputProps, 'onFocus' | 'onBlur'> {
-  post: Post;
-}
-
 /** A post's caption, saved as it is typed. */
-export function CaptionEditor({ post: { id, caption }, ...focusHandlers }: Props) {
+export function CaptionEditor({ post: { id, caption } }: { post: Post }) {
   const [areIdeasOpen, setAreIdeasOpen] = useState(false);
   const { count, problem, hint } = reviewCaption(caption);
 
@@ -56,7 +52,6 @@ export function CaptionEditor({ post: { id, caption }, ...focusHandlers }: Props
         value={caption}
         onChangeText={type}
         style={styles.input}
-        {...focusHandlers}
       />
       <FieldError message={problem} />
       {!!hint && (
@@ -89,10 +84,10 @@ export function CaptionEditor({ post: { id, caption }, ...focusHandlers }: Props
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: 6 },
+  editor: { gap: 6, marginVertical: 6 },
   heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   // A long caption scrolls inside its box, which then always fits above the keyboard.
-  input: { maxHeight: 200 },
+  input: { maxHeight: 200, ...Platform.select<object>({ web: { fieldSizing: 'content' } }) },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 2 },
   action: { flexGrow: 1 },
 });

@@ -1,3 +1,4 @@
+import { withArticle } from './articles';
 import { casual } from './bank/casual';
 import { minimal } from './bank/minimal';
 import { playful } from './bank/playful';
@@ -34,9 +35,12 @@ export function fillTemplate(
   turn: number,
 ) {
   const caption = text.replace(SLOT, (_, one?: string, all?: string, at = 0) => {
-    const words = one ? keywords[turn % keywords.length] : listOf(keywords);
+    const before = text.slice(0, at);
+    // After a word, as in "my beach diary", the template has settled the article.
+    const phrases = /\w $/.test(before) ? keywords : keywords.map(withArticle);
+    const words = one ? phrases[turn % phrases.length] : listOf(phrases);
     if (!words) return one ?? all ?? '';
-    return /(^|[.?!] )$/.test(text.slice(0, at)) ? capitalised(words) : words;
+    return /(^|[.?!] )$/.test(before) ? capitalised(words) : words;
   });
   return hasEmoji ? `${caption} ${emoji}` : caption;
 }

@@ -5,9 +5,9 @@ import { CropStage, softnessNotice } from '@/features/crop/CropStage';
 import { ColorField } from '@/features/editor/ColorField';
 import { bind, focusOn, useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
+import { RATIOS } from '@/features/editor/options';
 import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
-import { ratioSchema } from '@/lib/plan/composition';
 
 import { AddSlideSheet } from './AddSlideSheet';
 import { type CarouselEditor, refuseAnotherSlide, roomIn, SLIDE_LIMIT } from './carouselActions';
@@ -22,12 +22,6 @@ import {
 } from './carouselDraft';
 import { SlideActions } from './SlideActions';
 import { SlideBoard } from './SlideBoard';
-
-const RATIOS = ratioSchema.options.map((value) => ({
-  value,
-  label: value,
-  testID: `ratio-${value}`,
-}));
 
 /** The carousel editor once it has a slide. The selected one is cropped in place. */
 export function SlidesEditor({ editor, first }: { editor: CarouselEditor; first: Item }) {

@@ -27,8 +27,9 @@ export type Carousel = z.infer<typeof carouselSchema>;
 
 const itemsOf = (parts: readonly Part[]): Item[] => parts.map((part) => ({ key: newId(), part }));
 
-/** As on Instagram, the first slide sets the ratio. A plain photo takes the nearest to its shape. */
-function ratioFor(first: Part | undefined): Ratio {
+/** The first part that was made in a ratio keeps it. Plain photos take the nearest to the first. */
+function ratioFor(parts: readonly Part[]): Ratio {
+  const first = parts.find(({ composition }) => composition.ratio !== 'original') ?? parts[0];
   if (!first) return '4:5';
   const { height } = sizeOf(first.composition);
   const distance = (ratio: Ratio) => Math.abs(SLIDE_HEIGHTS[ratio] - height);
@@ -38,7 +39,7 @@ function ratioFor(first: Part | undefined): Ratio {
 }
 
 export const carouselOf = (parts: readonly Part[]): Carousel => ({
-  ratio: ratioFor(parts[0]),
+  ratio: ratioFor(parts),
   items: itemsOf(parts),
 });
 

@@ -8,12 +8,13 @@ import { ColorField } from '@/features/editor/ColorField';
 import { bind, focusOn, useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
 import type { Editor } from '@/features/editor/openEditor';
+import { RATIOS } from '@/features/editor/options';
 import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
 import { useEditor } from '@/features/editor/useEditor';
 import { choosePhotos } from '@/features/import/choosePhotos';
 import { sizeOf } from '@/lib/picture/geometry';
-import { centred, type PhotoComposition, ratioSchema, WHITE } from '@/lib/plan/composition';
+import { centred, type PhotoComposition, WHITE } from '@/lib/plan/composition';
 
 import { cropKind } from './cropKind';
 import { CropStage, softnessNotice } from './CropStage';
@@ -22,11 +23,10 @@ type CropEditor = Editor<PhotoComposition | null>;
 
 const TITLE = 'Crop';
 
-const SHAPES = (['original', ...ratioSchema.options] as const).map((value) => ({
-  value,
-  label: value === 'original' ? 'Original' : value,
-  testID: `ratio-${value}`,
-}));
+const SHAPES = [
+  { value: 'original', label: 'Original', testID: 'ratio-original' } as const,
+  ...RATIOS,
+];
 
 async function choosePhoto({ draft }: CropEditor) {
   const [media] = await choosePhotos(1);

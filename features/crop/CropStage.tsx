@@ -1,9 +1,9 @@
+import { SLIDE_WIDTH } from '@/constants/instagram';
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { PhotoSurface } from '@/features/editor/PhotoSurface';
 import { softBoxes } from '@/features/editor/sharpness';
 import { Stage } from '@/features/editor/Stage';
 import { TileGuide } from '@/features/editor/TileGuide';
-import { SLIDE_WIDTH } from '@/constants/instagram';
 import { sizeOf } from '@/lib/picture/geometry';
 import type { Composition } from '@/lib/plan/composition';
 

@@ -10,7 +10,7 @@ export function PageStrip({ label, page, onPageChange, children }: PageStripProp
   const pager = useRef<PagerView>(null);
   return (
     <View
-      accessible
+      accessible={children.length > 1}
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={`${page + 1} of ${children.length}`}

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { themed } from '@/components/theme';
 import { PAGE_PADDING } from '@/constants/theme';
 import { CaptionEditor } from '@/features/captions/CaptionEditor';
+import { Controls } from '@/features/editor/Controls';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
@@ -45,17 +46,8 @@ export function PostScreen() {
 function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
   const styles = useStyles();
   const isTyping = useIsKeyboardUp();
-  const page = useRef<ScrollView>(null);
-  const fieldTops = useRef({ caption: 0, note: 0 });
-  const focused = useRef<'caption' | 'note'>(null);
   const editor = editorOf(post);
   const isPlanned = post.status === 'planned';
-
-  // The page shrinks when the keyboard rises, which can leave the field under it.
-  function revealField() {
-    if (!isTyping || !focused.current) return;
-    page.current?.scrollTo({ y: fieldTops.current[focused.current] - 8 });
-  }
 
   return (
     <Screen>
@@ -73,33 +65,18 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
           />
         )}
       </Header>
-      <ScrollView
-        ref={page}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-        onLayout={revealField}
-      >
+      <Controls>
         <PostSlides post={post} />
-        <View onLayout={({ nativeEvent }) => (fieldTops.current.caption = nativeEvent.layout.y)}>
-          <CaptionEditor
-            post={post}
-            onFocus={() => (focused.current = 'caption')}
-            onBlur={() => (focused.current = null)}
-          />
-        </View>
-        <View onLayout={({ nativeEvent }) => (fieldTops.current.note = nativeEvent.layout.y)}>
-          <Field
-            label="Scheduled note"
-            testID="note-input"
-            placeholder="Friday evening, after the opening"
-            value={post.scheduledNote ?? ''}
-            onChangeText={(note) => void writeNote(post.id, note)}
-            onFocus={() => (focused.current = 'note')}
-            onBlur={() => (focused.current = null)}
-          />
-        </View>
+        <CaptionEditor post={post} />
+        <Field
+          label="Scheduled note"
+          testID="note-input"
+          placeholder="Friday evening, after the opening"
+          value={post.scheduledNote ?? ''}
+          onChangeText={(note) => void writeNote(post.id, note)}
+        />
         <PostMenu post={post} onDelete={onDelete} />
-      </ScrollView>
+      </Controls>
       {!isTyping && (
         <View style={styles.footer}>
           <Button
@@ -126,7 +103,6 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     edit: { paddingHorizontal: 10 },
-    body: { padding: PAGE_PADDING, paddingTop: 0, gap: 16 },
     footer: {
       flexDirection: 'row',
       flexWrap: 'wrap',

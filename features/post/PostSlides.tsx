@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SLIDE_WIDTH } from '@/constants/instagram';
+import { PAGE_PADDING } from '@/constants/theme';
 import { MediaImage } from '@/features/import/MediaImage';
 import { relinkPhoto } from '@/features/import/relink';
 import { sizeOf } from '@/lib/picture/geometry';
-import { SLIDE_WIDTH } from '@/constants/instagram';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
@@ -16,7 +17,7 @@ const SHARE_OF_WINDOW = 0.52;
 /** A post's slides in the shape that they are saved in. */
 export function PostSlides({ post }: { post: Post }) {
   const window = useWindowDimensions();
-  const [room, setRoom] = useState(Math.min(window.width, 430) - 40);
+  const [room, setRoom] = useState(window.width - 2 * PAGE_PADDING);
   const aspect = SLIDE_WIDTH / sizeOf(post.parts[0].composition).height;
   const width = Math.floor(Math.min(room, window.height * SHARE_OF_WINDOW * aspect));
   return (

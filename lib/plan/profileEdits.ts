@@ -7,12 +7,15 @@ import { type Change, type Plan, put, remove } from './plan';
 import { deletePosts } from './postEdits';
 import { gridOf, profilesOf } from './queries';
 
-/** Handles copied from other apps carry an "@", spaces, invisible marks or full-width letters. */
+const PROFILE_LINK = /^(?:https?:\/\/)?(?:www\.)?instagram\.com\/([\w.]+)\/?(?:\?.*)?$/i;
+
+/** Copied handles come as links, or with an "@", spaces, invisible marks or full-width letters. */
 const cleanHandle = (typed: string) =>
   typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim()
+    .replace(PROFILE_LINK, '$1')
     .replace(/^@/, '');
 
 /** The rules of the profile form. A profile being renamed may keep its own handle. */

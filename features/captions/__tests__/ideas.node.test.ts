@@ -34,13 +34,22 @@ describe.each(Object.keys(BANK))('the %s bank', (tone) => {
 });
 
 test.each([
-  [['beach'], 'Beach, lately.'],
+  [['fog'], 'Fog, lately.'],
   [['iPhone'], 'iPhone, lately.'],
   [['море', '바다'], 'Море and 바다, lately.'],
   [['black and white', 'rain'], 'Black and white, rain, lately.'],
   [['$& [x] {y}'], '$& [x] {y}, lately.'],
 ])('keywords %j stay as they were typed', (keywords, caption) => {
   expect(fillTemplate(['[Here], lately.', '🌿'], { keywords, hasEmoji: false }, 0)).toBe(caption);
+});
+
+test.each([
+  ['Lately: [this].', 'Lately: the beach and fog.'],
+  ['{This}, again.', 'The beach, again.'],
+  ['From my {daily} diary.', 'From my beach diary.'],
+])('a place takes "the" only where it stands alone: %s', (text, caption) => {
+  const wishes = { keywords: ['beach', 'fog'], hasEmoji: false };
+  expect(fillTemplate([text, '🌊'], wishes, 0)).toBe(caption);
 });
 
 test.each([

@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { files } from '@/lib/device/files';
+import { profileFormSchema } from '@/lib/plan/profileEdits';
+import { emptyPlan } from '@/lib/plan/plan';
+import { deletePosts } from '@/lib/plan/postEdits';
+import { commit, currentPlan, undo } from '@/lib/storage/planStore';
+import { launchApp } from '@/testing/app';
+import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
+import { loadStored } from '@/testing/storedPlan';
+
+import { deleteProfileForGood } from '../profileActions';
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const openSwitcher = () => fireEvent.press(screen.getByTestId('profile-switcher'));
+function saveHandle(handle) {
+  fireEvent.changeText(screen.getByTestId('handle-input'), handle);
+  fireEvent.press(screen.getByTestId('profile-save'));
+}
+const profiles = (...handles) =>
+  handles.map((handle, sortIndex) => profileRecord(handle, { sortIndex }));
+
+test.each([
+  '@demo.feed ',
+  '\u200e＠ｄｅｍｏ.feed\n',
+  'https://www.instagram.com/demo.feed/?igsh=abc',
+  'instagram.com/demo.feed',
+])('the pasted handle %j is demo.feed', (handle) => {
+  expect(profileFormSchema(emptyPlan).parse({ handle, displayName: ' ' })).toEqual({
+    handle: 'demo.feed',
+  });
+});
+
+test.each([
+  ['@', /Enter the handle/],
+  ['a'.repeat(31), /at most 30/],
+  ['two words', /only letters/],
+  ['café', /only letters/],
+  ['https://www.instagram.com/p/C1a2b3/', /at most 30|only letters/],
+])('the handle %j is refused with the reason', (handle, reason) => {
+  const { error } = profileFormSchema(emptyPlan).safeParse({ handle, displayName: '' });
+  expect(error.issues[0].message).toMatch(reason);
+});
+
+test('a rename may keep its own handle but not take another, in any case', async () => {
+  await launchApp(storedPlan(profiles('one', 'two'), [postRecord('a', 'two')]));
+  openSwitcher();
+  expect(screen.getByLabelText('two, 1 post')).toBeOnTheScreen();
+  press('Rename two');
+  saveHandle('ONE');
+  expect(screen.getByText(/already have a profile/)).toBeOnTheScreen();
+  saveHandle('Two');
+  expect(await screen.findByLabelText('Two, 1 post')).toBeOnTheScreen();
+});
+
+test('the twentieth profile is the last', async () => {
+  await launchApp(storedPlan(profiles(...'abcdefghijklmnopqrs'), []));
+  openSwitcher();
+  press('Add profile');
+  saveHandle('twentieth');
+  expect(await screen.findByLabelText('twentieth, switch profile')).toBeOnTheScreen();
+  openSwitcher();
+  expect(screen.queryByTestId('profile-add')).toBeNull();
+  expect(screen.getByText(/up to 20 profiles/)).toBeOnTheScreen();
+});
+
+test('deleting asks first, and the last profile leaves the welcome screen', async () => {
+  await launchApp(storedPlan(profiles('one'), [postRecord('a', 'one')]));
+  openSwitcher();
+  press('Delete one');
+  expect(screen.getByText(/its 1 post from/)).toBeOnTheScreen();
+  press('Cancel');
+  await waitFor(() => expect(screen.queryByText('Delete @one?')).toBeNull());
+  expect(currentPlan().post.size).toBe(1);
+  press('Delete one');
+  press('Delete profile');
+  expect(await screen.findByText('Add your first profile')).toBeOnTheScreen();
+});
+
+test('a deleted profile takes the photos that only it used, and undo can’t bring it back', async () => {
+  const nameOf = (seed) => `${mediaOf(seed).sha256}.jpg`;
+  await loadStored(
+    storedPlan(profiles('one', 'two'), [
+      postRecord('shared', 'one'),
+      postRecord('copy', 'two', { media: mediaOf('shared') }),
+      postRecord('own', 'two'),
+      postRecord('binned', 'two'),
+    ]),
+  );
+  for (const seed of ['shared', 'own', 'binned']) {
+    await files.write('media', nameOf(seed), Uint8Array.of(1));
+  }
+  await commit('delete', () => deletePosts(['binned']));
+
+  await deleteProfileForGood('two');
+  undo();
+  expect([...currentPlan().profile.keys(), ...currentPlan().post.keys()]).toEqual([
+    'one',
+    'shared',
+  ]);
+  expect(await files.list('media')).toEqual([nameOf('shared')]);
+});
