@@ -20,7 +20,7 @@ export const library = {
   reset: () => Object.assign(library, { access: 'all', mayAdd: true, allowed: [], added: [] }),
 };
 
-export const requestPermissionsAsync = jest.fn(async (writeOnly = false) => {
+export async function getPermissionsAsync(writeOnly = false) {
   const granted = writeOnly ? library.mayAdd : library.access !== 'none';
   const accessPrivileges = writeOnly ? (granted ? 'all' : 'none') : library.access;
   return {
@@ -29,8 +29,9 @@ export const requestPermissionsAsync = jest.fn(async (writeOnly = false) => {
     canAskAgain: granted,
     accessPrivileges,
   };
-});
+}
 
+export const requestPermissionsAsync = jest.fn(getPermissionsAsync);
 export const presentPermissionsPicker = jest.fn(async () => undefined);
 
 export function addListener(listener) {

@@ -21,6 +21,7 @@ interface Props {
 
 /** A stored picture, or a placeholder until its file arrives. Whatever holds it gives it a name. */
 export function MediaImage({ media, size, contentFit = 'cover', style, onRelink }: Props) {
+  const styles = useStyles();
   const { uri, onError } = useMediaUri(media, size);
   if (uri === null) return <MissingMedia style={style} onRelink={onRelink} />;
   return (
@@ -32,7 +33,7 @@ export function MediaImage({ media, size, contentFit = 'cover', style, onRelink 
       accessibilityLabel=""
       draggable={false}
       onError={onError}
-      style={style}
+      style={[size === 'thumbnail' && styles.loading, style]}
     />
   );
 }
@@ -62,6 +63,7 @@ function MissingMedia({ style, onRelink }: Pick<Props, 'style' | 'onRelink'>) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
+    loading: { backgroundColor: colors.stone },
     missing: {
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -10,31 +11,31 @@ import type { PhotoAccess } from '@/lib/device/pickedPhoto';
 import { picker } from '@/lib/device/picker';
 import { openSettings } from '@/lib/device/systemSettings';
 import type { PickedPhoto } from '@/lib/photo/picked';
-import { activeProfile } from '@/lib/storage/activeProfile';
 
 import { AllowedPhotos } from './AllowedPhotos';
-import { importPosts } from './importPosts';
-import { usePhotoRequest } from './pickPhotos';
+import { photoRequest } from './pickPhotos';
 
 /** Stands in for the system picker while photo access is denied or limited. */
 export function PhotoAccessScreen() {
-  const [request] = useState(usePhotoRequest.getState);
+  const [request] = useState(photoRequest);
   const [access, setAccess] = useState<PhotoAccess>();
 
   useEffect(() => {
-    const check = () => void picker.requestAccess().then(setAccess, showError);
+    const check = () => void picker.currentAccess().then(setAccess, showError);
     check();
     return onReturnToApp(check);
   }, []);
 
   useEffect(() => () => request?.answer([]), [request]);
 
-  async function finish(photos: PickedPhoto[]) {
-    if (photos.length === 0) return;
+  // Opened by a link, the screen has nobody waiting for it.
+  if (!request) return <Redirect href="/" />;
+
+  function finish(photos: PickedPhoto[]) {
+    // The second of two quick taps must not go back again.
+    if (photos.length === 0 || photoRequest() !== request) return;
     goBack();
-    // Opened by a link, the screen has nobody waiting for it.
-    if (request) request.answer(photos);
-    else await importPosts(photos, { profileId: activeProfile().id, status: 'planned' });
+    request?.answer(photos);
   }
 
   return (
@@ -49,14 +50,14 @@ export function PhotoAccessScreen() {
           <Button label="Open settings" onPress={openSettings} />
         </EmptyState>
       )}
-      {access === 'limited' && <AllowedPhotos limit={request?.limit} onChoose={finish} />}
+      {access === 'limited' && <AllowedPhotos limit={request.limit} onChoose={finish} />}
       {access === 'all' && (
         <EmptyState
           icon="images-outline"
           title="All set"
           message="You can pick any of your photos."
         >
-          <Button label="Choose photos" onPress={() => picker.pick(request?.limit).then(finish)} />
+          <Button label="Choose photos" onPress={() => picker.pick(request.limit).then(finish)} />
         </EmptyState>
       )}
     </Screen>

@@ -17,16 +17,16 @@ export const pickingFor = localRecord<Destination | null>(
 );
 
 async function inGridOrder(photos: PickedPhoto[]) {
-  const first = await ask({
-    title: 'Which was posted last?',
-    message: 'The latest post goes at the top.',
+  const order = await ask({
+    title: 'In which order?',
+    message: 'Your latest post belongs at the top. If you picked the oldest first, reverse them.',
     choices: [
-      { label: 'The first I picked', value: 'first' },
-      { label: 'The last I picked', value: 'last', kind: 'secondary' },
+      { label: 'Picked order', value: 'picked' },
+      { label: 'Reversed', value: 'reversed', kind: 'secondary' },
       { label: 'Cancel', value: undefined, kind: 'quiet' },
     ],
   });
-  if (first) return first === 'first' ? photos : [...photos].reverse();
+  if (order) return order === 'picked' ? photos : [...photos].reverse();
   for (const photo of photos) photo.discard?.();
   return [];
 }

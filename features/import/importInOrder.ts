@@ -7,6 +7,7 @@ import type { Media } from '@/lib/plan/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 
 const MOST_LISTED = 20;
+const LONG_RUN = 10;
 
 function reportFailures(errors: unknown[], missed: number) {
   const reasons = [...new Set(errors.map(describeError))];
@@ -16,6 +17,15 @@ function reportFailures(errors: unknown[], missed: number) {
     ...(unlisted > 0 ? [`And ${unlisted} more.`] : []),
   ];
   return tell(`${countOf(missed, 'file')} couldn’t be added`, lines.join('\n\n'));
+}
+
+/** In a long run the first photo has the processor to itself, so that something shows at once. */
+function startImports(photos: PickedPhoto[], signal: AbortSignal) {
+  const start = (photo: PickedPhoto) => importPhoto(photo, signal);
+  if (photos.length < LONG_RUN) return photos.map(start);
+  const first = photos.slice(0, 1).map(start);
+  const headStart = Promise.allSettled(first);
+  return [...first, ...photos.slice(1).map((photo) => headStart.then(() => start(photo)))];
 }
 
 /**
@@ -29,7 +39,7 @@ export async function importInOrder(
 ) {
   const rest = new AbortController();
   const stop = AbortSignal.any([signal, rest.signal]);
-  const imports = photos.map((photo) => importPhoto(photo, stop));
+  const imports = startImports(photos, stop);
   const settled = Promise.allSettled(imports);
   const errors: unknown[] = [];
   let taken = 0;

@@ -48,9 +48,9 @@ export async function importPosts(photos: PickedPhoto[], { profileId, status }: 
   }
 
   // Undoing what has arrived, or deleting the profile, calls off the rest.
-  const stopWatching = usePlanStore.subscribe(({ plan, past, future }, before) => {
+  const stopWatching = usePlanStore.subscribe(({ plan, future }, before) => {
     const isUndone = future.length > before.future.length && before.past.at(-1)?.run === run;
-    if ((isUndone && past !== before.past) || !plan.profile.has(profileId)) cancel();
+    if (isUndone || !plan.profile.has(profileId)) cancel();
   });
 
   showProgress();

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { create } from 'zustand';
 
 import { picker } from '@/lib/device/picker';
 import type { PickedPhoto } from '@/lib/photo/picked';
@@ -9,20 +8,22 @@ interface PhotoRequest {
   answer: (photos: PickedPhoto[]) => void;
 }
 
+let waiting: PhotoRequest | null = null;
+
 /** What the photo access screen has been opened for. */
-export const usePhotoRequest = create<PhotoRequest | null>(() => null);
+export const photoRequest = () => waiting;
 
 /** Resolves to the files in the order picked, or to none if the person backs out. */
 export async function pickPhotos(limit?: number): Promise<PickedPhoto[]> {
   if ((await picker.requestAccess()) === 'all') return picker.pick(limit);
   // A second tap, while the screen is opening.
-  if (usePhotoRequest.getState()) return [];
+  if (waiting) return [];
   return new Promise((resolve) => {
     function answer(photos: PickedPhoto[]) {
-      if (usePhotoRequest.getState()?.answer === answer) usePhotoRequest.setState(null, true);
+      if (waiting?.answer === answer) waiting = null;
       resolve(photos);
     }
-    usePhotoRequest.setState({ limit, answer }, true);
+    waiting = { limit, answer };
     router.push('/photo-access');
   });
 }

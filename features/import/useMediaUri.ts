@@ -22,8 +22,8 @@ async function locate(media: Media, size: MediaSize) {
 export function useMediaUri(media: Media, size: MediaSize) {
   const arrivals = useMediaArrivals((counts) => counts[media.sha256] ?? 0);
   const key = `${media.sha256}/${size}/${arrivals}`;
-  const [{ shown }, refresh] = useReducer(() => ({ shown: addresses }), { shown: addresses });
-  const uri = shown.get(key);
+  const [, refresh] = useReducer((count: number) => count + 1, 0);
+  const uri = addresses.get(key);
   const isKnown = uri !== undefined;
 
   useEffect(() => {

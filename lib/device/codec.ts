@@ -29,7 +29,8 @@ export interface ImportedPhoto extends Size, Previews {
 export interface PhotoCodec {
   /** How many photos are worth decoding at once. */
   lanes: number;
-  convert(file: PhotoFile): Promise<ImportedPhoto>;
+  /** Null if the file can't be decoded. A rejection, as for a full disk, is not the file's fault. */
+  convert(file: PhotoFile): Promise<ImportedPhoto | null>;
   /** Takes the bytes of stored media. */
   preview(bytes: Bytes): Promise<Previews>;
 }

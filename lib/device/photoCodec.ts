@@ -34,9 +34,11 @@ const longEdgeOf = ({ width, height }: Size) => Math.max(width, height);
 
 async function decodeUpright(uri: string, file: PhotoFile) {
   const isLargeStill = longEdgeOf(file) > IMPORT_LONG_EDGE && !file.animated && file.type !== 'gif';
-  const upright = await loadUpright(uri, isLargeStill ? IMPORT_LONG_EDGE : undefined);
+  const upright = await loadUpright(uri, isLargeStill ? IMPORT_LONG_EDGE : undefined).catch(
+    () => null,
+  );
   const isOpaque = file.type === 'jpg' || file.type === 'heic';
-  return takeBytes(upright, isOpaque ? SaveFormat.JPEG : SaveFormat.PNG);
+  return upright && takeBytes(upright, isOpaque ? SaveFormat.JPEG : SaveFormat.PNG);
 }
 
 const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
@@ -82,6 +84,7 @@ export const photoCodec: PhotoCodec = {
     const bytes = await withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
       decodeUpright(uri, file),
     );
+    if (!bytes) return null;
     return withDisposal((keep) => {
       const decoded = keep(decodeSrgb(bytes));
       const size = importSizeOf(sizeOf(decoded));

@@ -1,29 +1,28 @@
-import type { CodecRequest } from './browser/photo.worker';
-import { askWorker } from './browser/workerCalls';
+import type { Remote } from 'comlink';
+
+import type { PhotoWorker } from './browser/photo.worker';
+import { connectTo } from './browser/workerCalls';
 import type { PhotoCodec } from './codec';
 
 const IDLE_MS = 3000;
-const idle = new Map<Worker, ReturnType<typeof setTimeout>>();
 
-function takeWorker() {
-  for (const [worker, timer] of idle) {
-    clearTimeout(timer);
-    idle.delete(worker);
-    return worker;
-  }
-  return new Worker(new URL('./browser/photo.worker', window.location.href));
-}
+const startWorker = () =>
+  connectTo<PhotoWorker>(new Worker(new URL('./browser/photo.worker', window.location.href)));
+type Connection = ReturnType<typeof startWorker>;
 
-// Ending a worker is what gives its memory back.
-function retire(worker: Worker) {
+const idle = new Map<Connection, ReturnType<typeof setTimeout>>();
+
+function retire(worker: Connection) {
   idle.delete(worker);
-  worker.terminate();
+  worker.end();
 }
 
-async function run<Result>(request: CodecRequest) {
-  const worker = takeWorker();
+async function run<Result>(work: (api: Remote<PhotoWorker>) => Promise<Result>) {
+  const [worker = startWorker()] = idle.keys();
+  clearTimeout(idle.get(worker));
+  idle.delete(worker);
   try {
-    const result = await askWorker<Result>(worker, request);
+    const result = await worker.call(work);
     idle.set(worker, setTimeout(retire, IDLE_MS, worker));
     return result;
   } catch (error) {
@@ -34,6 +33,6 @@ async function run<Result>(request: CodecRequest) {
 
 export const photoCodec: PhotoCodec = {
   lanes: Math.min(4, navigator.hardwareConcurrency),
-  convert: ({ bytes }) => run({ job: 'convert', bytes }),
-  preview: (bytes) => run({ job: 'preview', bytes }),
+  convert: ({ bytes }) => run((api) => api.convert(bytes)),
+  preview: (bytes) => run((api) => api.preview(bytes)),
 };

@@ -18,6 +18,8 @@ export interface AllowedPhoto extends PickedPhoto {
 export interface Picker {
   /** Asks the person only where the system has a library permission and hasn't asked yet. */
   requestAccess(): Promise<PhotoAccess>;
+  /** Never asks. */
+  currentAccess(): Promise<PhotoAccess>;
   /** In the order picked, and empty if the person backs out. */
   pick(limit?: number): Promise<PickedPhoto[]>;
   /** What was picked while Android had closed the app behind the picker. */

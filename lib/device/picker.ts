@@ -4,11 +4,11 @@ import {
   type ImagePickerAsset,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
-import { requestPermissionsAsync } from 'expo-media-library';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import { withSystemScreen } from './appActivity';
-import type { PickedPhoto, Picker } from './pickedPhoto';
+import type { PhotoAccess, PickedPhoto, Picker } from './pickedPhoto';
 
 const ANDROID_13 = 33;
 
@@ -21,15 +21,16 @@ function pickedFrom({ uri, fileName }: ImagePickerAsset): PickedPhoto {
   };
 }
 
+async function accessFrom(check: typeof getPermissionsAsync): Promise<PhotoAccess> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_13) return 'all';
+  const { granted, accessPrivileges } = await check(false, []);
+  if (!granted) return 'denied';
+  return accessPrivileges === 'limited' ? 'limited' : 'all';
+}
+
 export const picker: Picker = {
-  async requestAccess() {
-    if (Platform.OS === 'android' && Platform.Version >= ANDROID_13) return 'all';
-    const { granted, accessPrivileges } = await withSystemScreen(() =>
-      requestPermissionsAsync(false, []),
-    );
-    if (!granted) return 'denied';
-    return accessPrivileges === 'limited' ? 'limited' : 'all';
-  },
+  requestAccess: () => withSystemScreen(() => accessFrom(requestPermissionsAsync)),
+  currentAccess: () => accessFrom(getPermissionsAsync),
   async pick(limit) {
     const { assets } = await withSystemScreen(() =>
       launchImageLibraryAsync({

@@ -11,6 +11,7 @@ const pickedFrom = (file: File): PickedPhoto => ({
 
 export const picker: Picker = {
   requestAccess: async () => 'all',
+  currentAccess: async () => 'all',
   pick: (limit) =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), {

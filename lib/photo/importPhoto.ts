@@ -23,10 +23,11 @@ async function convert(picked: PickedPhoto, signal?: AbortSignal) {
   try {
     stopIfCancelled(signal);
     const file = await readPhotoFile(picked);
-    const photo = await photoCodec.convert(file).catch((cause: unknown) => {
+    const photo = await photoCodec.convert(file);
+    if (!photo) {
       const reason = `is damaged, or a kind of ${file.type.toUpperCase()} file that can’t be opened here.`;
-      throw new UnreadablePhotoError(picked.name, reason, cause);
-    });
+      throw new UnreadablePhotoError(picked.name, reason);
+    }
     stopIfCancelled(signal);
     const { jpeg, width, height } = photo;
     const media = await saveMedia(jpeg, { format: 'jpg', width, height });

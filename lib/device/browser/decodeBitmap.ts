@@ -1,4 +1,5 @@
-import { askWorker } from './workerCalls';
+import type { HeicWorker } from './heic.worker';
+import { connectTo } from './workerCalls';
 
 const HEIF_BRAND = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/;
 
@@ -10,6 +11,6 @@ export async function decodeBitmap(file: Blob) {
     if (!HEIF_BRAND.test(await file.slice(4, 12).text())) throw error;
   }
   // Only Safari reads HEIC itself.
-  const worker = new Worker(new URL('./heic.worker', self.location.href));
-  return askWorker<ImageBitmap>(worker, file).finally(() => worker.terminate());
+  const worker = connectTo<HeicWorker>(new Worker(new URL('./heic.worker', self.location.href)));
+  return worker.call((decode) => decode(file)).finally(worker.end);
 }

@@ -1,9 +1,9 @@
+import { expose, transfer } from 'comlink';
 import startLibheif from 'libheif-js/libheif-wasm/libheif-bundle.js';
 
 import { hasOwnColorSpace } from '../colorProfile';
-import { answerRequests } from './workerCalls';
 
-answerRequests(async (file: Blob) => {
+async function decode(file: Blob) {
   const bytes = new Uint8Array(await file.arrayBuffer());
   const images = new (startLibheif().HeifDecoder)().decode(bytes);
   const image = images.find((each) => each.is_primary()) ?? images[0];
@@ -14,5 +14,9 @@ answerRequests(async (file: Blob) => {
   if (!(await new Promise((resolve) => image.display(pixels, resolve)))) {
     throw new Error('The picture couldn’t be decoded.');
   }
-  return createImageBitmap(pixels);
-});
+  const bitmap = await createImageBitmap(pixels);
+  return transfer(bitmap, [bitmap]);
+}
+
+export type HeicWorker = typeof decode;
+expose(decode);

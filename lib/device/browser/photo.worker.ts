@@ -1,3 +1,5 @@
+import { expose } from 'comlink';
+
 import { rectOf, type Size } from '@/lib/picture/geometry';
 
 import {
@@ -13,15 +15,10 @@ import type { Bytes } from '../fileStore';
 import { decodeBitmap } from './decodeBitmap';
 import { opaqueCanvas } from './opaqueCanvas';
 import { halveTowards, resampleRegion } from './resampleBitmap';
-import { answerRequests } from './workerCalls';
+import { WorkerLoadError } from './workerCalls';
 
-export interface CodecRequest {
-  job: 'convert' | 'preview';
-  bytes: Bytes;
-}
-
-// A band's pixels fit in the processor's cache, and a whole photo's are never copied at once.
-const BAND_ROWS = 256;
+// A whole photo's pixels are never copied at once.
+const BAND_ROWS = 540;
 
 /** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
 async function shrink(whole: ImageBitmap, drawn: Size, region = rectOf(drawn)) {
@@ -63,6 +60,15 @@ async function convert(bitmap: ImageBitmap): Promise<ImportedPhoto> {
   return { ...size, source, jpeg, ...(await preview(canvas.transferToImageBitmap())) };
 }
 
-answerRequests(({ job, bytes }: CodecRequest) =>
-  decodeBitmap(new Blob([bytes])).then(job === 'convert' ? convert : preview),
-);
+function asUndecodable(error: unknown) {
+  if (error instanceof WorkerLoadError) throw error;
+  return null;
+}
+
+const api = {
+  convert: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(convert, asUndecodable),
+  preview: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(preview),
+};
+
+export type PhotoWorker = typeof api;
+expose(api);

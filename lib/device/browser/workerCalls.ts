@@ -1,16 +1,4 @@
-// One request and one reply at a time, between a page and a worker.
-type Reply<Result> = { result: Result } | { failure: string };
-
-export const askWorker = <Result>(worker: Worker, request: unknown) =>
-  new Promise<Result>((resolve, reject) => {
-    worker.onmessage = ({ data }: MessageEvent<Reply<Result>>) =>
-      'result' in data ? resolve(data.result) : reject(new Error(data.failure));
-    worker.onerror = (event) => {
-      event.preventDefault();
-      reject(new WorkerLoadError());
-    };
-    worker.postMessage(request);
-  });
+import { type Remote, wrap } from 'comlink';
 
 export class WorkerLoadError extends Error {
   constructor() {
@@ -18,11 +6,19 @@ export class WorkerLoadError extends Error {
   }
 }
 
-export function answerRequests<Request>(answer: (request: Request) => Promise<unknown>) {
-  self.onmessage = ({ data }: MessageEvent<Request>) =>
-    answer(data).then(
-      (result) =>
-        self.postMessage({ result }, { transfer: result instanceof ImageBitmap ? [result] : [] }),
-      (error: unknown) => self.postMessage({ failure: String(error) }),
-    );
+/** For one call at a time. Comlink alone would wait for ever on a worker that fails to load. */
+export function connectTo<Api>(worker: Worker) {
+  const remote = wrap<Api>(worker);
+  return {
+    call: <Result>(work: (api: Remote<Api>) => Promise<Result>) =>
+      new Promise<Result>((resolve, reject) => {
+        worker.onerror = (event) => {
+          event.preventDefault();
+          reject(new WorkerLoadError());
+        };
+        work(remote).then(resolve, reject);
+      }),
+    /** Ending a worker is what gives its memory back. */
+    end: () => worker.terminate(),
+  };
 }
