@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -11,8 +10,10 @@ import type { PhotoAccess } from '@/lib/device/pickedPhoto';
 import { picker } from '@/lib/device/picker';
 import { openSettings } from '@/lib/device/systemSettings';
 import type { PickedPhoto } from '@/lib/photo/picked';
+import { activeProfile } from '@/lib/storage/activeProfile';
 
 import { AllowedPhotos } from './AllowedPhotos';
+import { importPosts } from './importPosts';
 import { photoRequest } from './pickPhotos';
 
 /** Stands in for the system picker while photo access is denied or limited. */
@@ -28,14 +29,13 @@ export function PhotoAccessScreen() {
 
   useEffect(() => () => request?.answer([]), [request]);
 
-  // Opened by a link, the screen has nobody waiting for it.
-  if (!request) return <Redirect href="/" />;
-
-  function finish(photos: PickedPhoto[]) {
+  async function finish(photos: PickedPhoto[]) {
     // The second of two quick taps must not go back again.
     if (photos.length === 0 || photoRequest() !== request) return;
     goBack();
-    request?.answer(photos);
+    // Opened by a link, the screen has nobody waiting for it.
+    if (request) request.answer(photos);
+    else await importPosts(photos, { profileId: activeProfile().id, status: 'planned' });
   }
 
   return (
@@ -50,14 +50,14 @@ export function PhotoAccessScreen() {
           <Button label="Open settings" onPress={openSettings} />
         </EmptyState>
       )}
-      {access === 'limited' && <AllowedPhotos limit={request.limit} onChoose={finish} />}
+      {access === 'limited' && <AllowedPhotos limit={request?.limit} onChoose={finish} />}
       {access === 'all' && (
         <EmptyState
           icon="images-outline"
           title="All set"
           message="You can pick any of your photos."
         >
-          <Button label="Choose photos" onPress={() => picker.pick(request.limit).then(finish)} />
+          <Button label="Choose photos" onPress={() => picker.pick(request?.limit).then(finish)} />
         </EmptyState>
       )}
     </Screen>

@@ -24,10 +24,12 @@ import { chooseOriginal, choosePhotos } from './choosePhotos';
 
 const isSame = (a: Media, b: Media) => a.sha256 === b.sha256;
 
-const uses = ({ slides, composition }: Part, wanted: Media) =>
-  [...slides, ...photosOf(composition).map(({ media }) => media)].some((media) =>
-    isSame(media, wanted),
-  );
+const hashesOf = ({ slides, composition }: Part) =>
+  [
+    ...slides,
+    ...photosOf(composition).map(({ media }) => media),
+    ...(composition.layout === 'slice' ? [composition.original] : []),
+  ].map(({ sha256 }) => sha256);
 
 async function mendSlice(slice: SliceComposition): Promise<Composition | undefined> {
   if ((await originalUri(slice.original)) && (await mediaUri(slice.photo.media))) return slice;
@@ -93,10 +95,10 @@ async function mendPart({ composition, slides: [slide] }: Part) {
 /** Brings back a missing picture of a post, which keeps its caption, place, crops and text. */
 export async function relinkPhoto(postId: string, missing: Media) {
   const partsNow = () => currentPlan().post.get(postId)?.parts ?? [];
-  const broken = partsNow().find((part) => uses(part, missing));
+  const broken = partsNow().find((part) => hashesOf(part).includes(missing.sha256));
   const mended = broken && (await mendPart(broken));
   // The very same files came back, so the post is right as it is.
-  if (!mended || JSON.stringify(mended) === JSON.stringify(broken)) return;
+  if (!mended || hashesOf(mended).join() === hashesOf(broken).join()) return;
   // Sync may have changed the post while the picker was open.
   const parts = partsNow().map((part) =>
     isSame(part.slides[0], broken.slides[0]) ? mended : part,

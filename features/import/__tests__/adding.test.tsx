@@ -65,7 +65,10 @@ test('photos appear as they are ready, first picked first, and are one undo step
   finish(2);
   await importEnds();
   expect([numbersOnGrid('demo'), numbersOnGrid('other')]).toEqual([[1, 2, 3, OLD], []]);
-  expect(reportUsage.mock.calls).toEqual(Array(3).fill(['post_created(single)']));
+  expect(reportUsage.mock.calls.flat()).toEqual([
+    'app_open',
+    ...Array(3).fill('post_created(single)'),
+  ]);
   expect(new Directory(Paths.cache).list().map(({ name }) => name)).toEqual(['thumbnails']);
 
   act(() => void undo());
