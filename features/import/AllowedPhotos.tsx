@@ -69,7 +69,13 @@ export function AllowedPhotos({ limit = Infinity, onChoose }: Props) {
         onPress={() => toggle(item)}
         style={styles.cell}
       >
-        <Image source={item.uri} recyclingKey={item.uri} cachePolicy="memory" style={styles.fill} />
+        <Image
+          source={item.uri}
+          recyclingKey={item.uri}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={styles.fill}
+        />
         {number > 0 && (
           <View style={styles.badge}>
             <Typography variant="small" color="onAccent" centered>

@@ -1,4 +1,5 @@
 import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import { useState } from 'react';
 import { type StyleProp, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -8,6 +9,8 @@ import { Typography } from '@/components/Typography';
 import type { Media } from '@/lib/plan/composition';
 
 import { type MediaSize, useMediaUri } from './useMediaUri';
+
+const NARROWEST_WITH_WORDS = 80;
 
 interface Props {
   media: Media;
@@ -40,18 +43,24 @@ export function MediaImage({ media, size, contentFit = 'cover', style, onRelink 
 
 function MissingMedia({ style, onRelink }: Pick<Props, 'style' | 'onRelink'>) {
   const styles = useStyles();
+  const [hasRoom, setHasRoom] = useState(true);
   const notice = (
     <>
       <Icon name="image-outline" color="secondary" />
-      <Typography variant="small" centered maxFontSizeMultiplier={1.4}>
-        Re-link photo
-      </Typography>
+      {hasRoom && (
+        <Typography variant="small" centered maxFontSizeMultiplier={1.4}>
+          Re-link photo
+        </Typography>
+      )}
     </>
   );
   return (
-    <View style={[styles.missing, style]}>
+    <View
+      style={[styles.missing, style]}
+      onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.width >= NARROWEST_WITH_WORDS)}
+    >
       {onRelink ? (
-        <Tappable onPress={onRelink} style={styles.notice}>
+        <Tappable aria-label="Re-link photo" onPress={onRelink} style={styles.notice}>
           {notice}
         </Tappable>
       ) : (

@@ -1,10 +1,14 @@
 import type { Remote } from 'comlink';
+import pLimit from 'p-limit';
 
 import type { PhotoWorker } from './browser/photo.worker';
 import { connectTo } from './browser/workerCalls';
 import type { PhotoCodec } from './codec';
 
 const IDLE_MS = 3000;
+// A browser decodes at full size, so several photos this large could take the tab down.
+const HUGE_PIXELS = 50e6;
+const oneAtATime = pLimit(1);
 
 const startWorker = () =>
   connectTo<PhotoWorker>(new Worker(new URL('./browser/photo.worker', window.location.href)));
@@ -33,6 +37,9 @@ async function run<Result>(work: (api: Remote<PhotoWorker>) => Promise<Result>) 
 
 export const photoCodec: PhotoCodec = {
   lanes: Math.min(4, navigator.hardwareConcurrency),
-  convert: ({ bytes }) => run((api) => api.convert(bytes)),
+  convert({ bytes, width, height }) {
+    const convert = () => run((api) => api.convert(bytes));
+    return width * height > HUGE_PIXELS ? oneAtATime(convert) : convert();
+  },
   preview: (bytes) => run((api) => api.preview(bytes)),
 };
