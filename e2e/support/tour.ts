@@ -1,0 +1,142 @@
+// Every screen and sheet, in one visit from a fresh install. Each stop starts where the one before
+// it ended, and leaves its screen showing.
+import { expect } from '@playwright/test';
+
+import { asFile, flatPicture } from '../../testing/pictures';
+import { pickWith, tileOrder, tiles } from './actions';
+import { openDesktop, pairDesktop } from './desktop';
+import { button, openEditor, saveEditor } from './editors';
+
+/** What the tour types and picks. None of it may reach a request. */
+export const MARKERS = {
+  handle: 'markedhandle',
+  name: 'markedname',
+  caption: 'markedcaption',
+  keyword: 'markedkeyword',
+  text: 'markedtext',
+  file: 'markedfile',
+};
+
+const photos = (colors, width = 600, height = 800) =>
+  Promise.all(
+    colors.map((color, index) =>
+      asFile(`${MARKERS.file}${index}.jpg`, flatPicture(color, width, height)),
+    ),
+  );
+
+const tap = (page, testId) => page.getByTestId(testId).tap();
+const tapRow = (page, name) => page.getByRole('button', { name }).tap();
+const back = (page) => button(page, 'Back').tap();
+const drawn = (page) =>
+  expect(page.getByTestId('picture-canvas').first()).toHaveAttribute('aria-busy', 'false');
+
+async function closeSheet(page) {
+  await button(page, 'Close').tap();
+  await expect(button(page, 'Close')).toBeHidden();
+}
+
+/** `shows` is the testID, or a pattern of the text, that proves that the stop was reached. */
+const stop = (name, route, shows, go) => ({
+  name,
+  route,
+  async visit(page) {
+    await go(page);
+    const proof = typeof shows === 'string' ? page.getByTestId(shows) : page.getByText(shows);
+    await expect(proof.first()).toBeVisible();
+  },
+});
+
+export const TOUR = [
+  stop('Welcome', 'welcome', 'handle-input', (page) => page.goto('/')),
+  stop('Empty grid', '(tabs)/index', 'add-photos', async (page) => {
+    await page.getByTestId('handle-input').fill(MARKERS.handle);
+    await page.getByTestId('display-name-input').fill(MARKERS.name);
+    await tap(page, 'profile-save');
+  }),
+  stop('Grid', '(tabs)/index', 'planned-dot', async (page) => {
+    await pickWith(page.getByTestId('add-photos'), await photos(['#c96', '#587', '#346']));
+    await expect(tiles(page)).toHaveCount(3);
+    await expect(page.getByTestId('import-progress')).toBeHidden();
+  }),
+  stop('Preview', '(tabs)/index', 'preview-header', (page) => tap(page, 'preview-toggle')),
+  stop('Profiles', '(tabs)/index', 'profile-add', async (page) => {
+    await tap(page, 'preview-toggle');
+    await tap(page, 'profile-switcher');
+  }),
+  stop('Post', 'post', 'caption-input', async (page) => {
+    await closeSheet(page);
+    await tap(page, `tile-${(await tileOrder(page))[0]}`);
+    await page.getByTestId('caption-input').fill(MARKERS.caption);
+    await page.getByTestId('caption-input').blur();
+  }),
+  stop('Caption ideas', 'post', 'idea-4', async (page) => {
+    await tap(page, 'caption-ideas');
+    await page.getByTestId('keywords-input').fill(MARKERS.keyword);
+    await tap(page, 'generate-ideas');
+  }),
+  stop('Change type', 'post', /keeps its caption/, async (page) => {
+    await closeSheet(page);
+    await tap(page, 'change-type');
+  }),
+  stop('Crop', 'crop', 'editor-save', async (page) => {
+    await closeSheet(page);
+    await tap(page, 'edit-post');
+    await drawn(page);
+  }),
+  stop('Create', '(tabs)/create', 'create-slicer', async (page) => {
+    await saveEditor(page);
+    await tap(page, 'tab-create');
+  }),
+  stop('Slicer', 'slicer', 'slide-count', async (page) => {
+    await openEditor(page, 'slicer');
+    await pickWith(page.getByTestId('choose-photo'), await photos(['#79b'], 1728, 1080));
+    await page.getByTestId('slide-count').fill('2');
+    await drawn(page);
+  }),
+  stop('Grid post', 'grid-post', 'border-width', async (page) => {
+    await saveEditor(page);
+    await openEditor(page, 'grid-post');
+    await tap(page, 'layout-2h');
+    await pickWith(page.getByTestId('fill-cells'), await photos(['#a55', '#5a8']));
+    await expect(button(page, 'Replace photos')).toBeVisible();
+    await drawn(page);
+  }),
+  stop('Frame', 'frame', 'padding', async (page) => {
+    await saveEditor(page);
+    await openEditor(page, 'frame');
+    await pickWith(page.getByTestId('choose-photo'), await photos(['#864']));
+    await drawn(page);
+  }),
+  stop('Text', 'frame', 'text-bold', async (page) => {
+    await page.getByRole('tab', { name: 'Text' }).tap();
+    await tap(page, 'add-text');
+    await page.getByTestId('text-input').fill(`${MARKERS.text} 🌊`);
+    await drawn(page);
+  }),
+  stop('Multi-photo carousel', 'carousel', 'editor-save', async (page) => {
+    await saveEditor(page);
+    await openEditor(page, 'carousel');
+  }),
+  stop('Settings', '(tabs)/settings', 'usage-toggle', async (page) => {
+    await back(page);
+    await tap(page, 'tab-settings');
+  }),
+  stop('Usage events', 'usage-events', 'sent-event', (page) => tapRow(page, /^Usage events/)),
+  stop('About and privacy', 'about', /No ads\. No tracking/, async (page) => {
+    await back(page);
+    await tapRow(page, /^About and privacy/);
+  }),
+  stop('Licences', 'licences', /^pretendard$/, (page) => tapRow(page, /^Licences/)),
+  stop('Locked dashboard', 'desktop-dashboard', /Locked without Pro/, async (page) => {
+    await back(page);
+    await back(page);
+    await tap(page, 'desktop-dashboard');
+  }),
+  stop('Pairing code', 'desktop-dashboard', 'pairing-code', (page) => tap(page, 'buy-pro')),
+  stop('Paired desktop', 'desktop-dashboard', 'upload-status', async (page) => {
+    const desktop = await openDesktop(page.context().browser(), new URL(page.url()).origin);
+    await pairDesktop(desktop, await page.getByTestId('pairing-code').innerText());
+    await desktop.context().close();
+  }),
+  stop('Photo access', 'photo-access', /^Photos$/, (page) => page.goto('/photo-access')),
+];
