@@ -71,8 +71,12 @@ test('check 10: Offline upload retry', async ({ page, context, browser, baseURL 
     desktopTiles(desktop).evaluateAll((nodes) => nodes.map((node) => node.dataset.post));
   expect(await postsOnDesktop()).toEqual(['p0', 'p1', 'p2']);
 
-  await test.step('a photo from the desktop joins the grid once', async () => {
+  await test.step('a photo from the desktop joins the grid once, and goes up on Retry', async () => {
+    const refusal = { status: 413, json: { error: 'over_quota', message: 'No room is left.' } };
+    await page.route('**/media/*', (route) => route.fulfill(refusal), { times: 1 });
     await uploadFromDesktop(desktop, [await asFile('dusk.jpg', flatPicture('#d73'))]);
+    await expect(status).toContainText('1 upload failedNo room is left.');
+    await button(page, 'Retry').tap();
     await expect(status).toContainText('4 uploads done');
     await page.goto('/');
     await expect(tiles(page)).toHaveCount(4);

@@ -54,7 +54,7 @@ const Locked = () => (
   <EmptyState
     icon="lock-closed-outline"
     title="Locked without Pro"
-    message="See your grid on a big screen, and add photos straight from your computer. The dashboard is in beta."
+    message="In beta: see your grid on a big screen, and add photos straight from your computer."
   >
     <BuyProButton />
   </EmptyState>

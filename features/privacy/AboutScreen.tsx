@@ -17,7 +17,7 @@ export function AboutScreen() {
       <Header title="About and privacy" />
       <ScreenBody>
         <Typography variant="display" color="ink">
-          No ads. No tracking. No account.
+          No ads. No tracking. No&nbsp;account.
         </Typography>
         <Typography color="secondary">
           Feed Planner holds no advertising or analytics code from anyone else, reads no advertising

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { Screen, ScreenBody } from '@/components/Screen';
@@ -14,7 +16,7 @@ export function SettingsScreen() {
   return (
     <Screen isTab background="surface">
       <Header title="Settings" onBack={null} />
-      <ScreenBody>
+      <ScreenBody contentContainerStyle={styles.body}>
         <ProSection />
         <Section title="Desktop">
           <LinkRow
@@ -46,3 +48,5 @@ export function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { gap: 8, paddingTop: 8 } });

@@ -13,7 +13,7 @@ import { flushRecords } from '@/lib/storage/recordStore';
 import type { InboxItem } from '@/protocol/desktop';
 
 import { afterDrag } from './afterDrag';
-import { callForDesktop } from './pairings';
+import { activePairings, callForDesktop } from './pairings';
 
 /** Items that would not import. They stay on the server until the person retries or discards them. */
 export const useStuckItems = create<{ item: InboxItem; error: unknown }[]>(() => []);
@@ -54,8 +54,14 @@ async function addPost(item: InboxItem) {
 
 /** `onArrival` hears of each new photo: the handle that it went to, or nothing if it is stuck. */
 export async function collectInbox(onArrival: (handle: string | undefined) => void) {
-  for (const item of await callForDesktop(({ backend, token }) => backend.listInbox(token))) {
-    if (useStuckItems.getState().some((stuck) => stuck.item.id === item.id)) continue;
+  const items = await callForDesktop(({ backend, token }) => backend.listInbox(token));
+  for (const { item } of useStuckItems.getState()) {
+    if (!items.some(({ id }) => id === item.id)) releaseStuckItem(item.id);
+  }
+  for (const item of items) {
+    const isStuck = useStuckItems.getState().some((stuck) => stuck.item.id === item.id);
+    // The server still lists the photos of a desktop whose revoke has yet to reach it.
+    if (isStuck || !activePairings().some(({ id }) => id === item.pairingId)) continue;
     if (!wasAdded(item)) onArrival((await addPost(item))?.handle);
     if (wasAdded(item) && (await flushRecords())) await acknowledge(item.id);
   }

@@ -14,7 +14,7 @@ import { loadStored } from '@/testing/storedPlan';
 
 import { collectInbox, discardItem, useStuckItems } from '../inbox';
 import { nextJob } from '../jobs';
-import { callForDesktop, pairings, setShared } from '../pairings';
+import { callForDesktop, pairings, revokePairing, setShared } from '../pairings';
 
 const collect = () => collectInbox(jest.fn());
 const idsIn = (profileId) => gridOf(currentPlan(), profileId).map(({ id }) => id);
@@ -87,6 +87,12 @@ test('a photo for a deleted profile goes to the open one', async () => {
   await commitForGood((plan) => deleteProfile(plan, 'shared'));
   await collect();
   expect(idsIn('open')).toEqual([itemId]);
+});
+
+test('nothing is taken from a desktop whose revoke is pending', async () => {
+  revokePairing(desktop.id);
+  await collect();
+  expect(idsIn('shared')).toEqual(['a', 'b']);
 });
 
 test('a damaged photo is named, holds up no other, and waits until it is discarded', async () => {
