@@ -1,4 +1,4 @@
-// Gives the app a backend: the fake, new for every test. Its modules load only after this one.
+// Gives the app a backend: the fake, new for every test. Import this before the app's modules.
 import { setConnected } from '@react-native-community/netinfo';
 import { keychain } from 'expo-secure-store';
 import { AppState } from 'react-native';

@@ -47,7 +47,9 @@ export async function recordTraffic(context, baseURL) {
           .map((marker) => `Sent: ${marker}`),
         ...blocked.map((what) => `Tried: ${what}`),
         ...policies
-          .filter(({ policy = '' }) => !policy.includes("default-src 'self'") || /\*|http/.test(policy))
+          .filter(
+            ({ policy = '' }) => !policy.includes("default-src 'self'") || /\*|http/.test(policy),
+          )
           .map(({ url }) => `No strict policy: ${new URL(url).pathname}`),
         ...(await context.cookies()).map(({ name }) => `Cookie: ${name}`),
       ];

@@ -1,4 +1,4 @@
-import '@/testing/connectedApp';
+import { callsTo, fake, pairDesktop, passThrough } from '@/testing/connectedApp';
 
 import { setConnected } from '@react-native-community/netinfo';
 
@@ -11,7 +11,6 @@ import { retryUploads } from '@/lib/desktop/uploadQueue';
 import { slideFile } from '@/lib/picture/render';
 import { deletePosts } from '@/lib/plan/postEdits';
 import { commit, currentPlan, loadPlan } from '@/lib/storage/planStore';
-import { callsTo, fake, pairDesktop, passThrough } from '@/testing/connectedApp';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';
 
@@ -28,7 +27,9 @@ const posts = [
   postRecord('b', 'second'),
   postRecord('c', 'third'),
 ];
-const profiles = ['main', 'second', 'third'].map((id, sortIndex) => profileRecord(id, { sortIndex }));
+const profiles = ['main', 'second', 'third'].map((id, sortIndex) =>
+  profileRecord(id, { sortIndex }),
+);
 
 const wait = (seconds = 0) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const postOf = (sha256) => posts.find(({ id }) => mediaOf(id).sha256 === sha256).id;
@@ -38,7 +39,10 @@ const states = () => pairings.get().map(({ state }) => state);
 
 function progress() {
   const [pairing] = pairings.get();
-  const { done, queued, failed } = tally(ledgerOf(pairing.id), sharedSlides(currentPlan(), pairing));
+  const { done, queued, failed } = tally(
+    ledgerOf(pairing.id),
+    sharedSlides(currentPlan(), pairing),
+  );
   return { done, queued: queued.length, failed: failed.length };
 }
 
@@ -149,7 +153,8 @@ test.each([
 
 test('unsharing a profile or deleting a post removes its pictures', async () => {
   await share('main', 'second');
-  const isHeld = (id) => fake.desktop.slide(desktop.token, mediaOf(id).sha256).then(Boolean, () => false);
+  const isHeld = (id) =>
+    fake.desktop.slide(desktop.token, mediaOf(id).sha256).then(Boolean, () => false);
   setShared(desktop.id, 'second', false);
   await wait();
   expect(await isHeld('b')).toBe(false);

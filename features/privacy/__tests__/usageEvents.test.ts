@@ -1,4 +1,4 @@
-import '@/testing/connectedApp';
+import { callsTo, fake, passThrough } from '@/testing/connectedApp';
 
 import { setConnected } from '@react-native-community/netinfo';
 import { keychain } from 'expo-secure-store';
@@ -11,7 +11,6 @@ import { usageSetting } from '@/lib/backend/usageSetting';
 import { withSystemScreen } from '@/lib/device/appActivity';
 import { loadPlan, mergeEntries } from '@/lib/storage/planStore';
 import { recordTexts } from '@/lib/storage/recordStore';
-import { callsTo, fake, passThrough } from '@/testing/connectedApp';
 import { profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';
 

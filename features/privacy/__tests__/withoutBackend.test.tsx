@@ -7,7 +7,10 @@ import { profileRecord, storedPlan } from '@/testing/plans';
 
 test('a build with no backend address works, says so, and sends nothing', async () => {
   const fetch = jest.spyOn(globalThis, 'fetch');
-  const records = [...storedPlan([profileRecord('demo')], []), ['local:entitlement', '{"pro":true}']];
+  const records = [
+    ...storedPlan([profileRecord('demo')], []),
+    ['local:entitlement', '{"pro":true}'],
+  ];
   await launchApp(records, '/settings');
 
   fireEvent.press(screen.getByText('Usage events'));

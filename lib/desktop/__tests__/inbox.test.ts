@@ -1,4 +1,4 @@
-import '@/testing/connectedApp';
+import { callsTo, fake, pairDesktop } from '@/testing/connectedApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -7,7 +7,6 @@ import { deleteProfile } from '@/lib/plan/profileEdits';
 import { coverOf, gridOf } from '@/lib/plan/queries';
 import { readMedia } from '@/lib/storage/mediaStore';
 import { commit, commitForGood, currentPlan, loadPlan, undo } from '@/lib/storage/planStore';
-import { callsTo, fake, pairDesktop } from '@/testing/connectedApp';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';
