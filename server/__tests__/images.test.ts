@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { patternPicture } from '@/testing/pictures';
 
 import { checkImage, PHOTO_FORMATS } from '../desktop/images';
@@ -9,12 +11,20 @@ const encoded = (format, options) => patternPicture(200, 150).toFormat(format, o
 const heic = async () =>
   Buffer.from((await encoded('avif')).toString('latin1').replaceAll('avif', 'heic'), 'latin1');
 
+async function animation() {
+  const frames = [await encoded('png'), await patternPicture(200, 150).flip().png().toBuffer()];
+  return sharp(frames, { join: { animated: true } })
+    .gif()
+    .toBuffer();
+}
+
 describe.each([
   ['JPEG', () => encoded('jpeg')],
   ['progressive JPEG', () => encoded('jpeg', { progressive: true })],
   ['PNG', () => encoded('png')],
   ['WebP', () => encoded('webp')],
   ['GIF', () => encoded('gif')],
+  ['animated GIF', animation],
   ['AVIF', () => encoded('avif')],
   ['HEIC', heic],
 ])('%s', (_, draw) => {
@@ -27,6 +37,10 @@ describe.each([
       });
     }
   });
+});
+
+test('the HEIC above is one that sharp can’t decode', async () => {
+  expect(await sharp(await heic()).metadata()).toMatchObject({ compression: 'hevc' });
 });
 
 test('other files are refused with the reason', async () => {

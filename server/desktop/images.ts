@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { Refusal } from '../http/refusal';
 
 const MAX_MEGAPIXELS = 250;
+const GIF_END = Buffer.from([0x00, 0x3b]);
 
 export const SLIDE_FORMATS = { formats: ['jpeg'], names: 'JPEG' };
 /** What the phone's importer opens. */
@@ -54,5 +55,7 @@ export async function checkImage(bytes: Buffer, { formats, names }: ImageFormats
       .toBuffer()
       .then(Boolean, () => false);
   const isWhole = header.compression === 'hevc' ? isWholeHeic(bytes) : await decodes();
-  if (!isWhole) throw new Refusal('not_an_image', 'The file is cut off or damaged.');
+  // Only the first frame of an animation is decoded.
+  const lacksEnd = header.format === 'gif' && !bytes.subarray(-16).includes(GIF_END);
+  if (!isWhole || lacksEnd) throw new Refusal('not_an_image', 'The file is cut off or damaged.');
 }

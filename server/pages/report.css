@@ -81,8 +81,15 @@ main {
   padding-top: 6px;
 }
 .axis.centred span {
+  display: flex;
   flex: 1;
-  text-align: center;
+  justify-content: center;
+  min-width: 0;
+}
+@media (max-width: 480px) {
+  .axis.centred span:nth-child(even) {
+    visibility: hidden;
+  }
 }
 
 .downloads {

@@ -15,6 +15,7 @@
 .tile {
   position: relative;
   aspect-ratio: 3 / 4;
+  padding: 8px;
   background: var(--stone);
   content-visibility: auto;
 }
@@ -95,12 +96,19 @@
   flex: none;
   display: grid;
   place-items: center;
+  counter-increment: slide;
+}
+#slides .picture::after {
+  content: counter(slide) / '';
+  padding-top: 10px;
+  color: var(--secondary);
+  font-size: 0.8125rem;
 }
 #slides .picture:not(:has(img)) {
   width: 30vw;
   aspect-ratio: 4 / 5;
 }
 #slides img {
-  max-height: calc(100dvh - 150px);
+  max-height: calc(100dvh - 170px);
   max-width: max(280px, (100vw - 40px) / min(var(--count), 3));
 }
