@@ -15,7 +15,10 @@ test('check 2: Reorder', async ({ page }) => {
   await expect(tiles(page)).toHaveCount(3);
   const [a, b, c] = await tileOrder(page);
 
+  const hint = page.getByText('Hold a photo');
+  await expect(hint).toBeVisible();
   await dragTile(page, c, a);
+  await expect(hint).toBeHidden();
   await expectOrder(page, [c, a, b]);
   await page.reload();
   await expectOrder(page, [c, a, b]);

@@ -11,6 +11,7 @@ import type { Profile } from '@/lib/plan/records';
 import { useActiveProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
 
+import { DragHint } from './bars/DragHint';
 import { MainHeader } from './bars/MainHeader';
 import { NextUp } from './bars/NextUp';
 import { ColourToggle, PlanTools } from './bars/PlanTools';
@@ -119,6 +120,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
         />
       )}
 
+      <DragHint postCount={grid.length} isHidden={name !== 'plan'} />
       <ImportProgress />
       {name === 'plan' && next && <NextUp post={next} />}
       {isPreview && planned > 0 && (

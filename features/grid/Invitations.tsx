@@ -28,7 +28,7 @@ export function NothingPosted() {
   return (
     <View style={styles.foot}>
       <Typography variant="note" color="secondary" centered>
-        Hold a photo to drag it. Your posted photos go here, so you can plan above them.
+        Your posted photos go here, so you can plan above them.
       </Typography>
       <Button compact kind="quiet" label="Add what is already live" onPress={addPostedPhotos} />
     </View>

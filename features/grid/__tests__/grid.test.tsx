@@ -1,15 +1,13 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import '@/lib/device/files';
 import { addPosts } from '@/lib/plan/postEdits';
 import { gridOf } from '@/lib/plan/queries';
 import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
-// The router's test library swaps in a Reanimated that keeps no values and runs no frames.
-jest.dontMock('react-native-reanimated');
+import { useLift } from '../drag/lift';
 
 /** Capital letters are posted. */
 const launch = (ids) =>
@@ -37,19 +35,17 @@ async function select(ids) {
 // The test renderer's window is 750 wide.
 const middleOf = (slot) => ({ x: (slot % 3) * 250 + 125, y: Math.floor(slot / 3) * 333 + 166 });
 const gesture = (handler, ...args) =>
-  act(async () => {
-    getByGestureTestId('drag').handlers[handler](...args);
-    jest.advanceTimersByTime(50);
-  });
+  act(async () => getByGestureTestId('drag').handlers[handler](...args));
 
 async function carry(from, to) {
   await gesture('onBegin', middleOf(from));
   await gesture('onStart');
+  await waitFor(() => expect(useLift.getState()).not.toBeNull());
   await gesture('onUpdate', middleOf(to));
 }
 async function letGo(isReleased = true) {
   await gesture('onEnd', {}, isReleased);
-  await act(async () => jest.advanceTimersByTime(300));
+  await waitFor(() => expect(useLift.getState()).toBeNull());
 }
 
 test('a drag holds sync off, and survives a post arriving meanwhile', async () => {

@@ -20,7 +20,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
     title: { minHeight: CONTROL_HEIGHT },
-    tools: { minHeight: TOUCH_TARGET, flexWrap: 'wrap' },
+    tools: { minHeight: TOUCH_TARGET + 4, flexWrap: 'wrap' },
     foot: {
       minHeight: 64,
       paddingVertical: 8,

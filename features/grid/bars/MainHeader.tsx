@@ -49,8 +49,7 @@ export function MainHeader({ isPreview, onPreview, children }: Props) {
           // Preview is also a toggle: a second tap leaves it.
           onChange={(wantsPreview) => onPreview(wantsPreview && !isPreview)}
         />
-        <Spacer />
-        {children}
+        <View style={styles.tools}>{children}</View>
       </Bar>
     </>
   );
@@ -59,6 +58,7 @@ export function MainHeader({ isPreview, onPreview, children }: Props) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     title: { paddingLeft: 20 },
+    tools: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
     add: { alignItems: 'center', justifyContent: 'center' },
     disc: {
       width: 34,

@@ -1,7 +1,7 @@
-import { IconButton } from '@/components/IconButton';
 import { addPostedPhotos } from '@/features/import/addPhotos';
 
 import type { Mode } from '../mode';
+import { HeaderTool } from './Tool';
 
 interface ColourProps {
   showsColours: boolean;
@@ -10,12 +10,13 @@ interface ColourProps {
 
 export function ColourToggle({ showsColours, onColours }: ColourProps) {
   return (
-    <IconButton
+    <HeaderTool
       role="switch"
       aria-checked={showsColours}
       icon={showsColours ? 'color-palette' : 'color-palette-outline'}
       color={showsColours ? 'accent' : 'secondary'}
-      label="Colour view"
+      label="Colour"
+      aria-label="Colour view"
       testID="colour-view"
       onPress={() => onColours(!showsColours)}
     />
@@ -30,26 +31,26 @@ interface Props extends ColourProps {
 export function PlanTools({ canLayOut, onMode, ...colours }: Props) {
   return (
     <>
-      <IconButton
-        icon="albums-outline"
-        color="secondary"
-        label="Add posted photos"
+      <HeaderTool
+        icon="duplicate-outline"
+        label="Posted"
+        aria-label="Add posted photos"
         testID="add-posted"
         onPress={addPostedPhotos}
       />
       <ColourToggle {...colours} />
-      <IconButton
+      <HeaderTool
         icon="color-wand-outline"
-        color="secondary"
-        label="Try a layout"
+        label="Layout"
+        aria-label="Try a layout"
         testID="try-layout"
         disabled={!canLayOut}
         onPress={() => onMode({ name: 'layout' })}
       />
-      <IconButton
+      <HeaderTool
         icon="checkmark-circle-outline"
-        color="secondary"
-        label="Select posts"
+        label="Select"
+        aria-label="Select posts"
         testID="select-posts"
         onPress={() => onMode({ name: 'select', ids: new Set() })}
       />

@@ -1,14 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Tappable } from '@/components/Tappable';
+import type { IconName } from '@/components/Icon';
 import { usePalette } from '@/components/theme';
-import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
 import type { Post } from '@/lib/plan/records';
 
 import { Bar } from '../bars/Bar';
+import { Tool } from '../bars/Tool';
 import type { Trial } from '../mode';
 import { type LayoutName, layOut } from './tryLayout';
 
@@ -44,35 +43,24 @@ export function LayoutChoices({ grid, chosen, onTrial }: Props) {
 
   return (
     <Bar place="foot" role="radiogroup" aria-label="Layout" style={styles.bar}>
-      {CHOICES.map(({ layout, label, spoken, icon }) => {
-        const isChosen = layout === chosen;
-        const ink = isChosen ? 'onCharcoal' : 'ink';
-        return (
-          <Tappable
-            key={label}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={spoken}
-            style={[styles.choice, isChosen && { backgroundColor: colors.charcoal }]}
-            onPress={() => choose(layout)}
-          >
-            {layout && layout === working ? (
-              <ActivityIndicator aria-hidden color={colors[ink]} style={styles.icon} />
-            ) : (
-              <Icon name={icon} size={22} color={ink} />
-            )}
-            <Typography variant="small" color={ink} maxFontSizeMultiplier={1.15}>
-              {label}
-            </Typography>
-          </Tappable>
-        );
-      })}
+      {CHOICES.map(({ layout, label, spoken, icon }) => (
+        <Tool
+          key={label}
+          role="radio"
+          aria-checked={layout === chosen}
+          aria-label={spoken}
+          icon={layout && layout === working ? 'hourglass-outline' : icon}
+          label={label}
+          color={layout === chosen ? 'onCharcoal' : 'ink'}
+          style={[styles.choice, layout === chosen && { backgroundColor: colors.charcoal }]}
+          onPress={() => choose(layout)}
+        />
+      ))}
     </Bar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 8, paddingVertical: 6 },
-  choice: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 5, borderRadius: RADIUS },
-  icon: { height: 22 },
+  choice: { alignSelf: 'stretch', borderRadius: RADIUS },
 });

@@ -1,4 +1,4 @@
-import { IconButton } from '@/components/IconButton';
+import { HeaderTool } from '../bars/Tool';
 
 interface Props {
   isDark: boolean;
@@ -9,18 +9,18 @@ interface Props {
 export function PreviewTools({ isDark, onDark, onSave }: Props) {
   return (
     <>
-      <IconButton
+      <HeaderTool
         role="switch"
         aria-checked={isDark}
         icon={isDark ? 'moon' : 'moon-outline'}
-        color="secondary"
-        label="Dark profile"
+        label="Dark"
+        aria-label="Dark profile"
         onPress={() => onDark(!isDark)}
       />
-      <IconButton
+      <HeaderTool
         icon="download-outline"
-        color="secondary"
-        label="Save the preview as an image"
+        label="Save"
+        aria-label="Save the preview as an image"
         testID="save-preview"
         onPress={onSave}
       />

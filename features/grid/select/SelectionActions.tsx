@@ -2,11 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { Tappable } from '@/components/Tappable';
-import { Typography } from '@/components/Typography';
 import { countOf } from '@/components/wording';
 import { deleteWithUndo } from '@/features/post/postActions';
 import { profilesOf } from '@/lib/plan/queries';
@@ -14,28 +11,8 @@ import type { Post, PostStatus } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { Bar } from '../bars/Bar';
+import { Tool } from '../bars/Tool';
 import { markPosts, sendToProfile, swap } from '../gridActions';
-
-interface ActionProps {
-  icon: IconName;
-  label: string;
-  spoken?: string;
-  danger?: boolean;
-  isEnabled: boolean;
-  onPress: () => unknown;
-}
-
-function Action({ icon, label, spoken, danger, isEnabled, onPress }: ActionProps) {
-  const color = danger ? 'danger' : 'ink';
-  return (
-    <Tappable aria-label={spoken} disabled={!isEnabled} style={styles.action} onPress={onPress}>
-      <Icon name={icon} size={22} color={color} />
-      <Typography variant="small" color={color} centered maxFontSizeMultiplier={1.15}>
-        {label}
-      </Typography>
-    </Tappable>
-  );
-}
 
 interface Props {
   profileId: string;
@@ -67,52 +44,51 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
   return (
     <Bar place="foot" style={styles.bar}>
       {!isMixed && (
-        <Action
+        <Tool
           icon="swap-horizontal"
           label="Swap"
-          isEnabled={ids.length === 2}
+          disabled={ids.length !== 2}
           onPress={thenDone(() => swap(one, other))}
         />
       )}
-      <Action
+      <Tool
         icon="copy-outline"
         label="Combine"
-        spoken="Combine into a carousel"
-        isEnabled={ids.length > 1}
+        aria-label="Combine into a carousel"
+        disabled={ids.length < 2}
         onPress={thenDone(combine)}
       />
       {(isMixed || posted.length === 0) && (
-        <Action
+        <Tool
           icon="checkmark-done"
           label="Posted"
-          spoken="Mark posted"
-          isEnabled={planned.length > 0}
+          aria-label="Mark posted"
+          disabled={planned.length === 0}
           onPress={thenDone(() => markPosts(planned, 'posted'))}
         />
       )}
       {posted.length > 0 && (
-        <Action
+        <Tool
           icon="calendar-outline"
           label="Planned"
-          spoken="Move back to planned"
-          isEnabled
+          aria-label="Move back to planned"
           onPress={thenDone(() => markPosts(posted, 'planned'))}
         />
       )}
       {others.length > 0 && (
-        <Action
+        <Tool
           icon="people-outline"
           label="Profile"
-          spoken="Move to another profile"
-          isEnabled={ids.length > 0}
+          aria-label="Move to another profile"
+          disabled={ids.length === 0}
           onPress={() => setChoosingProfile(true)}
         />
       )}
-      <Action
-        danger
+      <Tool
+        color="danger"
         icon="trash-outline"
         label="Delete"
-        isEnabled={ids.length > 0}
+        disabled={ids.length === 0}
         onPress={thenDone(() => deleteWithUndo(ids))}
       />
       <Sheet
@@ -135,5 +111,4 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 4 },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });
