@@ -8,7 +8,7 @@ export const ROOT = path.join(__dirname, '..');
 
 type Versions = Record<string, string>;
 
-export interface LockFile {
+interface LockFile {
   packages: Record<
     string,
     {

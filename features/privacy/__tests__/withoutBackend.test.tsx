@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import '@/lib/device/files';
 import { EVENT_KINDS } from '@/protocol/events';
 import { launchApp } from '@/testing/app';
 import { profileRecord, storedPlan } from '@/testing/plans';
