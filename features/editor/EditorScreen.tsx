@@ -32,6 +32,8 @@ interface Props<Value> {
   tabs?: ReactNode;
   /** Which of them is open: each starts scrolled to its top. */
   tab?: string;
+  /** The controls then take only the room that they need, and the picture the rest. */
+  hasFewControls?: boolean;
   /** Without controls, the picture takes the whole page. */
   children?: ReactNode;
 }
@@ -93,7 +95,7 @@ export function EditorScreen<Value>(props: Props<Value>) {
         <View style={styles.tools}>{tools}</View>
       </View>
       {!!children && (
-        <View style={styles.panel}>
+        <View style={props.hasFewControls ? styles.shortPanel : styles.panel}>
           {tabs}
           <FieldProblems value={problems}>
             <Controls key={tab}>{children}</Controls>
@@ -124,6 +126,7 @@ const useStyles = themed((colors) =>
       borderBottomColor: colors.rule,
     },
     tools: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+    shortPanel: { maxHeight: '45%' },
     panel: { flex: 4.5 },
   }),
 );

@@ -42,7 +42,8 @@ export interface Editor<Value> {
   /** A slide's editor that was reloaded without its carousel. */
   isOrphan: boolean;
   hasChanges: () => boolean;
-  isClosed: () => boolean;
+  /** Whether leaving now would walk away from changes that nobody has decided about. */
+  mustAsk: () => boolean;
   /** Stores each change, until the function that it returns is called. */
   start: () => () => void;
   /** On coming into view: a second copy of the screen may have left a newer draft. */
@@ -137,7 +138,7 @@ export function openEditor<Value>(
     fixedRatio: request?.ratio,
     isOrphan: params.part !== undefined && !request,
     hasChanges,
-    isClosed: () => state === 'closed',
+    mustAsk: () => state !== 'closed' && hasChanges(),
     close,
     start: () => draft.onSettled(keepDraft),
     resume() {

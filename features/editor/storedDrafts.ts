@@ -5,6 +5,9 @@ import { releaseMedia } from '@/lib/storage/cleanUp';
 import { localRecord } from '@/lib/storage/localRecord';
 import { currentPlan, usePlanStore } from '@/lib/storage/planStore';
 
+// Loaded with this module, at launch, so that it hears the browser's Back before the router does.
+import './useBrowserBack';
+
 const routeSchema = z.enum(['/slicer', '/grid-post', '/frame', '/crop', '/carousel']);
 export type EditorRoute = z.infer<typeof routeSchema>;
 

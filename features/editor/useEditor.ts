@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { ask } from '@/components/dialogs';
 
 import { type EditorKind, openEditor } from './openEditor';
-import { restoreAddress } from './restoreAddress';
+import { useBrowserBack } from './useBrowserBack';
 
 const askAboutDraft = () =>
   ask({
@@ -41,9 +41,9 @@ export function useEditor<Value>(kind: EditorKind<Value>) {
     [editor, navigation],
   );
 
+  useBrowserBack(kind.route, editor.mustAsk);
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
-    if (!editor.isClosed()) {
-      restoreAddress(action.type);
+    if (editor.mustAsk()) {
       if (isAsking.current) return;
       isAsking.current = true;
       const fate = await askAboutDraft();
