@@ -16,6 +16,7 @@ const TILE_HEIGHT = Math.round(TILE_WIDTH / TILE_ASPECT);
 const HEADER_HEIGHT = 336;
 const AVATAR = { x: 48, y: 56, width: 224, height: 224 };
 const WORDS_X = 328;
+const BADGE_EDGE = '#555555';
 const POSTED_ROWS = 3;
 /** More would pass the 8,192 px that some phones can draw. */
 const MAX_ROWS = 15;
@@ -41,7 +42,7 @@ function carouselBadge({ x, y, width }: Rect): Item[] {
     radius: 8 + grow,
     color,
   });
-  return [card(0, 2, '#555555'), card(0, 0, WHITE), card(10, 2, '#555555'), card(10, 0, WHITE)];
+  return [card(0, 2, BADGE_EDGE), card(0, 0, WHITE), card(10, 2, BADGE_EDGE), card(10, 0, WHITE)];
 }
 
 function headerItems(profile: Profile, postCount: number, colors: ProfileColors): Item[] {

@@ -137,5 +137,11 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, marginRight: -TILE_GAP, overflow: 'hidden' },
+  area: {
+    flex: 1,
+    marginRight: -TILE_GAP,
+    overflow: 'hidden',
+    // A right-to-left phone would mirror the tiles' places, but not their movement.
+    ...Platform.select({ native: { direction: 'ltr' } }),
+  },
 });
