@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Header } from '@/components/Header';
@@ -26,7 +26,7 @@ export function CreateScreen() {
             label="Carousel slicer"
             detail="One wide photo, swiped without a seam"
             Illustration={SlicedPanorama}
-            onPress={() => router.navigate('/slicer' as Href)}
+            onPress={() => router.navigate('/slicer')}
           />
         </View>
         <View style={styles.row}>

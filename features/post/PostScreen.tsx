@@ -66,7 +66,7 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
         )}
       </Header>
       <Controls>
-        <PostSlides post={post} />
+        <PostSlides id={post.id} parts={post.parts} />
         <CaptionEditor post={post} />
         <Field
           label="Scheduled note"

@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 
 import type { EditorRoute } from '@/features/editor/storedDrafts';
 import type { Composition } from '@/lib/plan/composition';
@@ -22,4 +22,4 @@ export const editorOf = ({ parts }: Post): EditorRoute =>
   parts.length > 1 ? '/carousel' : editorOfPart(parts[0].composition);
 
 export const openInEditor = (pathname: EditorRoute, post: Post) =>
-  router.navigate({ pathname, params: { post: post.id } } as Href);
+  router.navigate({ pathname, params: { post: post.id } });
