@@ -1,6 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { asFile, flatPicture, pixelsOf } from '../testing/pictures';
+import { expectAccessible } from './support/accessibility';
 import { addFirstProfile, downloadsFrom, pickWith, tileOrder, tiles } from './support/actions';
 import { button, exportFirstPost, openEditor, saveEditor } from './support/editors';
 import { tile } from './support/grid';
@@ -24,11 +23,6 @@ async function describe(bytes) {
       .map((level) => (level > 127 ? 'ff' : '00'))
       .join('')}`;
   return [width, height, pure(216), pure(864)];
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
 }
 
 async function panFully(page, dx) {

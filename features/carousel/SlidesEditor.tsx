@@ -68,7 +68,7 @@ export function SlidesEditor({ editor, first }: { editor: CarouselEditor; first:
       title="Carousel"
       picture={<CropStage picture={picture} isCover={index === 0} />}
       notice={room < 0 ? `${SLIDE_LIMIT} Remove ${-room} to save.` : softnessNotice(composition)}
-      hint={`${part.slides.length > 1 ? 'Slides' : 'Slide'} ${slideNumbersOf(items, index)} of ${slideCountOf(items)}. Drag to crop. Hold one below to move it.`}
+      hint={`${part.slides.length > 1 ? 'Slides' : 'Slide'} ${slideNumbersOf(items, index)} of ${slideCountOf(items)}. Hold one below to move it.`}
       tools={
         photo && (
           <PhotoTools

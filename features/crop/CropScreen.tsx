@@ -69,6 +69,7 @@ function Cropper({ editor, opened }: { editor: CropEditor; opened: PhotoComposit
     <EditorScreen
       editor={editor}
       title={TITLE}
+      hasFewControls
       picture={<CropStage picture={picture} isCover />}
       notice={softnessNotice(crop)}
       hint="Drag or pinch the photo. Double-tap to reset."
