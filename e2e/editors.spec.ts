@@ -218,6 +218,17 @@ test('a draft outlives a restart, every way out asks, and discarding it frees it
   await expect(page.getByTestId('border-width')).toHaveValue('33');
   await expect(button(page, 'Cell 2')).toBeVisible();
 
+  // Dropping with a mouse also clicks the cell that was just emptied, which must not take over.
+  await page.getByTestId('cell-1').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('lifted-cell')).toBeVisible();
+  const empty = await centreOf(page.getByTestId('cell-2'));
+  await page.mouse.move(empty.x, empty.y, { steps: 4 });
+  let pickers = 0;
+  page.on('filechooser', () => pickers++);
+  await page.mouse.up();
+  await expect(button(page, 'Cell 2, empty')).toBeVisible();
+
   for (const leave of [
     () => button(page, 'Back').tap(),
     () => page.goBack(),
@@ -236,6 +247,7 @@ test('a draft outlives a restart, every way out asks, and discarding it frees it
   await expect(page).toHaveURL(/create/);
   await expect(page.getByRole('button', { name: /Grid post draft/ })).toBeHidden();
   await expect.poll(() => storedFiles(page)).toEqual({});
+  expect(pickers).toBe(0);
 });
 
 test('several photos take one frame, and its look is a tap away in a grid post', async ({

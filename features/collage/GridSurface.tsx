@@ -9,7 +9,7 @@ import { SLIDE_WIDTH } from '@/constants/instagram';
 import { RADIUS } from '@/constants/theme';
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { over } from '@/features/editor/Marks';
-import { boxIndexAt, type Drag } from '@/features/editor/surfaceGesture';
+import { boxIndexAt, type Drag, isEndOfDrag } from '@/features/editor/surfaceGesture';
 import { StyledSurface } from '@/features/editor/text/StyledSurface';
 import type { TextEditing } from '@/features/editor/text/useTextEditing';
 import { MediaImage } from '@/features/import/MediaImage';
@@ -95,7 +95,7 @@ export function GridSurface({ picture, text, width, selected, onSelect, onTap }:
               !grid.cells[cell] && styles.empty,
               cell === selected && !lifted && styles.selected,
             ]}
-            onPress={() => onTap(cell)}
+            onPress={() => isEndOfDrag() || onTap(cell)}
           >
             {!grid.cells[cell] && (
               <View style={styles.plus}>

@@ -56,7 +56,7 @@ export function EditorScreen<Value>(props: Props<Value>) {
   return (
     <Screen>
       <Header title={title}>
-        <TileGuideToggle />
+        {!!children && <TileGuideToggle />}
         <Button
           compact
           label={editor.fixedRatio ? 'Done' : 'Save'}

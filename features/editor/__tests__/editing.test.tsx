@@ -17,8 +17,9 @@ import { launchApp } from '@/testing/app';
 import { asFile, flatPicture } from '@/testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
+import { isEndOfDrag } from '../surfaceGesture';
+
 jest.mock('@/lib/backend/usageEvents');
-jest.mock('../PreviewView', () => ({ PreviewView: () => null }));
 // The painter has tests of its own. Here a slide only has to be a file.
 jest.mock('@/lib/picture/render', () => ({
   ...jest.requireActual('@/lib/picture/render'),
@@ -164,7 +165,7 @@ test('work on a post that is deleted meanwhile is saved as a new post', async ()
 });
 
 test('deleting a profile takes its drafts and their photos', async () => {
-  await launchApp(planOf(1));
+  await launchApp(planOf(1).filter(([key]) => !key.startsWith('post:')));
   await open('/frame');
   await pick('choose-photo', 'pink');
   await restart();
@@ -200,6 +201,7 @@ test('cells are pinched, swapped, cleared and refilled, and the slider is one un
   expect((await grid()).cells[1]).toMatchObject({ media: mediaOf('photo0'), cropScale: 2 });
 
   fireEvent.press(screen.getByLabelText('Clear cell'));
+  await waitFor(() => expect(isEndOfDrag()).toBe(false));
   fireEvent.press(screen.getByLabelText('Cell 2, empty'));
   await waitFor(() => expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(1));
 

@@ -66,3 +66,9 @@ test('a frame’s look suits a grid post, and restyles text without moving it', 
   });
   expect(withLook(grid, styleOf(three.frames[0])).textLayers).toEqual(grid.textLayers);
 });
+
+test('a kept frame comes back whole on another photo', () => {
+  const [first, second] = three.frames;
+  const kept = styleOf(withPreset(first, preset('Instant print')));
+  expect(withLook(second, kept)).toEqual(withPreset(second, preset('Instant print')));
+});
