@@ -11,7 +11,7 @@ import {
   WHITE,
 } from '@/lib/plan/composition';
 
-export const MAX_CELLS = 9;
+const MAX_CELLS = 9;
 
 type Cell = GridComposition['cells'][number];
 

@@ -15,7 +15,7 @@ import { contains, type Drag } from '../surfaceGesture';
 import { snap } from './snap';
 import { captionLine, isBlank, withCopy, withLayer, withNewLayer } from './textLayers';
 
-export interface PlacedText {
+interface PlacedText {
   layer: TextLayer;
   box: Rect;
 }
