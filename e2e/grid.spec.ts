@@ -26,11 +26,14 @@ test('check 2: Reorder', async ({ page }) => {
 
 test('tiles make room, hold still at the drop, and stay in their section', async ({ page }) => {
   await openWithPosts(page, { planned: 5, posted: 4 });
+  const lastPlanned = await tile(page, 'p4').boundingBox();
   const touch = await liftTile(page, 'p0');
   await touch.moveTo(await centreOf(tile(page, 'p7')));
   const moved = ['p1', 'p2', 'p3', 'p4', 'p0', 'p5', 'p6', 'p7', 'p8'];
   await expectOrder(page, moved);
-  await expect.poll(async () => (await tile(page, 'p1').boundingBox()).x).toBeCloseTo(0, 1);
+  await expect
+    .poll(() => tile(page, 'p0').boundingBox())
+    .toMatchObject({ x: expect.closeTo(lastPlanned.x, 1), y: expect.closeTo(lastPlanned.y, 1) });
 
   const places = await page.evaluateHandle(() => {
     const seen = new Set();
@@ -94,6 +97,19 @@ test('among 1,000 posts, few tiles are mounted and a drop writes one record', as
   await dragTile(page, 'p525', 'p526');
   await expect.poll(async () => (await storedOrder(page))[526]).toBe('p525');
   expect(await tiles(page).count()).toBeLessThanOrEqual(60);
+});
+
+test('the grid follows posts added or deleted while it is covered', async ({ page }) => {
+  await openWithPosts(page, { planned: 3 });
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  await tile(page, 'p1').tap();
+  await button('Duplicate').tap();
+  await expect(tiles(page)).toHaveCount(4);
+
+  await tile(page, 'p2').tap();
+  await button('Delete').tap();
+  await expect(tiles(page)).toHaveCount(3);
+  await expect(tile(page, 'p1')).toBeVisible();
 });
 
 test.describe('without a touch screen', () => {

@@ -28,7 +28,7 @@ export function NothingPosted() {
   return (
     <View style={styles.foot}>
       <Typography variant="note" color="secondary" centered>
-        Your posted photos go here, so you can plan above them.
+        Posted photos go here, under your plan.
       </Typography>
       <Button compact kind="quiet" label="Add what is already live" onPress={addPostedPhotos} />
     </View>

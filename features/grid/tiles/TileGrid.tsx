@@ -23,6 +23,7 @@ import { cornerOf, type Point, slotSizeFor, TILE_GAP, within } from './slots';
 import { Tile } from './Tile';
 import { TileFace, type TileLook } from './TileFace';
 import { useBrowserInput } from './useBrowserInput';
+import { useListData } from './useListData';
 
 interface Props {
   posts: readonly Post[];
@@ -40,7 +41,8 @@ interface Props {
 const DRAW_DISTANCE = 300;
 // Holding the visible tiles in place would make every reorder jump.
 const FREE_POSITION = { disabled: true };
-const idOf = (post: Post) => post.id;
+// While it is covered, the list may ask for a key past its end.
+const idOf = (post: Post | undefined, index: number) => post?.id ?? String(index);
 
 /** The recycling list of tiles, and the drag that reorders it. */
 export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
@@ -83,6 +85,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   });
 
   const shown = held?.posts ?? posts;
+  const data = useListData(shown);
   const total = held ? held.posts.length + held.ids.length - 1 : posts.length;
   const cells = useMemo(
     () => ({ posts: shown, total, size, hover, held }),
@@ -111,7 +114,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
           <FlashList
             ref={list}
             testID="grid"
-            data={shown}
+            data={data}
             // Without it, a tile that only changed place would keep its old spoken position.
             extraData={shown}
             numColumns={GRID_COLUMNS}
