@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -42,6 +42,9 @@ const planOf = (...posts) =>
     posts.map(({ id, ...fields }) => postRecord(id, 'demo', fields)),
   );
 const grid = () => gridOf(currentPlan(), 'demo');
+// A screen's first opening compiles it, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('only what changed is drawn again, and all of it in the one ratio', () => {

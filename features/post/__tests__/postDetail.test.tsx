@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { library } from 'expo-media-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
@@ -14,6 +14,9 @@ import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans'
 import { deleteWithUndo, publishPost, writeNote } from '../postActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+// A screen's first opening compiles it, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const grid = () => gridOf(currentPlan(), 'demo');
@@ -81,7 +84,7 @@ test('slides swipe, and are saved last first, 1080 px wide within Instagram’s 
   expect(screen.getByTestId('slide-position')).toHaveTextContent('3/3');
 
   fireEvent.press(screen.getByTestId('save-slides'));
-  await screen.findByText('3 slides saved to Photos', {}, { timeout: 40_000 });
+  await screen.findByText('3 slides saved to Photos');
   expect(library.added.map(({ name }) => name.slice(-7))).toEqual([
     '-03.png',
     '-02.png',
@@ -99,7 +102,7 @@ test('a missing slide is reported, and none of the others is saved', async () =>
   const jpeg = await flatPicture('red', 300, 400).jpeg().toBuffer();
   await openPost({ parts: [mediaOf('lost'), mediaOf(jpeg)].map(photoPart) });
   fireEvent.press(screen.getByTestId('save-slides'));
-  await screen.findByText(/missing/, {}, { timeout: 20_000 });
+  await screen.findByText(/missing/);
   expect(library.added).toEqual([]);
   press('OK');
 });
@@ -108,14 +111,14 @@ test('publishing saves, copies and offers Mark posted, which moves no tile', asy
   await openPost({ caption: 'Low tide' }, [['red', 300, 160]]);
   library.mayAdd = false;
   act(() => void publishPost(post('a')));
-  await screen.findByText('Allow adding to Photos', {}, { timeout: 20_000 });
+  await screen.findByText('Allow adding to Photos');
   press('Cancel');
   expect(screen.queryByText(/mark it here/)).toBeNull();
 
   library.mayAdd = true;
   await waitFor(() => expect(screen.queryByText('Saving to Photos')).toBeNull());
   act(() => void publishPost(post('a')));
-  await screen.findByText(/The caption is copied/, {}, { timeout: 20_000 });
+  await screen.findByText(/The caption is copied/);
   expect(setStringAsync).toHaveBeenLastCalledWith('Low tide');
   expect(library.added).toHaveLength(1);
   expect(post('a').status).toBe('planned');

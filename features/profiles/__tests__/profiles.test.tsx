@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { files } from '@/lib/device/files';
 import { profileFormSchema } from '@/lib/plan/profileEdits';
@@ -10,6 +10,9 @@ import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans'
 import { loadStored } from '@/testing/storedPlan';
 
 import { deleteProfileForGood } from '../profileActions';
+
+// A screen's first opening compiles it, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const openSwitcher = () => fireEvent.press(screen.getByTestId('profile-switcher'));
