@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { themed } from '@/components/theme';
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { PhotoSurface } from '@/features/editor/PhotoSurface';
@@ -13,15 +16,20 @@ interface Props<Picture> {
   isCover: boolean;
 }
 
-/** A picture to pan and zoom, as large as fits. */
+/** A picture to pan and zoom, as large as fits. Thin gaps part a panorama's slices. */
 export function CropStage<Picture extends Composition>({ picture, isCover }: Props<Picture>) {
+  const styles = useStyles();
   const size = sizeOf(useSettled(picture));
   const slide = { width: SLIDE_WIDTH, height: size.height };
+  const slideCount = size.width / slide.width;
   return (
     <Stage aspect={size.width / size.height}>
       {(width) => (
         <PhotoSurface picture={picture} width={width}>
-          {isCover && <TileGuide size={slide} width={(width * slide.width) / size.width} />}
+          {isCover && <TileGuide size={slide} width={width / slideCount} />}
+          {Array.from({ length: slideCount - 1 }, (_, seam) => (
+            <View key={seam} style={[styles.seam, { left: ((seam + 1) * width) / slideCount }]} />
+          ))}
         </PhotoSurface>
       )}
     </Stage>
@@ -33,3 +41,9 @@ export const softnessNotice = (composition: Composition) =>
   composition.layout !== 'slice' && softBoxes(composition).length > 0
     ? 'This crop has too few pixels to be sharp.'
     : undefined;
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    seam: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.stone },
+  }),
+);
