@@ -8,6 +8,8 @@ import { Refusal } from './http/refusal';
 import { hashOf, newToken } from './secrets';
 import type { Services } from './services';
 
+const MAX_RECENT_INSTALLS = 20_000;
+
 export const deviceRoutes = ({ db, limits }: Services) =>
   new Hono().post('/devices', async (context) => {
     await limits.registrations.count(limits.callerOf(context));
@@ -24,15 +26,28 @@ export const deviceRoutes = ({ db, limits }: Services) =>
   });
 
 /** Lets through only a registered phone, within its rate limit, and names it. */
-export const phoneOnly = ({ db, limits }: Services, limit = limits.calls) =>
-  createMiddleware<{ Variables: { installId: string } }>(async (context, next) => {
-    const install = await db
+export function phoneOnly({ db, limits }: Services, limit = limits.calls) {
+  // A token never changes hands, so a burst of calls needs to look it up only once.
+  const recentInstalls = new Map<string, string>();
+
+  async function lookUp(tokenHash: string) {
+    const { id } = await db
       .selectFrom('installs')
       .select('id')
-      .where('token_hash', '=', hashOf(bearerToken(context)))
-      .executeTakeFirst();
-    if (!install) throw new Refusal('unauthorised', 'This call needs a known device token.');
-    await limit.count(install.id);
-    context.set('installId', install.id);
+      .where('token_hash', '=', tokenHash)
+      .executeTakeFirstOrThrow(
+        () => new Refusal('unauthorised', 'This call needs a known device token.'),
+      );
+    if (recentInstalls.size >= MAX_RECENT_INSTALLS) recentInstalls.clear();
+    recentInstalls.set(tokenHash, id);
+    return id;
+  }
+
+  return createMiddleware<{ Variables: { installId: string } }>(async (context, next) => {
+    const tokenHash = hashOf(bearerToken(context));
+    const installId = recentInstalls.get(tokenHash) ?? (await lookUp(tokenHash));
+    await limit.count(installId);
+    context.set('installId', installId);
     await next();
   });
+}

@@ -31,8 +31,8 @@ async function usageEvents(db: Kysely<unknown>) {
     .addColumn('sent_at', 'text', required)
     .addColumn('day', 'text', required)
     .execute();
-  await index(db, 'events', ['install_id']);
-  await index(db, 'events', ['day']);
+  // Day first, so that a commit touches only today's few pages of the index.
+  await index(db, 'events', ['day', 'install_id']);
   await db.schema
     .createTable('active_days')
     .addColumn('install_id', 'text', required)

@@ -85,6 +85,11 @@ export async function addEvents(db: Database, events: UsageEvent[], day: string)
 export async function eraseEventsOf(db: Database, installId: string) {
   const events = await db
     .deleteFrom('events')
+    .where(
+      'day',
+      'in',
+      db.selectFrom('active_days').select('day').where('install_id', '=', installId),
+    )
     .where('install_id', '=', installId)
     .returning(['day', 'name'])
     .execute();
