@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { runJob } from '@/components/JobDialog';
-import { Typography } from '@/components/Typography';
 import { ChoosePhoto } from '@/features/editor/ChoosePhoto';
 import { focusOn, useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
@@ -18,11 +17,12 @@ import { renderPart } from '@/lib/picture/render';
 import { newSlice } from '@/lib/picture/slicing';
 import type { Part, SliceComposition } from '@/lib/plan/composition';
 
-import { cropSummary, narrowWarning } from './cropWording';
+import { cropSummary } from './cropWording';
+import { NarrowWarning } from './NarrowWarning';
 import { ensureOriginal, nudgeSeams, replacePhoto } from './slicerActions';
 import { SlicerControls } from './SlicerControls';
 import { DEFAULT_RATIO, slicerKind } from './slicerKind';
-import { StripStage } from './StripStage';
+import { SlicerStage } from './SlicerStage';
 import { SwipePreview } from './SwipePreview';
 
 const TITLE = 'Slicer';
@@ -64,7 +64,6 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
   );
   const slice = useSettled(picture);
   const [previewed, setPreviewed] = useState<Part>();
-  const warning = narrowWarning(slice);
 
   async function save() {
     if (await ensureOriginal(picture)) await editor.save();
@@ -77,20 +76,8 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
 
   const stage = (
     <>
-      <StripStage picture={picture} />
-      {warning && (
-        <Typography
-          testID="narrow-warning"
-          role="alert"
-          variant="note"
-          color="ink"
-          centered
-          maxFontSizeMultiplier={1.3}
-          style={styles.warning}
-        >
-          {warning}
-        </Typography>
-      )}
+      <SlicerStage picture={picture} />
+      <NarrowWarning slice={slice} />
     </>
   );
 
@@ -138,7 +125,6 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
 }
 
 const styles = StyleSheet.create({
-  warning: { paddingHorizontal: 20, paddingBottom: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1 },
 });

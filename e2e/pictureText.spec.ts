@@ -1,0 +1,69 @@
+import { centred } from '../lib/plan/composition';
+import { differenceOf } from '../testing/painting';
+import { flatPicture, pixelsOf } from '../testing/pictures';
+import { mediaOf, postRecord, profileRecord, storedPlan } from '../testing/plans';
+import { exportFirstPost, saveEditor } from './support/editors';
+import { previewIsDrawn } from './support/slicer';
+import { seedStorage } from './support/storage';
+import { expect, test } from './support/test';
+
+const LINE = 180;
+
+/** A white frame with one line of text in each band of 180 px. */
+function framedPost(id, media, lines) {
+  const style = { font: 'serif', bold: false, sizePt: 100, color: '#000000', align: 'center' };
+  const composition = {
+    layout: 'frame',
+    ratio: '1:1',
+    photo: centred(media),
+    ...{ paddingPx: 0, footPx: 0, radiusPx: 0, bgColor: '#ffffff', bgBlur: false },
+    textLayers: lines.map((text, row) => ({
+      id: text,
+      text,
+      x: 0.5,
+      y: (row + 0.5) / 6,
+      ...style,
+    })),
+  };
+  return postRecord(id, 'demo.feed', { parts: [{ composition, slides: [media] }] });
+}
+
+test('emoji and right-to-left text are drawn, from fonts fetched only when needed', async ({
+  page,
+}) => {
+  const white = await flatPicture('white', 1080, 1080).jpeg().toBuffer();
+  const media = mediaOf(white, { width: 1080, height: 1080 });
+  const posts = [
+    framedPost('world', media, ['❤️', 'ש', 'ש ll', 'سلام', 'س\u200cل\u200cا\u200cم']),
+    framedPost('latin', media, ['Lisboa']),
+  ];
+  await seedStorage(page, storedPlan([profileRecord('demo.feed')], posts), [
+    [`media/${media.sha256}.jpg`, white],
+  ]);
+  const fetched = new Set();
+  page.on('request', (request) =>
+    fetched.add(/Emoji|Arabic|Hebrew|Serif/.exec(request.url())?.[0]),
+  );
+
+  await page.goto('/frame?post=latin');
+  await previewIsDrawn(page);
+  expect([...fetched].filter(Boolean)).toEqual(['Serif']);
+
+  await page.goto('/frame?post=world');
+  await saveEditor(page);
+  const { at } = await pixelsOf((await exportFirstPost(page)).slides[0]);
+  const inkByColumn = (row) =>
+    Array.from({ length: 1080 }, (_, x) =>
+      Array.from({ length: LINE }, (_, y) => at(x, row * LINE + y)[1] < 128).filter(Boolean),
+    )
+      .map((column) => column.length)
+      .filter(Boolean);
+
+  const [red, green] = at(540, LINE / 2);
+  expect(red - green).toBeGreaterThan(100);
+  // The first letter typed is the last one from the left.
+  const letter = inkByColumn(1);
+  expect(differenceOf(inkByColumn(2).slice(-letter.length), letter).mean).toBeLessThan(5);
+  // Arabic letters join, which missing glyphs would not.
+  expect(inkByColumn(3).length).toBeLessThan(inkByColumn(4).length * 0.9);
+});

@@ -1,0 +1,171 @@
+import sharp from 'sharp';
+
+import { aliasingOf, differenceOf, joined, zonePlate } from '../testing/painting';
+import { cameraJpeg, cornerError, quarteredPicture } from '../testing/photoFiles';
+import { asFile, flatPicture, patternPicture, pixelsOf } from '../testing/pictures';
+import { addFirstProfile, pickWith, tileOrder } from './support/actions';
+import { button, countRenders, exportFirstPost, saveEditor } from './support/editors';
+import { openSlicerWith, previewIsDrawn } from './support/slicer';
+import { storedFiles, storedRecords } from './support/storage';
+import { expect, test } from './support/test';
+import { centreOf, drag, pinch } from './support/touch';
+
+const mediaNames = async (page) =>
+  Object.keys(await storedFiles(page)).filter((name) => name.startsWith('media/'));
+
+const storedPost = async (page) =>
+  Object.entries(await storedRecords(page)).find(([key]) => key.startsWith('post:'))?.[1];
+
+const jpegFile = async (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer: await buffer });
+
+test('check 3: carousel slicing', async ({ page }) => {
+  const scripts = [];
+  page.on('request', (request) => scripts.push(request.url()));
+  await addFirstProfile(page);
+  expect(scripts.filter((url) => /canvaskit|painter/.test(url))).toEqual([]);
+
+  await openSlicerWith(page, await asFile('wide.png', patternPicture(3240, 1350)));
+  await expect(page.getByTestId('slide-count')).toHaveValue('3');
+  await expect(page.getByTestId('ratio-4:5')).toBeChecked();
+  await expect(page.getByTestId('seam')).toHaveCount(2);
+  await expect(page.getByText('Nothing cropped · Sharp')).toBeVisible();
+  await saveEditor(page);
+
+  const { slides } = await exportFirstPost(page, 3);
+  for (const slide of slides) {
+    expect(await sharp(slide).metadata()).toMatchObject({ width: 1080, height: 1350 });
+  }
+  const source = await patternPicture(3240, 1350).raw().toBuffer();
+  expect(differenceOf((await joined(slides)).data, source).largest).toBe(0);
+});
+
+test('check 4: narrow source warning', async ({ page }) => {
+  await addFirstProfile(page);
+  await openSlicerWith(page, await asFile('small.jpg', flatPicture('teal', 900, 600)), 4);
+  await expect(page.getByTestId('narrow-warning')).toContainText(
+    '4 slides need 2,160 px, and this crop has 900 px',
+  );
+  const enough = await asFile('enough.jpg', flatPicture('teal', 2160, 1440));
+  await pickWith(page.getByTestId('choose-photo'), enough);
+  await expect(page.getByTestId('narrow-warning')).toBeHidden();
+  await expect(page.getByTestId('slide-count')).toHaveValue('4');
+});
+
+test('a pinched and panned crop saves what the preview shows, and re-slices in place', async ({
+  page,
+}) => {
+  const rendersDuring = await countRenders(page);
+  const file = await jpegFile('sideways.jpg', cameraJpeg(6, 4000, 1500));
+  await addFirstProfile(page);
+  await openSlicerWith(page, file, 2);
+  await page.getByTestId('ratio-3:4').tap();
+  const centre = await centreOf(page.getByTestId('strip'));
+  await pinch(page, centre, 80, 120);
+  const pan = () => drag(page, centre, { x: centre.x + 90, y: centre.y - 40 });
+  expect(await rendersDuring(pan)).toBeLessThan(5);
+  await page.getByRole('switch', { name: 'Profile tile guide' }).tap();
+  await previewIsDrawn(page);
+  const preview = await pixelsOf(await page.getByTestId('strip').screenshot());
+  await saveEditor(page);
+
+  const { id, slides } = await exportFirstPost(page, 2);
+  const { data, width, height } = await joined(slides);
+  expect([width, height]).toEqual([2160, 1440]);
+  const small = sharp(data, { raw: { width, height, channels: 3 } })
+    .resize(preview.width, preview.height, { fit: 'fill' })
+    .raw();
+  expect(differenceOf(preview.data, await small.toBuffer()).mean).toBeLessThan(3);
+  const { photo } = (await storedPost(page)).parts[0].composition;
+  expect(photo.cropScale).toBeGreaterThan(1.2);
+  expect(photo.cropX).toBeLessThan(0.45);
+
+  // As on a second phone: the post has synced, and its original has not.
+  await page.getByTestId('caption-input').fill('Dusk');
+  await page.getByTestId('edit-post').tap();
+  await expect.poll(async () => (await storedPost(page)).caption).toBe('Dusk');
+  await page.goto('/health');
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('feed-planner-files');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const store = opening.result.transaction('files', 'readwrite').objectStore('files');
+    store.delete(IDBKeyRange.bound('originals/', 'originals0'));
+    await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+  });
+  await page.goto(`/slicer?post=${id}`);
+  await expect(page.getByTestId('ratio-3:4')).toBeChecked();
+  await page.getByRole('radio', { name: 'Last' }).tap();
+  await page.getByTestId('editor-save').tap();
+  await pickWith(button(page, 'Choose photo'), file);
+  await expect.poll(() => tileOrder(page), { timeout: 30_000 }).toEqual([id]);
+
+  const again = await exportFirstPost(page, 3);
+  expect(again.slides.slice(0, 2).map((slide, at) => slide.equals(slides[at]))).toEqual([
+    true,
+    true,
+  ]);
+  await expect(page.getByTestId('caption-input')).toHaveValue('Dusk');
+  const whole = sharp(again.slides[2]).extract({ left: 0, top: 520, width: 1080, height: 400 });
+  expect(await cornerError(await whole.toBuffer())).toBeLessThan(5);
+});
+
+test('slices keep fine detail free of moiré, and Display P3 colours true', async ({ page }) => {
+  await addFirstProfile(page);
+  const rings = await zonePlate(4320, 4320)
+    .toColourspace('b-w')
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  await openSlicerWith(page, { name: 'rings.png', mimeType: 'image/png', buffer: rings }, 2);
+  await page.getByTestId('ratio-1:1').tap();
+  await page.getByRole('radio', { name: 'Fit' }).tap();
+  await saveEditor(page);
+  const strip = await joined((await exportFirstPost(page, 2)).slides);
+  const plate = { width: 1080, height: 1080, at: (x, y) => strip.at(x + 540, y) };
+  expect(aliasingOf(plate, 1 / 4)).toBeLessThan(15);
+
+  await page.goto('/');
+  await openSlicerWith(
+    page,
+    await asFile('p3.jpg', quarteredPicture(1600, 1000).withIccProfile('p3')),
+  );
+  await saveEditor(page);
+  await expect.poll(() => tileOrder(page)).toHaveLength(2);
+  const { slides } = await exportFirstPost(page, 2);
+  expect(
+    await cornerError(
+      await sharp(slides, { join: { across: 2 } })
+        .png()
+        .toBuffer(),
+    ),
+  ).toBeLessThan(5);
+});
+
+test('16,000×3,700 into 20: previewing and cancelling leave nothing behind', async ({ page }) => {
+  await addFirstProfile(page);
+  const sky = patternPicture(400, 93).resize(16_000, 3700, { fit: 'fill', kernel: 'linear' });
+  await openSlicerWith(page, await asFile('sky.jpg', sky), 2);
+  const before = await mediaNames(page);
+
+  await button(page, 'Nudge seams').tap();
+  await expect(page.getByRole('status').getByText(/seams/i)).toBeVisible();
+  await button(page, 'Swipe preview').tap();
+  const pager = page.getByTestId('slide-pager');
+  const { y } = await centreOf(pager);
+  expect((await pager.boundingBox()).width).toBe(390);
+  await drag(page, { x: 340, y }, { x: 40, y });
+  await expect(page.getByTestId('slide-position')).toHaveText('2/2');
+  await page.getByRole('dialog').getByLabel('Back').tap();
+  await expect.poll(() => mediaNames(page)).toEqual(before);
+
+  await page.getByTestId('slide-count').fill('20');
+  await page.getByTestId('editor-save').tap();
+  await expect
+    .poll(async () => (await mediaNames(page)).length, { timeout: 30_000 })
+    .toBeGreaterThan(1);
+  await expect(page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
+  await page.getByTestId('job-cancel').tap();
+  await expect.poll(() => mediaNames(page)).toEqual(before);
+  expect(await storedPost(page)).toBeUndefined();
+
+  await saveEditor(page);
+  await expect.poll(async () => (await storedPost(page))?.parts[0].slides.length).toBe(20);
+});
