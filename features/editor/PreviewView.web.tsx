@@ -12,10 +12,13 @@ export function PreviewView({ onReady }: PreviewViewProps) {
 
   useEffect(() => {
     function onFrame(frame: ImageBitmap, isComplete: boolean) {
-      if (!canvas.current) return frame.close();
-      Object.assign(canvas.current, { width: frame.width, height: frame.height });
-      canvas.current.ariaBusy = String(!isComplete);
-      canvas.current.getContext('bitmaprenderer')?.transferFromImageBitmap(frame);
+      const view = canvas.current;
+      if (!view) return frame.close();
+      // Writing an attribute, even unchanged, makes the page work out its styles again.
+      if (view.width !== frame.width) view.width = frame.width;
+      if (view.height !== frame.height) view.height = frame.height;
+      if (view.ariaBusy !== String(!isComplete)) view.ariaBusy = String(!isComplete);
+      view.getContext('bitmaprenderer')?.transferFromImageBitmap(frame);
     }
     let isMounted = true;
     const opening = painterWorker().then(({ remote }) => remote.openPreview(proxy(onFrame)));

@@ -12,17 +12,28 @@ import { releaseMedia } from '@/lib/storage/cleanUp';
 import { saveMedia } from '@/lib/storage/mediaStore';
 
 import type { Rect, Size } from './geometry';
-import type { Output } from './paintSheet';
+import type { Output, SheetListener } from './paintSheet';
 import { bytesOf } from './photoSource';
-import { sceneOf, sheetsOf, textItem, wholeSheet, type Scene } from './scene';
+import { sceneOf, sheetsOf, textItem, wholeSheet, type Scene, type Sheet } from './scene';
 
 interface Job {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
 
-/** Lets the screen update and Cancel be heard, where painting shares their thread. */
-const breathe = () => new Promise((resolve) => setTimeout(resolve));
+/** Throws if the job is cancelled. */
+async function paint(sheet: Sheet, output: Output, job: Job, take: SheetListener['take']) {
+  await painter.paintSheet(sheet, output, {
+    async carryOn(fraction) {
+      job.onProgress?.(fraction);
+      // Lets the screen update and Cancel be heard, where painting shares their thread.
+      await new Promise((resolve) => setTimeout(resolve));
+      return !job.signal?.aborted;
+    },
+    take,
+  });
+  if (job.signal?.aborted) throw new Error('Saving was cancelled.');
+}
 
 /** Paints and stores a composition's slides. Cancelling or failing leaves no file behind. */
 export async function renderPart(
@@ -35,18 +46,17 @@ export async function renderPart(
   try {
     for (const sheet of sheets) {
       const before = slides.length;
-      await painter.paintSheet(sheet, 'png', {
-        async carryOn(fraction) {
-          onProgress?.((before + fraction * sheet.windows.length) / total);
-          await breathe();
-          return !signal?.aborted;
-        },
-        async take(bytes, { width, height }) {
+      const report = (fraction: number) =>
+        onProgress?.((before + fraction * sheet.windows.length) / total);
+      await paint(
+        sheet,
+        'png',
+        { signal, onProgress: report },
+        async (bytes, { width, height }) => {
           slides.push(await saveMedia(bytes, { format: 'png', width, height }));
           onProgress?.(slides.length / total);
         },
-      });
-      if (signal?.aborted) throw new Error('Saving was cancelled.');
+      );
     }
   } catch (error) {
     await releaseMedia(slides);
@@ -56,13 +66,10 @@ export async function renderPart(
 }
 
 /** A scene as a file, or as raw pixels. */
-export async function renderScene(scene: Scene, output: Output): Promise<Bytes> {
+export async function renderScene(scene: Scene, output: Output, job: Job = {}): Promise<Bytes> {
   let picture = new Uint8Array();
-  await painter.paintSheet(wholeSheet(scene), output, {
-    carryOn: () => breathe().then(() => true),
-    async take(bytes) {
-      picture = bytes;
-    },
+  await paint(wholeSheet(scene), output, job, async (bytes) => {
+    picture = bytes;
   });
   return picture;
 }
