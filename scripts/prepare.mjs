@@ -3,11 +3,10 @@ import path from 'node:path';
 
 import { root, run } from './run.mjs';
 
-const { INIT_CWD, npm_command, npm_config_global, _PACOTE_NO_PREPARE_ } = process.env;
-const isGlobal = npm_config_global === 'true';
+const isGlobal = process.env.npm_config_global === 'true';
 
 // npm passes --global on to the install in its temporary clone, which wrecks the outer one.
-if (isGlobal && _PACOTE_NO_PREPARE_) {
+if (isGlobal && process.env._PACOTE_NO_PREPARE_) {
   console.error(
     'npm can’t build a package from git with --global. Leave that flag out, or run ' +
       '"npm pack <git URL>" and then "npm install --global ./feed-planner-*.tgz".',
@@ -17,7 +16,9 @@ if (isGlobal && _PACOTE_NO_PREPARE_) {
 
 // npm also runs this after installing the checkout's own packages, which needs no build.
 const isOwnInstall =
-  !isGlobal && ['ci', 'install'].includes(npm_command) && path.relative(root, INIT_CWD) === '';
+  !isGlobal &&
+  ['ci', 'install'].includes(process.env.npm_command) &&
+  path.relative(root, process.env.INIT_CWD) === '';
 
 if (!isOwnInstall) {
   // The flags of the outer command must not reach the checkout's install.
