@@ -18,7 +18,7 @@ import { halveTowards, resampleRegion } from './resampleBitmap';
 import { WorkerLoadError } from './workerCalls';
 
 // A whole photo's pixels are never copied at once.
-const BAND_ROWS = 540;
+const BAND_ROWS = 256;
 
 /** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
 async function shrink(whole: ImageBitmap, drawn: Size, region = rectOf(drawn)) {
