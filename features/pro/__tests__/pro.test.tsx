@@ -28,8 +28,10 @@ let stop;
 
 const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 const status = () => screen.getByTestId('pro-status').props.children;
-const messages = () => useDialogs.getState().waiting.map(({ title, message }) => `${title}: ${message}`);
-const finishes = () => (isApple ? store.finishTransaction : store.acknowledgePurchaseAndroid).mock.calls;
+const messages = () =>
+  useDialogs.getState().waiting.map(({ title, message }) => `${title}: ${message}`);
+const finishes = () =>
+  (isApple ? store.finishTransaction : store.acknowledgePurchaseAndroid).mock.calls;
 
 async function press(testID) {
   fireEvent.press(screen.getByTestId(testID));
@@ -86,7 +88,11 @@ test('buys once at the store’s price, finishes without consuming, and stays Pr
   expect(store.consumePurchaseAndroid).not.toHaveBeenCalled();
   await relaunch();
   expect([status(), screen.queryByTestId('buy-pro')]).toEqual(['Pro active', null]);
-  expect(entitlement.get()).toEqual({ pro: true, transactionId: 'transaction-1', purchasedAt: 1.7e12 });
+  expect(entitlement.get()).toEqual({
+    pro: true,
+    transactionId: 'transaction-1',
+    purchasedAt: 1.7e12,
+  });
   expect(reportUsage.mock.calls).toEqual([['pro_purchased']]);
 });
 
@@ -126,7 +132,10 @@ test('a request that is never explained frees the button, and a late event still
 
 test.each([
   ['an event', () => act(async () => emitPurchase(storePurchase({ id: 'approved' })))],
-  ['the next launch', () => (store.getAvailableItems.mockResolvedValue([storePurchase()]), relaunch())],
+  [
+    'the next launch',
+    () => (store.getAvailableItems.mockResolvedValue([storePurchase()]), relaunch()),
+  ],
 ])('a pending purchase stays unfinished, and settles with %s', async (_, settle) => {
   willDefer();
   await press('buy-pro');

@@ -41,7 +41,11 @@ afterEach(() => stop());
 test('Google hears nothing until an account is connected, nor if that is cancelled', async () => {
   await connect(null);
   expect(screen.getByText('Connect Google Drive')).toBeOnTheScreen();
-  expect([fetch.mock.calls, getTokens.mock.calls, useDialogs.getState().waiting]).toEqual([[], [], []]);
+  expect([fetch.mock.calls, getTokens.mock.calls, useDialogs.getState().waiting]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test('connecting asks for the app’s folder only, and syncs with a renewed token', async () => {

@@ -153,7 +153,8 @@ test('undo can’t put a post into a profile that another phone has deleted', as
 
 test('another account pauses sync until the person agrees to it', async () => {
   await launch();
-  for (const name of fs.readdirSync(iCloud.root)) fs.rmSync(`${iCloud.root}/${name}`, { recursive: true });
+  for (const name of fs.readdirSync(iCloud.root))
+    fs.rmSync(`${iCloud.root}/${name}`, { recursive: true });
   await syncNow();
   expect(screen.getByText('Sync is paused')).toBeOnTheScreen();
   expect(fs.readdirSync(iCloud.root)).toEqual([]);
@@ -167,7 +168,10 @@ test('another account pauses sync until the person agrees to it', async () => {
 });
 
 test('a large plan is stored in short batches, and a full phone is reported and tried again', async () => {
-  other.addPosts('demo', Array.from({ length: 1200 }, (_, index) => `post${index}`));
+  other.addPosts(
+    'demo',
+    Array.from({ length: 1200 }, (_, index) => `post${index}`),
+  );
   other.pictures.clear();
   await other.sync();
   await launch();

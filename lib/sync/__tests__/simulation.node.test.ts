@@ -139,6 +139,6 @@ test('three phones converge, whatever the clocks and the cloud do, and lose noth
         expect([id, newPhone.plan.post.get(id)?.caption]).toEqual([id, caption]);
       }
     }),
-    { seed: 6, numRuns: Number(process.env.RUNS ?? 300) },
+    { seed: 6, numRuns: 300 },
   );
 });
