@@ -25,7 +25,7 @@ async function reinstall(page) {
   });
 }
 
-test('check 9: Pro gating', async ({ page }) => {
+test('Pro is bought with one event, and restored after a reinstall with none', async ({ page }) => {
   const events = purchaseEventsOf(page);
   await addFirstProfile(page);
   await page.getByTestId('tab-settings').tap();

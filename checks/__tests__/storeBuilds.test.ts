@@ -1,0 +1,39 @@
+// Reads the phone bundles that `npm test` exports into dist/phone before it runs jest.
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+const SANDBOX_MARK = 'sandbox-store:history';
+const SIGN_IN = '@react-native-google-signin/google-signin';
+
+function bundleOf(platform) {
+  const { fileMetadata } = JSON.parse(readFileSync('dist/phone/metadata.json', 'utf8'));
+  return readFileSync(`dist/phone/${fileMetadata[platform].bundle}`, 'utf8');
+}
+
+const linkedOn = (platform, command) =>
+  execFileSync(
+    process.execPath,
+    ['node_modules/expo/bin/autolinking', command, '--platform', platform, '--json'],
+    { encoding: 'utf8' },
+  );
+
+test.each(['ios', 'android'])(
+  'the %s bundle has the real store and not the sandbox',
+  (platform) => {
+    expect(readFileSync('lib/device/fakeBilling.ts', 'utf8')).toContain(SANDBOX_MARK);
+    const bundle = bundleOf(platform);
+    expect([SANDBOX_MARK, 'purchase-updated'].map((text) => bundle.includes(text))).toEqual([
+      false,
+      true,
+    ]);
+  },
+);
+
+test.each([
+  ['ios', false],
+  ['android', true],
+])('Google sign-in is in the %s app: %s', (platform, isIncluded) => {
+  const linked = linkedOn(platform, 'react-native-config') + linkedOn(platform, 'resolve');
+  expect(linked.includes(SIGN_IN)).toBe(isIncluded);
+  expect(bundleOf(platform).includes('RNGoogleSignin')).toBe(isIncluded);
+});
