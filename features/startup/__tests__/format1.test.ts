@@ -1,0 +1,115 @@
+// testing/format1 is what the first release wrote on a phone and in its cloud. It never changes.
+import fs from 'node:fs';
+
+import { carouselKind } from '@/features/carousel/carouselKind';
+import { gridPostKind } from '@/features/collage/gridPostKind';
+import { cropKind } from '@/features/crop/cropKind';
+import { openEditor } from '@/features/editor/openEditor';
+import { frameKind } from '@/features/frame/frameKind';
+import { isPro } from '@/features/pro/entitlement';
+import { slicerKind } from '@/features/slicer/slicerKind';
+import { usageSetting } from '@/lib/backend/usageSetting';
+import { pairings } from '@/lib/desktop/pairings';
+import { files } from '@/lib/device/files';
+import { updatePost } from '@/lib/plan/postEdits';
+import { gridOf, profilesOf, slidesOf, typeOf } from '@/lib/plan/queries';
+import { isPlanKey } from '@/lib/plan/records';
+import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
+import { deleteUnused, listStoredFiles } from '@/lib/storage/cleanUp';
+import { commit, currentPlan } from '@/lib/storage/planStore';
+import { useStorageHealth } from '@/lib/storage/recordStore';
+import { createSyncEngine } from '@/lib/sync/engine';
+import { entryAt } from '@/lib/sync/entries';
+import { thisPhone } from '@/lib/sync/thisPhone';
+import cloudFolder from '@/testing/format1/cloud.json';
+import records from '@/testing/format1/records.json';
+import { loadStored } from '@/testing/storedPlan';
+import { memoryCloud, memoryPhone } from '@/testing/syncPhones';
+
+import '../services';
+
+const FOLDERS = ['media', 'originals'];
+const namesIn = (folder) => fs.readdirSync(`testing/format1/${folder}`).sort();
+const fileIn = (folder, name) =>
+  new Uint8Array(fs.readFileSync(`testing/format1/${folder}/${name}`));
+
+function releasedCloud() {
+  const cloud = memoryCloud();
+  for (const [name, text] of Object.entries(cloudFolder.plans)) {
+    cloud.files.plans.set(name, new TextEncoder().encode(text));
+  }
+  for (const name of cloudFolder.media) cloud.files.media.set(name, fileIn('media', name));
+  return cloud;
+}
+
+function expectWhole(plan) {
+  for (const key of Object.keys(records).filter(isPlanKey)) {
+    expect(entryAt(plan, key)?.value).toMatchObject(JSON.parse(records[key]));
+  }
+  const describe = (post) => [post.caption, post.status, typeOf(post), slidesOf(post).length];
+  expect(
+    profilesOf(plan).map(({ id, handle }) => [handle, gridOf(plan, id).map(describe)]),
+  ).toEqual([
+    [
+      'demo.feed',
+      [
+        ['Carousel', 'planned', 'carousel', 6],
+        ['Collage', 'planned', 'gridPost', 1],
+        ['Panorama\nGolden hour 🌅 #porto', 'planned', 'carousel', 3],
+        ['Framed, and edited', 'planned', 'framed', 1],
+        ['Cropped', 'planned', 'single', 1],
+        ['Already live', 'posted', 'single', 1],
+      ],
+    ],
+    ['film_diary', [['Roll 1', 'planned', 'single', 1]]],
+  ]);
+}
+
+beforeEach(() => loadStored(Object.entries(records)));
+
+test('the plan opens whole, with its settings, and keeps every file', async () => {
+  for (const folder of FOLDERS) {
+    for (const name of namesIn(folder)) await files.write(folder, name, fileIn(folder, name));
+  }
+  await deleteUnused(await listStoredFiles());
+  expectWhole(currentPlan());
+  for (const folder of FOLDERS) expect((await files.list(folder)).sort()).toEqual(namesIn(folder));
+  expect([activeProfile().handle, isPro(), usageSetting.get()]).toEqual([
+    'film_diary',
+    true,
+    false,
+  ]);
+  expect(pairings.get()).toMatchObject(JSON.parse(records['local:pairings']));
+  expect(useStorageHealth.getState().setAside).toEqual([]);
+});
+
+test('each editor takes up its draft', async () => {
+  const kinds = [carouselKind, cropKind, frameKind, gridPostKind, slicerKind];
+  const drafts = JSON.parse(records['draft:editors']);
+  for (const kind of kinds) {
+    const { home, value } = drafts.find((draft) => draft.home.route === kind.route);
+    await switchProfile(home.profileId);
+    expect(openEditor(kind, home.params).draft.get()).toMatchObject(value);
+  }
+});
+
+test('a new phone gets the whole plan from the cloud folder, with its pictures', async () => {
+  const phone = memoryPhone('new', releasedCloud());
+  expect(await phone.sync()).toMatchObject({ state: 'synced', damaged: 0, picturesDue: 0 });
+  expectWhole(phone.plan);
+  expect([...phone.pictures.keys()].sort()).toEqual([...cloudFolder.media].sort());
+});
+
+test('the phone carries on syncing with its folder', async () => {
+  const cloud = releasedCloud();
+  const engine = createSyncEngine(thisPhone);
+  expect(await engine.sync(cloud)).toMatchObject({ state: 'synced', damaged: 0 });
+  expectWhole(currentPlan());
+
+  const [{ id }] = gridOf(currentPlan(), activeProfile().id);
+  await commit('caption', (plan) => updatePost(plan, id, { caption: 'After the update' }));
+  await engine.sync(cloud);
+  const other = memoryPhone('other', cloud);
+  await other.sync();
+  expect(other.plan.post.get(id).caption).toBe('After the update');
+});
