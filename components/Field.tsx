@@ -67,6 +67,7 @@ const useStyles = themed((colors) =>
       borderWidth: 1,
       borderColor: colors.rule,
       backgroundColor: colors.field,
+      outlineColor: colors.accent,
     },
     lines: { minHeight: 112, paddingVertical: 12, textAlignVertical: 'top' },
   }),

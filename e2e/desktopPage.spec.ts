@@ -14,7 +14,7 @@ test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: fa
 const [A, B, C] = ['a', 'b', 'c'].map(hashNamed);
 const MARKUP = '<img src=x>';
 
-async function expectAccessible(page) {
+async function expectNoFindings(page) {
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 }
 
@@ -46,7 +46,7 @@ test('the desktop shows the phone’s grid, follows it, and goes blank when revo
   await page.getByLabel('Pairing code').fill('AAAAAA');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toContainText('wrong, used or expired');
-  await expectAccessible(page);
+  await expectNoFindings(page);
 
   const phone = await pairedPhone(page, server, MARKUP);
   await expect(page.getByText('Now choose a profile')).toBeVisible();
@@ -63,7 +63,7 @@ test('the desktop shows the phone’s grid, follows it, and goes blank when revo
   );
   await expect.poll(order).toEqual(['one-1', 'one-0']);
   await expect(desktopPictures(page)).toHaveCount(2);
-  await expectAccessible(page);
+  await expectNoFindings(page);
 
   await desktopTiles(page).first().click();
   await expect(page.getByAltText('Slide 3')).toHaveJSProperty('naturalWidth', 40);
@@ -146,7 +146,7 @@ test('the owner’s report draws its charts in proportion, and exports CSV', asy
     const bars = page.locator('section', { hasText: 'Posts by type' }).locator('i');
     const [single, , , framed] = await bars.evaluateAll((all) => all.map((bar) => bar.offsetWidth));
     expect(single / framed).toBeCloseTo(2, 1);
-    await expectAccessible(page);
+    await expectNoFindings(page);
     const download = page.waitForEvent('download');
     await page.getByRole('link', { name: 'Daily totals' }).click();
     expect((await download).suggestedFilename()).toBe('daily.csv');

@@ -1,8 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-/** Fails on any serious or critical finding of axe. */
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+/** Axe's serious and critical findings, a line each. */
+export async function seriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // The page has no frames, so axe needs no second page to join their results in.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => /serious|critical/.test(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
 }
+
+export const expectAccessible = async (page) => expect(await seriousFindings(page)).toEqual([]);

@@ -58,10 +58,29 @@ export const TOUR = [
     await expect(tiles(page)).toHaveCount(3);
     await expect(page.getByTestId('import-progress')).toBeHidden();
   }),
-  stop('Preview', '(tabs)/index', 'preview-header', (page) => tap(page, 'preview-toggle')),
+  stop('Try a layout', '(tabs)/index', /^Keep$/, async (page) => {
+    await tap(page, 'try-layout');
+    await page.getByRole('radio', { name: 'Checkerboard' }).tap();
+  }),
+  stop('Selection', '(tabs)/index', /^Swap$/, async (page) => {
+    await button(page, 'Cancel').tap();
+    await tap(page, 'select-posts');
+    for (const index of [0, 1]) await tiles(page).nth(index).tap();
+  }),
+  stop('Preview', '(tabs)/index', 'preview-header', async (page) => {
+    await page.keyboard.press('Escape');
+    await tap(page, 'preview-toggle');
+  }),
   stop('Profiles', '(tabs)/index', 'profile-add', async (page) => {
     await tap(page, 'preview-toggle');
     await tap(page, 'profile-switcher');
+  }),
+  stop('Delete a profile', '(tabs)/index', /can’t be undone/, (page) =>
+    button(page, `Delete ${MARKERS.handle}`).tap(),
+  ),
+  stop('Add a profile', '(tabs)/index', 'handle-input', async (page) => {
+    await button(page, 'Cancel').tap();
+    await tap(page, 'profile-add');
   }),
   stop('Post', 'post', 'caption-input', async (page) => {
     await closeSheet(page);

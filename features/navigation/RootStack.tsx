@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { Layer } from '@/components/Layer';
 import { usePalette } from '@/components/theme';
 import { usePlan } from '@/lib/storage/planStore';
 
@@ -21,15 +22,17 @@ export function RootStack() {
   const hasProfile = usePlan((plan) => plan.profile.size > 0);
   const contentStyle = { backgroundColor: usePalette().page };
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle }}>
-      <Stack.Protected guard={hasProfile}>
-        {PLAN_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={!hasProfile}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-    </Stack>
+    <Layer level="screens">
+      <Stack screenOptions={{ headerShown: false, contentStyle }}>
+        <Stack.Protected guard={hasProfile}>
+          {PLAN_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </Layer>
   );
 }

@@ -71,7 +71,7 @@ function ProfileRow({ profile, onChoose, onRename, onDelete }: Actions & { profi
           )}
         </View>
         <View style={styles.words}>
-          <Typography variant="heading" color="ink">
+          <Typography variant="heading" color="ink" numberOfLines={1} ellipsizeMode="middle">
             {handle}
           </Typography>
           <Typography variant="note" color="secondary">

@@ -1,0 +1,57 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { askToConfirm } from '@/components/dialogs';
+import { showToast, hideToast } from '@/components/Toast';
+import { launchApp } from '@/testing/app';
+import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+
+jest.mock('@/features/privacy/AboutScreen', () => ({
+  AboutScreen() {
+    throw new Error('A broken screen.');
+  },
+}));
+
+const plan = storedPlan([profileRecord('demo')], [postRecord('a', 'demo')]);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a crash in one screen names its cause and leads back', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await launchApp(plan, '/settings');
+  fireEvent.press(screen.getByText('About and privacy'));
+  expect(await screen.findByText(/A broken screen/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Go back'));
+  expect(await screen.findByText('Restore purchase')).toBeOnTheScreen();
+});
+
+test('a crash above the screens leads back to the plan', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await launchApp(plan);
+  act(() => showToast({ cannot: 'be drawn' }));
+  expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
+
+  hideToast();
+  fireEvent.press(screen.getByText('Go back'));
+  expect(await screen.findByTestId('tile-a')).toBeOnTheScreen();
+});
+
+test('a dialog hides the screens from TalkBack, and the back button cancels it', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const hiddenLayers = () =>
+    screen
+      .UNSAFE_queryAllByProps({ importantForAccessibility: 'no-hide-descendants' })
+      .filter((view) => view.findAllByProps({ testID: 'add-photos' }).length > 0);
+  await launchApp(plan);
+  expect(hiddenLayers()).toEqual([]);
+
+  let answer;
+  act(() => void (answer = askToConfirm({ title: 'Sure?', action: 'Yes' })));
+  expect(hiddenLayers()).not.toEqual([]);
+
+  const [, pressBack] = listen.mock.lastCall;
+  act(() => void expect(pressBack()).toBe(true));
+  expect(await answer).toBe(false);
+  expect(hiddenLayers()).toEqual([]);
+});
