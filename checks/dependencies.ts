@@ -83,7 +83,6 @@ export const TOOLS = {
   esbuild: 'Bundles scripts',
   eslint: 'Lint',
   'eslint-config-expo': 'Lint rules',
-  'expo-build-properties': 'Native build settings',
   'expo-dev-client': 'Development builds',
   'fast-check': 'Property tests',
   globals: 'Lint environments',

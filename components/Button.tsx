@@ -14,7 +14,7 @@ const KINDS = {
   quiet: { fill: undefined, ink: 'accent' },
 } satisfies Record<string, { fill?: keyof Palette; ink: keyof Palette }>;
 
-export type ButtonKind = keyof typeof KINDS;
+type ButtonKind = keyof typeof KINDS;
 
 interface Props extends TappableProps {
   label: string;

@@ -45,7 +45,7 @@ const useStyles = themed((colors) =>
     },
     card: {
       flexGrow: 0,
-      width: '80%',
+      width: '88%',
       maxWidth: 344,
       maxHeight: '80%',
       borderRadius: 20,

@@ -5,7 +5,7 @@ import { playful } from './bank/playful';
 import type { Template } from './bank/template';
 
 export const BANK = { casual, minimal, playful };
-export type Tone = keyof typeof BANK;
+type Tone = keyof typeof BANK;
 
 const IDEAS_AT_ONCE = 5;
 const SLOT = /\{(.+)\}|\[(.+)\]/;

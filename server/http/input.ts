@@ -6,7 +6,7 @@ import { MEGABYTE } from '@/protocol/desktop';
 
 import { Refusal } from './refusal';
 
-export const KILOBYTE = 1024;
+const KILOBYTE = 1024;
 
 export function valid<Value>(schema: z.ZodType<Value>, input: unknown) {
   const { success, data, error } = schema.safeParse(input);
