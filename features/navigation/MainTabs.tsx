@@ -18,6 +18,14 @@ type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>
 
 function TabBar({ state, navigation }: TabBarProps) {
   const styles = useStyles();
+
+  function open(route: string) {
+    // A list on the open tab scrolls to its top on this event.
+    const target = state.routes.find(({ name }) => name === route)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(route);
+  }
+
   return (
     <SafeAreaView role="tablist" edges={['bottom']} style={styles.bar}>
       {TABS.map(({ route, label, icon }) => {
@@ -30,7 +38,7 @@ function TabBar({ state, navigation }: TabBarProps) {
             aria-selected={isOpen}
             testID={`tab-${label.toLowerCase()}`}
             style={styles.tab}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => open(route)}
           >
             <Icon name={isOpen ? icon : `${icon}-outline`} size={22} color={color} />
             <Typography variant="small" color={color} maxFontSizeMultiplier={1.3}>
