@@ -6,10 +6,8 @@ import { Screen } from '@/components/Screen';
 import { useDismiss } from '@/components/useDismiss';
 import { profileColors } from '@/constants/profileColors';
 import { ImportProgress } from '@/features/import/ImportProgress';
-import { gridOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { useActiveProfile } from '@/lib/storage/activeProfile';
-import { usePlan } from '@/lib/storage/planStore';
 
 import { DragHint } from './bars/DragHint';
 import { MainHeader } from './bars/MainHeader';
@@ -28,6 +26,7 @@ import { SelectionActions } from './select/SelectionActions';
 import { SelectionHeader } from './select/SelectionHeader';
 import { revealTile } from './tiles/reveal';
 import { TileArea } from './tiles/TileArea';
+import { useGrid } from './useGrid';
 
 export function GridScreen() {
   const profile = useActiveProfile();
@@ -35,7 +34,8 @@ export function GridScreen() {
 }
 
 function ProfileGrid({ profile }: { profile: Profile }) {
-  const grid = usePlan((plan) => gridOf(plan, profile.id));
+  const isFocused = useIsFocused();
+  const grid = useGrid(profile.id, isFocused);
   const [mode, setMode] = useState<Mode>(PLAN);
   const [showsColours, setShowsColours] = useState(false);
   const [chosenDark, setDark] = useState<boolean>();
@@ -63,7 +63,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
     if (wanted.name === 'preview' || wanted.name === 'layout') revealTile(grid[0]?.id);
   }
   const backToPlan = () => setMode(PLAN);
-  useDismiss(useIsFocused() && name !== 'plan', backToPlan);
+  useDismiss(isFocused && name !== 'plan', backToPlan);
 
   const pressTile = useCallback(
     (id: string) => {

@@ -27,7 +27,7 @@ export const openPost = (id: string) => router.navigate({ pathname: '/post', par
 export function movePosts(ids: string[], steps: number) {
   const profileId = activeProfile().id;
   const before = currentPlan();
-  void commit('Move', (plan) => moveBy(plan, profileId, ids, steps));
+  void commit('move', (plan) => moveBy(plan, profileId, ids, steps));
   if (currentPlan() === before) return showToast('That is as far as it goes in its section');
   const index = gridOf(currentPlan(), profileId).findIndex(({ id }) => id === ids[0]);
   revealTile(ids[0]);
@@ -35,19 +35,19 @@ export function movePosts(ids: string[], steps: number) {
 }
 
 export const swap = (one: string, other: string) =>
-  commit('Swap', (plan) => swapPosts(plan, activeProfile().id, one, other));
+  commit('swap', (plan) => swapPosts(plan, activeProfile().id, one, other));
 
 export const keepLayout = (ids: string[]) =>
-  commit('Layout', (plan) => arrangePosts(plan, activeProfile().id, ids));
+  commit('layout', (plan) => arrangePosts(plan, activeProfile().id, ids));
 
 export const markPosts = (ids: string[], status: PostStatus) =>
-  commitWithUndo(`Mark ${status}`, `${countOf(ids.length, 'post')} marked ${status}`, (plan) =>
+  commitWithUndo(`mark ${status}`, `${countOf(ids.length, 'post')} marked ${status}`, (plan) =>
     setStatus(plan, activeProfile().id, ids, status),
   );
 
 export const sendToProfile = (ids: string[], { id, handle }: Profile) =>
   commitWithUndo(
-    `Move to @${handle}`,
+    `move to @${handle}`,
     `${countOf(ids.length, 'post')} moved to @${handle}`,
     (plan) => moveToProfile(plan, ids, id),
   );

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import type { ImageContentFit, ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import type { Media } from '@/lib/plan/composition';
 
+import { StoredImage } from './StoredImage';
 import { type MediaSize, useMediaUri } from './useMediaUri';
 
 const NARROWEST_WITH_WORDS = 80;
@@ -28,13 +29,9 @@ export function MediaImage({ media, size, contentFit = 'cover', style, onRelink 
   const { uri, onError } = useMediaUri(media, size);
   if (uri === null) return <MissingMedia style={style} onRelink={onRelink} />;
   return (
-    <Image
-      source={uri}
-      recyclingKey={media.sha256}
+    <StoredImage
+      uri={uri}
       contentFit={contentFit}
-      cachePolicy="memory"
-      accessibilityLabel=""
-      draggable={false}
       onError={onError}
       style={[size === 'thumbnail' && styles.loading, style]}
     />

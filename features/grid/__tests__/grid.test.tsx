@@ -90,10 +90,10 @@ test('a screen reader moves a tile, and undo and redo say what they did', async 
   await move('a', 'Move earlier');
   expect(screen.getByText('Moved to position 2')).toBeOnTheScreen();
 
-  await press('Undo Move');
+  await press('Undo move');
   expect(order()).toBe('cbaD');
-  expect(screen.getByText('Undone: Move')).toBeOnTheScreen();
-  await press('Redo Move');
+  expect(screen.getByText('Undone: move')).toBeOnTheScreen();
+  await press('Redo move');
   expect(order()).toBe('cabD');
 });
 

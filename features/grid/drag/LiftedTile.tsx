@@ -14,11 +14,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
-import { feelSnap } from '@/lib/device/haptics';
 
 import { type Point, TILE_GAP } from '../tiles/slots';
 import { edgeScroll, hoveredSlot } from './dragGeometry';
-import { GLIDE, type Hover, type Lift } from './lift';
+import { GLIDE } from './glide';
+import { hoverOver, type Lift } from './lift';
 
 const RAISED_SCALE = 0.07;
 const LONGEST_FRAME_MS = 50;
@@ -26,17 +26,17 @@ const LONGEST_FRAME_MS = 50;
 interface Props {
   lift: Lift;
   finger: SharedValue<Point>;
-  hover: SharedValue<Hover | null>;
   scroll: SharedValue<number>;
   scroller: AnimatedRef<ScrollView>;
   children: ReactNode;
 }
 
 /** The copy under the finger. While held, it scrolls the list and picks the slot, each frame. */
-export function LiftedTile({ lift, finger, hover, scroll, scroller, children }: Props) {
+export function LiftedTile({ lift, finger, scroll, scroller, children }: Props) {
   const styles = useStyles();
   // Worklets copy what they name, so they must not name the lift with its list of posts.
-  const { serial, from, frame, landing, ids } = lift;
+  const { from, frame, landing, ids } = lift;
+  const slot = useSharedValue(from);
   const raised = useSharedValue(0);
   const landed = useSharedValue(0);
 
@@ -51,12 +51,11 @@ export function LiftedTile({ lift, finger, hover, scroll, scroller, children }: 
         scrollTo(scroller, 0, offset, false);
       }
       const to = hoveredSlot(frame, finger.get(), offset);
-      const last = hover.get();
-      if (to === (last?.serial === serial ? last.to : from)) return;
-      hover.set({ serial, from, to });
-      scheduleOnRN(feelSnap);
+      if (to === slot.get()) return;
+      slot.set(to);
+      scheduleOnRN(hoverOver, to);
     },
-    [serial, from, frame, landing, finger, hover, scroll, scroller],
+    [slot, frame, landing, finger, scroll, scroller],
   );
   useFrameCallback(follow);
 
@@ -103,7 +102,14 @@ export function LiftedTile({ lift, finger, hover, scroll, scroller, children }: 
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    copy: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+    copy: {
+      position: 'absolute',
+      left: 0,
+      top: 0,
+      pointerEvents: 'none',
+      // Gives it a layer of its own in a browser, so that moving it repaints nothing.
+      backfaceVisibility: 'hidden',
+    },
     shadow: { boxShadow: `0 8px 20px ${colors.scrim}` },
     count: {
       position: 'absolute',

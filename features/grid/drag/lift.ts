@@ -1,15 +1,15 @@
-// The two moments of a drag that React hears of: the lift and the drop.
+// What React hears of a drag: the lift, each new slot, and the drop.
 import { create } from 'zustand';
 
-import { feelLift } from '@/lib/device/haptics';
+import { feelLift, feelSnap } from '@/lib/device/haptics';
 import { moveBefore } from '@/lib/plan/orderEdits';
 import type { Post } from '@/lib/plan/records';
 import { commit, usePlanStore } from '@/lib/storage/planStore';
 
 import { cornerOf, type Point, slotAt, type SlotSize } from '../tiles/slots';
 import { type DragFrame, hoveredSlot } from './dragGeometry';
+import { GLIDE } from './glide';
 
-export const GLIDE = { duration: 180 };
 /** The lifted copy outstays its landing, so that the tile beneath has its picture by then. */
 const LINGER_MS = GLIDE.duration + 60;
 
@@ -26,20 +26,30 @@ export interface Lift {
   landing?: Point;
 }
 
-/** The slot that a lift hovers over. It is left as it is after the drop, when its serial expires. */
-export interface Hover {
-  serial: number;
-  from: number;
-  to: number;
-}
-
 export const useLift = create<Lift | null>(() => null);
+
+/** The slot that the held tile came from, and the one that it hovers over. */
+export const useHover = create<{ from: number; to: number } | null>(() => null);
+
+function heldLift() {
+  const lift = useLift.getState();
+  return lift?.landing ? null : lift;
+}
 
 let serial = 0;
 
 function setLift(lift: Lift | null) {
   useLift.setState(lift, true);
-  usePlanStore.setState({ isDragging: lift !== null && !lift.landing });
+  useHover.setState(null, true);
+  usePlanStore.setState({ isDragging: heldLift() !== null });
+}
+
+/** The UI thread may report a slot just after the drop. */
+export function hoverOver(to: number) {
+  const lift = heldLift();
+  if (!lift) return;
+  useHover.setState({ from: lift.from, to }, true);
+  feelSnap();
 }
 
 export const abandonLift = () => setLift(null);
@@ -80,13 +90,13 @@ export function liftTile({ posts: all, selected, ...view }: Grid, finger: Point,
 
 /** A drag that the system interrupted changes nothing. */
 export function dropTile(finger: Point, scroll: number, isReleased: boolean) {
-  const lift = useLift.getState();
-  if (!lift || lift.landing) return;
+  const lift = heldLift();
+  if (!lift) return;
   const { post, ids, posts, from, frame } = lift;
   const to = isReleased ? hoveredSlot(frame, finger, scroll) : from;
   if (isReleased) {
     const next = posts[to < from ? to : to + 1];
-    void commit('Move', (plan) => moveBefore(plan, post.profileId, ids, next?.id));
+    void commit('move', (plan) => moveBefore(plan, post.profileId, ids, next?.id));
   }
   const { x, y } = cornerOf(to, frame.size);
   const landed = { ...lift, landing: { x, y: y + frame.top - scroll } };

@@ -15,7 +15,7 @@ import { GRID_COLUMNS } from '@/constants/instagram';
 import type { Post } from '@/lib/plan/records';
 
 import { CellContext, GlidingCell } from '../drag/GlidingCell';
-import { abandonLift, type Hover, liftTile, useLift } from '../drag/lift';
+import { abandonLift, liftTile, useLift } from '../drag/lift';
 import { LiftedTile } from '../drag/LiftedTile';
 import { useDragGesture } from '../drag/useDragGesture';
 import { useReveal } from './reveal';
@@ -54,7 +54,6 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   useImperativeHandle(scroller, () => list.current?.getNativeScrollRef() as ScrollView, []);
   const scroll = useSharedValue(0);
   useScrollOffset(scroller, scroll);
-  const hover = useSharedValue<Hover | null>(null);
 
   const measure = useCallback(
     () => ({
@@ -87,10 +86,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const shown = held?.posts ?? posts;
   const data = useListData(shown);
   const total = held ? held.posts.length + held.ids.length - 1 : posts.length;
-  const cells = useMemo(
-    () => ({ posts: shown, total, size, hover, held }),
-    [shown, total, size, hover, held],
-  );
+  const cells = useMemo(() => ({ posts: shown, total, size }), [shown, total, size]);
 
   const renderItem = useCallback<NonNullable<FlashListProps<Post>['renderItem']>>(
     ({ item, index }) => (
@@ -130,7 +126,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
           />
         </CellContext>
         {lift && (
-          <LiftedTile key={lift.serial} {...{ lift, finger, hover, scroll, scroller }}>
+          <LiftedTile key={lift.serial} {...{ lift, finger, scroll, scroller }}>
             <TileFace post={lift.post} look={{ ...look, showsStatus: false }} />
           </LiftedTile>
         )}
