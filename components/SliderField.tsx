@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
 import { FieldError, InputBox } from './Field';
 import { type Range, readNumber } from './readNumber';
+import { showInInput } from './showInInput';
 import { SliderTrack } from './SliderTrack';
 import { Typography } from './Typography';
-import { useReadout } from './useReadout';
 import { useTypedValue } from './useTypedValue';
 
 export interface SliderTrackProps {
@@ -27,9 +28,9 @@ interface Props extends Omit<SliderTrackProps, 'onSlide' | 'onChange'> {
   testID?: string;
 }
 
-/** A whole number, by slider or by typing. */
+/** A whole number, by slider or by typing. A slide renders nothing until the thumb is let go. */
 export function SliderField({ label, range, unit, value, onSlide, onChange, testID }: Props) {
-  const { ref, text, show } = useReadout();
+  const ref = useRef<TextInput>(null);
   const scale = Math.min(useWindowDimensions().fontScale, 2);
   const { input, error, forget } = useTypedValue({
     label,
@@ -39,12 +40,11 @@ export function SliderField({ label, range, unit, value, onSlide, onChange, test
   });
 
   function slide(next: number) {
-    show(String(next));
+    if (ref.current) showInInput(ref.current, String(next));
     onSlide?.(next);
   }
 
   function release(next: number) {
-    show(undefined);
     forget();
     onChange(next);
   }
@@ -61,7 +61,6 @@ export function SliderField({ label, range, unit, value, onSlide, onChange, test
             {...input}
             {...{ ref }}
             testID={testID}
-            value={text ?? input.value}
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus

@@ -1,32 +1,45 @@
-import Slider from '@react-native-community/slider';
+// The library's native view, without its wrapper, which renders again on every step.
+import NativeSlider, {
+  type SliderEvent,
+} from '@react-native-community/slider/dist/RNCSliderNativeComponent';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
 import type { SliderTrackProps } from './SliderField';
 import { usePalette } from './theme';
 
+const valueOf = ({ nativeEvent }: SliderEvent) => Math.round(nativeEvent.value);
+
 export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTrackProps) {
   const colors = usePalette();
   const isHeld = useRef(false);
+  // A screen reader moves the value without starting or completing a slide.
+  const step = (event: SliderEvent) => (isHeld.current ? onSlide : onChange)(valueOf(event));
   return (
-    <Slider
+    <NativeSlider
       accessibilityLabel={`${label} slider`}
       style={styles.track}
       minimumValue={range.min}
       maximumValue={range.max}
+      // Left out, both limits are 0 on iOS.
+      lowerLimit={Number.MIN_SAFE_INTEGER}
+      upperLimit={Number.MAX_SAFE_INTEGER}
       step={1}
       value={value}
       tapToSeek
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.rule}
-      onSlidingStart={() => (isHeld.current = true)}
-      // A screen reader moves the value without starting or completing a slide.
-      onValueChange={(next) => (isHeld.current ? onSlide : onChange)(Math.round(next))}
-      onSlidingComplete={(next) => {
+      thumbTintColor={Platform.OS === 'android' ? colors.accent : undefined}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onRNCSliderSlidingStart={() => (isHeld.current = true)}
+      onChange={step}
+      onRNCSliderValueChange={step}
+      onRNCSliderSlidingComplete={(event) => {
         isHeld.current = false;
-        onChange(Math.round(next));
+        onChange(valueOf(event));
       }}
     />
   );

@@ -9,18 +9,29 @@ import { MAX_SLIDES } from '@/constants/instagram';
 import { ChoosePhoto } from '@/features/editor/ChoosePhoto';
 import { useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
+import { SLIDE_LIMIT } from '@/features/editor/pieces';
+import { findDraft } from '@/features/editor/storedDrafts';
 import { useEditor } from '@/features/editor/useEditor';
+import { postsToCombine } from '@/lib/plan/carouselEdits';
+import { slidesOf } from '@/lib/plan/queries';
+import { currentPlan } from '@/lib/storage/planStore';
 
-import { addPhotos, SLIDE_LIMIT } from './carouselActions';
-import { carouselKind, combiningKind, partsToCombine } from './carouselKind';
+import { addPhotos } from './carouselActions';
+import { carouselKind, combiningKind } from './carouselKind';
 import { SlidesEditor } from './SlidesEditor';
 
+/** A draft opens however its posts have grown since, so that it can still be finished. */
+function slidesToCombine(combine: string) {
+  const posts = postsToCombine(currentPlan(), combine.split(','));
+  const profileId = posts[0]?.profileId ?? '';
+  const hasDraft = findDraft({ route: '/carousel', params: { combine }, profileId }, '');
+  return hasDraft ? 0 : posts.flatMap(slidesOf).length;
+}
+
 export function CarouselScreen() {
-  const combined = useLocalSearchParams<{ combine?: string }>().combine?.split(',');
-  const [slideCount] = useState(
-    () => partsToCombine(combined ?? []).flatMap((part) => part.slides).length,
-  );
-  if (slideCount <= MAX_SLIDES) return <CarouselEditorScreen combined={combined} />;
+  const { combine } = useLocalSearchParams<{ combine?: string }>();
+  const [slideCount] = useState(() => (combine ? slidesToCombine(combine) : 0));
+  if (slideCount <= MAX_SLIDES) return <CarouselEditorScreen combined={combine?.split(',')} />;
   return (
     <Screen>
       <Header title="Carousel" />

@@ -2,24 +2,23 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { ChipChoice } from '@/components/Chip';
 import { CropStage, softnessNotice } from '@/features/crop/CropStage';
-import { ColorField } from '@/features/editor/ColorField';
-import { bind, focusOn, useSettled } from '@/features/editor/draft';
+import { bind, useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
 import { RATIOS } from '@/features/editor/options';
 import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
+import { SLIDE_LIMIT } from '@/features/editor/pieces';
+import { ColorSetting } from '@/features/editor/Settings';
 
 import { AddSlideSheet } from './AddSlideSheet';
-import { type CarouselEditor, refuseAnotherSlide, roomIn, SLIDE_LIMIT } from './carouselActions';
 import {
-  compositionOf,
-  cropItem,
-  type Item,
-  moveItem,
-  removeItem,
-  slideCountOf,
-  slideNumbersOf,
-} from './carouselDraft';
+  type CarouselEditor,
+  pictureOf,
+  refuseAnotherSlide,
+  roomIn,
+  saveCarousel,
+} from './carouselActions';
+import { type Item, moveItem, removeItem, slideCountOf, slideNumbersOf } from './carouselDraft';
 import { SlideActions } from './SlideActions';
 import { SlideBoard } from './SlideBoard';
 
@@ -33,18 +32,8 @@ export function SlidesEditor({ editor, first }: { editor: CarouselEditor; first:
   const item = items.find(({ key }) => key === chosenKey) ?? first;
   const index = items.indexOf(item);
 
-  // Undo can take the item away a moment before this renders again.
   const { key, part } = item;
-  const picture = useMemo(
-    () =>
-      focusOn(
-        draft,
-        (all) =>
-          compositionOf(all.items.find((one) => one.key === key) ?? { key, part }, all.ratio),
-        (all, cropped) => cropItem(all, key, cropped),
-      ),
-    [draft, key, part],
-  );
+  const picture = useMemo(() => pictureOf(editor, { key, part }), [editor, key, part]);
   const composition = useSettled(picture);
   const photo = composition.layout === 'photo' ? composition.photo : undefined;
   const room = roomIn(carousel);
@@ -64,7 +53,7 @@ export function SlidesEditor({ editor, first }: { editor: CarouselEditor; first:
 
   return (
     <EditorScreen
-      editor={editor}
+      editor={{ ...editor, save: () => saveCarousel(editor, setChosenKey) }}
       title="Carousel"
       picture={<CropStage picture={picture} isCover={index === 0} />}
       notice={room < 0 ? `${SLIDE_LIMIT} Remove ${-room} to save.` : softnessNotice(composition)}
@@ -97,12 +86,7 @@ export function SlidesEditor({ editor, first }: { editor: CarouselEditor; first:
       />
       <ChipChoice label="Ratio of every slide" options={RATIOS} {...bind(draft, 'ratio')} />
       {photo?.fit === 'fit' && (
-        <ColorField
-          key={key}
-          label="Background"
-          photos={[photo.media]}
-          {...bind(picture, 'bgColor')}
-        />
+        <ColorSetting key={key} draft={picture} name="bgColor" picture={composition} />
       )}
       <AddSlideSheet editor={editor} isOpen={isAdding} onClose={() => setIsAdding(false)} />
     </EditorScreen>

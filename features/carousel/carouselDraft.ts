@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { SLIDE_HEIGHTS } from '@/constants/instagram';
 import { isSame } from '@/features/editor/draft';
+import { type Piece, pictureKeyOf, slidesIn } from '@/features/editor/pieces';
 import { newId } from '@/lib/device/crypto';
 import { sizeOf } from '@/lib/picture/geometry';
 import {
@@ -10,6 +11,7 @@ import {
   compositionSchema,
   type Part,
   partSchema,
+  photosOf,
   type Ratio,
   ratioSchema,
 } from '@/lib/plan/composition';
@@ -44,16 +46,21 @@ export const carouselOf = (parts: readonly Part[]): Carousel => ({
 });
 
 export const slideCountOf = (items: readonly Item[]) =>
-  items.reduce((count, { part }) => count + part.slides.length, 0);
+  slidesIn(items.map(({ part, cropped }) => cropped ?? part));
 
 export const compositionOf = ({ part, cropped }: Item, ratio: Ratio): Composition => ({
   ...(cropped ?? part.composition),
   ratio,
 });
 
-/** The item's slides if they still show it, otherwise the composition to render. */
-export const toSave = (item: Item, ratio: Ratio): Part | Composition =>
-  !item.cropped && item.part.composition.ratio === ratio ? item.part : compositionOf(item, ratio);
+/**
+ * The item's slides if they still show it, otherwise the composition to render. A photo whose own
+ * shape is the carousel's needs no second file.
+ */
+export function toSave(item: Item, ratio: Ratio): Piece {
+  const isInShape = sizeOf(item.part.composition).height === SLIDE_HEIGHTS[ratio];
+  return !item.cropped && isInShape ? item.part : compositionOf(item, ratio);
+}
 
 /** The first photos of an empty carousel set its ratio. */
 export const addParts = (carousel: Carousel, parts: readonly Part[]): Carousel =>
@@ -91,6 +98,26 @@ export function moveItem(carousel: Carousel, key: string, to: number): Carousel 
   if (!moving || carousel.items[to] === moving || !carousel.items[to]) return carousel;
   const { items } = removeItem(carousel, key);
   return { ...carousel, items: [...items.slice(0, to), moving, ...items.slice(to)] };
+}
+
+const photoOf = ({ part }: Item) => photosOf(part.composition)[0]?.media.sha256;
+const isIn = (items: readonly Item[], { part }: Item) =>
+  items.some((item) => pictureKeyOf(item.part) === pictureKeyOf(part));
+
+/**
+ * Follows the posts from `before` to `now`. A slide that they have edited is updated in its place,
+ * one that they lost goes and one that they gained is added. One that was changed here stays too.
+ */
+export function catchUp(carousel: Carousel, before: Carousel, now: Carousel): Carousel {
+  const gained = now.items.filter(
+    (item) => !isIn(before.items, item) && !isIn(carousel.items, item),
+  );
+  const followed = carousel.items.flatMap((item) => {
+    if (isIn(now.items, item) || !isIn(before.items, item)) return [item];
+    const at = gained.findIndex((newer) => photoOf(newer) === photoOf(item));
+    return [...(item.cropped ? [item] : []), ...(at < 0 ? [] : gained.splice(at, 1))];
+  });
+  return { ...carousel, items: [...followed, ...gained] };
 }
 
 /** The slides that an item makes, counted from 1: "3", or "3–5" for a panorama. */

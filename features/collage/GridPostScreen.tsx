@@ -2,14 +2,12 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { SliderField } from '@/components/SliderField';
 import { countOf } from '@/components/wording';
-import { BORDER_PX, RADIUS_PX } from '@/constants/limits';
-import { ColorField } from '@/features/editor/ColorField';
-import { bind, slides, useSettled } from '@/features/editor/draft';
+import { useSettled } from '@/features/editor/draft';
 import { Looks } from '@/features/editor/looks/Looks';
 import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
+import { ColorSetting, LengthSetting } from '@/features/editor/Settings';
 import { softBoxes } from '@/features/editor/sharpness';
 import { StyledEditor } from '@/features/editor/text/StyledEditor';
 import { useTextEditing } from '@/features/editor/text/useTextEditing';
@@ -52,7 +50,6 @@ export function GridPostScreen() {
   const text = useTextEditing(draft);
   const [chosen, setChosen] = useState(-1);
   const photo = !text.isOpen && chosen < cellCount(grid.layout) ? grid.cells[chosen] : undefined;
-  const photos = photosOf(grid).map(({ media }) => media);
 
   function select(cell: number) {
     setChosen(cell);
@@ -117,32 +114,10 @@ export function GridPostScreen() {
         testID="fill-cells"
         onPress={fillCells}
       />
-      <SliderField
-        label="Border"
-        unit="px"
-        range={BORDER_PX}
-        testID="border-width"
-        {...slides(draft, 'borderPx')}
-      />
-      <SliderField
-        label="Corners"
-        unit="px"
-        range={RADIUS_PX}
-        testID="corner-radius"
-        {...slides(draft, 'radiusPx')}
-      />
-      <ColorField
-        label="Border colour"
-        photos={photos}
-        testID="border-color"
-        {...bind(draft, 'borderColor')}
-      />
-      <ColorField
-        label="Background colour"
-        photos={photos}
-        testID="background-color"
-        {...bind(draft, 'bgColor')}
-      />
+      <LengthSetting draft={draft} name="borderPx" />
+      <LengthSetting draft={draft} name="radiusPx" />
+      <ColorSetting draft={draft} name="borderColor" picture={grid} />
+      <ColorSetting draft={draft} name="bgColor" picture={grid} />
       <Looks profileId={editor.profileId} picture={grid} onApply={text.applyLook} />
     </StyledEditor>
   );

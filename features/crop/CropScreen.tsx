@@ -1,16 +1,14 @@
-import { useMemo, useState } from 'react';
-
 import { ChipChoice } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Typography } from '@/components/Typography';
 import { ChoosePhoto } from '@/features/editor/ChoosePhoto';
-import { ColorField } from '@/features/editor/ColorField';
-import { bind, focusOn, useSettled } from '@/features/editor/draft';
+import { bind, useFilled, useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
 import type { Editor } from '@/features/editor/openEditor';
 import { RATIOS } from '@/features/editor/options';
 import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
+import { ColorSetting } from '@/features/editor/Settings';
 import { useEditor } from '@/features/editor/useEditor';
 import { choosePhotos } from '@/features/import/choosePhotos';
 import { sizeOf } from '@/lib/picture/geometry';
@@ -51,17 +49,7 @@ export function CropScreen() {
 }
 
 function Cropper({ editor, opened }: { editor: CropEditor; opened: PhotoComposition }) {
-  // Undo can take the photo away a moment before this goes.
-  const [standIn] = useState(opened);
-  const picture = useMemo(
-    () =>
-      focusOn(
-        editor.draft,
-        (crop) => crop ?? standIn,
-        (_, crop) => crop,
-      ),
-    [editor, standIn],
-  );
+  const picture = useFilled(editor.draft, opened);
   const crop = useSettled(picture);
   const { width, height } = sizeOf(crop);
 
@@ -93,9 +81,7 @@ function Cropper({ editor, opened }: { editor: CropEditor; opened: PhotoComposit
       <Typography variant="note" color="secondary">
         Saves at {width} × {height} px. The whole photo is kept, so you can crop it again.
       </Typography>
-      {crop.photo.fit === 'fit' && (
-        <ColorField label="Background" photos={[crop.photo.media]} {...bind(picture, 'bgColor')} />
-      )}
+      {crop.photo.fit === 'fit' && <ColorSetting draft={picture} name="bgColor" picture={crop} />}
     </EditorScreen>
   );
 }

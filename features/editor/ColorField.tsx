@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError, InputBox } from '@/components/Field';
 import { Tappable } from '@/components/Tappable';
@@ -14,6 +14,11 @@ import { readColor, rememberColor, SWATCHES, useRecentColors } from './colors';
 import { Shelf } from './Shelf';
 
 const PHOTO_COLOR_COUNT = 9;
+/** Latin letters and digits, whichever script the phone's keyboard is in. */
+const HEX_KEYBOARD = Platform.select({
+  ios: 'ascii-capable',
+  android: 'visible-password',
+} as const);
 
 /** Each photo's strongest colour first, then each one's second, and so on. */
 function usePhotoColors(photos: Media[]) {
@@ -83,6 +88,7 @@ export function ColorField({ label, value, onChange, photos, testID }: Props) {
         <InputBox
           {...input}
           testID={testID}
+          keyboardType={HEX_KEYBOARD}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"

@@ -48,6 +48,18 @@ export function Controls({ children }: { children: ReactNode }) {
   );
 }
 
+/** Controls side by side, which wrap when there is no room. */
+export const ControlRow = ({ children }: { children: ReactNode }) => (
+  <View style={styles.row}>{children}</View>
+);
+
 const styles = StyleSheet.create({
   content: { paddingHorizontal: PAGE_PADDING, paddingVertical: MARGIN, gap: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
 });

@@ -16,6 +16,11 @@ const NAMES: Record<EditorRoute, string> = {
   '/carousel': 'Carousel',
 };
 
+function subjectOf({ post, combine }: Record<string, string | undefined>) {
+  if (combine) return `Combines ${combine.split(',').length} posts`;
+  return post ? 'Changes to a post' : 'New post';
+}
+
 /** The profile's unsaved work, newest first. It is empty while there is none. */
 export function DraftList() {
   const drafts = draftsOfProfile(useStoredDrafts(), useActiveProfile()?.id ?? '');
@@ -29,7 +34,7 @@ export function DraftList() {
           key={keyOfHome(home)}
           icon="create-outline"
           label={`${NAMES[home.route]} draft`}
-          detail={`${home.params.post ? 'Changes to a post' : 'New post'}, ${dayjs(savedAt).format('D MMM, HH:mm')}`}
+          detail={`${subjectOf(home.params)}, ${dayjs(savedAt).format('D MMM, HH:mm')}`}
           onPress={() => router.push({ pathname: home.route, params: home.params } as Href)}
         >
           <Icon name="chevron-forward" size={18} color="secondary" />

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -16,6 +16,7 @@ import { FieldProblems } from '@/components/useTypedValue';
 import { Controls } from './Controls';
 import type { Editor } from './openEditor';
 import { TileGuideToggle } from './TileGuide';
+import { useIsKeyboardUp } from './useIsKeyboardUp';
 
 interface Props<Value> {
   editor: Editor<Value>;
@@ -46,6 +47,7 @@ export function EditorScreen<Value>(props: Props<Value>) {
   const canUndo = useStore(draft.history, ({ past }) => past.length > 0);
   const canRedo = useStore(draft.history, ({ future }) => future.length > 0);
   const [problems] = useState(() => new Map<string, string>());
+  const isTyping = useIsKeyboardUp();
 
   function save() {
     if (problems.size > 0) return tell('Not saved yet', [...problems.values()].join('\n'));
@@ -92,11 +94,27 @@ export function EditorScreen<Value>(props: Props<Value>) {
           disabled={!canRedo}
           onPress={draft.redo}
         />
-        <View style={styles.tools}>{tools}</View>
+        <View style={styles.tools}>
+          {isTyping ? (
+            <IconButton
+              icon="checkmark"
+              label="Hide keyboard"
+              color="accent"
+              onPress={Keyboard.dismiss}
+            />
+          ) : (
+            tools
+          )}
+        </View>
       </View>
       {!!children && (
-        <View style={props.hasFewControls ? styles.shortPanel : styles.panel}>
-          {tabs}
+        <View
+          style={[
+            props.hasFewControls ? styles.shortPanel : styles.panel,
+            isTyping && styles.typing,
+          ]}
+        >
+          {!isTyping && tabs}
           <FieldProblems value={problems}>
             <Controls key={tab}>{children}</Controls>
           </FieldProblems>
@@ -128,5 +146,7 @@ const useStyles = themed((colors) =>
     tools: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
     shortPanel: { maxHeight: '45%' },
     panel: { flex: 4.5 },
+    // The tallest field and its error, even above the keyboard of a small phone.
+    typing: { minHeight: 140 },
   }),
 );

@@ -1,5 +1,5 @@
 // The value that an editor edits, with its undo history.
-import { useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import { UNDO_STEPS } from '@/constants/limits';
@@ -115,6 +115,21 @@ export function focusOn<Outer, Inner>(
 /** The value after the last finished change. A gesture in progress renders nothing. */
 export const useSettled = <Value>({ getSettled, onSettled }: Draft<Value>) =>
   useSyncExternalStore(onSettled, getSettled);
+
+/** A draft that is null until it has a photo, as the screen that needs one sees it. */
+export function useFilled<Value>(draft: Draft<Value | null>, first: Value) {
+  // Undo can take the photo away a moment before that screen goes.
+  const [standIn] = useState(first);
+  return useMemo(
+    () =>
+      focusOn(
+        draft,
+        (value) => value ?? standIn,
+        (_, value) => value,
+      ),
+    [draft, standIn],
+  );
+}
 
 /** The props that tie a field to one property. Typing in the field makes a single undo step. */
 export function bind<Value, Key extends keyof Value>(draft: Draft<Value>, key: Key) {

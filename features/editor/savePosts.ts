@@ -1,10 +1,12 @@
 // The one way from an editor's pictures to the plan.
+import pLimit from 'p-limit';
+
 import { askToConfirm } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
 import { countOf } from '@/components/wording';
 import { reportUsage } from '@/lib/backend/usageEvents';
 import { renderPart } from '@/lib/picture/render';
-import { type Composition, type Part, photosOf } from '@/lib/plan/composition';
+import { type Part, photosOf } from '@/lib/plan/composition';
 import type { Change, Plan } from '@/lib/plan/plan';
 import { addPosts, type NewPost, updatePost } from '@/lib/plan/postEdits';
 import { typeOf } from '@/lib/plan/queries';
@@ -13,8 +15,10 @@ import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan } from '@/lib/storage/planStore';
 import { eventNameSchema } from '@/protocol/events';
 
-/** A composition still has to be drawn; a part already was. */
-export type Piece = Composition | Part;
+import { type Piece, slidesIn } from './pieces';
+
+/** While one slide is painted, the next is decoded and the last is encoded and stored. */
+const SLIDES_AT_ONCE = 3;
 
 export interface Destination {
   profileId: string;
@@ -24,17 +28,22 @@ export interface Destination {
   changes?: (plan: Plan, posts: NewPost[]) => Change[];
 }
 
-/** Asks about the post's photos that the editor had no place for. `kept` is searched for them. */
+/** Asks about the post's photos and texts that the editor had no place for, which `kept` lacks. */
 export async function agreesToDrop(parts: Part[], kept: unknown) {
   const keptText = JSON.stringify(kept);
-  const hashes = parts.flatMap((part) =>
-    photosOf(part.composition).map(({ media }) => media.sha256),
-  );
-  const dropped = new Set(hashes.filter((hash) => !keptText.includes(hash))).size;
-  if (dropped === 0) return true;
+  function lost(noun: string, values: string[]) {
+    const { size } = new Set(values.filter((value) => !keptText.includes(JSON.stringify(value))));
+    return size > 0 ? [countOf(size, noun)] : [];
+  }
+  const pictures = parts.map((part) => part.composition);
+  const hashes = pictures.flatMap(photosOf).map(({ media }) => media.sha256);
+  const layers = pictures.flatMap((picture) => ('textLayers' in picture ? picture.textLayers : []));
+  const layerIds = layers.map(({ id }) => id);
+  const dropped = [...lost('photo', hashes), ...lost('text', layerIds)];
+  if (dropped.length === 0) return true;
   return askToConfirm({
-    title: `Drop ${countOf(dropped, 'photo')}?`,
-    message: 'This type of post has no place for all of the photos that it has now.',
+    title: `Drop ${dropped.join(' and ')}?`,
+    message: 'This type of post has no place for everything that the post has now.',
     action: 'Drop and save',
     danger: true,
   });
@@ -43,24 +52,34 @@ export async function agreesToDrop(parts: Part[], kept: unknown) {
 /** Resolves to undefined if the person cancels, or if it fails, which is shown. */
 export const renderPosts = (posts: Piece[][], onRendered: (part: Part) => unknown) =>
   runJob('Saving', async ({ signal, onProgress }) => {
-    const total = posts.flat().length;
+    const limit = pLimit(SLIDES_AT_ONCE);
+    const total = slidesIn(posts.flat().filter((piece) => 'layout' in piece));
     let done = 0;
-    const progress = (fraction: number) => onProgress((done + fraction) / total);
-    const rendered: Post['parts'][] = [];
-    for (const pieces of posts) {
-      const parts: Part[] = [];
-      for (const piece of pieces) {
-        const part =
-          'slides' in piece ? piece : await renderPart(piece, { signal, onProgress: progress });
-        onRendered(part);
-        parts.push(part);
-        done++;
+    let failure: { error: unknown } | undefined;
+
+    async function render(piece: Piece) {
+      if ('slides' in piece) return piece;
+      if (signal.aborted || failure) return undefined;
+      let share = 0;
+      function advance(fraction: number) {
+        done += (fraction - share) * slidesIn([piece]);
+        share = fraction;
+        onProgress(done / total);
       }
-      const [first, ...rest] = parts;
-      if (!first) throw new Error('Add a photo first.');
-      rendered.push([first, ...rest]);
+      try {
+        const part = await renderPart(piece, { signal, onProgress: advance });
+        onRendered(part);
+        return part;
+      } catch (error) {
+        // Thrown once the others have stopped, so that none writes a file afterwards.
+        failure ??= { error };
+        return undefined;
+      }
     }
-    return rendered;
+
+    const rendered = await Promise.all(posts.map((pieces) => limit.map(pieces, render)));
+    if (failure) throw failure.error;
+    return rendered as Post['parts'][];
   });
 
 function reportCreated(post: NewPost) {
@@ -77,9 +96,8 @@ function reportCreated(post: NewPost) {
 export function storePosts(posts: Post['parts'][], { profileId, postId, changes }: Destination) {
   const edited = currentPlan().post.get(postId ?? '');
   const [replacement] = posts;
-  const created = posts
-    .slice(edited ? 1 : 0)
-    .map((parts) => newPost({ profileId: edited?.profileId ?? profileId, parts }));
+  const place = edited ? { profileId: edited.profileId, status: edited.status } : { profileId };
+  const created = posts.slice(edited ? 1 : 0).map((parts) => newPost({ ...place, parts }));
   void commit(edited ? 'edit' : 'new post', (plan) =>
     edited
       ? [

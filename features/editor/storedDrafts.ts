@@ -1,6 +1,7 @@
 // Unsaved work. Each editor keeps one draft for every post and profile, so none replaces another.
 import { z } from 'zod';
 
+import { partSchema } from '@/lib/plan/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 import { localRecord } from '@/lib/storage/localRecord';
 import { currentPlan, usePlanStore } from '@/lib/storage/planStore';
@@ -24,6 +25,8 @@ const storedDraftSchema = z.object({
   /** Empty for the editor's own draft; otherwise which slide of it. */
   slide: z.string(),
   value: z.unknown(),
+  /** The pictures that its posts had when it began. The first release didn't note them. */
+  basis: z.array(partSchema).optional(),
   savedAt: z.int(),
 });
 type StoredDraft = z.infer<typeof storedDraftSchema>;
@@ -41,9 +44,9 @@ const isAt = (home: DraftHome, slide?: string) => (draft: StoredDraft) =>
 
 export const findDraft = (home: DraftHome, slide: string) => drafts.get().find(isAt(home, slide));
 
-export function storeDraft(home: DraftHome, slide: string, value: unknown) {
-  const others = drafts.get().filter((draft) => !isAt(home, slide)(draft));
-  void drafts.set([{ home, slide, value, savedAt: Date.now() }, ...others]);
+export function storeDraft(draft: Omit<StoredDraft, 'savedAt'>) {
+  const others = drafts.get().filter((other) => !isAt(draft.home, draft.slide)(other));
+  void drafts.set([{ ...draft, savedAt: Date.now() }, ...others]);
 }
 
 function removeWhere(test: (draft: StoredDraft) => boolean) {

@@ -1,12 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ChipChoice } from '@/components/Chip';
-import { SliderField } from '@/components/SliderField';
 import { SwitchRow } from '@/components/SwitchRow';
-import { PADDING_PX, RADIUS_PX } from '@/constants/limits';
-import { ColorField } from '@/features/editor/ColorField';
-import { bind, type Draft, slides, useSettled } from '@/features/editor/draft';
+import { ControlRow } from '@/features/editor/Controls';
+import { bind, type Draft, useSettled } from '@/features/editor/draft';
 import { FITS, RATIOS } from '@/features/editor/options';
+import { ColorSetting, LengthSetting } from '@/features/editor/Settings';
 import type { FrameComposition } from '@/lib/plan/composition';
 
 import { withFit } from './frameEdits';
@@ -27,7 +24,7 @@ export function FrameControls({ picture, hasFixedRatio }: Props) {
         frame={frame}
         onChange={(preset) => picture.change((current) => withPreset(current, preset))}
       />
-      <View style={styles.row}>
+      <ControlRow>
         {!hasFixedRatio && (
           <ChipChoice label="Ratio" options={RATIOS} {...bind(picture, 'ratio')} />
         )}
@@ -37,42 +34,12 @@ export function FrameControls({ picture, hasFixedRatio }: Props) {
           value={frame.photo.fit}
           onChange={(fit) => picture.change((current) => withFit(current, fit))}
         />
-      </View>
-      <SliderField
-        label="Padding"
-        unit="px"
-        range={PADDING_PX}
-        testID="padding"
-        {...slides(picture, 'paddingPx')}
-      />
-      <SliderField
-        label="Extra below"
-        unit="px"
-        range={PADDING_PX}
-        testID="foot"
-        {...slides(picture, 'footPx')}
-      />
-      <SliderField
-        label="Corners"
-        unit="px"
-        range={RADIUS_PX}
-        testID="corner-radius"
-        {...slides(picture, 'radiusPx')}
-      />
-      <ColorField
-        label="Background colour"
-        testID="background-color"
-        photos={[frame.photo.media]}
-        value={frame.bgColor}
-        onChange={(bgColor, run) =>
-          picture.change((current) => ({ ...current, bgColor, bgBlur: false }), run)
-        }
-      />
+      </ControlRow>
+      <LengthSetting draft={picture} name="paddingPx" />
+      <LengthSetting draft={picture} name="footPx" />
+      <LengthSetting draft={picture} name="radiusPx" />
+      <ColorSetting draft={picture} name="bgColor" picture={frame} also={{ bgBlur: false }} />
       <SwitchRow label="Blur the photo as background" {...bind(picture, 'bgBlur')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
-});

@@ -11,6 +11,7 @@ import { Looks } from '@/features/editor/looks/Looks';
 import type { Editor } from '@/features/editor/openEditor';
 import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
+import { roomLeft } from '@/features/editor/pieces';
 import { softBoxes } from '@/features/editor/sharpness';
 import { StyledEditor } from '@/features/editor/text/StyledEditor';
 import { StyledSurface } from '@/features/editor/text/StyledSurface';
@@ -38,8 +39,9 @@ const OUTCOMES = [
   { value: true, label: 'One carousel' },
 ];
 
-async function addPhotos({ draft }: Editor<Batch>, model?: FrameComposition) {
-  const room = MAX_SLIDES - draft.get().frames.length;
+async function addPhotos({ draft, mostSlides }: Editor<Batch>, model?: FrameComposition) {
+  const room = mostSlides - draft.get().frames.length;
+  if (room <= 0 && mostSlides < MAX_SLIDES) throw new Error(roomLeft(mostSlides));
   if (room <= 0) throw new Error(`Up to ${MAX_SLIDES} photos can be framed at once.`);
   const photos = await choosePhotos(room);
   draft.change((batch) => withPhotos(batch, photos, model));

@@ -9,18 +9,22 @@ const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 export function PageStrip({ label, page, onPageChange, children }: PageStripProps) {
   const pager = useRef<PagerView>(null);
   return (
-    <View
-      accessible={children.length > 1}
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={`${page + 1} of ${children.length}`}
-      accessibilityActions={STEPS}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const next = page + (nativeEvent.actionName === 'increment' ? 1 : -1);
-        if (children[next]) pager.current?.setPage(next);
-      }}
-      style={styles.fill}
-    >
+    <View style={styles.fill}>
+      {/* Behind the pages: around them, it would hide their own controls from a screen reader. */}
+      {children.length > 1 && (
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuetext={`${page + 1} of ${children.length}`}
+          accessibilityActions={STEPS}
+          onAccessibilityAction={({ nativeEvent }) => {
+            const next = page + (nativeEvent.actionName === 'increment' ? 1 : -1);
+            if (children[next]) pager.current?.setPage(next);
+          }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <PagerView
         ref={pager}
         testID="slide-pager"

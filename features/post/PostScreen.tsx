@@ -11,6 +11,7 @@ import { themed } from '@/components/theme';
 import { PAGE_PADDING } from '@/constants/theme';
 import { CaptionEditor } from '@/features/captions/CaptionEditor';
 import { Controls } from '@/features/editor/Controls';
+import { useIsKeyboardUp } from '@/features/editor/useIsKeyboardUp';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
@@ -20,7 +21,6 @@ import { editorOf, EDITORS, openInEditor } from './editors';
 import { changeStatus, saveSlides, writeNote } from './postActions';
 import { PostMenu } from './PostMenu';
 import { PostSlides } from './PostSlides';
-import { useIsKeyboardUp } from './useIsKeyboardUp';
 
 export function PostScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();

@@ -1,20 +1,25 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
+import { router } from 'expo-router';
 import fc from 'fast-check';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { cropKind } from '@/features/crop/cropKind';
+import { requireSlideRoom } from '@/features/editor/pieces';
 import { editorOf } from '@/features/post/editors';
 import { splitWithUndo } from '@/features/post/postActions';
 import { centred, photoPart } from '@/lib/plan/composition';
+import { deletePosts, updatePost } from '@/lib/plan/postEdits';
 import { gridOf, slidesOf } from '@/lib/plan/queries';
-import { currentPlan, undo } from '@/lib/storage/planStore';
+import { commit, currentPlan, undo } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
+import { asFile, flatPicture } from '@/testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored, visiblePlan } from '@/testing/storedPlan';
 
 import { boardOf, cornerOf, slotAt } from '../board';
-import { addParts, carouselOf, compositionOf, cropItem, moveItem } from '../carouselDraft';
+import { addParts, carouselOf, catchUp, compositionOf, cropItem, moveItem } from '../carouselDraft';
 import { carouselKind } from '../carouselKind';
 
 const slide = (seed) => mediaOf(seed, { format: 'png', width: 1080, height: 1350 });
@@ -72,6 +77,13 @@ test.each([
   expect(addParts(carousel, [drawn('b')]).ratio).toBe(ratio);
 });
 
+test('a photo that is already in the carousel’s shape is not drawn again', () => {
+  const parts = [4000, 3000].map((height) => photoPart(mediaOf('a', { width: 3000, height })));
+  expect(carouselKind.compose(carouselOf(parts))).toEqual([
+    [parts[0], { ...parts[1].composition, ratio: '3:4' }],
+  ]);
+});
+
 test('a plain photo gives way to the ratio that a panorama was cut in', () => {
   const landscape = photoPart(mediaOf('a', { width: 3000, height: 2000 }));
   expect(carouselOf([landscape, panorama(2)]).ratio).toBe('4:5');
@@ -109,6 +121,11 @@ test('each type reopens in its own editor, and changes type with its photos', ()
 
   const photos = ['x', 'y'].map((seed) => photoPart(mediaOf(seed)));
   expect(carouselKind.open({ parts: [collage] }).items.map(({ part }) => part)).toEqual(photos);
+  const cells = [{ ...centred(mediaOf('x')), quarterTurns: 1, cropScale: 2 }];
+  const sideways = { ...collage, composition: { ...collage.composition, cells } };
+  expect(carouselKind.compose(carouselKind.open({ parts: [sideways] }))).toMatchObject([
+    [{ photo: { quarterTurns: 1, cropScale: 1 } }],
+  ]);
   expect(cropKind.compose(cropKind.open({ parts: [collage] }), [collage])).toEqual([[photos[0]]]);
 });
 
@@ -147,6 +164,77 @@ test('combining keeps every caption and note, in the highest place, as one undo 
   expect(slidesOf(grid()[1])).toEqual([slide('a'), slide('c'), ...panorama(2).slides]);
   act(() => void undo());
   expect(visiblePlan()).toEqual(before);
+});
+
+test('a Combine draft follows later edits to its posts, and so does Save', async () => {
+  const posts = ['a', 'b', 'c'].map((id) => ({ id, parts: [drawn(id)] }));
+  await launchApp(planOf(...posts));
+  const edit = (id, parts) => act(() => commit('edit', (plan) => updatePost(plan, id, { parts })));
+  act(() => router.push('/carousel?combine=a,b,c'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Move slide later' }));
+  press('Back');
+  fireEvent.press(await screen.findByText('Keep draft'));
+  await waitFor(() => expect(screen).toHavePathname('/'));
+
+  await edit('a', [drawn('a', {}, [slide('a, cropped')])]);
+  await act(() => commit('delete', () => deletePosts(['c'])));
+  act(() => router.push('/carousel?combine=a,b,c'));
+  expect(await screen.findAllByTestId(/^carousel-slide-/)).toHaveLength(2);
+  await edit('b', [drawn('b'), drawn('d')]);
+  fireEvent.press(screen.getByTestId('editor-save'));
+  await screen.findByText('The slides have changed');
+  await act(async () => press('OK'));
+  fireEvent.press(screen.getByTestId('editor-save'));
+  await waitFor(() => expect(screen).toHavePathname('/'));
+  expect(grid().map(slidesOf)).toEqual([['b', 'a, cropped', 'd'].map(slide)]);
+});
+
+test('a slide that was changed both in the draft and in its post is kept both ways', () => {
+  const before = carouselOf([drawn('a'), drawn('b')]);
+  const [item] = before.items;
+  const mine = cropItem(before, item.key, { ...item.part.composition, bgColor: '#000000' });
+  const theirs = drawn('a', { layout: 'frame' }, [slide('framed')]);
+  const { items } = catchUp(mine, before, carouselOf([theirs, drawn('b')]));
+  expect(items).toMatchObject([mine.items[0], { part: theirs }, mine.items[1]]);
+});
+
+test('a new ratio asks for a panorama’s missing original, and declining loses nothing', async () => {
+  const parts = [drawn('a'), panorama(2)];
+  await launchApp(planOf({ id: 'a', parts }), '/carousel?post=a');
+  fireEvent.press(screen.getByTestId('ratio-1:1'));
+  fireEvent.press(screen.getByTestId('editor-save'));
+  await screen.findByText('Choose the photo again');
+  await act(async () => press('Cancel'));
+  expect(screen.getByLabelText('Slide 2–3, Sliced panorama')).toBeChecked();
+  expect(screen.getByTestId('ratio-1:1')).toBeChecked();
+
+  fireEvent.press(screen.getByTestId('ratio-4:5'));
+  fireEvent.press(screen.getByTestId('editor-save'));
+  await screen.findByTestId('add-photos');
+  expect(slidesOf(grid()[0])).toEqual(slidesOf({ parts }));
+});
+
+test('a panorama or a batch of frames can’t take a carousel past 20 slides', async () => {
+  await launchApp(planOf({ id: 'a', parts: [drawn('a'), panorama(18)] }), '/carousel?post=a');
+  const refused = async (words) => {
+    await screen.findByText(words);
+    await act(async () => press('OK'));
+  };
+  press('Add slides');
+  press('Sliced panorama');
+  await refused(/up to 20 slides. This one has room for 1 slide/);
+
+  press('Frame or text');
+  willPick([await asFile('a.jpg', flatPicture('red', 60, 80))]);
+  fireEvent.press(await screen.findByTestId('frame-more'));
+  await screen.findByLabelText('Photo 2');
+  expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(1);
+  fireEvent.press(screen.getByTestId('frame-more'));
+  await refused(/up to 20 slides. This one has room for 2 slides/);
+
+  const wide = { ...panorama(2).composition, wholePhotoSlide: 'last' };
+  expect(() => requireSlideRoom([wide], 3)).not.toThrow();
+  expect(() => requireSlideRoom([wide], 2)).toThrow(/up to 20 slides.*Make 1 fewer/);
 });
 
 test('a 21st slide is refused with the limit, by adding or by combining', async () => {

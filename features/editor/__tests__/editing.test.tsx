@@ -2,14 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
 import { router } from 'expo-router';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { useDialogs } from '@/components/dialogs';
+import { gridFrom } from '@/features/collage/gridEdits';
 import { reportUsage } from '@/lib/backend/usageEvents';
 import { files } from '@/lib/device/files';
 import { photoPart, photosOf } from '@/lib/plan/composition';
-import { deletePosts } from '@/lib/plan/postEdits';
+import { deletePosts, updatePost } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
 import { gridOf, typeOf } from '@/lib/plan/queries';
 import { commit, commitForGood, currentPlan } from '@/lib/storage/planStore';
@@ -18,6 +19,7 @@ import { asFile, flatPicture } from '@/testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
 import { isEndOfDrag } from '../surfaceGesture';
+import { withNewLayer } from '../text/textLayers';
 
 jest.mock('@/lib/backend/usageEvents');
 // The painter has tests of its own. Here a slide only has to be a file.
@@ -89,6 +91,72 @@ test('changing type asks before dropping photos, and keeps caption, status and p
   expect(typeOf(posts()[1])).toBe('gridPost');
   expect(photosOf(posts()[1].parts[0].composition)).toHaveLength(9);
   expect(events()).toEqual([]);
+});
+
+test('changing type asks before dropping text, but not about text that was deleted by hand', async () => {
+  await launchApp(planOf(1));
+  const grid = withNewLayer(gridFrom(parts(2)), 'title');
+  grid.textLayers[0].text = 'Porto';
+  const titled = [{ composition: grid, slides: [mediaOf('drawn')] }];
+  await act(() => commit('edit', (plan) => updatePost(plan, 'mine', { parts: titled })));
+  for (const [route, question] of [
+    ['/crop', 'Drop 1 photo and 1 text?'],
+    ['/carousel', 'Drop 1 text?'],
+  ]) {
+    await open(`${route}?post=mine`);
+    await press('editor-save');
+    await screen.findByText(question);
+    await choose('Cancel');
+    act(() => router.back());
+    await left();
+  }
+
+  await open('/frame?post=mine');
+  await choose('Separate posts');
+  fireEvent.press(screen.getByRole('tab', { name: 'Text' }));
+  fireEvent.press(screen.getByLabelText('Delete text'));
+  await press('editor-save');
+  await left();
+  expect(posts().map((post) => `${post.status} ${typeOf(post)}`)).toEqual([
+    'planned single',
+    'posted framed',
+    'posted framed',
+    'posted single',
+  ]);
+});
+
+test.each([
+  ['notes what it began from', (draft) => draft],
+  ['is from the first release', ({ basis, ...draft }) => draft],
+])('a draft that %s asks before it replaces a newer picture', async (_, asStored) => {
+  await launchApp(planOf(2));
+  await open('/grid-post?post=mine');
+  type('border-width', '7');
+  await waitFor(async () => expect(await drafts()).toHaveLength(1));
+  await act(() => commit('edit', (plan) => updatePost(plan, 'mine', { parts: parts(3) })));
+  await AsyncStorage.setItem('draft:editors', JSON.stringify((await drafts()).map(asStored)));
+
+  await restart();
+  await open('/grid-post?post=mine');
+  type('border-width', '8');
+  await waitFor(async () => expect((await drafts())[0].value.borderPx).toBe(8));
+  await restart();
+  await open('/grid-post?post=mine');
+  await press('editor-save');
+  await choose('Replace and save');
+  await left();
+  expect(posts()[1].parts[0].composition.borderPx).toBe(8);
+});
+
+test('the keyboard takes the place of the tabs and tools, and a button puts it away', async () => {
+  await launchApp(planOf(1));
+  await open('/frame?post=mine');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400, height: 260 } }));
+  expect(screen.queryByRole('tab', { name: 'Text' })).toBeNull();
+  fireEvent.press(screen.getByLabelText('Hide keyboard'));
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test('a post’s draft and a new post’s draft both outlive the app, apart', async () => {
@@ -206,10 +274,18 @@ test('cells are pinched, swapped, cleared and refilled, and the slider is one un
   await waitFor(() => expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(1));
 
   const slider = () => screen.getByLabelText('Border slider');
-  fireEvent(slider(), 'slidingStart', 10);
-  for (const value of [15, 20, 25]) fireEvent(slider(), 'valueChange', value);
-  expect(screen.getByTestId('border-width')).toHaveDisplayValue('25');
-  fireEvent(slider(), 'slidingComplete', 25);
+  const tell = (name, value) => fireEvent(slider(), name, { nativeEvent: { value } });
+  const field = screen.UNSAFE_getAllByType(TextInput)[0].instance;
+  const propsNow = () => [slider().props, screen.getByTestId('border-width').props];
+  const before = propsNow();
+  tell('onRNCSliderSlidingStart', 10);
+  for (const value of [15, 20, 25]) {
+    tell(Platform.OS === 'ios' ? 'onRNCSliderValueChange' : 'onChange', value);
+  }
+  expect(field.setNativeProps).toHaveBeenLastCalledWith({ text: '25' });
+  // A render would have made new props.
+  propsNow().forEach((props, at) => expect(props).toBe(before[at]));
+  tell('onRNCSliderSlidingComplete', 25);
   await waitFor(async () => expect((await grid()).borderPx).toBe(25));
   fireEvent.press(screen.getByLabelText('Undo'));
   expect(screen.getByTestId('border-width')).toHaveDisplayValue('10');

@@ -1,16 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipChoice } from '@/components/Chip';
 import { FieldError, InputBox } from '@/components/Field';
-import { SliderField } from '@/components/SliderField';
-import { TEXT_PT } from '@/constants/limits';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { photosOf, type TextLayer } from '@/lib/plan/composition';
+import type { TextLayer } from '@/lib/plan/composition';
 import type { Styled } from '@/lib/plan/look';
 
-import { ColorField } from '../ColorField';
-import { bind, type Draft, focusOn, slides, useSettled } from '../draft';
+import { ControlRow } from '../Controls';
+import { bind, type Draft, focusOn, useSettled } from '../draft';
+import { ColorSetting, LengthSetting } from '../Settings';
 import { Shelf } from '../Shelf';
 import { nameOfLayer, textProblem, withLayer } from './textLayers';
 import type { TextEditing } from './useTextEditing';
@@ -64,7 +63,6 @@ function LayerControls<Picture extends Styled>(props: {
   const [isFresh, setIsFresh] = useState(layer.text === '');
   const find = ({ textLayers }: Picture) => textLayers.find(({ id }) => id === layer.id) ?? layer;
   const draft = focusOn(picture, find, withLayer);
-  const photos = photosOf(picture.getSettled()).map(({ media }) => media);
 
   return (
     <>
@@ -82,7 +80,7 @@ function LayerControls<Picture extends Styled>(props: {
         style={styles.words}
       />
       {!isFresh && <FieldError message={textProblem(layer.text)} />}
-      <View style={styles.row}>
+      <ControlRow>
         <ChipChoice label="Font" options={FONTS} {...bind(draft, 'font')} />
         <Chip
           label="Bold"
@@ -90,26 +88,14 @@ function LayerControls<Picture extends Styled>(props: {
           chosen={layer.bold}
           onPress={() => bind(draft, 'bold').onChange(!layer.bold)}
         />
-      </View>
-      <SliderField
-        label="Size"
-        unit="pt"
-        range={TEXT_PT}
-        testID="text-size"
-        {...slides(draft, 'sizePt')}
-      />
+      </ControlRow>
+      <LengthSetting draft={draft} name="sizePt" />
       <ChipChoice label="Alignment" options={ALIGNMENTS} {...bind(draft, 'align')} />
-      <ColorField
-        label="Text colour"
-        photos={photos}
-        testID="text-color"
-        {...bind(draft, 'color')}
-      />
+      <ColorSetting draft={draft} name="color" picture={picture.getSettled()} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   words: { minHeight: TOUCH_TARGET, maxHeight: 96, paddingVertical: 10 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
 });

@@ -98,13 +98,17 @@ test('slides swipe, and are saved last first, 1080 px wide within Instagram’s 
   ]);
 });
 
-test('a missing slide is reported, and none of the others is saved', async () => {
+test('a missing slide is reported and can be re-linked, and none of the others is saved', async () => {
   const jpeg = await flatPicture('red', 300, 400).jpeg().toBuffer();
   await openPost({ parts: [mediaOf('lost'), mediaOf(jpeg)].map(photoPart) });
   fireEvent.press(screen.getByTestId('save-slides'));
   await screen.findByText(/missing/);
   expect(library.added).toEqual([]);
   press('OK');
+
+  // A screen reader never looks inside an accessible view.
+  const relink = await screen.findByRole('button', { name: 'Re-link photo' });
+  expect(screen.getByRole('adjustable', { name: 'Slides' })).not.toContainElement(relink);
 });
 
 test('publishing saves, copies and offers Mark posted, which moves no tile', async () => {

@@ -1,0 +1,3 @@
+export function showInInput(input: HTMLInputElement, text: string) {
+  input.value = text;
+}
