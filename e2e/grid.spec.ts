@@ -1,11 +1,10 @@
 import { asFile, flatPicture } from '../testing/pictures';
 import { addFirstProfile, pickWith, tileOrder, tiles } from './support/actions';
-import { dragTile, dropTile, expectOrder, liftTile, tile } from './support/grid';
+import { dragTile, dropTile, expectOrder, liftTile, storedOrder, tile } from './support/grid';
 import { openWithPosts, storedRecords } from './support/storage';
 import { expect, test } from './support/test';
 import { centreOf, drag } from './support/touch';
 
-const storedOrder = async (page) => (await storedRecords(page))['order:demo.feed'].postIds;
 const scrollOf = (page) => page.getByTestId('grid').evaluate((list) => list.scrollTop);
 
 test('check 2: Reorder', async ({ page }) => {
@@ -97,6 +96,9 @@ test('among 1,000 posts, few tiles are mounted and a drop writes one record', as
   await dragTile(page, 'p525', 'p526');
   await expect.poll(async () => (await storedOrder(page))[526]).toBe('p525');
   expect(await tiles(page).count()).toBeLessThanOrEqual(60);
+
+  await page.getByTestId('tab-grid').tap();
+  await expect(tile(page, 'p0')).toBeInViewport();
 });
 
 test('the grid follows posts added or deleted while it is covered', async ({ page }) => {

@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { tileOrder } from './actions';
+import { storedRecords } from './storage';
 import { centreOf, touchScreen } from './touch';
 
 export const tile = (page, id) => page.getByTestId(`tile-${id}`);
+
+export const storedOrder = async (page) => (await storedRecords(page))['order:demo.feed'].postIds;
 
 /** Waits until the grid starts with these posts. */
 export const expectOrder = (page, ids) =>

@@ -77,7 +77,12 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   return (
     <>
       {mode.name === 'select' ? (
-        <SelectionHeader ids={selection.map(({ id }) => id)} onDone={backToPlan} />
+        <SelectionHeader
+          grid={grid}
+          ids={selection.map(({ id }) => id)}
+          onSelect={(ids) => setMode({ name: 'select', ids: new Set(ids) })}
+          onDone={backToPlan}
+        />
       ) : mode.name === 'layout' ? (
         <LayoutHeader trial={mode.trial} onDone={backToPlan}>
           <ColourToggle {...colours} />

@@ -1,5 +1,5 @@
-import type { Post } from '@/lib/plan/records';
 import { inOrderOf } from '@/lib/plan/orderEdits';
+import type { Post, PostStatus } from '@/lib/plan/records';
 
 import type { LayoutName } from './layouts/tryLayout';
 
@@ -23,6 +23,9 @@ export function plannedCountOf(grid: readonly Post[]) {
   const firstPosted = grid.findIndex((post) => post.status === 'posted');
   return firstPosted < 0 ? grid.length : firstPosted;
 }
+
+export const idsIn = (posts: readonly Post[], section: PostStatus) =>
+  posts.filter(({ status }) => status === section).map(({ id }) => id);
 
 export function postsShownIn(mode: Mode, grid: readonly Post[]): readonly Post[] {
   const planned = plannedCountOf(grid);

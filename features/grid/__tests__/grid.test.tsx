@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { addPosts } from '@/lib/plan/postEdits';
+import { addPosts, updatePost } from '@/lib/plan/postEdits';
 import { gridOf } from '@/lib/plan/queries';
 import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
+import { Glider } from '../drag/Glider';
 import { useLift } from '../drag/lift';
 
 /** Capital letters are posted. */
@@ -58,6 +61,22 @@ test('a drag holds sync off, and survives a post arriving meanwhile', async () =
   expect(order()).toBe('nacbD');
   expect(usePlanStore.getState().isDragging).toBe(false);
   expect(tile('c')).toHaveAccessibleName('Post 3, planned');
+});
+
+test('tiles glide aside for a drag, and jump for an addition', async () => {
+  await launch('abcD');
+  const cellOf = (id) =>
+    screen.UNSAFE_getAllByType(Glider).find((cell) => within(cell).queryByTestId(`tile-${id}`))
+      .props;
+  const { x } = cellOf('c');
+  await carry(2, 1);
+  await waitFor(() => expect(cellOf('b')).toMatchObject({ x, glides: true, isFaint: false }));
+  expect(cellOf('c').isFaint).toBe(true);
+  await letGo();
+  expect(cellOf('b')).toMatchObject({ x, y: 0 });
+  expect(cellOf('c').isFaint).toBe(false);
+  await act(() => commit('add', (plan) => addPosts(plan, [postRecord('n', 'demo')])));
+  expect(cellOf('b')).toMatchObject({ x: 0, glides: false });
 });
 
 test('an interrupted drag, or one that goes nowhere, changes nothing', async () => {
@@ -119,6 +138,48 @@ test('a selection moves together, swaps, and changes section or profile', async 
   await press('Move to another profile');
   await press('@other');
   expect([order(), order('other')]).toEqual(['bcfA', 'dE']);
+});
+
+test('a whole section is selected at once, and kept if it is too long to combine', async () => {
+  await launch('abcdefghijklmnopqrstuVW');
+  await press('Select posts');
+  await press('All planned');
+  await press('Combine into a carousel');
+  expect(screen.getByText(/up to 20 slides, and this would make 21/)).toBeOnTheScreen();
+  await press('OK');
+  await press('Delete');
+  expect(order()).toBe('VW');
+});
+
+test('Android’s back button leaves each mode, and keeps no tried layout', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await launch('abcdefG');
+  const modes = [
+    () => select('a'),
+    () => act(async () => fireEvent.press(screen.getByTestId('preview-toggle'))),
+    async () => {
+      await press('Try a layout');
+      await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Shuffle' })));
+    },
+  ];
+  for (const enter of modes) {
+    await enter();
+    expect(screen.queryByTestId('next-up')).toBeNull();
+    await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(screen.getByTestId('next-up')).toBeOnTheScreen();
+  }
+  expect(tile('a')).toHaveAccessibleName('Post 1, planned');
+  expect(usePlanStore.getState().past).toEqual([]);
+});
+
+test('a covered Grid ignores typing, and catches up when it is back', async () => {
+  await launch('ab');
+  await act(async () => fireEvent.press(tile('a')));
+  await act(() => commit('type', (plan) => updatePost(plan, 'a', { caption: 'Dawn' })));
+  const covered = screen.getByTestId('tile-a', { includeHiddenElements: true });
+  expect(covered).toHaveAccessibleName('Post 1, planned');
+  await act(async () => router.back());
+  expect(tile('a')).toHaveAccessibleName('Post 1, planned, Dawn');
 });
 
 test('deleting a selection offers Undo', async () => {

@@ -13,9 +13,6 @@ export function Bar({ place, style, ...rest }: Props) {
   return <View style={[styles.bar, styles[place], style]} {...rest} />;
 }
 
-/** Pushes what follows it to the right. */
-export const Spacer = () => <View style={useStyles().spacer} />;
-
 const useStyles = themed((colors) =>
   StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
@@ -28,6 +25,5 @@ const useStyles = themed((colors) =>
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colors.rule,
     },
-    spacer: { flexGrow: 1 },
   }),
 );

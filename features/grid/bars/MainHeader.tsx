@@ -8,7 +8,7 @@ import { themed } from '@/components/theme';
 import { addPlannedPhotos } from '@/features/import/addPhotos';
 import { ProfileSwitcher } from '@/features/profiles/ProfileSwitcher';
 
-import { Bar, Spacer } from './Bar';
+import { Bar } from './Bar';
 import { HistoryButtons } from './HistoryButtons';
 
 const VIEWS = [
@@ -29,7 +29,7 @@ export function MainHeader({ isPreview, onPreview, children }: Props) {
     <>
       <Bar place="title" style={styles.title}>
         <ProfileSwitcher />
-        <Spacer />
+        <View style={styles.spacer} />
         <HistoryButtons />
         <Tappable
           aria-label="Add photos"
@@ -58,6 +58,7 @@ export function MainHeader({ isPreview, onPreview, children }: Props) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     title: { paddingLeft: 20 },
+    spacer: { flexGrow: 1 },
     tools: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
     add: { alignItems: 'center', justifyContent: 'center' },
     disc: {

@@ -9,6 +9,7 @@ export function ModeTitle({ children }: { children: string }) {
       aria-live="polite"
       variant="title"
       color="title"
+      maxFontSizeMultiplier={1.1}
       style={styles.title}
     >
       {children}

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   post: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   cover: { width: 36, height: 48, borderRadius: 6, overflow: 'hidden' },
   fill: { flex: 1 },
-  action: { maxWidth: '45%' },
+  action: { maxWidth: '52%' },
 });

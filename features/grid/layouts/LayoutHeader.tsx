@@ -47,5 +47,5 @@ export function LayoutHeader({ trial, onDone, children }: Props) {
 
 const styles = StyleSheet.create({
   keep: { marginRight: 6 },
-  explanation: { flex: 5, paddingLeft: 10 },
+  explanation: { flex: 8, paddingLeft: 10 },
 });

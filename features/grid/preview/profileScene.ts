@@ -11,15 +11,13 @@ import type { Post, Profile } from '@/lib/plan/records';
 import { plannedCountOf } from '../mode';
 
 const GAP = 3;
-const TILE_WIDTH = (SLIDE_WIDTH - (GRID_COLUMNS - 1) * GAP) / GRID_COLUMNS;
-const TILE_HEIGHT = Math.round(TILE_WIDTH / TILE_ASPECT);
 const HEADER_HEIGHT = 336;
-const AVATAR = { x: 48, y: 56, width: 224, height: 224 };
 const WORDS_X = 328;
 const BADGE_EDGE = '#555555';
 const POSTED_ROWS = 3;
-/** More would pass the 8,192 px that some phones can draw. */
-const MAX_ROWS = 15;
+/** Some phones can draw nothing taller. A longer plan is pictured at half the size. */
+const MAX_HEIGHT = 8192;
+const MAX_ROWS = 32;
 
 export const initialOf = ({ handle }: Profile) =>
   (/[a-z0-9]/i.exec(handle)?.[0] ?? '@').toUpperCase();
@@ -30,50 +28,69 @@ export function picturedPosts(posts: readonly Post[]) {
   return posts.slice(0, Math.min(rows, MAX_ROWS) * GRID_COLUMNS);
 }
 
-function carouselBadge({ x, y, width }: Rect): Item[] {
+function carouselBadge({ x, y, width }: Rect, scale: number): Item[] {
   const card = (inset: number, grow: number, color: string): Item => ({
     kind: 'fill',
     rect: {
-      x: x + width - 52 - inset - grow,
-      y: y + 20 + inset - grow,
-      width: 32 + 2 * grow,
-      height: 32 + 2 * grow,
+      x: x + width - (52 + inset + grow) * scale,
+      y: y + (20 + inset - grow) * scale,
+      width: (32 + 2 * grow) * scale,
+      height: (32 + 2 * grow) * scale,
     },
-    radius: 8 + grow,
+    radius: (8 + grow) * scale,
     color,
   });
   return [card(0, 2, BADGE_EDGE), card(0, 0, WHITE), card(10, 2, BADGE_EDGE), card(10, 0, WHITE)];
 }
 
-function headerItems(profile: Profile, postCount: number, colors: ProfileColors): Item[] {
+function headerItems(profile: Profile, count: number, colors: ProfileColors, scale: number) {
+  const avatar = { x: 48 * scale, y: 56 * scale, width: 224 * scale, height: 224 * scale };
   const text = (words: string, y: number, style: Partial<TextItem>): TextItem => ({
     kind: 'text',
     text: words,
     font: 'sans',
     bold: false,
-    sizePt: 40,
+    sizePt: 40 * scale,
     color: colors.ink,
     align: 'left',
-    maxWidth: SLIDE_WIDTH - WORDS_X - AVATAR.x,
-    at: { x: WORDS_X, y },
+    maxWidth: (SLIDE_WIDTH - WORDS_X) * scale - avatar.x,
+    at: { x: WORDS_X * scale, y },
     anchor: { x: 0, y: 0 },
     ...style,
   });
   const { handle, displayName } = profile;
-  const middle = AVATAR.y + AVATAR.height / 2;
-  const top = displayName ? middle - 26 : middle;
+  const middle = avatar.y + avatar.height / 2;
+  const top = displayName ? middle - 26 * scale : middle;
   return [
-    { kind: 'fill', rect: AVATAR, radius: AVATAR.width / 2, color: colors.fill },
+    { kind: 'fill', rect: avatar, radius: avatar.width / 2, color: colors.fill },
     text(initialOf(profile), middle, {
       bold: true,
-      sizePt: 92,
-      at: { x: AVATAR.x + AVATAR.width / 2, y: middle },
+      sizePt: 92 * scale,
+      at: { x: avatar.x + avatar.width / 2, y: middle },
       anchor: { x: 0.5, y: 0.5 },
     }),
     // The handle grows upwards and the rest downwards, so that long ones can wrap.
-    text(handle, top, { bold: true, sizePt: 50, anchor: { x: 0, y: 1 } }),
-    text([displayName, countOf(postCount, 'post')].filter(Boolean).join('\n'), top + 4, {}),
-  ];
+    text(handle, top, { bold: true, sizePt: 50 * scale, anchor: { x: 0, y: 1 } }),
+    text([displayName, countOf(count, 'post')].filter(Boolean).join('\n'), top + 4 * scale, {}),
+  ] satisfies Item[];
+}
+
+/** Whole pixels, so that every gap is sharp and as wide as the others. */
+function layoutOf(scale: number, rows: number) {
+  const gap = Math.floor(GAP * scale);
+  const width = Math.floor((SLIDE_WIDTH * scale + gap) / GRID_COLUMNS) - gap;
+  const height = Math.round(width / TILE_ASPECT);
+  const top = HEADER_HEIGHT * scale;
+  return {
+    scale,
+    size: { width: GRID_COLUMNS * (width + gap) - gap, height: top + rows * (height + gap) - gap },
+    boxOf: (index: number) => ({
+      x: (index % GRID_COLUMNS) * (width + gap),
+      y: top + Math.floor(index / GRID_COLUMNS) * (height + gap),
+      width,
+      height,
+    }),
+  };
 }
 
 export function profileScene(
@@ -82,20 +99,16 @@ export function profileScene(
   colors: ProfileColors,
 ): Scene {
   const pictured = picturedPosts(posts);
+  const rows = Math.ceil(pictured.length / GRID_COLUMNS);
+  const full = layoutOf(1, rows);
+  const { scale, size, boxOf } = full.size.height <= MAX_HEIGHT ? full : layoutOf(0.5, rows);
   const tiles = pictured.flatMap((post, index) => {
-    const box = {
-      x: (index % GRID_COLUMNS) * (TILE_WIDTH + GAP),
-      y: HEADER_HEIGHT + Math.floor(index / GRID_COLUMNS) * (TILE_HEIGHT + GAP),
-      width: TILE_WIDTH,
-      height: TILE_HEIGHT,
-    };
-    const photo = photoItem(centred(coverOf(post)), box);
-    return typeOf(post) === 'carousel' ? [photo, ...carouselBadge(box)] : [photo];
+    const photo = photoItem(centred(coverOf(post)), boxOf(index));
+    return typeOf(post) === 'carousel' ? [photo, ...carouselBadge(boxOf(index), scale)] : [photo];
   });
   return {
-    width: SLIDE_WIDTH,
-    height: HEADER_HEIGHT + Math.ceil(pictured.length / GRID_COLUMNS) * (TILE_HEIGHT + GAP) - GAP,
+    ...size,
     background: colors.page,
-    items: [...headerItems(profile, posts.length, colors), ...tiles],
+    items: [...headerItems(profile, posts.length, colors, scale), ...tiles],
   };
 }

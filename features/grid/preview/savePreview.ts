@@ -1,3 +1,4 @@
+import { askToConfirm } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
 import { showToast } from '@/components/Toast';
 import type { ProfileColors } from '@/constants/profileColors';
@@ -5,13 +6,23 @@ import { saveToPhotos } from '@/features/import/saveToPhotos';
 import { renderScene } from '@/lib/picture/render';
 import type { Post, Profile } from '@/lib/plan/records';
 
+import { plannedCountOf } from '../mode';
 import { picturedPosts, profileScene } from './profileScene';
 
+const agreesToPart = (count: number, planned: number) =>
+  askToConfirm({
+    title: `One picture holds ${count} posts`,
+    message: `This step has ${planned} planned. To picture the rest, slide back and save again.`,
+    action: `Save the top ${count}`,
+  });
+
 export async function savePreview(profile: Profile, posts: readonly Post[], colors: ProfileColors) {
-  const bytes = await runJob('Drawing the preview', () =>
-    renderScene(profileScene(profile, posts, colors), 'jpg'),
+  const count = picturedPosts(posts).length;
+  const planned = plannedCountOf(posts);
+  if (count < planned && !(await agreesToPart(count, planned))) return;
+  const bytes = await runJob('Drawing the preview', (job) =>
+    renderScene(profileScene(profile, posts, colors), 'jpg', job),
   );
   if (!bytes || !(await saveToPhotos([{ name: `${profile.handle}-preview.jpg`, bytes }]))) return;
-  const count = picturedPosts(posts).length;
   showToast(count < posts.length ? `Preview of the top ${count} posts saved` : 'Preview saved');
 }

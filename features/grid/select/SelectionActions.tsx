@@ -6,13 +6,15 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { countOf } from '@/components/wording';
 import { deleteWithUndo } from '@/features/post/postActions';
-import { profilesOf } from '@/lib/plan/queries';
-import type { Post, PostStatus } from '@/lib/plan/records';
+import { requireRoom } from '@/lib/plan/postEdits';
+import { profilesOf, slidesOf } from '@/lib/plan/queries';
+import type { Post } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { Bar } from '../bars/Bar';
 import { Tool } from '../bars/Tool';
 import { markPosts, sendToProfile, swap } from '../gridActions';
+import { idsIn } from '../mode';
 
 interface Props {
   profileId: string;
@@ -25,9 +27,7 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
   const others = usePlan(profilesOf).filter(({ id }) => id !== profileId);
   const [isChoosingProfile, setChoosingProfile] = useState(false);
   const ids = posts.map(({ id }) => id);
-  const idsIn = (status: PostStatus) =>
-    posts.filter((post) => post.status === status).map(({ id }) => id);
-  const [planned, posted] = [idsIn('planned'), idsIn('posted')];
+  const [planned, posted] = [idsIn(posts, 'planned'), idsIn(posts, 'posted')];
   const isMixed = planned.length > 0 && posted.length > 0;
   const [one = '', other = ''] = ids;
 
@@ -38,6 +38,7 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
   };
 
   function combine() {
+    requireRoom(posts.flatMap(slidesOf).length);
     router.navigate({ pathname: '/carousel', params: { combine: ids.join(',') } });
   }
 

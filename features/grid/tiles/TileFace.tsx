@@ -45,16 +45,14 @@ export function TileFace({ post, look, isNext }: Props) {
       {status === 'posted' && !look.showsColours && (
         <View testID="posted-veil" style={styles.veil} />
       )}
-      {status === 'planned' && (
-        <View testID="planned-dot" style={isNext ? styles.next : styles.mark}>
-          <View style={styles.dot} />
-          {isNext && (
-            <Typography variant="small" color="onCharcoal" maxFontSizeMultiplier={1.3}>
-              Next
-            </Typography>
-          )}
+      {status === 'planned' && isNext && (
+        <View style={styles.next}>
+          <Typography variant="small" color="onCharcoal" maxFontSizeMultiplier={1.3}>
+            Next
+          </Typography>
         </View>
       )}
+      {status === 'planned' && <View testID="planned-dot" style={styles.dot} />}
       {typeOf(post) === 'carousel' && (
         <View testID="carousel-badge" style={styles.badge}>
           <Icon name="copy" size={13} color="onCharcoal" />
@@ -69,8 +67,10 @@ const useStyles = themed((colors) =>
     face: { flex: 1, pointerEvents: 'none' },
     picture: { flex: 1 },
     veil: { position: 'absolute', inset: 0, opacity: 0.45, backgroundColor: colors.page },
-    mark: { position: 'absolute', top: 8, left: 8 },
     dot: {
+      position: 'absolute',
+      top: 8,
+      left: 8,
       width: 11,
       height: 11,
       borderRadius: 6,
@@ -80,13 +80,10 @@ const useStyles = themed((colors) =>
     },
     next: {
       position: 'absolute',
-      top: 4,
+      top: 3.5,
       left: 4,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 4,
       paddingVertical: 2,
-      paddingLeft: 4,
+      paddingLeft: 19,
       paddingRight: 8,
       borderRadius: 12,
       backgroundColor: colors.charcoal,

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import {
   type ReactElement,
   useCallback,
@@ -52,6 +53,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const list = useRef<FlashListRef<Post>>(null);
   const scroller = useAnimatedRef<ScrollView>();
   useImperativeHandle(scroller, () => list.current?.getNativeScrollRef() as ScrollView, []);
+  useScrollToTop(list);
   const scroll = useSharedValue(0);
   useScrollOffset(scroller, scroll);
 
