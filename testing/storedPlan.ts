@@ -13,5 +13,7 @@ export async function loadStored(records) {
 /** All that a person can see of the open plan, without the stamps. */
 export const visiblePlan = () =>
   profilesOf(currentPlan()).map((profile) =>
-    [profile, ...gridOf(currentPlan(), profile.id)].map(({ updatedAt: _, ...record }) => record),
+    [profile, ...gridOf(currentPlan(), profile.id)].map(
+      ({ updatedAt, keptSince, repairs, ...record }) => record,
+    ),
   );

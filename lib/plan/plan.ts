@@ -1,6 +1,18 @@
-import { type Entry, isTombstone, keyOf, type Kind, type RecordOf, stampOf } from './records';
+import { keptStamps } from './fieldStamps';
+import { PostTable } from './postTable';
+import {
+  type Entry,
+  isTombstone,
+  keyOf,
+  type Kind,
+  type Post,
+  type RecordOf,
+  stampOf,
+} from './records';
 
-type Tables = { readonly [K in Kind]: ReadonlyMap<string, RecordOf<K>> };
+type Tables = {
+  readonly [K in Kind]: K extends 'post' ? PostTable : ReadonlyMap<string, RecordOf<K>>;
+};
 
 /** Every record, in tables that are replaced rather than changed. */
 export type Plan = Tables & {
@@ -16,7 +28,7 @@ export type Change = {
 
 export const emptyPlan: Plan = {
   profile: new Map(),
-  post: new Map(),
+  post: new PostTable(),
   order: new Map(),
   look: new Map(),
   deleted: new Map(),
@@ -37,27 +49,33 @@ export const inverseOf = (plan: Plan, changes: Change[]) =>
 /** Stamps later than anything seen, so that a wrong clock can't beat a later edit. */
 export function stamp(plan: Plan, changes: Change[], now: number): Entry[] {
   const time = Math.max(now, plan.highestStamp + 1);
-  return changes.map(
-    ({ kind, id, value }) =>
-      ({ kind, id, value: value ? { ...value, updatedAt: time } : { deletedAt: time } }) as Entry,
-  );
+  return changes.map(({ kind, id, value }) => {
+    if (!value) return { kind, id, value: { deletedAt: time } };
+    const { repairs: _, keptSince: __, ...fields } = value as Post;
+    const before = kind === 'post' && plan.post.get(id);
+    const kept = before && { keptSince: keptStamps(before, fields) };
+    return { kind, id, value: { ...fields, updatedAt: time, ...kept } } as Entry;
+  });
 }
 
 /** Tables that no entry touches keep their identity, so their readers don't render again. */
 export function withEntries(plan: Plan, entries: Entry[]): Plan {
-  const copies: Partial<Record<Kind | 'deleted', Map<string, unknown>>> = {};
-  const table = (name: Kind | 'deleted') => (copies[name] ??= new Map<string, unknown>(plan[name]));
+  type Name = Exclude<Kind, 'post'> | 'deleted';
+  const copies: Partial<Record<Name, Map<string, unknown>>> = {};
+  const table = (name: Name) => (copies[name] ??= new Map<string, unknown>(plan[name]));
+  const posts = new Map<string, Post | null>();
   let { highestStamp } = plan;
   for (const entry of entries) {
+    const { kind, id, value } = entry;
     const key = keyOf(entry);
-    if (isTombstone(entry.value)) {
-      table(entry.kind).delete(entry.id);
-      table('deleted').set(key, entry);
-    } else {
-      table(entry.kind).set(entry.id, entry.value);
-      if ((copies.deleted ?? plan.deleted).has(key)) table('deleted').delete(key);
-    }
+    if (kind === 'post') posts.set(id, isTombstone(value) ? null : value);
+    else if (isTombstone(value)) table(kind).delete(id);
+    else table(kind).set(id, value);
+
+    if (isTombstone(value)) table('deleted').set(key, entry);
+    else if ((copies.deleted ?? plan.deleted).has(key)) table('deleted').delete(key);
     highestStamp = Math.max(highestStamp, stampOf(entry));
   }
-  return { ...plan, ...copies, highestStamp } as Plan;
+  const post = posts.size > 0 ? plan.post.with(posts) : plan.post;
+  return { ...plan, ...copies, post, highestStamp } as Plan;
 }

@@ -19,46 +19,36 @@ const sortProfiles = cachedBy((profiles: Plan['profile']) =>
 
 export const profilesOf = (plan: Plan): readonly Profile[] => sortProfiles(plan.profile);
 
-const groupPosts = cachedBy((posts: Plan['post']) => {
-  const groups = new Map<string, Post[]>();
-  for (const post of posts.values()) {
-    const group = groups.get(post.profileId);
-    if (group) group.push(post);
-    else groups.set(post.profileId, [post]);
-  }
-  return groups;
-});
+export const postCountOf = (plan: Plan, profileId: string) => plan.post.of(profileId).size;
 
-export const postCountOf = (plan: Plan, profileId: string) =>
-  groupPosts(plan.post).get(profileId)?.length ?? 0;
+const NO_ORDER: readonly string[] = [];
 
-const gridsOf = cachedBy((_plan: Plan) => new Map<string, Post[]>());
+const sortPosts = cachedBy((posts: ReadonlyMap<string, Post>) =>
+  cachedBy((order: readonly string[]) => {
+    const ranks = new Map(order.map((id, index) => [id, index]));
+    return [...posts.values()]
+      .map((post) => ({
+        post,
+        section: Number(post.status === 'posted'),
+        rank: ranks.get(post.id) ?? -1,
+      }))
+      .sort(
+        (a, b) =>
+          a.section - b.section ||
+          a.rank - b.rank ||
+          b.post.createdAt - a.post.createdAt ||
+          byId(a.post, b.post),
+      )
+      .map(({ post }) => post);
+  }),
+);
 
 /**
  * A profile's posts as the grid shows them, planned first. A post's position is its index here.
  * Posts that the order doesn't list go to the top of their section, newest first.
  */
-export function gridOf(plan: Plan, profileId: string): readonly Post[] {
-  const known = gridsOf(plan).get(profileId);
-  if (known) return known;
-  const ranks = new Map(plan.order.get(profileId)?.postIds.map((id, index) => [id, index]));
-  const grid = (groupPosts(plan.post).get(profileId) ?? [])
-    .map((post) => ({
-      post,
-      section: Number(post.status === 'posted'),
-      rank: ranks.get(post.id) ?? -1,
-    }))
-    .sort(
-      (a, b) =>
-        a.section - b.section ||
-        a.rank - b.rank ||
-        b.post.createdAt - a.post.createdAt ||
-        byId(a.post, b.post),
-    )
-    .map(({ post }) => post);
-  gridsOf(plan).set(profileId, grid);
-  return grid;
-}
+export const gridOf = (plan: Plan, profileId: string): readonly Post[] =>
+  sortPosts(plan.post.of(profileId))(plan.order.get(profileId)?.postIds ?? NO_ORDER);
 
 export const slidesOf = (post: Pick<Post, 'parts'>): Media[] =>
   post.parts.flatMap((part) => part.slides);

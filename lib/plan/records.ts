@@ -4,15 +4,24 @@ import { z } from 'zod';
 import { partSchema } from './composition';
 import { lookSchema } from './look';
 
+const version = {
+  /** When a person last changed the record. */
+  updatedAt: z.int(),
+  /** How often sync has rewritten it since. */
+  repairs: z.int().positive().optional(),
+};
+
 const profileSchema = z.object({
   id: z.string(),
   handle: z.string().min(1),
   displayName: z.string().optional(),
   sortIndex: z.int(),
   createdAt: z.int(),
-  updatedAt: z.int(),
+  ...version,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+export const postFieldSchema = z.enum(['profileId', 'status', 'caption', 'scheduledNote', 'parts']);
 
 const postSchema = z.object({
   id: z.string(),
@@ -22,25 +31,27 @@ const postSchema = z.object({
   scheduledNote: z.string().optional(),
   parts: z.tuple([partSchema], partSchema),
   createdAt: z.int(),
-  updatedAt: z.int(),
+  ...version,
+  /** When these fields last changed. The others changed at `updatedAt`. */
+  keptSince: z.partialRecord(postFieldSchema, z.int()).optional(),
 });
 export type Post = z.infer<typeof postSchema>;
 export type PostStatus = Post['status'];
 
 /** Apart from the posts, so that a drag can't overwrite a caption. Its id is the profile's. */
-const orderSchema = z.object({ id: z.string(), postIds: z.array(z.string()), updatedAt: z.int() });
+const orderSchema = z.object({ id: z.string(), postIds: z.array(z.string()), ...version });
 
 export const recordSchemas = {
   profile: profileSchema,
   post: postSchema,
   order: orderSchema,
-  look: lookSchema,
+  look: lookSchema.extend(version),
 };
 export type Kind = keyof typeof recordSchemas;
 export type RecordOf<K extends Kind> = z.infer<(typeof recordSchemas)[K]>;
 
 const tombstoneSchema = z.strictObject({ deletedAt: z.int() });
-export type Tombstone = z.infer<typeof tombstoneSchema>;
+type Tombstone = z.infer<typeof tombstoneSchema>;
 
 /** One record, or the content-free mark of its deletion. */
 export type Entry = { [K in Kind]: { kind: K; id: string; value: RecordOf<K> | Tombstone } }[Kind];

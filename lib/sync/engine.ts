@@ -91,8 +91,8 @@ export function createSyncEngine(phone: Phone) {
     }
     const listed = new Set(listing.filter(isPlanFile));
     const unread = [...listed].filter((name) => !ledger.has(name));
-    const { winners, late, damaged } = await pull(phone, ledger, folder, unread);
-    await media.expect(postsIn(winners));
+    const { merged, late, damaged } = await pull(phone, ledger, folder, unread);
+    await media.expect(postsIn(merged));
 
     const unsent = isSurvey ? await media.findMissing() : [];
 

@@ -1,18 +1,20 @@
 import type { Plan } from '@/lib/plan/plan';
-import {
-  type Entry,
-  isTombstone,
-  type Kind,
-  type Post,
-  recordSchemas,
-  stampOf,
-} from '@/lib/plan/records';
+import { type Entry, isTombstone, type Kind, type Post } from '@/lib/plan/records';
 
-const KINDS = Object.keys(recordSchemas) as Kind[];
+/** A power of two, so that a rank stays exact. */
+const REPAIRS_RANKED = 256;
 
-/** Orders the versions of a record: the later wins, and at the same time an edit beats a deletion. */
-export const rankOf = (entry: Entry | undefined) =>
-  entry ? stampOf(entry) * 2 + (isTombstone(entry.value) ? 0 : 1) : -1;
+/**
+ * Orders the versions of a record. The later wins, and at the same time an edit beats a deletion.
+ * A repair beats the version that it mends, and nothing that a person does after that version.
+ */
+export function rankOf(entry: Entry | undefined) {
+  if (!entry) return -1;
+  const { value } = entry;
+  if (isTombstone(value)) return value.deletedAt * 2;
+  const repairs = Math.min(value.repairs ?? 0, REPAIRS_RANKED - 1);
+  return value.updatedAt * 2 + 1 + repairs / REPAIRS_RANKED;
+}
 
 export function entryAt(plan: Plan, key: string) {
   const kind = key.slice(0, key.indexOf(':')) as Kind;
@@ -20,20 +22,28 @@ export function entryAt(plan: Plan, key: string) {
   return value ? ({ kind, id: value.id, value } as Entry) : plan.deleted.get(key);
 }
 
-/** Records are replaced rather than changed, so identity tells which ones differ. */
-export function entriesChanged(before: Plan, after: Plan) {
-  const changed: Entry[] = [];
-  for (const kind of KINDS.filter((kind) => before[kind] !== after[kind])) {
-    after[kind].forEach((value, id) => {
-      if (before[kind].get(id) !== value) changed.push({ kind, id, value } as Entry);
-    });
-  }
-  if (before.deleted !== after.deleted) {
-    after.deleted.forEach((entry, key) => {
-      if (before.deleted.get(key) !== entry) changed.push(entry);
-    });
-  }
+type Table<Value> = ReadonlyMap<string, Value>;
+
+/** Records and tables are replaced rather than changed, so identity tells which ones differ. */
+function changedIn<Value>(before: Table<Value>, after: Table<Value>) {
+  const changed: Value[] = [];
+  if (before === after) return changed;
+  after.forEach((value, id) => {
+    if (before.get(id) !== value) changed.push(value);
+  });
   return changed;
+}
+
+export function entriesChanged(before: Plan, after: Plan): Entry[] {
+  const entries = (kind: Kind, earlier: Table<{ id: string }>, later: Table<{ id: string }>) =>
+    changedIn(earlier, later).map((value) => ({ kind, id: value.id, value }) as Entry);
+  return [
+    ...(['profile', 'order', 'look'] as const).flatMap((kind) =>
+      entries(kind, before[kind], after[kind]),
+    ),
+    ...[...after.post.groups].flatMap(([id, posts]) => entries('post', before.post.of(id), posts)),
+    ...changedIn(before.deleted, after.deleted),
+  ];
 }
 
 export const postsIn = (entries: Entry[]): Post[] =>

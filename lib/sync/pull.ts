@@ -7,33 +7,49 @@ import { entryAt, rankOf } from './entries';
 import { beats, type Ledger, type Version } from './ledger';
 import type { Phone } from './phone';
 import { textOf, unpackFile } from './planFile';
-import { repairsOf } from './repairs';
+import { repairsOf, rescueFields } from './repairs';
 
 /** Keeps each write to the phone's storage, and each pause of the screen, short. */
 const RECORDS_A_WRITE = 500;
 
-/** Of all that the files have, the versions that are now the cloud's best. */
-function winnersOf(files: Map<string, Entry[]>, ledger: Ledger) {
-  const winners = new Map<string, Version & { entry: Entry }>();
+/** A record's versions in the files just read. */
+interface Arrival {
+  key: string;
+  versions: Entry[];
+  /** Set if one of them is now the cloud's best. */
+  best?: Version & { entry: Entry };
+}
+
+function arrivalsIn(files: Map<string, Entry[]>, ledger: Ledger) {
+  const arrivals = new Map<string, Arrival>();
   for (const [file, entries] of files) {
     for (const entry of entries) {
       const key = keyOf(entry);
+      const arrival = arrivals.get(key) ?? { key, versions: [] };
       const version = { rank: rankOf(entry), file, entry };
-      if (beats(version, winners.get(key) ?? ledger.holderOf(key))) winners.set(key, version);
+      if (beats(version, arrival.best ?? ledger.holderOf(key))) arrival.best = version;
+      arrival.versions.push(entry);
+      arrivals.set(key, arrival);
     }
   }
-  return [...winners.values()].map(({ entry }) => entry);
+  return [...arrivals.values()];
 }
 
 /** In a tie every phone follows the cloud's best, so that all end up the same. */
-function replacesLocal(plan: Plan, entry: Entry) {
-  const local = entryAt(plan, keyOf(entry));
+function replaces(local: Entry | undefined, entry: Entry) {
   if (local && rankOf(local) === rankOf(entry)) return textOf(local) !== textOf(entry);
   return rankOf(entry) > rankOf(local);
 }
 
-function mergeInto(plan: Plan, entries: Entry[]) {
-  const news = entries.filter((entry) => replacesLocal(plan, entry));
+function newsOf(plan: Plan, { key, versions, best }: Arrival) {
+  const local = entryAt(plan, key);
+  const winner = best && replaces(local, best.entry) ? best.entry : local;
+  const merged = winner && rescueFields(winner, local ? [local, ...versions] : versions);
+  return merged && merged !== local ? [merged] : [];
+}
+
+function mergeInto(plan: Plan, arrivals: Arrival[]) {
+  const news = arrivals.flatMap((arrival) => newsOf(plan, arrival));
   if (!news.some(({ kind }) => kind === 'profile')) return news;
   return [...news, ...repairsOf(withEntries(plan, news), ({ id }) => plan.profile.get(id))];
 }
@@ -49,13 +65,15 @@ export async function pull(phone: Phone, ledger: Ledger, folder: CloudFolder, na
     if (entries) files.set(name, entries);
   });
 
-  const winners = winnersOf(files, ledger);
+  const arrivals = arrivalsIn(files, ledger);
   // Profiles go last: whether one is repaired depends on what has become of its posts.
-  const profiles = winners.filter(({ kind }) => kind === 'profile');
-  const others = winners.filter(({ kind }) => kind !== 'profile');
+  const isProfile = ({ key }: Arrival) => key.startsWith('profile:');
+  const profiles = arrivals.filter(isProfile);
+  const others = arrivals.filter((arrival) => !isProfile(arrival));
   for (const batch of [...batchesOf(others, RECORDS_A_WRITE), profiles]) {
     if (batch.length > 0) await phone.merge((plan) => mergeInto(plan, batch));
   }
   for (const [name, entries] of files) ledger.add(name, entries);
-  return { winners, late, damaged: names.length - late - files.size };
+  const merged = arrivals.flatMap(({ key }) => entryAt(phone.plan(), key) ?? []);
+  return { merged, late, damaged: names.length - late - files.size };
 }

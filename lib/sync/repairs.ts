@@ -1,22 +1,31 @@
 // Records merge one by one, which can leave a plan that no single phone would have made.
+import { withLaterFields } from '@/lib/plan/fieldStamps';
 import { type Change, type Plan, put, remove, withEntries } from '@/lib/plan/plan';
 import { setOrder } from '@/lib/plan/postEdits';
 import { gridOf, postCountOf, profilesOf } from '@/lib/plan/queries';
-import { type Entry, keyOf, type Profile, stampOf } from '@/lib/plan/records';
+import { type Entry, isTombstone, keyOf, type Profile, stampOf } from '@/lib/plan/records';
 
-import { entryAt } from './entries';
+import { entryAt, postsIn, rankOf } from './entries';
 
-/** A repair is stamped just after what it replaces, so that any edit made meanwhile beats it. */
-const justAfter = (plan: Plan, changes: Change[]) =>
-  changes.map(({ kind, id, value }) => {
-    const replaced = entryAt(plan, keyOf({ kind, id }));
-    const time = (replaced ? stampOf(replaced) : 0) + 1;
-    return {
-      kind,
-      id,
-      value: value ? { ...value, updatedAt: time } : { deletedAt: time },
-    } as Entry;
-  });
+/**
+ * A repair is nobody's edit, so it takes the least rank that beats what it replaces: the same stamp,
+ * or for a deletion the next, where any edit still wins.
+ */
+function repairOf(replaced: Entry | undefined, { kind, id, value }: Change) {
+  const updatedAt = replaced ? stampOf(replaced) : 0;
+  const live = replaced && !isTombstone(replaced.value) ? replaced.value : undefined;
+  if (!value) return { kind, id, value: { deletedAt: updatedAt + (live ? 1 : 0) } } as Entry;
+  return { kind, id, value: { ...value, updatedAt, repairs: (live?.repairs ?? 0) + 1 } } as Entry;
+}
+
+/** A post's winning version, with the fields that the losing ones changed later. */
+export function rescueFields(winner: Entry, losers: Entry[]) {
+  const [post] = postsIn([winner]);
+  if (!post) return winner;
+  const bestFirst = [...losers].sort((a, b) => rankOf(b) - rankOf(a));
+  const rescued = postsIn(bestFirst).reduce(withLaterFields, post);
+  return rescued === post ? winner : repairOf(winner, put('post', rescued));
+}
 
 /** The older profile takes in the newer one's posts, on top, and its looks. */
 function fold(plan: Plan, newer: Profile, { id: profileId }: Profile): Change[] {
@@ -48,10 +57,12 @@ export const recoveredProfile = (plan: Plan, tombstone: Entry): Profile => ({
  */
 export function repairsOf(merged: Plan, recall: (tombstone: Entry) => Profile | undefined) {
   let plan = merged;
-  const repairs: Entry[] = [];
+  const repairs = new Map<string, Entry>();
   function repair(changes: Change[]) {
-    for (const entry of justAfter(plan, changes)) repairs.push(entry);
-    plan = withEntries(merged, repairs);
+    for (const change of changes) {
+      repairs.set(keyOf(change), repairOf(entryAt(merged, keyOf(change)), change));
+    }
+    plan = withEntries(merged, [...repairs.values()]);
   }
 
   for (const tombstone of merged.deleted.values()) {
@@ -67,5 +78,5 @@ export function repairsOf(merged: Plan, recall: (tombstone: Entry) => Profile | 
     if (older) repair(fold(plan, profile, older));
     else oldest.set(profile.handle.toLowerCase(), profile);
   }
-  return repairs;
+  return [...repairs.values()];
 }

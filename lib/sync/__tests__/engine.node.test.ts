@@ -1,5 +1,5 @@
 import { put } from '@/lib/plan/plan';
-import { deletePosts, setOrder, updatePost } from '@/lib/plan/postEdits';
+import { deletePosts, moveToProfile, setOrder, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
 import {
   DAY,
@@ -45,6 +45,36 @@ describe('conflicts', () => {
       expect(phone.grids()).toEqual([['demo', ['c', 'a', 'b']]]);
       expect(captionOn(phone, 'c')).toBe('Golden hour');
     }
+  });
+
+  test.each([
+    ['Mark posted', (plan) => setStatus(plan, 'demo', ['a'], 'posted'), { status: 'posted' }],
+    ['move', (plan) => moveToProfile(plan, ['a'], 'film'), { profileId: 'film' }],
+    ['note', (plan) => updatePost(plan, 'a', { scheduledNote: 'May' }), { scheduledNote: 'May' }],
+  ])(
+    'a later %s keeps the caption, even if its phone is never seen again',
+    async (_, edit, made) => {
+      type(first, 'a', 'Golden hour');
+      clock.now += 1000;
+      second.addProfile('film');
+      second.edit(edit);
+      await Promise.all([first.sync(), second.sync()]);
+      const third = phoneNamed('third');
+      await passDays(4, third);
+      const fourth = phoneNamed('fourth');
+      await fourth.sync();
+      expect(fourth.plan.post.get('a')).toMatchObject({ caption: 'Golden hour', ...made });
+    },
+  );
+
+  test('of two captions the later wins, whatever else was changed after the earlier', async () => {
+    type(first, 'a', 'Earlier');
+    clock.now += 1000;
+    type(second, 'a', 'Later');
+    clock.now += 1000;
+    first.edit((plan) => setStatus(plan, 'demo', ['a'], 'posted'));
+    await syncInTurn(first, second, first);
+    expect(first.plan.post.get('a')).toMatchObject({ caption: 'Later', status: 'posted' });
   });
 
   test.each([
@@ -96,6 +126,21 @@ describe('profiles', () => {
     await syncInTurn(third, first);
     for (const phone of [first, third]) {
       expect(phone.grids()).toEqual([['demo', ['y', 'x', 'a', 'b', 'c']]]);
+    }
+  });
+
+  test('folding them does not beat the next edit on a phone whose clock is behind', async () => {
+    const slow = memoryPhone('slow', cloud, { clock, skew: -DAY });
+    await slow.sync();
+    slow.addProfile('film');
+    slow.addPosts('film', ['x']);
+    await slow.sync();
+    type(slow, 'x', 'Typed');
+    second.addProfile('older', 'film');
+    second.edit((plan) => [put('profile', { ...plan.profile.get('older'), createdAt: 0 })]);
+    await syncInTurn(second, slow, second);
+    for (const phone of [second, slow]) {
+      expect([phone.grids()[1], captionOn(phone, 'x')]).toEqual([['film', ['x']], 'Typed']);
     }
   });
 
@@ -159,7 +204,7 @@ describe('new and restored phones', () => {
   });
 
   test('a record and a picture that the phone has lost come back at launch', async () => {
-    second.plan = { ...second.plan, post: new Map([...second.plan.post].slice(1)) };
+    second.plan = { ...second.plan, post: second.plan.post.with(new Map([['a', null]])) };
     second.pictures.clear();
     second.relaunch();
     await second.sync();
