@@ -5,20 +5,21 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
 export const ImageManipulator = {
   manipulate(source) {
-    let steps = [];
+    const steps = [];
     const then = (step) => {
       steps.push(step);
       return context;
     };
     const context = {
-      resize: ({ width, height }) =>
-        then((picture) => picture.resize(width, height, width && height ? { fit: 'fill' } : {})),
+      resize: (size) =>
+        then(async (picture) => {
+          // Bilinear scaling, as on Android, misses pixels in a step of more than a half.
+          const { autoOrient: upright } = await picture.metadata();
+          const kernel = upright.width > 2 * size.width ? 'nearest' : 'linear';
+          return picture.resize({ ...size, fit: 'fill', kernel });
+        }),
       crop: ({ originX: left, originY: top, width, height }) =>
         then((picture) => picture.extract({ left, top, width, height })),
-      reset() {
-        steps = [];
-        return context;
-      },
       renderAsync: () => nativeImage().from(source, steps),
       release() {},
     };

@@ -18,9 +18,8 @@ export class NativeImage {
     if (source.data === null) throw new Error('Cannot use a shared object that was released');
     let result = { data: source.data ?? Buffer.from(await new File(source.uri ?? source).bytes()) };
     for (const step of steps.length > 0 ? steps : [(picture) => picture]) {
-      result = await step(sharp(result.data, { autoOrient: true }).keepIccProfile())
-        .png({ compressionLevel: 0 })
-        .toBuffer({ resolveWithObject: true });
+      const picture = await step(sharp(result.data, { autoOrient: true }).keepIccProfile());
+      result = await picture.png({ compressionLevel: 0 }).toBuffer({ resolveWithObject: true });
     }
     return new NativeImage(result);
   }

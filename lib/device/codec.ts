@@ -1,14 +1,18 @@
 // What the phone's codec and the browser's both do, and the sizes that they share.
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
-import { type Size, tileWindow } from '@/lib/picture/geometry';
+import { longEdgeOf, shrunkBy, type Size, tileWindow } from '@/lib/picture/geometry';
 
 import type { Bytes } from './fileStore';
 
-/** An encoded photo and what its header says. The size is as stored, before any turn. */
-export interface PhotoFile extends Size {
+/** The size is as stored, before any turn. */
+export interface PhotoHeader extends Size {
+  type?: string;
+  animated?: boolean;
+}
+
+export interface EncodedPhoto extends PhotoHeader {
   bytes: Bytes;
   type: string;
-  animated: boolean;
 }
 
 /** Both show what a tile shows: the picture's middle 3:4. */
@@ -30,7 +34,7 @@ export interface PhotoCodec {
   /** How many photos are worth decoding at once. */
   lanes: number;
   /** Null if the file can't be decoded. A rejection, as for a full disk, is not the file's fault. */
-  convert(file: PhotoFile): Promise<ImportedPhoto | null>;
+  convert(file: EncodedPhoto): Promise<ImportedPhoto | null>;
   /** Takes the bytes of stored media. */
   preview(bytes: Bytes): Promise<Previews>;
 }
@@ -41,18 +45,12 @@ export const SAMPLE_SIZE = { width: 24, height: 32 };
 // A third of the widest phone, at three pixels a point.
 const THUMBNAIL_WIDTH = 432;
 
-const scaled = ({ width, height }: Size, scale: number) => ({
-  width: Math.max(1, Math.round(width * Math.min(1, scale))),
-  height: Math.max(1, Math.round(height * Math.min(1, scale))),
-});
-
-export const importSizeOf = (size: Size) =>
-  scaled(size, IMPORT_LONG_EDGE / Math.max(size.width, size.height));
+export const importSizeOf = (size: Size) => shrunkBy(size, IMPORT_LONG_EDGE / longEdgeOf(size));
 
 /** The size to draw a picture at for its thumbnail, and the whole pixels of it to keep. */
 export function thumbnailLayoutOf(picture: Size) {
-  const drawn = scaled(picture, THUMBNAIL_WIDTH / tileWindow(picture).width);
-  const { width, height } = scaled(tileWindow(drawn), 1);
+  const drawn = shrunkBy(picture, THUMBNAIL_WIDTH / tileWindow(picture).width);
+  const { width, height } = shrunkBy(tileWindow(drawn), 1);
   const [x, y] = [(drawn.width - width) >> 1, (drawn.height - height) >> 1];
   return { drawn, region: { x, y, width, height } };
 }

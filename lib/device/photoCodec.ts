@@ -15,10 +15,10 @@ import { IMPORT_LONG_EDGE } from '@/constants/limits';
 import { rectOf, type Size } from '@/lib/picture/geometry';
 
 import {
+  type EncodedPhoto,
   importSizeOf,
   PHOTO_QUALITY,
   type PhotoCodec,
-  type PhotoFile,
   type Previews,
   SAMPLE_SIZE,
   THUMBNAIL_QUALITY,
@@ -30,15 +30,13 @@ import { decodeSrgb } from './srgb';
 import { loadUpright, takeBytes } from './systemImage';
 import { withTemporaryFile } from './temporaryFile';
 
-const longEdgeOf = ({ width, height }: Size) => Math.max(width, height);
-
-async function decodeUpright(uri: string, file: PhotoFile) {
-  const isLargeStill = longEdgeOf(file) > IMPORT_LONG_EDGE && !file.animated && file.type !== 'gif';
-  const upright = await loadUpright(uri, isLargeStill ? IMPORT_LONG_EDGE : undefined).catch(
-    () => null,
-  );
+/** A file that Skia can read, or null if the system can't decode this one. */
+async function decodeUpright(uri: string, file: EncodedPhoto) {
+  const upright = await loadUpright(uri, file, IMPORT_LONG_EDGE).catch(() => null);
+  if (!upright) return null;
   const isOpaque = file.type === 'jpg' || file.type === 'heic';
-  return upright && takeBytes(upright, isOpaque ? SaveFormat.JPEG : SaveFormat.PNG);
+  const bytes = await takeBytes(upright.image, isOpaque ? SaveFormat.JPEG : SaveFormat.PNG);
+  return { bytes, source: upright.source };
 }
 
 const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
@@ -68,30 +66,21 @@ function previewsOf(keep: Keep, image: SkImage): Previews {
   return { thumbnail: jpegOf(thumbnail, THUMBNAIL_QUALITY), sample: present(sample) as Bytes };
 }
 
-/** The header's size, turned the way the decoder turned the photo. */
-function sourceSizeOf(stored: Size, decoded: Size): Size {
-  // A raw file's header describes only its embedded preview.
-  if (longEdgeOf(decoded) >= longEdgeOf(stored)) return decoded;
-  const { width, height } = stored;
-  const isTurned = (width - height) * (decoded.width - decoded.height) < 0;
-  return isTurned ? { width: height, height: width } : { width, height };
-}
-
 export const photoCodec: PhotoCodec = {
   // The system decodes the next photo while Skia encodes this one.
   lanes: 2,
   async convert(file) {
-    const bytes = await withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
+    const upright = await withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
       decodeUpright(uri, file),
     );
-    if (!bytes) return null;
+    if (!upright) return null;
     return withDisposal((keep) => {
-      const decoded = keep(decodeSrgb(bytes));
+      const decoded = keep(decodeSrgb(upright.bytes));
       const size = importSizeOf(sizeOf(decoded));
       const photo = drawOnWhite(keep, decoded, size);
       return {
         ...size,
-        source: sourceSizeOf(file, sizeOf(decoded)),
+        source: upright.source,
         jpeg: jpegOf(photo, PHOTO_QUALITY),
         ...previewsOf(keep, photo),
       };

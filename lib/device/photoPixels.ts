@@ -1,6 +1,7 @@
 import { SaveFormat } from 'expo-image-manipulator';
+import { imageMeta } from 'image-meta';
 
-import { rectOf, type Size } from '@/lib/picture/geometry';
+import { longEdgeOf, rectOf, type Size } from '@/lib/picture/geometry';
 import { bytesOf, DAMAGED_PHOTO, uriOf, type PhotoSource } from '@/lib/picture/photoSource';
 import type { PhotoFile } from '@/lib/picture/scene';
 import type { Media, Original } from '@/lib/plan/composition';
@@ -10,8 +11,6 @@ import { withDisposal } from './skiaObjects';
 import { decodeSrgb } from './srgb';
 import { cropOf, loadUpright, takeBytes } from './systemImage';
 
-/** About 400 MB. A larger original is decoded smaller, so that the system doesn't stop the app. */
-const MAX_DECODED_PIXELS = 100e6;
 /** Pixels past a piece's edge that the painter's filter reads. Without them a seam would show. */
 const FILTER_REACH = 3;
 
@@ -43,10 +42,12 @@ function spanUnder(start: number, length: number, drawnLength: number, decodedLe
  * converts colours on the GPU, so it gets one slide's worth at a time, without loss.
  */
 async function openOriginal(original: Original, drawn: Size): Promise<PhotoSource> {
-  const { width, height } = original;
-  const scale = Math.min(drawn.width / width, Math.sqrt(MAX_DECODED_PIXELS / (width * height)));
-  const longEdge = scale < 1 ? Math.round(Math.max(width, height) * scale) : undefined;
-  const decoded = await loadUpright(await uriOf(original), longEdge).catch((cause: unknown) => {
+  const header = imageMeta(await bytesOf(original));
+  const { image: decoded } = await loadUpright(
+    await uriOf(original),
+    header,
+    longEdgeOf(drawn),
+  ).catch((cause: unknown) => {
     throw new Error(DAMAGED_PHOTO, { cause });
   });
   return {

@@ -2,7 +2,7 @@
 import { imageMeta } from 'image-meta';
 
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@/constants/limits';
-import type { PhotoFile } from '@/lib/device/codec';
+import type { EncodedPhoto } from '@/lib/device/codec';
 import type { Bytes } from '@/lib/device/fileStore';
 
 import { isCutOff } from './cutOff';
@@ -27,7 +27,7 @@ function headerOf(name: string, bytes: Bytes) {
 }
 
 /** Reads a picked file, refusing what is empty, too large, incomplete or not a photo. */
-export async function readPhotoFile({ name, open }: PickedPhoto): Promise<PhotoFile> {
+export async function readPhotoFile({ name, open }: PickedPhoto): Promise<EncodedPhoto> {
   const refusal = (reason: string) => new UnreadablePhotoError(name, reason);
   const unreachable = (cause: unknown): never => {
     throw new UnreadablePhotoError(name, 'couldn’t be read. It may have moved.', cause);
@@ -40,7 +40,7 @@ export async function readPhotoFile({ name, open }: PickedPhoto): Promise<PhotoF
   const bytes = await file.bytes().catch(unreachable);
   if (bytes.length === 0) throw refusal('is empty.');
 
-  const { type = '', width, height, animated = false } = headerOf(name, bytes);
+  const { type = '', width, height, animated } = headerOf(name, bytes);
   if (!FORMATS.includes(type)) throw refusal(NOT_A_PHOTO);
   const megapixels = Math.ceil((width * height) / 1e6);
   if (megapixels > MAX_PHOTO_MEGAPIXELS) {

@@ -33,15 +33,11 @@ function makePreviews(media: Media) {
   return made;
 }
 
-const readPreview = async (media: Media, kind: keyof Previews) =>
-  (await files.read('thumbnails', nameOf(media, kind))) ??
-  (await makePreviews(media))?.[kind] ??
+/** Null if the picture is missing. */
+export const readSample = async (media: Media) =>
+  (await files.read('thumbnails', nameOf(media, 'sample'))) ??
+  (await makePreviews(media))?.sample ??
   null;
-
-/** A small JPEG of the picture's middle 3:4, or null if the picture is missing. */
-export const readThumbnail = (media: Media) => readPreview(media, 'thumbnail');
-
-export const readSample = (media: Media) => readPreview(media, 'sample');
 
 /** Null if the picture is missing or there is no room for its thumbnail. */
 export async function thumbnailUri(media: Media) {

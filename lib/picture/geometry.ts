@@ -36,6 +36,14 @@ export const clamp = (value: number, min: number, max: number) =>
 
 export const rectOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, width, height });
 
+export const longEdgeOf = ({ width, height }: Size) => Math.max(width, height);
+
+/** In whole pixels, and never larger. */
+export const shrunkBy = ({ width, height }: Size, scale: number): Size => ({
+  width: Math.max(1, Math.round(width * Math.min(1, scale))),
+  height: Math.max(1, Math.round(height * Math.min(1, scale))),
+});
+
 /** The part that two rectangles share. It has no area if they don't meet. */
 export function overlapOf(a: Rect, b: Rect): Rect {
   const x = Math.max(a.x, b.x);

@@ -20,7 +20,7 @@ import { flatPicture, pixelsOf } from '@/testing/pictures';
 import { UnreadablePhotoError } from '../header';
 import { importPhoto, importWithOriginal, pickedFromBytes } from '../importPhoto';
 import { readOriginal } from '../originals';
-import { readThumbnail, thumbnailUri } from '../thumbnails';
+import { thumbnailUri } from '../thumbnails';
 import { paletteOf, toneOf } from '../tone';
 
 const picked = (buffer, name = 'photo.jpg') => pickedFromBytes(name, new Uint8Array(buffer));
@@ -109,12 +109,13 @@ test('a thumbnail is the middle 3:4, and is made again once the system clears it
   });
   const media = await imported(middle);
   for (let round = 0; round < 2; round++) {
-    const { width, height, at } = await pixelsOf(await readThumbnail(media));
+    expect(await thumbnailUri(media)).toContain(media.sha256);
+    const thumbnail = await files.read('thumbnails', `${media.sha256}.jpg`);
+    const { width, height, at } = await pixelsOf(thumbnail);
     expect([width, height]).toEqual([432, 576]);
     for (const x of [16, 415]) expect(at(x, 300)[2]).toBeCloseTo(0xcc, -1);
     await files.remove('thumbnails', await files.list('thumbnails'));
   }
-  expect(await thumbnailUri(media)).toContain(media.sha256);
 
   const missing = { ...media, sha256: '0'.repeat(64) };
   expect([await thumbnailUri(missing), await toneOf(missing)]).toEqual([null, null]);

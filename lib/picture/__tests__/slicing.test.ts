@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { files } from '@/lib/device/files';
 import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { unreleasedImages } from '@/testing/nativeImage';
-import { differenceOf, joined } from '@/testing/painting';
+import { aliasingOf, differenceOf, joined, zonePlate } from '@/testing/painting';
 import { manageColorLikeAPhone } from '@/testing/phoneColor';
 import { cameraJpeg, cornerError, quarteredPicture, transparentPng } from '@/testing/photoFiles';
 import { flatPicture, patternPicture, pixelsOf } from '@/testing/pictures';
@@ -60,6 +60,35 @@ test('a large original on its side is decoded once, at its drawn size, and comes
   expect(load.mock.calls).toEqual([[expect.any(String), { maxWidth: 2160, maxHeight: 2160 }]]);
   expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(5);
   expect((await sharp(slides[0]).metadata()).exif).toBeUndefined();
+});
+
+test('a PNG original at quarter size has at most 15 RMS of aliasing', async () => {
+  const slice = await sliceOf(zonePlate(1440, 1440).toColourspace('b-w'));
+  const rect = { x: 0, y: 0, width: 360, height: 360 };
+  const item = { ...sheetsOf(slice)[0].scene.items.at(-1), rect, clip: rect };
+  const file = await renderScene({ ...rect, background: '#000000', items: [item] }, 'png');
+  expect(aliasingOf(await pixelsOf(file), 1 / 4)).toBeLessThanOrEqual(15);
+  expect(unreleasedImages.size).toBe(0);
+});
+
+test('a large animation is sliced from its first frame', async () => {
+  const frames = [quarteredPicture(2400, 1200), flatPicture('black', 2400, 1200)];
+  const files = await Promise.all(frames.map((frame) => frame.png().toBuffer()));
+  const animation = sharp(files, { join: { animated: true } }).webp({ lossless: true, effort: 0 });
+  const slides = await slidesOf(await sliceOf(await animation.toBuffer()));
+  expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(3);
+});
+
+test('a slide that can’t be stored fails the save, and takes the others with it', async () => {
+  const slice = await sliceOf(quarteredPicture(1600, 400).flip());
+  const before = await files.list('media');
+  const { write } = files;
+  const writing = jest.spyOn(files, 'write');
+  writing.mockImplementationOnce(write).mockRejectedValueOnce(new Error('The disk is full'));
+  await expect(renderPart(slice)).rejects.toThrow('The disk is full');
+  writing.mockRestore();
+  expect(await files.list('media')).toEqual(before);
+  expect(unreleasedImages.size).toBe(0);
 });
 
 test('a Display P3 original keeps its colours', async () => {
