@@ -1,6 +1,13 @@
 import sharp from 'sharp';
 
-import { badFiles, cornerError, goodFiles, P3_HEIC, transparentPng } from '../testing/photoFiles';
+import {
+  badFiles,
+  cameraJpeg,
+  cornerError,
+  goodFiles,
+  P3_HEIC,
+  transparentPng,
+} from '../testing/photoFiles';
 import { asFile, flatPicture, pixelsOf } from '../testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '../testing/plans';
 import { addFirstProfile, downloadsFrom, pickWith, tiles } from './support/actions';
@@ -40,15 +47,17 @@ test('real files arrive upright, in sRGB and bare, and bad ones are named', asyn
     file('clear.png', await transparentPng()),
     await asFile('sweep.png', sweep(4032, 16)),
     file('IMG_1.HEIC', P3_HEIC),
+    file('long.jpg', await cameraJpeg(7, 9000, 200)),
     scrambled,
   ]);
   await expect(page.getByText('“scrambled.heic” is damaged')).toBeVisible();
   expect(hasLoaded('/heic')).toBe(true);
 
-  await expect.poll(async () => (await storedCovers(page)).length).toBe(good.length + 3);
-  const [clear, swept, heic, ...rest] = await storedCovers(page);
+  await expect.poll(async () => (await storedCovers(page)).length).toBe(good.length + 4);
+  const [clear, swept, heic, long, ...rest] = await storedCovers(page);
   expect((await pixelsOf(clear)).at(30, 40)).toEqual([255, 255, 255]);
   expect(await cornerError(heic)).toBeLessThan(6);
+  expect(await cornerError(long)).toBeLessThan(6);
   for (const [index, stored] of rest.entries()) {
     const { width, height, exif } = await sharp(stored).metadata();
     const found = { name: good[index].name, width, height, exif, error: await cornerError(stored) };
@@ -102,10 +111,13 @@ test('a missing photo is re-linked, and its post keeps its caption', async ({ pa
   await pickWith(page.getByRole('button', { name: 'Re-link photo', exact: true }), [
     await asFile('found.jpg', flatPicture('teal', 300, 400)),
   ]);
-  await expect(page.getByText('Re-link photo')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Re-link photo', exact: true })).toBeHidden();
   await expect
     .poll(async () => (await storedRecords(page))['post:lost'])
     .toMatchObject({ caption: 'Golden hour', parts: [{ slides: [{ width: 300, height: 400 }] }] });
+  await page.goBack();
+  await expect(tiles(page).locator('img')).toBeVisible();
+  await expect(page.getByText('Re-link photo')).toHaveCount(0);
 });
 
 test('all 20 slides of a carousel download', async ({ page }) => {

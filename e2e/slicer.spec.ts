@@ -43,7 +43,7 @@ test('check 4: narrow source warning', async ({ page }) => {
   await addFirstProfile(page);
   await openSlicerWith(page, await asFile('small.jpg', flatPicture('teal', 900, 600)), 4);
   await expect(page.getByTestId('narrow-warning')).toContainText(
-    '4 slides need 2,160 px, and this crop has 900 px',
+    '4 slides need 2160 px, and this crop has 900 px',
   );
   const enough = await asFile('enough.jpg', flatPicture('teal', 2160, 1440));
   await pickWith(page.getByTestId('choose-photo'), enough);

@@ -1,39 +1,41 @@
-import { proxy } from 'comlink';
+import { transfer } from 'comlink';
 import { useEffect, useRef } from 'react';
 
 import { showError } from '@/components/dialogs';
+import type { PreviewOrder } from '@/lib/device/browser/servePreview';
 import { painterWorker } from '@/lib/device/painter.web';
 
 import type { PreviewViewProps } from './PreviewView';
 
-/** The painter's worker draws each frame, and the page only puts it on screen. */
+/** The painter's worker draws straight onto the canvas, so a frame costs the page one message. */
 export function PreviewView({ onReady }: PreviewViewProps) {
-  const canvas = useRef<HTMLCanvasElement>(null);
+  const holder = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
-    function onFrame(frame: ImageBitmap, isComplete: boolean) {
-      const view = canvas.current;
-      if (!view) return frame.close();
-      // Writing an attribute, even unchanged, makes the page work out its styles again.
-      if (view.width !== frame.width) view.width = frame.width;
-      if (view.height !== frame.height) view.height = frame.height;
-      if (view.ariaBusy !== String(!isComplete)) view.ariaBusy = String(!isComplete);
-      view.getContext('bitmaprenderer')?.transferFromImageBitmap(frame);
-    }
-    let isMounted = true;
-    const opening = painterWorker().then(({ remote }) => remote.openPreview(proxy(onFrame)));
-    opening.then((preview) => {
-      if (!isMounted) return;
-      // React would take the worker's proxy for a function, and call it.
-      onReady({ show: (shot) => void preview.show(shot), retry: () => void preview.retry() });
-    }, showError);
+    // A canvas can be handed over only once, so each run of this effect has its own.
+    const canvas = Object.assign(document.createElement('canvas'), { ariaBusy: 'true' });
+    canvas.dataset.testid = 'picture-canvas';
+    Object.assign(canvas.style, FILL, { display: 'block' });
+    holder.current?.append(canvas);
+
+    const screen = canvas.transferControlToOffscreen();
+    const { port1: here, port2: there } = new MessageChannel();
+    const send = (order: PreviewOrder) => here.postMessage(order);
+    here.onmessage = ({ data: isComplete }) => (canvas.ariaBusy = String(!isComplete));
+    painterWorker()
+      .then(({ remote }) =>
+        remote.servePreview(transfer(screen, [screen]), transfer(there, [there])),
+      )
+      .catch(showError);
+    onReady({ show: send, retry: () => send('retry') });
     return () => {
-      isMounted = false;
-      void Promise.allSettled([opening.then((preview) => preview.close())]);
+      send('close');
+      here.onmessage = null;
+      canvas.remove();
     };
   }, [onReady]);
 
-  return <canvas ref={canvas} aria-busy data-testid="picture-canvas" style={FILL} />;
+  return <div ref={holder} style={FILL} />;
 }
 
 const FILL = { width: '100%', height: '100%' };

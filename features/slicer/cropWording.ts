@@ -2,8 +2,6 @@ import { softBoxes } from '@/features/editor/sharpness';
 import { atOriginalSize, cropFacts, isCutFromCopy } from '@/lib/picture/slicing';
 import type { SliceComposition } from '@/lib/plan/composition';
 
-const pixels = (count: number) => `${count.toLocaleString('en')} px`;
-
 /** How much of the photo is lost, and whether the slides will be sharp. */
 export function cropSummary(slice: SliceComposition) {
   const { croppedShare, enlargement, isNarrow } = cropFacts(slice);
@@ -21,5 +19,5 @@ export function narrowWarning(slice: SliceComposition) {
     : slice.photo.cropScale > 1
       ? 'Zoom out.'
       : 'Try fewer slides or a larger photo.';
-  return `Too narrow: ${slice.sliceCount} slides need ${pixels(widthNeeded)}, and this crop has ${pixels(width)}. ${remedy}`;
+  return `Too narrow: ${slice.sliceCount} slides need ${widthNeeded} px, and this crop has ${width} px. ${remedy}`;
 }

@@ -1,19 +1,17 @@
 // The browser's own encoders are several times faster than those in Skia's WebAssembly.
 import type { SkImage } from '@shopify/react-native-skia';
+import { transfer } from 'comlink';
 
 import { SLIDE_JPEG_QUALITY } from '@/constants/export';
 import { rgbaOf } from '@/lib/picture/rgba';
 import type { Media } from '@/lib/plan/composition';
 
-import { opaqueCanvas } from './browser/opaqueCanvas';
+import { inPhotoWorker } from './browser/photoWorkers';
 
+/** It has read the image by the time it returns, so the image may be disposed of at once. */
 export async function encodeImage(image: SkImage, format: Media['format']) {
-  const pixels = new ImageData(new Uint8ClampedArray(rgbaOf(image).buffer), image.width());
-  const context = opaqueCanvas(pixels);
-  context.putImageData(pixels, 0, 0);
-  const blob = await context.canvas.convertToBlob({
-    type: format === 'png' ? 'image/png' : 'image/jpeg',
-    quality: SLIDE_JPEG_QUALITY / 100,
-  });
-  return new Uint8Array(await blob.arrayBuffer());
+  const [rgba, width] = [rgbaOf(image), image.width()];
+  return inPhotoWorker((worker) =>
+    worker.encode(transfer(rgba, [rgba.buffer]), width, format, SLIDE_JPEG_QUALITY),
+  );
 }

@@ -20,16 +20,24 @@ interface Taps {
 const sinc = (x: number) => (x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x));
 const kernel = (x: number) => (Math.abs(x) < LOBES ? sinc(x) * sinc(x / LOBES) : 0);
 
-/** Taps for `count` pixels from `offset`, when `sourceLength` pixels are drawn `drawnLength` long. */
-export function tapsFor(sourceLength: number, drawnLength: number, offset: number, count: number) {
+/** `count` pixels from `offset`, when `sourceLength` pixels are drawn `drawnLength` long. */
+type Run = [sourceLength: number, drawnLength: number, offset: number, count: number];
+
+/** Which source pixels a run reads. */
+export function spanFor(...[sourceLength, drawnLength, offset, count]: Run) {
   const step = sourceLength / drawnLength;
   const stretch = Math.max(1, step);
   const perPixel = step === 1 ? 1 : Math.min(sourceLength, Math.ceil(2 * LOBES * stretch));
   const centreOf = (index: number) => (offset + index + 0.5) * step - 0.5;
   const startOf = (index: number) =>
     clamp(Math.floor(centreOf(index) - perPixel / 2) + 1, 0, sourceLength - perPixel);
-
   const from = startOf(0);
+  return { from, span: startOf(count - 1) + perPixel - from, perPixel, stretch, centreOf, startOf };
+}
+
+export function tapsFor(...run: Run): Taps {
+  const { from, span, perPixel, stretch, centreOf, startOf } = spanFor(...run);
+  const [, , , count] = run;
   const starts = new Int32Array(count);
   const weights = new Float64Array(count * perPixel);
   for (let index = 0; index < count; index++) {
@@ -42,7 +50,7 @@ export function tapsFor(sourceLength: number, drawnLength: number, offset: numbe
     for (let tap = 0; tap < perPixel; tap++) own[tap] = Math.round((own[tap]! / sum) * ONE);
     starts[index] = start - from;
   }
-  return { from, span: startOf(count - 1) + perPixel - from, perPixel, starts, weights };
+  return { from, span, perPixel, starts, weights };
 }
 
 const toByte = (sum: number) => (sum < 0 ? 0 : sum >= 255 * ONE ? 255 : sum >> BITS);

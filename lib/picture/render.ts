@@ -43,21 +43,17 @@ export async function renderPart(
   const sheets = sheetsOf(composition);
   const total = sheets.flatMap(({ windows }) => windows).length;
   const slides: Media[] = [];
+  async function store(bytes: Bytes, { width, height }: Size) {
+    slides.push(await saveMedia(bytes, { format: 'png', width, height }));
+  }
   try {
     for (const sheet of sheets) {
       const before = slides.length;
       const report = (fraction: number) =>
         onProgress?.((before + fraction * sheet.windows.length) / total);
-      await paint(
-        sheet,
-        'png',
-        { signal, onProgress: report },
-        async (bytes, { width, height }) => {
-          slides.push(await saveMedia(bytes, { format: 'png', width, height }));
-          onProgress?.(slides.length / total);
-        },
-      );
+      await paint(sheet, 'png', { signal, onProgress: report }, store);
     }
+    onProgress?.(1);
   } catch (error) {
     await releaseMedia(slides);
     throw error;

@@ -29,7 +29,8 @@ function surfaceFor({ width, height }: Size) {
   const { canvas, context } = gpu;
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   const { SRGB } = CanvasKit.ColorSpace;
-  return { canvas, surface: CanvasKit.MakeOnScreenGLSurface(context, width, height, SRGB) };
+  // Stating the samples and stencil bits saves waiting for the GPU to answer, every frame.
+  return { canvas, surface: CanvasKit.MakeOnScreenGLSurface(context, width, height, SRGB, 0, 8) };
 }
 
 /** One frame of a preview. Skia's own web view can't do this: it shows sRGB numbers as Display P3. */

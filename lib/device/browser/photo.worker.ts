@@ -1,6 +1,7 @@
-import { expose } from 'comlink';
+import { expose, transfer } from 'comlink';
 
-import { rectOf, type Size } from '@/lib/picture/geometry';
+import { type Rect, rectOf, type Size } from '@/lib/picture/geometry';
+import type { Media } from '@/lib/plan/composition';
 
 import {
   type ImportedPhoto,
@@ -14,30 +15,28 @@ import {
 import type { Bytes } from '../fileStore';
 import { decodeBitmap } from './decodeBitmap';
 import { opaqueCanvas } from './opaqueCanvas';
-import { halveTowards, resampleRegion } from './resampleBitmap';
+import { type Cutting, halveTowards, resampleRegion, uncut } from './resampleBitmap';
 import { WorkerLoadError } from './workerCalls';
 
-// A whole photo's pixels are never copied at once.
-const BAND_ROWS = 256;
+function canvasOf(pixels: ImageData) {
+  const context = opaqueCanvas(pixels);
+  context.putImageData(pixels, 0, 0);
+  return context.canvas;
+}
 
 /** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
 async function shrink(whole: ImageBitmap, drawn: Size, region = rectOf(drawn)) {
   const bitmap = await halveTowards(whole, drawn);
   try {
-    const context = opaqueCanvas(region);
-    for (let top = 0; top < region.height; top += BAND_ROWS) {
-      const height = Math.min(BAND_ROWS, region.height - top);
-      const { buffer } = resampleRegion(bitmap, drawn, { ...region, y: region.y + top, height });
-      context.putImageData(new ImageData(new Uint8ClampedArray(buffer), region.width), 0, top);
-    }
-    return context.canvas;
+    return canvasOf(resampleRegion(uncut(bitmap), drawn, region));
   } finally {
     bitmap.close();
   }
 }
 
-async function jpegOf(canvas: OffscreenCanvas, quality: number) {
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
+async function fileOf(canvas: OffscreenCanvas, format: Media['format'], quality: number) {
+  const type = format === 'png' ? 'image/png' : 'image/jpeg';
+  const blob = await canvas.convertToBlob({ type, quality: quality / 100 });
   return new Uint8Array(await blob.arrayBuffer());
 }
 
@@ -49,14 +48,14 @@ async function preview(bitmap: ImageBitmap): Promise<Previews> {
   small.imageSmoothingQuality = 'high';
   small.drawImage(canvas, 0, 0, width, height);
   const sample = new Uint8Array(small.getImageData(0, 0, width, height).data);
-  return { thumbnail: await jpegOf(canvas, THUMBNAIL_QUALITY), sample };
+  return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
 }
 
 async function convert(bitmap: ImageBitmap): Promise<ImportedPhoto> {
   const source = { width: bitmap.width, height: bitmap.height };
   const size = importSizeOf(source);
   const canvas = await shrink(bitmap, size);
-  const jpeg = await jpegOf(canvas, PHOTO_QUALITY);
+  const jpeg = await fileOf(canvas, 'jpg', PHOTO_QUALITY);
   return { ...size, source, jpeg, ...(await preview(canvas.transferToImageBitmap())) };
 }
 
@@ -68,6 +67,16 @@ function asUndecodable(error: unknown) {
 const api = {
   convert: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(convert, asUndecodable),
   preview: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(preview),
+  resample(cutting: Cutting, drawn: Size, region: Rect) {
+    const { buffer } = resampleRegion(cutting, drawn, region).data;
+    cutting.bitmap.close();
+    return transfer(new Uint8Array(buffer), [buffer]);
+  },
+  async encode(rgba: Bytes, width: number, format: Media['format'], quality: number) {
+    const pixels = new ImageData(new Uint8ClampedArray(rgba.buffer), width);
+    const bytes = await fileOf(canvasOf(pixels), format, quality);
+    return transfer(bytes, [bytes.buffer]);
+  },
 };
 
 export type PhotoWorker = typeof api;
