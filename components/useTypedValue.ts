@@ -22,7 +22,12 @@ export function useTypedValue<Value>({ label, value, read, onChange }: Options<V
   const id = useId();
   const problems = useContext(FieldProblems);
   const [visits, setVisits] = useState(0);
-  const [typed, setTyped] = useState<{ text: string; value: Value; visit: number }>();
+  const [typed, setTyped] = useState<{
+    text: string;
+    value: Value;
+    before: Value;
+    visit: number;
+  }>();
   // A slider, a swatch or undo has changed the value since.
   if (typed && typed.value !== value) setTyped(undefined);
 
@@ -43,9 +48,12 @@ export function useTypedValue<Value>({ label, value, read, onChange }: Options<V
       'aria-label': label,
       value: typed?.text ?? String(value),
       onChangeText(text: string) {
-        const next = read(text);
-        setTyped({ text, value: 'value' in next ? next.value : value, visit: visits });
-        if ('value' in next) onChange(next.value, `${id}${visits}`);
+        const before = typed?.visit === visits ? typed.before : value;
+        const outcome = read(text);
+        // A refused "41" must not leave the 4 that counted on the way.
+        const next = 'value' in outcome ? outcome.value : before;
+        setTyped({ text, value: next, before, visit: visits });
+        if ('value' in outcome || next !== value) onChange(next, `${id}${visits}`);
       },
       onBlur() {
         setVisits(visits + 1);
