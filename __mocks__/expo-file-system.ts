@@ -83,3 +83,8 @@ function folder(name) {
 }
 
 export const Paths = { document: folder('document'), cache: folder('cache') };
+
+jest.mock('expo-file-system/legacy', () => ({
+  readDirectoryAsync: async (uri) =>
+    require('node:fs').readdirSync(require('node:url').fileURLToPath(uri)),
+}));

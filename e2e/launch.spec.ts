@@ -1,18 +1,49 @@
-import { addFirstProfile } from './support/actions';
+import { openWithPosts } from './support/storage';
 import { expect, test } from './support/test';
 
-test('the newest tab takes the plan over, and the older one can take it back', async ({
+test('two tabs take turns with the plan, and neither overwrites the other', async ({
   page,
   context,
 }) => {
-  await addFirstProfile(page);
+  await openWithPosts(page, { planned: 2 });
+  await page.getByTestId('tile-p0').tap();
+  await page.getByTestId('caption-input').fill('From the first tab');
+
   const second = await context.newPage();
-  await second.goto('/');
-  await expect(second.getByTestId('add-photos')).toBeVisible();
+  await second.goto('/post?id=p0');
+  await expect(page.getByText('Open in another tab')).toBeVisible();
+  await expect(second.getByTestId('caption-input')).toHaveValue('From the first tab');
+  await second.getByTestId('caption-input').fill('From the second tab');
 
   await page.getByRole('button', { name: 'Use it here' }).tap();
-  await expect(page.getByTestId('add-photos')).toBeVisible();
   await expect(second.getByText('Open in another tab')).toBeVisible();
+  await page.getByTestId('tile-p0').tap();
+  await expect(page.getByTestId('caption-input')).toHaveValue('From the second tab');
+});
+
+test('a new tab waits for the last write of a tab that is busy', async ({ page, context }) => {
+  await openWithPosts(page, { planned: 1 });
+  await page.getByTestId('tile-p0').tap();
+  await page.getByTestId('caption-input').focus();
+
+  // This tab is deaf until the other has asked for the plan, and types before it hears of that.
+  let release;
+  await page.route('**/busy', (route) => (release = () => route.fulfill()));
+  const typing = page.evaluate(() => {
+    const request = new XMLHttpRequest();
+    request.open('GET', '/busy', false);
+    request.send();
+    document.execCommand('insertText', false, 'Last words');
+  });
+  const second = await context.newPage();
+  // However slow the machine, it must not give the first tab up for asleep.
+  await second.addInitScript(() => (AbortSignal.timeout = () => new AbortController().signal));
+  await second.goto('/post?id=p0');
+  const waiting = () => second.evaluate(async () => (await navigator.locks.query()).pending.length);
+  await expect.poll(waiting, { intervals: [50] }).toBe(1);
+  await release();
+  await typing;
+  await expect(second.getByTestId('caption-input')).toHaveValue('Last words');
 });
 
 test('a link opened before there is a profile leads to the welcome screen', async ({ page }) => {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { deleteUnused, listStoredFiles } from '@/lib/storage/cleanUp';
 import { loadPlan } from '@/lib/storage/planStore';
 import { useStorageHealth } from '@/lib/storage/recordStore';
+import { startUpkeep } from '@/lib/storage/upkeep';
 
 import { startServices } from './services';
 
@@ -17,8 +17,7 @@ export function useLaunch() {
   useEffect(() => {
     if (state !== 'loading') return;
     loadPlan()
-      .then(listStoredFiles)
-      .then(deleteUnused)
+      .then(() => void startUpkeep())
       .then(
         () => setLaunch({ state: 'ready' }),
         (error: unknown) => setLaunch({ state: 'failed', error }),

@@ -6,6 +6,7 @@ import { describeError } from '@/components/dialogs';
 import { cloud } from '@/lib/device/cloud';
 import { isOnline } from '@/lib/device/network';
 import { localRecord } from '@/lib/storage/localRecord';
+import { afterUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine, type Outcome } from '@/lib/sync/engine';
 import { thisPhone } from '@/lib/sync/thisPhone';
 
@@ -36,6 +37,7 @@ async function runRound(current: Session): Promise<SyncStatus> {
     const folder = await cloud?.open();
     if (!folder) return { state: 'signedOut' };
     if (!isOnline()) return { state: 'offline' };
+    await afterUpkeep();
     current.engine ??= createSyncEngine(thisPhone);
     return await current.engine.sync(folder);
   } catch (error) {

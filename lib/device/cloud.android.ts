@@ -2,6 +2,7 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
 import { createDriveFolder } from '@/lib/sync/driveFolder';
+import { DISCONNECTED } from '@/lib/sync/driveRequests';
 
 import { withSystemScreen } from './appActivity';
 import type { Cloud, CloudFolder } from './cloudTypes';
@@ -16,14 +17,21 @@ function connectedEmail() {
   return account?.scopes.includes(SCOPE) ? account.user.email : undefined;
 }
 
+/** Once access is revoked, each request for a token opens Google's consent screen. One no is enough. */
+async function signOutIfDeclined(error: unknown): Promise<never> {
+  if (!String(error).includes('user-rejected')) throw error;
+  await GoogleSignin.signOut();
+  throw new Error(DISCONNECTED);
+}
+
 const driveOf = (email: string) =>
   createDriveFolder({
     baseUrl: 'https://www.googleapis.com',
     async fetchToken(expired) {
       if (expired) await GoogleSignin.clearCachedAccessToken(expired);
       // A sync that is under way must not carry on in someone else's Drive.
-      if (connectedEmail() !== email) throw new Error('Google Drive was disconnected.');
-      return (await GoogleSignin.getTokens()).accessToken;
+      if (connectedEmail() !== email) throw new Error(DISCONNECTED);
+      return (await GoogleSignin.getTokens().catch(signOutIfDeclined)).accessToken;
     },
   });
 

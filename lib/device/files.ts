@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { newId } from './crypto';
 import type { FileStore, Folder } from './fileStore';
@@ -29,7 +30,8 @@ export const files: FileStore = {
   uri: async (folder, name) => existing(folder, name)?.uri ?? null,
   async list(folder) {
     const directory = directoryOf(folder);
-    return directory.exists ? directory.list().map((file) => file.name) : [];
+    // Directory.list() would block the screen while it makes a native object for every file.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
   async remove(folder, names) {
     for (const name of names) existing(folder, name)?.delete();

@@ -1,12 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { batchesOf } from '@/lib/batchesOf';
+
 import type { KeyValueStore, Write } from './keyValueStore';
 
+/** multiGet compares every key with every other, which takes seconds for a large plan. */
+const KEYS_A_READ = 200;
+
 // Android writes a batch in one transaction. iOS doesn't, so there a batch is first stored whole
-// under this key, and finished at the next launch if it was cut short.
+// under this key, which stands for its keys until they have all been written.
 const JOURNAL = 'journal';
-let isJournalOpen = false;
+let journal: Write[] = [];
+
+// iOS gives a longer text a file of its own, and deletes that before it stores a shorter one.
+const LONGEST_INLINE = 1024;
+const filedKeys = new Set<string>();
+const isFiled = (text: string | null) => text !== null && text.length > LONGEST_INLINE;
+
+const needsJournal = (writes: Write[]) =>
+  journal.length > 0 ||
+  writes.length > 1 ||
+  writes.some(([key, text]) => filedKeys.has(key) && !isFiled(text));
 
 async function apply(writes: Write[]) {
   const texts = writes.filter((write): write is [string, string] => write[1] !== null);
@@ -15,24 +30,37 @@ async function apply(writes: Write[]) {
   if (removals.length > 0) await AsyncStorage.multiRemove(removals);
 }
 
+async function applyThroughJournal(writes: Write[]) {
+  journal = [...new Map([...journal, ...writes])];
+  await AsyncStorage.setItem(JOURNAL, JSON.stringify(journal));
+  await apply(journal);
+  await AsyncStorage.removeItem(JOURNAL);
+  journal = [];
+}
+
 export const keyValues: KeyValueStore = {
+  // Opening writes nothing, so that a plan opens on a full phone too.
   async open() {
-    const journal = await AsyncStorage.getItem(JOURNAL);
-    if (journal !== null) {
-      await apply(JSON.parse(journal) as Write[]);
-      await AsyncStorage.removeItem(JOURNAL);
+    const stored = new Map<string, string>();
+    filedKeys.clear();
+    for (const keys of batchesOf(await AsyncStorage.getAllKeys(), KEYS_A_READ)) {
+      for (const [key, text] of await AsyncStorage.multiGet(keys)) {
+        stored.set(key, text ?? '');
+        if (isFiled(text)) filedKeys.add(key);
+      }
     }
-    isJournalOpen = false;
-    const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    return new Map(pairs.map(([key, text]) => [key, text ?? '']));
+    journal = JSON.parse(stored.get(JOURNAL) || '[]') as Write[];
+    stored.delete(JOURNAL);
+    for (const [key, text] of journal) {
+      if (text === null) stored.delete(key);
+      else stored.set(key, text);
+    }
+    return stored;
   },
   async write(writes) {
-    // A journal left by a failed batch must be replaced, or it would undo this write at launch.
-    if (Platform.OS !== 'ios' || (writes.length === 1 && !isJournalOpen)) return apply(writes);
-    isJournalOpen = true;
-    await AsyncStorage.setItem(JOURNAL, JSON.stringify(writes));
-    await apply(writes);
-    await AsyncStorage.removeItem(JOURNAL);
-    isJournalOpen = false;
+    if (Platform.OS !== 'ios') return apply(writes);
+    for (const [key, text] of [...journal, ...writes]) if (isFiled(text)) filedKeys.add(key);
+    await (needsJournal(writes) ? applyThroughJournal(writes) : apply(writes));
+    for (const [key, text] of writes) if (!isFiled(text)) filedKeys.delete(key);
   },
 };

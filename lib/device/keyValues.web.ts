@@ -1,22 +1,44 @@
 // IndexedDB rather than AsyncStorage's localStorage, which holds only 5 MB and has no transactions.
-import { createStore, entries, promisifyRequest } from 'idb-keyval';
+import { createStore, entries, get, promisifyRequest } from 'idb-keyval';
 
 import type { KeyValueStore } from './keyValueStore';
 
 const store = createStore('feed-planner-records', 'records');
 let isTakenOver = false;
 
+/** A tab that the browser has put to sleep can't answer, and writes nothing either. */
+const HANDOVER_MS = 3000;
+
+/** Resolves once the lock is held, which it is until `until` settles or another tab takes it. */
+const hold = (name: string, options: LockOptions, until: Promise<unknown>) =>
+  new Promise<{ ended: Promise<unknown> }>((onHeld, onRefused) => {
+    const ended = navigator.locks
+      .request(name, options, () => {
+        onHeld({ ended });
+        return until;
+      })
+      .catch(onRefused);
+  });
+
+/** The newest tab takes the plan, and reads it once the tab before has stopped writing. */
+async function takeOver(onTakenOver: () => void) {
+  const { ended } = await hold('feed-planner', { steal: true }, new Promise(() => undefined));
+  const stopped = ended.then(() => {
+    isTakenOver = true;
+    onTakenOver();
+    // A read waits for the writes before it.
+    return get('', store);
+  });
+  const write = (options: LockOptions) => hold('feed-planner-writer', options, stopped);
+  await write({ signal: AbortSignal.timeout(HANDOVER_MS) }).catch(() => write({ steal: true }));
+}
+
+let taking: Promise<void> | undefined;
+
 export const keyValues: KeyValueStore = {
   async open(onTakenOver) {
-    // The newest tab takes the lock, and holds it until it closes or loses it in turn.
-    await new Promise<void>((onLocked) => {
-      navigator.locks
-        .request('feed-planner', { steal: true }, () => new Promise(() => onLocked()))
-        .catch(() => {
-          isTakenOver = true;
-          onTakenOver();
-        });
-    });
+    // Once, or a second try at loading would take the plan from this very tab.
+    await (taking ??= takeOver(onTakenOver));
     return new Map(await entries<string, string>(store));
   },
   write: (writes) =>

@@ -6,6 +6,7 @@ import { MAX_DISPLAY_NAME_LENGTH, MAX_PROFILES } from '@/constants/limits';
 import { type Change, type Plan, put, remove } from './plan';
 import { deletePosts } from './postEdits';
 import { gridOf, profilesOf } from './queries';
+import type { Profile } from './records';
 
 const PROFILE_LINK = /^(?:https?:\/\/)?(?:www\.)?instagram\.com\/([\w.]+)\/?(?:\?.*)?$/i;
 
@@ -42,12 +43,22 @@ export const profileFormSchema = (plan: Plan, ownId?: string) =>
   });
 export type ProfileFields = z.output<ReturnType<typeof profileFormSchema>>;
 
+const nextSortIndex = (plan: Plan) => (profilesOf(plan).at(-1)?.sortIndex ?? -1) + 1;
+
+/** Stands for a profile that still has posts, and whose handle is lost. */
+export const recoveredProfile = (plan: Plan, id: string, time: number): Profile => ({
+  id,
+  handle: `recovered.${id.slice(0, 8).replace(/\W/g, '_')}`,
+  sortIndex: nextSortIndex(plan),
+  createdAt: time,
+  updatedAt: time,
+});
+
 export function addProfile(plan: Plan, id: string, fields: ProfileFields, now: number): Change[] {
   if (plan.profile.size >= MAX_PROFILES) {
     throw new Error(`You can plan up to ${MAX_PROFILES} profiles. Delete one to add another.`);
   }
-  const sortIndex = (profilesOf(plan).at(-1)?.sortIndex ?? -1) + 1;
-  return [put('profile', { id, ...fields, sortIndex, createdAt: now })];
+  return [put('profile', { id, ...fields, sortIndex: nextSortIndex(plan), createdAt: now })];
 }
 
 export function renameProfile(plan: Plan, id: string, fields: ProfileFields): Change[] {

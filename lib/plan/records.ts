@@ -63,16 +63,26 @@ export const isTombstone = (value: object): value is Tombstone => 'deletedAt' in
 export const stampOf = ({ value }: Entry) =>
   isTombstone(value) ? value.deletedAt : value.updatedAt;
 
-const isKind = (name: string): name is Kind => Object.hasOwn(recordSchemas, name);
+export function splitKey(key: string) {
+  const colon = key.indexOf(':');
+  return { kind: key.slice(0, colon) as Kind, id: key.slice(colon + 1) };
+}
 
-export const isPlanKey = (key: string) => isKind(key.slice(0, key.indexOf(':')));
+export const isPlanKey = (key: string) => Object.hasOwn(recordSchemas, splitKey(key).kind);
 
 /** Throws if the key names no record, or the value is not that record. */
 export function parseEntry(key: string, json: unknown): Entry {
-  const kind = key.slice(0, key.indexOf(':'));
-  const id = key.slice(kind.length + 1);
-  if (!isKind(kind)) throw new Error(`"${key}" is not a record of a plan.`);
+  if (!isPlanKey(key)) throw new Error(`"${key}" is not a record of a plan.`);
+  const { kind, id } = splitKey(key);
   const value = (isTombstone(Object(json)) ? tombstoneSchema : recordSchemas[kind]).parse(json);
   if (!isTombstone(value) && value.id !== id) throw new Error(`"${key}" holds another record.`);
   return { kind, id, value } as Entry;
+}
+
+/** As `parseEntry`, but of a post it checks only what a plan needs in order to hold it. */
+export function skimEntry(key: string, json: unknown): Entry {
+  const { kind, id } = splitKey(key);
+  const post = Object(json) as Post;
+  const isPost = kind === 'post' && post.id === id && Number.isInteger(post.updatedAt);
+  return isPost ? { kind, id, value: post } : parseEntry(key, json);
 }

@@ -18,18 +18,19 @@ function hashesInUse() {
 export const listStoredFiles = () =>
   Promise.all(FOLDERS.map(async (folder) => ({ folder, names: await files.list(folder) })));
 
-/** Deletes those of the listed files that no post, draft or undo step refers to. */
-export async function deleteUnused(listing: Awaited<ReturnType<typeof listStoredFiles>>) {
+const hashIn = (name: string) => name.slice(0, HASH_LENGTH);
+
+/** Deletes those of the listed files that no post, draft or undo step refers to, if they `mayGo`. */
+export async function deleteUnused(
+  listing: Awaited<ReturnType<typeof listStoredFiles>>,
+  mayGo: (hash: string) => boolean = () => true,
+) {
   // The stored plan may still need what the one in memory has let go.
   if (!(await flushRecords()) || useStorageHealth.getState().isTakenOver) return;
   const inUse = hashesInUse();
+  const isUnused = (name: string) => !inUse.has(hashIn(name)) && mayGo(hashIn(name));
   await Promise.all(
-    listing.map(({ folder, names }) =>
-      files.remove(
-        folder,
-        names.filter((name) => !inUse.has(name.slice(0, HASH_LENGTH))),
-      ),
-    ),
+    listing.map(({ folder, names }) => files.remove(folder, names.filter(isUnused))),
   );
 }
 
@@ -39,11 +40,5 @@ export async function deleteUnused(listing: Awaited<ReturnType<typeof listStored
  */
 export async function releaseMedia(values: unknown) {
   const released = new Set(JSON.stringify(values).match(HASH));
-  const listing = await listStoredFiles();
-  await deleteUnused(
-    listing.map(({ folder, names }) => ({
-      folder,
-      names: names.filter((name) => released.has(name.slice(0, HASH_LENGTH))),
-    })),
-  );
+  if (released.size > 0) await deleteUnused(await listStoredFiles(), (hash) => released.has(hash));
 }

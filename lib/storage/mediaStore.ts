@@ -11,8 +11,12 @@ export const fileNameOf = ({ sha256, format }: Pick<Media, 'sha256' | 'format'>)
 /** How often each hash has been stored since launch, so that a placeholder notices its file. */
 export const useMediaArrivals = create<Record<string, number>>(() => ({}));
 
+let storesBegun = 0;
+export const countStoresBegun = () => storesBegun;
+
 /** Stores an encoded picture under its hash. Do this before committing the post that shows it. */
 export async function saveMedia(bytes: Bytes, picture: Omit<Media, 'sha256'>): Promise<Media> {
+  storesBegun++;
   const { format, width, height } = picture;
   const media = { sha256: await sha256Of(bytes), format, width, height };
   if (!(await mediaUri(media))) await files.write('media', fileNameOf(media), bytes);

@@ -3,10 +3,20 @@ import { create } from 'zustand';
 
 import { UNDO_STEPS } from '@/constants/limits';
 import { type Change, emptyPlan, inverseOf, type Plan, stamp, withEntries } from '@/lib/plan/plan';
-import { type Entry, isPlanKey, keyOf, parseEntry } from '@/lib/plan/records';
+import { recoveredProfile } from '@/lib/plan/profileEdits';
+import { postCountOf } from '@/lib/plan/queries';
+import {
+  type Entry,
+  isPlanKey,
+  isTombstone,
+  keyOf,
+  parseEntry,
+  skimEntry,
+  splitKey,
+} from '@/lib/plan/records';
 
 import { readLocalRecords } from './localRecord';
-import { loadRecords, readRecord, recordTexts, saveRecords } from './recordStore';
+import { loadRecords, readRecord, recordTexts, saveRecords, useStorageHealth } from './recordStore';
 
 interface Step {
   /** What the person did, as in "Undo <label>". */
@@ -29,13 +39,43 @@ export const currentPlan = () => usePlanStore.getState().plan;
 export const usePlan = <Selected>(select: (plan: Plan) => Selected) =>
   usePlanStore((state) => select(state.plan));
 
+/** Resolves once no tile is being dragged. */
+export const afterDrag = () =>
+  new Promise<void>((resolve) => {
+    if (!usePlanStore.getState().isDragging) return resolve();
+    const stop = usePlanStore.subscribe(({ isDragging }) => {
+      if (isDragging) return;
+      stop();
+      resolve();
+    });
+  });
+
+/** Checking every post would take longer than the rest of a load, so `checkPosts` does it later. */
 export async function loadPlan() {
   await loadRecords();
   readLocalRecords();
   const entries = [...recordTexts().keys()]
     .filter(isPlanKey)
-    .flatMap((key) => readRecord(key, (json) => parseEntry(key, json)) ?? []);
+    .flatMap((key) => readRecord(key, (json) => skimEntry(key, json)) ?? []);
   usePlanStore.setState({ plan: withEntries(emptyPlan, entries), past: [], future: [] });
+
+  // The posts of a damaged profile need a home. Any copy in the cloud beats its stamp.
+  for (const { kind, id } of useStorageHealth.getState().setAside.map(splitKey)) {
+    if (kind !== 'profile' || postCountOf(currentPlan(), id) === 0) continue;
+    void mergeEntries([{ kind, id, value: recoveredProfile(currentPlan(), id, 0) }]);
+  }
+}
+
+/** Sets aside those of the posts that are damaged. */
+export function checkPosts(ids: string[]) {
+  const plan = currentPlan();
+  const damaged = ids.filter((id) => {
+    const key = keyOf({ kind: 'post', id });
+    return !readRecord(key, (json) => parseEntry(key, json));
+  });
+  if (damaged.length === 0) return;
+  const post = plan.post.with(new Map(damaged.map((id) => [id, null])));
+  usePlanStore.setState({ plan: { ...plan, post } });
 }
 
 function store(entries: Entry[], history: { past?: Step[]; future?: Step[] }) {
@@ -68,14 +108,20 @@ export function commit(label: string, edit: (plan: Plan) => Change[], run?: stri
   });
 }
 
+/** Profiles count as one record, since undoing a rename could repeat another's handle. */
+const subjectOf = (record: Change | Entry) => (record.kind === 'profile' ? '' : keyOf(record));
+
 /** Stores entries as they are. Steps that would overwrite them can no longer be taken. */
 export function mergeEntries(entries: Entry[]) {
-  const keys = new Set(entries.map(keyOf));
-  const after = (steps: Step[]) =>
-    steps.slice(
-      steps.findLastIndex(({ changes }) => changes.some((change) => keys.has(keyOf(change)))) + 1,
-    );
-  const { past, future } = usePlanStore.getState();
+  const { plan, past, future } = usePlanStore.getState();
+  const subjects = new Set(entries.map(subjectOf));
+  // Any step might put a post back into a profile that is gone.
+  const losesProfile = entries.some(
+    ({ kind, id, value }) => kind === 'profile' && isTombstone(value) && plan.profile.has(id),
+  );
+  const isBlocked = ({ changes }: Step) =>
+    losesProfile || changes.some((change) => subjects.has(subjectOf(change)));
+  const after = (steps: Step[]) => steps.slice(steps.findLastIndex(isBlocked) + 1);
   return store(entries, { past: after(past), future: after(future) });
 }
 

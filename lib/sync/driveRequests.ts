@@ -11,6 +11,7 @@ export interface DriveOptions {
 const TRIES = 6;
 const TIMEOUT_MS = 120_000;
 
+export const DISCONNECTED = 'Google Drive was disconnected.';
 const RECONNECT = 'Google Drive refused the app. Disconnect it, then connect it again.';
 const errorSchema = z.object({
   error: z.object({ errors: z.array(z.object({ reason: z.string() })) }),
@@ -56,7 +57,7 @@ export function createDriveRequests({ baseUrl, fetchToken, firstRetryMs = 1000 }
   const sendWith =
     (bearer: string): Send =>
     async (path, init) => {
-      if (isStopped) throw new Error('Google Drive was disconnected.');
+      if (isStopped) throw new Error(DISCONNECTED);
       const response = await fetch(baseUrl + path, {
         ...init,
         headers: { ...init?.headers, Authorization: `Bearer ${bearer}` },

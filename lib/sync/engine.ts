@@ -3,16 +3,17 @@ import { z } from 'zod';
 
 import type { CloudFolder } from '@/lib/device/cloudTypes';
 import { emptyPlan } from '@/lib/plan/plan';
-import { keyOf } from '@/lib/plan/records';
+import { recoveredProfile } from '@/lib/plan/profileEdits';
+import { keyOf, stampOf } from '@/lib/plan/records';
 
-import { transferEach } from './batches';
 import { entriesChanged, entryAt, postsIn, rankOf } from './entries';
 import { openLedger } from './ledger';
 import { createMediaSync } from './mediaSync';
 import type { Phone } from './phone';
 import { isNewerFormat, isPlanFile, nameFile, packFiles } from './planFile';
 import { pull } from './pull';
-import { recoveredProfile, repairsOf } from './repairs';
+import { repairsOf } from './repairs';
+import { transferEach } from './transferEach';
 
 /** How often a round goes over the whole plan and every picture. The first after launch does. */
 const SURVEY_EVERY_MS = 60 * 60 * 1000;
@@ -70,7 +71,9 @@ export function createSyncEngine(phone: Phone) {
   async function tidy(folder: CloudFolder) {
     const { spent, untidy, isSettled } = ledger.review();
     await phone.merge((plan) =>
-      repairsOf(plan, (gone) => (isSettled(gone) ? recoveredProfile(plan, gone) : undefined)),
+      repairsOf(plan, (gone) =>
+        isSettled(gone) ? recoveredProfile(plan, gone.id, stampOf(gone)) : undefined,
+      ),
     );
     await publish(folder, untidy);
     await transferEach(spent, (name) => folder.remove('plans', name));

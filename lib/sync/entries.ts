@@ -1,5 +1,5 @@
 import type { Plan } from '@/lib/plan/plan';
-import { type Entry, isTombstone, type Kind, type Post } from '@/lib/plan/records';
+import { type Entry, isTombstone, type Kind, type Post, splitKey } from '@/lib/plan/records';
 
 /** A power of two, so that a rank stays exact. */
 const REPAIRS_RANKED = 256;
@@ -17,9 +17,9 @@ export function rankOf(entry: Entry | undefined) {
 }
 
 export function entryAt(plan: Plan, key: string) {
-  const kind = key.slice(0, key.indexOf(':')) as Kind;
-  const value = plan[kind].get(key.slice(kind.length + 1));
-  return value ? ({ kind, id: value.id, value } as Entry) : plan.deleted.get(key);
+  const { kind, id } = splitKey(key);
+  const value = plan[kind].get(id);
+  return value ? ({ kind, id, value } as Entry) : plan.deleted.get(key);
 }
 
 type Table<Value> = ReadonlyMap<string, Value>;

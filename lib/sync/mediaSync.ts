@@ -6,8 +6,8 @@ import type { Media } from '@/lib/plan/composition';
 import { coverOf, mediaOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
-import { transferEach } from './batches';
 import type { Phone } from './phone';
+import { transferEach } from './transferEach';
 
 /** Downloads come in rounds, so that an edit needn't wait for a whole library. */
 const DOWNLOADS_A_ROUND = 40;

@@ -1,13 +1,14 @@
+import { batchesOf } from '@/lib/batchesOf';
 import type { CloudFolder } from '@/lib/device/cloudTypes';
 import { type Plan, withEntries } from '@/lib/plan/plan';
 import { type Entry, keyOf } from '@/lib/plan/records';
 
-import { batchesOf, transferEach } from './batches';
 import { entryAt, rankOf } from './entries';
 import { beats, type Ledger, type Version } from './ledger';
 import type { Phone } from './phone';
 import { textOf, unpackFile } from './planFile';
 import { repairsOf, rescueFields } from './repairs';
+import { transferEach } from './transferEach';
 
 /** Keeps each write to the phone's storage, and each pause of the screen, short. */
 const RECORDS_A_WRITE = 500;
@@ -68,10 +69,9 @@ export async function pull(phone: Phone, ledger: Ledger, folder: CloudFolder, na
   const arrivals = arrivalsIn(files, ledger);
   // Profiles go last: whether one is repaired depends on what has become of its posts.
   const isProfile = ({ key }: Arrival) => key.startsWith('profile:');
-  const profiles = arrivals.filter(isProfile);
-  const others = arrivals.filter((arrival) => !isProfile(arrival));
-  for (const batch of [...batchesOf(others, RECORDS_A_WRITE), profiles]) {
-    if (batch.length > 0) await phone.merge((plan) => mergeInto(plan, batch));
+  const inOrder = [...arrivals].sort((a, b) => Number(isProfile(a)) - Number(isProfile(b)));
+  for (const batch of batchesOf(inOrder, RECORDS_A_WRITE)) {
+    await phone.merge((plan) => mergeInto(plan, batch));
   }
   for (const [name, entries] of files) ledger.add(name, entries);
   const merged = arrivals.flatMap(({ key }) => entryAt(phone.plan(), key) ?? []);

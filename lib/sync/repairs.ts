@@ -2,7 +2,7 @@
 import { withLaterFields } from '@/lib/plan/fieldStamps';
 import { type Change, type Plan, put, remove, withEntries } from '@/lib/plan/plan';
 import { setOrder } from '@/lib/plan/postEdits';
-import { gridOf, postCountOf, profilesOf } from '@/lib/plan/queries';
+import { gridOf, postCountOf } from '@/lib/plan/queries';
 import { type Entry, isTombstone, keyOf, type Profile, stampOf } from '@/lib/plan/records';
 
 import { entryAt, postsIn, rankOf } from './entries';
@@ -41,15 +41,6 @@ function fold(plan: Plan, newer: Profile, { id: profileId }: Profile): Change[] 
     remove('profile', newer.id),
   ];
 }
-
-/** Stands for a deleted profile whose handle no phone is left to remember. */
-export const recoveredProfile = (plan: Plan, tombstone: Entry): Profile => ({
-  id: tombstone.id,
-  handle: `recovered.${tombstone.id.slice(0, 8).replace(/\W/g, '_')}`,
-  sortIndex: (profilesOf(plan).at(-1)?.sortIndex ?? -1) + 1,
-  createdAt: stampOf(tombstone),
-  updatedAt: stampOf(tombstone),
-});
 
 /**
  * Brings back each deleted profile that still has posts, as `recall` remembers it, and then folds

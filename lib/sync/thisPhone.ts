@@ -4,29 +4,17 @@ import { profilesOf } from '@/lib/plan/queries';
 import type { Entry } from '@/lib/plan/records';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
 import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/storage/mediaStore';
-import { currentPlan, forgetHistory, mergeEntries, usePlanStore } from '@/lib/storage/planStore';
+import { afterDrag, currentPlan, mergeEntries } from '@/lib/storage/planStore';
 import { readRecord, recordTexts, saveRecords, useStorageHealth } from '@/lib/storage/recordStore';
 
 import type { Phone } from './phone';
 
 const NOTE = 'local:sync:';
 
-const nextPlanState = () =>
-  new Promise<void>((resolve) => {
-    const stop = usePlanStore.subscribe(() => {
-      stop();
-      resolve();
-    });
-  });
-
 function store(entries: Entry[]) {
-  const profiles = profilesOf(currentPlan());
-  const shown = profiles.length > 0 ? activeProfile() : undefined;
+  const shown = currentPlan().profile.size > 0 ? activeProfile() : undefined;
   const saved = mergeEntries(entries);
-  const isGone = ({ id }: { id: string }) => !currentPlan().profile.has(id);
-  // An undo could otherwise put a post back into a profile that no longer exists.
-  if (profiles.some(isGone)) forgetHistory();
-  if (shown && isGone(shown)) {
+  if (shown && !currentPlan().profile.has(shown.id)) {
     const heir = profilesOf(currentPlan()).find(
       ({ handle }) => handle.toLowerCase() === shown.handle.toLowerCase(),
     );
@@ -38,7 +26,7 @@ function store(entries: Entry[]) {
 export const thisPhone: Phone = {
   plan: currentPlan,
   async merge(decide) {
-    while (usePlanStore.getState().isDragging) await nextPlanState();
+    await afterDrag();
     const entries = decide(currentPlan());
     if (entries.length > 0 && !(await store(entries))) throw useStorageHealth.getState().saveError;
   },

@@ -13,11 +13,11 @@ import { pairings } from '@/lib/desktop/pairings';
 import { files } from '@/lib/device/files';
 import { updatePost } from '@/lib/plan/postEdits';
 import { gridOf, profilesOf, slidesOf, typeOf } from '@/lib/plan/queries';
-import { isPlanKey } from '@/lib/plan/records';
+import { isPlanKey, parseEntry } from '@/lib/plan/records';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
-import { deleteUnused, listStoredFiles } from '@/lib/storage/cleanUp';
 import { commit, currentPlan } from '@/lib/storage/planStore';
 import { useStorageHealth } from '@/lib/storage/recordStore';
+import { startUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine } from '@/lib/sync/engine';
 import { entryAt } from '@/lib/sync/entries';
 import { thisPhone } from '@/lib/sync/thisPhone';
@@ -44,7 +44,10 @@ function releasedCloud() {
 
 function expectWhole(plan) {
   for (const key of Object.keys(records).filter(isPlanKey)) {
-    expect(entryAt(plan, key)?.value).toMatchObject(JSON.parse(records[key]));
+    const { value } = entryAt(plan, key);
+    expect(value).toMatchObject(JSON.parse(records[key]));
+    // Posts are used as they were stored, so their schema may neither add nor drop anything.
+    expect(parseEntry(key, value).value).toEqual(value);
   }
   const describe = (post) => [post.caption, post.status, typeOf(post), slidesOf(post).length];
   expect(
@@ -71,7 +74,7 @@ test('the plan opens whole, with its settings, and keeps every file', async () =
   for (const folder of FOLDERS) {
     for (const name of namesIn(folder)) await files.write(folder, name, fileIn(folder, name));
   }
-  await deleteUnused(await listStoredFiles());
+  await startUpkeep();
   expectWhole(currentPlan());
   for (const folder of FOLDERS) expect((await files.list(folder)).sort()).toEqual(namesIn(folder));
   expect([activeProfile().handle, isPro(), usageSetting.get()]).toEqual([

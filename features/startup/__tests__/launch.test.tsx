@@ -2,8 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { files } from '@/lib/device/files';
+import { saveMedia } from '@/lib/storage/mediaStore';
+import { currentPlan } from '@/lib/storage/planStore';
+import { useStorageHealth } from '@/lib/storage/recordStore';
+import { afterUpkeep, startUpkeep } from '@/lib/storage/upkeep';
 import { launchApp } from '@/testing/app';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
+import { loadStored, visiblePlan } from '@/testing/storedPlan';
 
 const plan = storedPlan([profileRecord('demo')], [postRecord('a', 'demo')]);
 const nameOf = (seed) => `${mediaOf(seed).sha256}.jpg`;
@@ -25,7 +30,34 @@ test('the first launch asks for a profile, and takes a pasted handle', async () 
 test('a launch deletes only the files that nothing uses', async () => {
   for (const seed of ['a', 'stray']) await files.write('media', nameOf(seed), Uint8Array.of(1));
   await launchApp(plan);
+  await afterUpkeep();
   expect(await files.list('media')).toEqual([nameOf('a')]);
+});
+
+test('the clean-up spares a picture that is being imported and has no post yet', async () => {
+  await files.write('media', nameOf('stray'), Uint8Array.of(1));
+  await loadStored(plan);
+  const upkeep = startUpkeep();
+  await saveMedia(new TextEncoder().encode('stray'), mediaOf('stray'));
+  await upkeep;
+  expect(await files.list('media')).toContain(nameOf('stray'));
+});
+
+test('a damaged post is set aside before it is drawn, or later if it is far down', async () => {
+  const posts = Array.from({ length: 300 }, (_, at) =>
+    postRecord(`p${at}`, 'demo', at % 250 === 1 ? { parts: [] } : {}),
+  );
+  await loadStored(storedPlan([profileRecord('demo')], posts.reverse()).reverse());
+  const upkeep = startUpkeep();
+  expect(useStorageHealth.getState().setAside).toEqual(['post:p251']);
+  await upkeep;
+  expect(useStorageHealth.getState().setAside).toEqual(['post:p251', 'post:p1']);
+  expect(currentPlan().post.size).toBe(298);
+});
+
+test('the posts of a damaged profile stay in reach', async () => {
+  await loadStored([...plan, ['profile:demo', '{"id":"de']]);
+  expect(visiblePlan()).toMatchObject([[{ handle: 'recovered.demo' }, { id: 'a' }]]);
 });
 
 test('a failed load is not an empty plan, and cleans nothing up', async () => {
@@ -45,6 +77,7 @@ test('a damaged post is set aside with its picture, and reported', async () => {
   await launchApp([...plan, ['post:b', damaged]]);
   expect(await screen.findByText(/1 damaged record had to be set aside/)).toBeOnTheScreen();
   expect(Object.values(AsyncStorage.__INTERNAL_MOCK_STORAGE__)).toContain(damaged);
+  await afterUpkeep();
   expect(await files.list('media')).toContain(nameOf('b'));
 });
 

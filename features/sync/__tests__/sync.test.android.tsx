@@ -68,6 +68,15 @@ test('signing in without allowing the folder says so, and stays disconnected', a
   expect([google.user, fetch.mock.calls]).toEqual([null, []]);
 });
 
+test('declining Google’s consent screen, after access was revoked, disconnects', async () => {
+  const declined = new Error('Failed authentication recovery attempt, probably user-rejected.');
+  getTokens.mockRejectedValueOnce(declined);
+  await connect({ email: 'me@example.com' });
+  await act(async () => fireEvent.press(await screen.findByText('Sync now')));
+  expect(await screen.findByText('Connect Google Drive')).toBeOnTheScreen();
+  expect([getTokens.mock.calls.length, fetch.mock.calls]).toEqual([1, []]);
+});
+
 test('disconnecting stops a sync that is under way', async () => {
   await connect({ email: 'me@example.com' });
   const folder = await cloud.open();

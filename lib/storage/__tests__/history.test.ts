@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { files } from '@/lib/device/files';
 import { deletePosts, updatePost } from '@/lib/plan/postEdits';
+import { addProfile, renameProfile } from '@/lib/plan/profileEdits';
 import { editRuns, PROFILE_IDS } from '@/testing/editRuns';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored, visiblePlan } from '@/testing/storedPlan';
@@ -10,6 +11,7 @@ import { deleteUnused, listStoredFiles, releaseMedia } from '../cleanUp';
 import { fileNameOf, readMedia } from '../mediaStore';
 import {
   commit,
+  commitForGood,
   currentPlan,
   forgetHistory,
   loadPlan,
@@ -75,6 +77,12 @@ test('undo never overwrites what another phone wrote', async () => {
   await mergeEntries([{ kind: 'post', id: 'a', value: theirs }]);
   while (undo());
   expect([captionOf('a'), captionOf('b')]).toEqual(['theirs', '']);
+});
+
+test('undo can’t bring back a handle that a new profile has taken', async () => {
+  void commit('rename', (plan) => renameProfile(plan, 'one', { handle: 'renamed' }));
+  await commitForGood((plan) => addProfile(plan, 'new', { handle: 'one' }, 2));
+  expect(undo()).toBeUndefined();
 });
 
 test('a file goes only when no post, undo step or draft refers to it', async () => {

@@ -1,9 +1,6 @@
-const TRANSFERS_AT_ONCE = 4;
+import { batchesOf } from '@/lib/batchesOf';
 
-export const batchesOf = <Item>(items: Item[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+const TRANSFERS_AT_ONCE = 4;
 
 /** A failure is thrown once its batch has ended, so that no transfer outlives its sync. */
 export async function transferEach<Item>(items: Item[], transfer: (item: Item) => Promise<void>) {

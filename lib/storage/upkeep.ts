@@ -1,0 +1,43 @@
+// Work that grows with the whole plan, done in slices after launch so that the Grid needn't wait.
+import { gridOf } from '@/lib/plan/queries';
+import { batchesOf } from '@/lib/batchesOf';
+
+import { activeProfile } from './activeProfile';
+import { deleteUnused, listStoredFiles } from './cleanUp';
+import { countStoresBegun } from './mediaStore';
+import { checkPosts, currentPlan } from './planStore';
+
+const POSTS_A_SLICE = 100;
+/** Long enough for the first tiles to appear. */
+const FIRST_PAUSE_MS = 1000;
+
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** The first slice, which is checked before anything is drawn, is the top of the Grid. */
+async function checkAllPosts() {
+  const plan = currentPlan();
+  const shown = plan.profile.size > 0 ? gridOf(plan, activeProfile().id) : [];
+  const ids = new Set([...shown, ...plan.post.values()].map(({ id }) => id));
+  for (const [index, slice] of batchesOf([...ids], POSTS_A_SLICE).entries()) {
+    if (index > 0) await pause(index === 1 ? FIRST_PAUSE_MS : 0);
+    checkPosts(slice);
+  }
+}
+
+async function keepUp() {
+  const storesBefore = countStoresBegun();
+  await checkAllPosts();
+  // A picture being stored has no post yet, so strays are then left for the next launch.
+  const isQuiet = () => countStoresBegun() === storesBefore;
+  // Strays only take up room, so a failure to delete them is not worth reporting.
+  await listStoredFiles()
+    .then((listing) => deleteUnused(listing, isQuiet))
+    .catch(() => undefined);
+}
+
+let upkeep = Promise.resolve();
+
+/** Checks every post and deletes the files that nothing uses. Call it only after a load. */
+export const startUpkeep = () => (upkeep = keepUp());
+
+export const afterUpkeep = () => upkeep;
