@@ -109,7 +109,7 @@ test('check 6: Bold text', async ({ page }) => {
   const bold = await savedInk();
 
   await page.goto(`/frame?post=${bold.id}`);
-  await button(page, 'Text on the picture: Harbour at first l').tap();
+  await button(page, 'Text on the picture: Harbour at first l…').tap();
   await expect(page.getByTestId('text-bold')).toBeChecked();
   await page.getByTestId('text-bold').tap();
   const regular = await savedInk();
@@ -171,8 +171,9 @@ test('gestures render nothing per frame, the preview is the saved file, and it s
   await page.getByTestId('background-color').fill('#c9785b');
 
   await addText(page, 'Été 여름');
-  await page.getByTestId('text-size').fill('120');
   const words = await centreOf(page.getByRole('button', { name: /^Text on the picture/ }));
+  await pinch(page, words, 40, 80);
+  await expect(page.getByTestId('text-size')).toHaveValue('112');
   await drag(page, words, { x: words.x + 3, y: third.y });
   await expect.poll(async () => (await storedDraft(page)).textLayers[0].y).toBeGreaterThan(0.7);
   expect((await storedDraft(page)).textLayers[0].x).toBe(0.5);

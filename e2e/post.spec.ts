@@ -140,6 +140,7 @@ test('Change type makes a carousel with a frame and a grid post as slides', asyn
   const cells = await Promise.all([halves('a.png', RED), halves('b.png', BLUE)]);
   await pickWith(page.getByTestId('fill-cells'), cells);
   await done();
+  await expect(page.getByTestId('carousel-slide-1')).toBeChecked();
   await page.getByTestId('ratio-1:1').tap();
   const stored = async () => (await storedRecords(page))['post:p1'];
   expect((await stored()).parts).toMatchObject([{ composition: { layout: 'photo' } }]);

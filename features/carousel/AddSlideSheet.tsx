@@ -10,12 +10,17 @@ interface Props {
   editor: CarouselEditor;
   isOpen: boolean;
   onClose: () => void;
+  /** With the key of the first new slide. */
+  onAdded: (key: string) => void;
 }
 
-export function AddSlideSheet({ editor, isOpen, onClose }: Props) {
-  const closeAnd = (add: () => Promise<void>) => () => {
+export function AddSlideSheet({ editor, isOpen, onClose, onAdded }: Props) {
+  const closeAnd = (add: () => Promise<void>) => async () => {
     onClose();
-    return add();
+    const { length } = editor.draft.get().items;
+    await add();
+    const added = editor.draft.get().items[length];
+    if (added) onAdded(added.key);
   };
   return (
     <Sheet title="Add slides" isOpen={isOpen} onClose={onClose}>

@@ -88,7 +88,12 @@ export function SlidesEditor({ editor, first }: { editor: CarouselEditor; first:
       {photo?.fit === 'fit' && (
         <ColorSetting key={key} draft={picture} name="bgColor" picture={composition} />
       )}
-      <AddSlideSheet editor={editor} isOpen={isAdding} onClose={() => setIsAdding(false)} />
+      <AddSlideSheet
+        editor={editor}
+        onAdded={setChosenKey}
+        isOpen={isAdding}
+        onClose={() => setIsAdding(false)}
+      />
     </EditorScreen>
   );
 }

@@ -11,7 +11,8 @@ export const SLOP = 6;
 
 /** Something other than a photo that follows the finger. Lengths are export pixels. */
 export interface Drag {
-  move: (dx: number, dy: number) => void;
+  /** `growth` is how much a pinch has spread since the last move. */
+  move: (dx: number, dy: number, growth: number) => void;
   end: () => void;
 }
 
@@ -19,7 +20,7 @@ export interface Grips {
   /** How far below the top of the touched view the picture starts, in points. */
   top?: number;
   /** What lies over the photo at a point, if anything: it is dragged in the photo's place. */
-  grab?: (point: Point) => Drag | undefined;
+  grab?: (point: Point, isPinch?: boolean) => Drag | undefined;
   /** What a long press at a point lifts, if anything. */
   hold?: (point: Point) => Drag | undefined;
   /** A photo has been moved or zoomed. */
@@ -91,13 +92,13 @@ export function surfaceGesture<Picture extends Composition>(
     if (pose.fingers !== touch.fingers) return void Object.assign(touch, pose);
     const dx = pose.centre.x - touch.centre.x;
     const dy = pose.centre.y - touch.centre.y;
-    if (!touch.isMoving && pose.fingers === 1) {
-      if (Math.hypot(dx, dy) < SLOP * scale()) return;
-      touch.drag ??= grab?.(touch.origin);
+    if (!touch.isMoving) {
+      if (pose.fingers === 1 && Math.hypot(dx, dy) < SLOP * scale()) return;
+      touch.drag ??= grab?.(touch.origin, pose.fingers > 1);
     }
     const factor = pose.spread && touch.spread ? pose.spread / touch.spread : 1;
     Object.assign(touch, pose, { isMoving: true });
-    if (touch.drag) return touch.drag.move(dx, dy);
+    if (touch.drag) return touch.drag.move(dx, dy, factor);
     editAt(touch.origin, (photo, box) =>
       zoomAt(panBy(photo, box, dx, dy), box, factor, pose.centre),
     );

@@ -116,7 +116,7 @@ function FrameEditor({ editor, first }: { editor: Editor<Batch>; first: FrameCom
     <StyledEditor
       {...{ editor, picture, text, tools }}
       title={TITLE}
-      tab="Frame"
+      tab={isSeveral ? 'Frames' : 'Frame'}
       notice={softBoxes(frame).length > 0 ? 'The photo is zoomed past sharpness.' : undefined}
       hint={
         isSeveral

@@ -1,3 +1,4 @@
+import { withTextReadable } from '@/features/editor/text/textLayers';
 import { type FrameComposition, type PlacedPhoto, WHITE } from '@/lib/plan/composition';
 import type { Look } from '@/lib/plan/look';
 
@@ -37,4 +38,4 @@ export const PRESETS: Preset[] = [
 ];
 
 export const withPreset = (frame: FrameComposition, { style, fit }: Preset) =>
-  withFit({ ...frame, ...style }, fit);
+  withTextReadable(frame, withFit({ ...frame, ...style }, fit));

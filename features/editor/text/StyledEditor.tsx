@@ -37,7 +37,9 @@ export function StyledEditor<Value, Picture extends Styled>(props: Props<Value, 
     { value: false, label: props.tab },
     { value: true, label: 'Text' },
   ];
-  const textHint = text.selected ? 'Drag text to place it.' : 'Add a title, a caption or a credit.';
+  const textHint = text.selected
+    ? 'Drag text to place it. Pinch to resize.'
+    : 'Add a title, a caption or a credit.';
   return (
     <EditorScreen
       {...{ editor, title }}
@@ -45,7 +47,7 @@ export function StyledEditor<Value, Picture extends Styled>(props: Props<Value, 
       tools={text.isOpen ? <TextTools {...{ picture, text }} /> : props.tools}
       notice={text.notice ?? props.notice}
       hint={text.isOpen ? textHint : props.hint}
-      tab={String(text.isOpen)}
+      tab={text.isOpen ? 'Text' : props.tab}
       tabs={
         <TextTabs
           style={styles.tabs}

@@ -23,7 +23,7 @@ interface Props<Picture> extends Omit<Grips, 'grab'> {
   children?: ReactNode;
 }
 
-/** A picture whose text can be tapped and dragged. */
+/** A picture whose text can be tapped, dragged and pinched. */
 export function StyledSurface<Picture extends Styled>(props: Props<Picture>) {
   const { text, children, ...surface } = props;
   const styles = useStyles();
@@ -40,7 +40,7 @@ export function StyledSurface<Picture extends Styled>(props: Props<Picture>) {
   });
 
   return (
-    <PhotoSurface {...surface} grab={(point) => text.grab(point, scale)}>
+    <PhotoSurface {...surface} grab={(point, isPinch) => text.grab(point, scale, isPinch)}>
       <Marks draft={surface.picture}>
         {children}
         {text.texts.map(({ layer, box }) => (

@@ -2,12 +2,22 @@
 import { colord } from 'colord';
 import { z } from 'zod';
 
-import { clamp, photoBoxes, placePhoto, sizeOf } from '@/lib/picture/geometry';
+import {
+  clamp,
+  overlapOf,
+  photoBoxes,
+  placePhoto,
+  type Point,
+  sizeOf,
+} from '@/lib/picture/geometry';
 import { type TextLayer, textLayerSchema, type TextStyle, WHITE } from '@/lib/plan/composition';
 import type { Styled } from '@/lib/plan/look';
 
+import { contains } from '../surfaceGesture';
+
 const MAX_TEXT_LENGTH = 2200;
 const MAX_TEXT_LAYERS = 20;
+const NAME_LENGTH = 18;
 const INK = '#2b2b2b';
 const DEFAULT_STYLE = { font: 'sans', bold: false, sizePt: 56, align: 'center' } as const;
 /** The least room under a photo that new text is put in. */
@@ -31,8 +41,11 @@ export function requireText(layers: TextLayer[]) {
   if (problem) throw new Error(problem);
 }
 
-export const nameOfLayer = ({ text }: TextLayer) =>
-  isBlank(text) ? 'Empty text' : [...text.trim().replace(/\s+/g, ' ')].slice(0, 18).join('');
+export function nameOfLayer({ text }: TextLayer) {
+  if (isBlank(text)) return 'Empty text';
+  const letters = [...text.normalize().trim().replace(/\s+/g, ' ')];
+  return letters.slice(0, NAME_LENGTH).join('') + (letters.length > NAME_LENGTH ? '…' : '');
+}
 
 /** The middle of the room under a framed photo, where a caption belongs, if there is enough. */
 export function captionLine(picture: Styled) {
@@ -43,6 +56,28 @@ export function captionLine(picture: Styled) {
   const { height } = sizeOf(picture);
   return height - top >= CAPTION_ROOM ? (top + height) / 2 : undefined;
 }
+
+/** Ink on a pale background, and white on a dark one or a photo. `x` and `y` are fractions. */
+function plainColorAt(picture: Styled, { x, y }: Point) {
+  const { width, height } = sizeOf(picture);
+  const [box] = photoBoxes(picture);
+  const isCovered =
+    picture.layout === 'frame'
+      ? picture.bgBlur ||
+        contains(overlapOf(placePhoto(picture.photo, box), box), { x: x * width, y: y * height })
+      : picture.cells.some(Boolean);
+  return !isCovered && colord(picture.bgColor).isLight() ? INK : WHITE;
+}
+
+/** Text that still has the colour that it was given stays readable when the frame changes. */
+export const withTextReadable = <Picture extends Styled>(before: Picture, after: Picture) => ({
+  ...after,
+  textLayers: after.textLayers.map((layer) =>
+    layer.color === plainColorAt(before, layer)
+      ? { ...layer, color: plainColorAt(after, layer) }
+      : layer,
+  ),
+});
 
 function withLayerAdded<Picture extends Styled>(picture: Picture, layer: TextLayer): Picture {
   if (picture.textLayers.length >= MAX_TEXT_LAYERS) {
@@ -59,10 +94,8 @@ export function withNewLayer<Picture extends Styled>(
 ) {
   const count = picture.textLayers.length;
   const line = count === 0 ? captionLine(picture) : undefined;
-  const hasPhoto = picture.layout === 'frame' || picture.cells.some(Boolean);
-  const isOnBackground = line !== undefined || !hasPhoto;
-  const color = isOnBackground && colord(picture.bgColor).isLight() ? INK : WHITE;
   const y = line === undefined ? 0.4 + (count % 5) * 0.1 : line / sizeOf(picture).height;
+  const color = plainColorAt(picture, { x: 0.5, y });
   return withLayerAdded(picture, { ...DEFAULT_STYLE, color, ...style, id, text: '', x: 0.5, y });
 }
 

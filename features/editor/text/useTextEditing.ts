@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { TEXT_PT } from '@/constants/limits';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { newId } from '@/lib/device/crypto';
 import { feelSnap } from '@/lib/device/haptics';
-import { type Point, type Rect, type Size, sizeOf, slideSize } from '@/lib/picture/geometry';
+import { clamp, type Point, type Rect, type Size, sizeOf, slideSize } from '@/lib/picture/geometry';
 import { measureText } from '@/lib/picture/render';
 import { TEXT_MARGIN } from '@/lib/picture/scene';
 import { type TextLayer, type TextStyle, textStyleSchema } from '@/lib/plan/composition';
@@ -13,7 +14,14 @@ import { type Look, type Styled, withLook } from '@/lib/plan/look';
 import { type Draft, useSettled } from '../draft';
 import { contains, type Drag } from '../surfaceGesture';
 import { snap } from './snap';
-import { captionLine, isBlank, withCopy, withLayer, withNewLayer } from './textLayers';
+import {
+  captionLine,
+  isBlank,
+  withCopy,
+  withLayer,
+  withNewLayer,
+  withTextReadable,
+} from './textLayers';
 
 interface PlacedText {
   layer: TextLayer;
@@ -79,18 +87,30 @@ export function useTextEditing<Picture extends Styled>(picture: Draft<Picture>) 
   function dragOf({ layer, box }: PlacedText): Drag {
     const finger = { x: layer.x * size.width, y: layer.y * size.height };
     const margin = TEXT_MARGIN;
+    const middle = captionLine(settled);
     let lines: Partial<Point> = {};
+    let points = layer.sizePt;
     return {
-      move(dx, dy) {
+      move(dx, dy, growth) {
         finger.x += dx;
         finger.y += dy;
-        const middle = captionLine(settled);
-        const x = snap(finger.x, { length: size.width, extent: box.width, margin });
-        const y = snap(finger.y, { length: size.height, extent: box.height, margin, middle });
-        if ((x.line && x.line !== lines.x) || (y.line && y.line !== lines.y)) feelSnap();
-        lines = { x: x.line, y: y.line };
-        snapLines.set(lines);
-        const moved = { ...layer, x: x.centre / size.width, y: y.centre / size.height };
+        points = clamp(points * growth, TEXT_PT.min, TEXT_PT.max);
+        const grown = points / layer.sizePt;
+        const across = Math.min(box.width * grown, size.width - 2 * margin);
+        const x = snap(finger.x, { length: size.width, extent: across, margin });
+        const y = snap(finger.y, {
+          length: size.height,
+          extent: box.height * grown,
+          margin,
+          middle,
+        });
+        if (x.line !== lines.x || y.line !== lines.y) {
+          if ((x.line && x.line !== lines.x) || (y.line && y.line !== lines.y)) feelSnap();
+          lines = { x: x.line, y: y.line };
+          snapLines.set(lines);
+        }
+        const place = { x: x.centre / size.width, y: y.centre / size.height };
+        const moved = { ...layer, ...place, sizePt: Math.round(points) };
         picture.preview((current) => withLayer(current, moved));
       },
       end() {
@@ -120,9 +140,14 @@ export function useTextEditing<Picture extends Styled>(picture: Draft<Picture>) 
     duplicate: (layer: TextLayer) => insert((current, id) => withCopy(current, layer, id)),
     applyLook(look: Look) {
       lookStyle.current = look.text;
-      picture.change((current) => withLook(current, look));
+      picture.change((current) => {
+        const styled = withLook(current, look);
+        return look.text ? styled : withTextReadable(current, styled);
+      });
     },
-    grab(point: Point, scale: number) {
+    /** Away from the text controls, a pinch is for the photo, whatever lies over it. */
+    grab(point: Point, scale: number, isPinch = false) {
+      if (isPinch && !isOpen) return undefined;
       const under = texts.filter(({ box }) => contains(touchBox(box, scale), point));
       const text = under.find(({ layer }) => isOpen && layer === selected) ?? under.at(-1);
       return text && dragOf(text);

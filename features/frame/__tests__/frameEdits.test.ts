@@ -42,6 +42,17 @@ test('text is on every photo until it is kept to one', () => {
   expect(texts(edit(signed, 1, (frame) => withoutLayer(frame, 'id')))).toEqual(['', '', '']);
 });
 
+test('a preset keeps plain text readable, and leaves a chosen colour alone', () => {
+  const captioned = withNewLayer(withPreset(three.frames[0], preset('Instant print')), 'a');
+  const colorsWith = (frame) =>
+    ['Dark', 'Thin white', 'Instant print'].map(
+      (name) => withPreset(frame, preset(name)).textLayers[0].color,
+    );
+  expect(colorsWith(captioned)).toEqual(['#ffffff', '#ffffff', '#2b2b2b']);
+  const clay = withLayer(captioned, { ...captioned.textLayers[0], color: '#c9785b' });
+  expect(colorsWith(clay)).toEqual(Array(3).fill('#c9785b'));
+});
+
 test('frames that differ reopen as they were, and a plain photo among them takes the first’s frame', () => {
   const [dark, mat] = ['Dark', 'Gallery mat'].map((name) =>
     withPreset(three.frames[0], preset(name)),
