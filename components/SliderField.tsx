@@ -57,15 +57,17 @@ export function SliderField({ label, range, unit, value, onSlide, onChange, test
         </Typography>
         <View style={styles.controls}>
           <SliderTrack {...{ label, range, value }} onSlide={slide} onChange={release} />
-          <InputBox
-            {...input}
-            {...{ ref }}
-            testID={testID}
-            inputMode="numeric"
-            returnKeyType="done"
-            selectTextOnFocus
-            style={[styles.number, { width: 52 * scale }]}
-          />
+          <View style={{ width: 52 * scale, height: TOUCH_TARGET }}>
+            <InputBox
+              {...input}
+              {...{ ref }}
+              testID={testID}
+              inputMode="numeric"
+              returnKeyType="done"
+              selectTextOnFocus
+              style={styles.number}
+            />
+          </View>
           {!!unit && (
             <Typography aria-hidden variant="note" color="secondary">
               {unit}
@@ -82,5 +84,13 @@ const styles = StyleSheet.create({
   field: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 8, flexGrow: 1, flexBasis: 180 },
-  number: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, textAlign: 'center' },
+  // Out of the flow, so that a new number lays out nothing else.
+  number: {
+    position: 'absolute',
+    inset: 0,
+    width: '100%',
+    minHeight: 0,
+    paddingHorizontal: 0,
+    textAlign: 'center',
+  },
 });

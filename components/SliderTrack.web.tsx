@@ -1,5 +1,5 @@
 // The slider library's browser build takes no focus and reports no value; the browser's own does.
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { type CSSProperties, useEffect, useEffectEvent, useRef } from 'react';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
@@ -8,6 +8,7 @@ import { usePalette } from './theme';
 
 export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTrackProps) {
   const input = useRef<HTMLInputElement>(null);
+  const step = useEffectEvent(onSlide);
   const finish = useEffectEvent(onChange);
 
   useEffect(() => {
@@ -17,21 +18,32 @@ export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTr
   // React's own onChange fires on every move; the element's fires on release.
   useEffect(() => {
     const element = input.current;
-    const listener = () => element && finish(element.valueAsNumber);
-    element?.addEventListener('change', listener);
-    return () => element?.removeEventListener('change', listener);
+    if (!element) return;
+    element.oninput = () => step(element.valueAsNumber);
+    element.onchange = () => finish(element.valueAsNumber);
   }, []);
 
   return (
-    <input
-      ref={input}
-      type="range"
-      aria-label={`${label} slider`}
-      {...range}
-      onInput={(event) => onSlide(event.currentTarget.valueAsNumber)}
-      style={{ ...track, accentColor: usePalette().accent }}
-    />
+    <div style={place}>
+      <input
+        ref={input}
+        type="range"
+        aria-label={`${label} slider`}
+        {...range}
+        style={{ ...track, accentColor: usePalette().accent }}
+      />
+    </div>
   );
 }
 
-const track = { flex: 1, minWidth: 0, height: TOUCH_TARGET, margin: 0 };
+const place: CSSProperties = { flex: 1, height: TOUCH_TARGET };
+
+// Contained and on its own layer, so that a step lays out and paints nothing else.
+const track: CSSProperties = {
+  display: 'block',
+  width: '100%',
+  height: '100%',
+  margin: 0,
+  contain: 'strict',
+  willChange: 'transform',
+};

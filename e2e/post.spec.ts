@@ -90,6 +90,14 @@ test('a carousel is built, ordered, cropped, swiped, saved and split', async ({ 
   await expect(slide(1)).toBeChecked();
   await panFully(page, 150);
   await expectAccessible(page);
+
+  // Without a hold, a swipe over the slides scrolls to the controls under them.
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(page.getByTestId('ratio-4:5')).not.toBeInViewport({ ratio: 1 });
+  const start = await centreOf(slide(2));
+  await drag(page, start, { x: start.x, y: start.y - 150 });
+  await expect(page.getByTestId('ratio-4:5')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 390, height: 844 });
   await page.getByTestId('ratio-4:5').tap();
   await saveEditor(page);
 

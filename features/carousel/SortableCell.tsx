@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useHoldStill } from '@/components/useHoldStill';
 import { feelLift, feelSnap } from '@/lib/device/haptics';
 import type { Point } from '@/lib/picture/geometry';
 
@@ -31,6 +32,7 @@ interface Props {
 /** A cell that a long press lifts, and that makes way for other lifted cells. */
 export function SortableCell({ id, board, order, index, onDrop, children }: Props) {
   const held = useSharedValue<Point | null>(null);
+  const ref = useHoldStill(() => held.get() !== null);
 
   const drag = useMemo(
     () =>
@@ -73,8 +75,10 @@ export function SortableCell({ id, board, order, index, onDrop, children }: Prop
   });
 
   return (
-    <GestureDetector gesture={drag}>
-      <Animated.View style={[styles.cell, place]}>{children}</Animated.View>
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <Animated.View style={[styles.cell, place]}>
+        <View ref={ref}>{children}</View>
+      </Animated.View>
     </GestureDetector>
   );
 }

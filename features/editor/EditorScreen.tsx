@@ -108,12 +108,7 @@ export function EditorScreen<Value>(props: Props<Value>) {
         </View>
       </View>
       {!!children && (
-        <View
-          style={[
-            props.hasFewControls ? styles.shortPanel : styles.panel,
-            isTyping && styles.typing,
-          ]}
-        >
+        <View style={props.hasFewControls ? styles.shortPanel : styles.panel}>
           {!isTyping && tabs}
           <FieldProblems value={problems}>
             <Controls key={tab}>{children}</Controls>
@@ -145,8 +140,7 @@ const useStyles = themed((colors) =>
     },
     tools: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
     shortPanel: { maxHeight: '45%' },
-    panel: { flex: 4.5 },
-    // The tallest field and its error, even above the keyboard of a small phone.
-    typing: { minHeight: 140 },
+    // Holds the tallest field, even above the keyboard of a small phone.
+    panel: { flex: 4.5, minHeight: 156 },
   }),
 );

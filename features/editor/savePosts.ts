@@ -15,6 +15,7 @@ import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan } from '@/lib/storage/planStore';
 import { eventNameSchema } from '@/protocol/events';
 
+import { isSame } from './draft';
 import { type Piece, slidesIn } from './pieces';
 
 /** While one slide is painted, the next is decoded and the last is encoded and stored. */
@@ -96,12 +97,14 @@ function reportCreated(post: NewPost) {
 export function storePosts(posts: Post['parts'][], { profileId, postId, changes }: Destination) {
   const edited = currentPlan().post.get(postId ?? '');
   const [replacement] = posts;
+  // Stamping the same pictures anew would beat a real edit on another phone.
+  const isUnchanged = isSame(edited?.parts, replacement);
   const place = edited ? { profileId: edited.profileId, status: edited.status } : { profileId };
   const created = posts.slice(edited ? 1 : 0).map((parts) => newPost({ ...place, parts }));
   void commit(edited ? 'edit' : 'new post', (plan) =>
     edited
       ? [
-          ...updatePost(plan, edited.id, { parts: replacement }),
+          ...(isUnchanged ? [] : updatePost(plan, edited.id, { parts: replacement })),
           ...addPosts(plan, created, edited.id),
         ]
       : (changes ?? addPosts)(plan, created),

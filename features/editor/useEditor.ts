@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ask } from '@/components/dialogs';
+import { painter } from '@/lib/device/painter';
 
 import { type EditorKind, openEditor } from './openEditor';
 import { useBrowserBack } from './useBrowserBack';
@@ -27,6 +28,8 @@ export function useEditor<Value>(kind: EditorKind<Value>) {
   const hasChanges = useStore(editor.draft.history, editor.hasChanges);
   const isAsking = useRef(false);
 
+  // It loads while the person is still picking photos.
+  useEffect(() => painter.warmUp(), []);
   useEffect(() => editor.start(), [editor]);
   useFocusEffect(editor.resume);
 
