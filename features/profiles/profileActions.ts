@@ -11,13 +11,7 @@ import { gridOf, postCountOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
 import { releaseMedia } from '@/lib/storage/cleanUp';
-import {
-  commit,
-  commitForGood,
-  currentPlan,
-  forgetHistory,
-  usePlanStore,
-} from '@/lib/storage/planStore';
+import { commit, commitForGood, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 
 export function createProfile(fields: ProfileFields) {
   const id = newId();
@@ -40,6 +34,5 @@ export const confirmDeletion = ({ id, handle }: Profile) =>
 export async function deleteProfileForGood(id: string) {
   const { plan, past, future } = usePlanStore.getState();
   const saved = commitForGood((current) => deleteProfile(current, id));
-  forgetHistory();
   if (await saved) await releaseMedia([gridOf(plan, id), past, future]);
 }

@@ -8,11 +8,10 @@ import { put } from '@/lib/plan/plan';
 import { keyOf } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { newPost } from '@/lib/storage/newPost';
-import { commitForGood, currentPlan } from '@/lib/storage/planStore';
+import { afterDrag, commitForGood, currentPlan } from '@/lib/storage/planStore';
 import { flushRecords } from '@/lib/storage/recordStore';
 import type { InboxItem } from '@/protocol/desktop';
 
-import { afterDrag } from './afterDrag';
 import { activePairings, callForDesktop } from './pairings';
 
 /** Items that would not import. They stay on the server until the person retries or discards them. */

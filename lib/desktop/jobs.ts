@@ -2,10 +2,9 @@
 import type { Session } from '@/lib/backend/connection';
 import { slideFile } from '@/lib/picture/render';
 import type { Media } from '@/lib/plan/composition';
-import { currentPlan } from '@/lib/storage/planStore';
+import { afterDrag, currentPlan } from '@/lib/storage/planStore';
 import { type Manifest, slidesIn } from '@/protocol/desktop';
 
-import { afterDrag } from './afterDrag';
 import { type DesktopPairing, markRevoked } from './pairings';
 import { manifestOf, sharedSlides } from './sharedView';
 import {

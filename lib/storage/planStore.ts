@@ -129,8 +129,6 @@ export function mergeEntries(entries: Entry[]) {
 export const commitForGood = (edit: (plan: Plan) => Change[]) =>
   mergeEntries(stamped(edit(currentPlan())));
 
-export const forgetHistory = () => usePlanStore.setState({ past: [], future: [] });
-
 function travel(from: 'past' | 'future', to: 'past' | 'future') {
   const state = usePlanStore.getState();
   const step = state[from].at(-1);

@@ -13,7 +13,6 @@ import {
   commit,
   commitForGood,
   currentPlan,
-  forgetHistory,
   loadPlan,
   mergeEntries,
   redo,
@@ -91,7 +90,7 @@ test('a file goes only when no post, undo step or draft refers to it', async () 
   expect(await survives()).toBe(true);
   await commit('delete', () => deletePosts(['a']));
   expect(await survives()).toBe(true);
-  forgetHistory();
+  usePlanStore.setState({ past: [], future: [] });
   await saveRecords([['draft:frame', JSON.stringify({ media })]]);
   expect(await survives()).toBe(true);
   await saveRecords([['draft:frame', null]]);
