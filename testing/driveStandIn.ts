@@ -7,11 +7,17 @@ export async function startDrive({ pageSize = 1000 } = {}) {
   const sessions = new Map();
   let lastId = 0;
 
-  function matcherOf(q) {
+  // Indexed, as Drive is, so that a benchmark times the app and not a scan of every file.
+  const areas = { plans: new Map(), media: new Map() };
+
+  const named = new Map();
+  const isKept = ({ id, appProperties }) => areas[appProperties.area].has(id);
+
+  function search(q) {
     const name = /^name = '([^']+)'$/.exec(q)?.[1];
     const area = /^appProperties has \{ key='area' and value='(\w+)' \}$/.exec(q)?.[1];
-    if (name) return (file) => file.name === name;
-    return area && ((file) => file.appProperties.area === area);
+    if (name) return named.get(name)?.filter(isKept) ?? [];
+    return area && [...areas[area].values()];
   }
 
   const refusal = (code, reason) => [code, { error: { code, errors: [{ reason }] } }];
@@ -22,9 +28,8 @@ export async function startDrive({ pageSize = 1000 } = {}) {
     if (refused) return refusal(...refused);
 
     if (method === 'GET' && pathname === '/drive/v3/files') {
-      const matches = matcherOf(query.get('q'));
-      if (!matches || query.get('spaces') !== 'appDataFolder') return refusal(400, 'invalid');
-      const found = drive.files.filter(matches);
+      const found = search(query.get('q'));
+      if (!found || query.get('spaces') !== 'appDataFolder') return refusal(400, 'invalid');
       const from = Number(query.get('pageToken'));
       const to = from + Math.min(pageSize, Number(query.get('pageSize') ?? 100));
       const files = found
@@ -44,10 +49,11 @@ export async function startDrive({ pageSize = 1000 } = {}) {
       const metadata = sessions.get(query.get('upload_id'));
       if (method === 'PUT' && metadata) return [200, { id: drive.add(metadata, body) }];
     }
-    const file = drive.files.find(({ id }) => pathname === `/drive/v3/files/${id}`);
+    const id = pathname.replace('/drive/v3/files/', '');
+    const file = areas.plans.get(id) ?? areas.media.get(id);
     if (!file) return refusal(404, 'notFound');
     if (method === 'GET') return [200, query.get('alt') === 'media' ? file.bytes : { id: file.id }];
-    drive.files.splice(drive.files.indexOf(file), 1);
+    drive.remove(file);
     return [204, Buffer.alloc(0)];
   }
 
@@ -63,14 +69,20 @@ export async function startDrive({ pageSize = 1000 } = {}) {
   const drive = {
     url: `http://127.0.0.1:${server.address().port}`,
     token: 'first',
-    files: [],
+    get files() {
+      return [...areas.plans.values(), ...areas.media.values()];
+    },
     calls: [],
     /** `[status, reason]` for each of the next calls; `null` lets one through. */
     refusals: [],
     add(metadata, bytes) {
-      drive.files.push({ ...metadata, id: `file-${++lastId}`, bytes });
-      return `file-${lastId}`;
+      const id = `file-${++lastId}`;
+      const file = { ...metadata, id, bytes };
+      areas[file.appProperties.area].set(id, file);
+      named.set(file.name, [...(named.get(file.name) ?? []), file]);
+      return id;
     },
+    remove: ({ id, appProperties }) => areas[appProperties.area].delete(id),
     stop() {
       server.close();
       server.closeAllConnections();

@@ -5,13 +5,13 @@ import { batchesOf } from '@/lib/batchesOf';
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
 import { countStoresBegun } from './mediaStore';
-import { checkPosts, currentPlan } from './planStore';
+import { afterDrag, checkPosts, currentPlan } from './planStore';
 
 const POSTS_A_SLICE = 100;
 /** Long enough for the first tiles to appear. */
 const FIRST_PAUSE_MS = 1000;
 
-const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms)).then(afterDrag);
 
 /** The first slice, which is checked before anything is drawn, is the top of the Grid. */
 async function checkAllPosts() {

@@ -44,7 +44,7 @@ test('takes files that share a name as one, reads the whole copy and removes the
 test('finds another copy when the listed one has been removed', async () => {
   plant('picture', 'first');
   await folder.list('media');
-  drive.files.length = 0;
+  drive.files.forEach(drive.remove);
   plant('picture', 'again');
   expect(await folder.read('media', 'picture')).toBeNull();
   expect(await textAt('picture')).toBe('again');
