@@ -17,6 +17,7 @@ import {
   mergeEntries,
   redo,
   undo,
+  usePlanStore,
 } from '../planStore';
 import { flushRecords, saveRecords } from '../recordStore';
 
