@@ -86,7 +86,7 @@ export const transparentPng = () =>
     .toBuffer();
 
 /** A small file whose header claims an enormous size. */
-export async function oversizedPng(width, height) {
+async function oversizedPng(width, height) {
   const png = await flatPicture('red', 8, 8).png().toBuffer();
   png.writeUInt32BE(width, 16);
   png.writeUInt32BE(height, 20);

@@ -15,3 +15,16 @@ export async function openSlicerWith(page, file, count) {
   await previewIsDrawn(page);
   if (count) await page.getByTestId('slide-count').fill(String(count));
 }
+
+/** Cancels a job once it is a third done. Resolves to the milliseconds until its dialog has gone. */
+export const cancelPartWay = (page) =>
+  // In the page itself, since a quick save could end between two of the test's steps.
+  page.evaluate(async () => {
+    const pause = () => new Promise((resolve) => setTimeout(resolve, 5));
+    const cancel = () => document.querySelector('[data-testid=job-cancel]');
+    while (!(document.querySelector('[role=progressbar]')?.ariaValueNow > 33)) await pause();
+    const start = performance.now();
+    cancel().click();
+    while (cancel()) await pause();
+    return performance.now() - start;
+  });

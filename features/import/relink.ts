@@ -5,6 +5,7 @@ import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { originalUri, readOriginal } from '@/lib/photo/originals';
 import { photoBoxes } from '@/lib/picture/geometry';
 import { renderPart } from '@/lib/picture/render';
+import { isCutFromCopy } from '@/lib/picture/slicing';
 import {
   type Composition,
   type GridComposition,
@@ -32,8 +33,9 @@ const hashesOf = ({ slides, composition }: Part) =>
   ].map(({ sha256 }) => sha256);
 
 async function mendSlice(slice: SliceComposition): Promise<Composition | undefined> {
-  if ((await originalUri(slice.original)) && (await mediaUri(slice.photo.media))) return slice;
   const { original } = slice;
+  const hasSource = isCutFromCopy(slice) || (await originalUri(original));
+  if (hasSource && (await mediaUri(slice.photo.media))) return slice;
   const bytes = await readOriginal(original);
   const source = bytes
     ? await runJob('Opening photo', async ({ signal }) => ({

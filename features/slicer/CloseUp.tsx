@@ -1,9 +1,11 @@
+import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
 import { TileGuide } from '@/features/editor/TileGuide';
-import { slideSize } from '@/lib/picture/geometry';
+import { rectOf, slideSize } from '@/lib/picture/geometry';
+import { wholePhotoScene } from '@/lib/picture/scene';
 import type { SliceComposition } from '@/lib/plan/composition';
 
 import { Seams } from './Seams';
@@ -27,6 +29,8 @@ export function CloseUp({ picture, height, margin }: Props) {
     return { first, count: Math.min(SLIDES_PER_CANVAS, sliceCount - first) };
   });
 
+  const whole = <WholePhotoSlide picture={picture} width={slideWidth} />;
+
   return (
     <FlatList
       horizontal
@@ -40,6 +44,8 @@ export function CloseUp({ picture, height, margin }: Props) {
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={{ paddingHorizontal: margin }}
+      ListHeaderComponent={wholePhotoSlide === 'first' ? whole : null}
+      ListFooterComponent={wholePhotoSlide === 'last' ? whole : null}
       ItemSeparatorComponent={Gap}
       renderItem={({ item: { first, count } }) => (
         <View>
@@ -58,6 +64,20 @@ export function CloseUp({ picture, height, margin }: Props) {
   );
 }
 
+function WholePhotoSlide({ picture, width }: Pick<Props, 'picture'> & { width: number }) {
+  const { ratio, wholePhotoSlide } = useSettled(picture);
+  // A pan changes nothing here.
+  const source = useMemo(() => ({ get: picture.getSettled, subscribe: picture.onSettled }), [picture]);
+  const slide = slideSize(ratio);
+  const isCover = wholePhotoSlide === 'first';
+  return (
+    <View testID="whole-photo-slide" style={isCover ? styles.first : styles.last}>
+      <PictureCanvas {...{ source, width }} window={rectOf(slide)} toScene={wholePhotoScene} />
+      {isCover && <TileGuide size={slide} width={width} />}
+    </View>
+  );
+}
+
 /** The seam that falls between two canvases. */
 function Gap() {
   return <View style={styles.gap} />;
@@ -65,5 +85,7 @@ function Gap() {
 
 const styles = StyleSheet.create({
   list: { alignSelf: 'stretch' },
+  first: { marginRight: 8 },
+  last: { marginLeft: 8 },
   gap: { width: 1, backgroundColor: 'white' },
 });

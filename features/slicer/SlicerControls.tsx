@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ChipChoice } from '@/components/Chip';
 import { SliderField } from '@/components/SliderField';
 import { showToast } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
-import { MAX_SLIDES } from '@/constants/instagram';
 import { SLICE_COUNT } from '@/constants/limits';
-import { ColorField } from '@/features/editor/ColorField';
+import { ControlRow } from '@/features/editor/Controls';
 import { bind, type Draft, slides, useSettled } from '@/features/editor/draft';
 import { FITS, RATIOS } from '@/features/editor/options';
 import { editPhotoAt, refitted } from '@/features/editor/photoEdits';
-import { mostSlices, withWholePhoto } from '@/lib/picture/slicing';
+import { ColorSetting } from '@/features/editor/Settings';
+import { mostSlices } from '@/lib/picture/slicing';
 import type { SliceComposition } from '@/lib/plan/composition';
 
 const WHOLE_PHOTO_PLACES = [
@@ -24,18 +23,22 @@ interface Props {
   picture: Draft<SliceComposition>;
   /** A panorama inside a carousel has the carousel's ratio. */
   hasFixedRatio: boolean;
+  /** The most slides that there may be, to which `picture` keeps. */
+  room: number;
   /** Stands between the main controls and the extras. */
   children: ReactNode;
 }
 
-export function SlicerControls({ picture, hasFixedRatio, children }: Props) {
+export function SlicerControls({ picture, hasFixedRatio, room, children }: Props) {
   const slice = useSettled(picture);
 
-  function placeWholePhoto(place: SliceComposition['wholePhotoSlide']) {
-    picture.change((current) => withWholePhoto(current, place));
-    const { sliceCount } = picture.get();
-    if (sliceCount < slice.sliceCount) {
-      showToast(`A carousel holds ${MAX_SLIDES} slides, so there are now ${sliceCount} slices.`);
+  function placeWholePhoto(wholePhotoSlide: SliceComposition['wholePhotoSlide']) {
+    picture.change((current) => ({ ...current, wholePhotoSlide }));
+    const fitted = picture.get();
+    const limit = `There is room for ${room} slides`;
+    if (fitted.wholePhotoSlide !== wholePhotoSlide) showToast(`${limit}, and the slices need them.`);
+    else if (fitted.sliceCount < slice.sliceCount) {
+      showToast(`${limit}, so there are now ${fitted.sliceCount} slices.`);
     }
   }
 
@@ -44,10 +47,10 @@ export function SlicerControls({ picture, hasFixedRatio, children }: Props) {
       <SliderField
         label="Slides"
         testID="slide-count"
-        range={{ min: SLICE_COUNT.min, max: mostSlices(slice) }}
+        range={{ min: SLICE_COUNT.min, max: mostSlices(slice, room) }}
         {...slides(picture, 'sliceCount')}
       />
-      <View style={styles.row}>
+      <ControlRow>
         {!hasFixedRatio && (
           <ChipChoice label="Ratio" options={RATIOS} {...bind(picture, 'ratio')} />
         )}
@@ -57,9 +60,9 @@ export function SlicerControls({ picture, hasFixedRatio, children }: Props) {
           value={slice.photo.fit}
           onChange={(fit) => picture.change(editPhotoAt(0, refitted(fit)))}
         />
-      </View>
+      </ControlRow>
       {children}
-      <View style={styles.row}>
+      <ControlRow>
         <Typography variant="label" color="title">
           Whole-photo slide
         </Typography>
@@ -69,25 +72,10 @@ export function SlicerControls({ picture, hasFixedRatio, children }: Props) {
           value={slice.wholePhotoSlide}
           onChange={placeWholePhoto}
         />
-      </View>
+      </ControlRow>
       {(slice.photo.fit === 'fit' || slice.wholePhotoSlide !== 'none') && (
-        <ColorField
-          label="Background colour"
-          testID="background-color"
-          photos={[slice.photo.media]}
-          {...bind(picture, 'bgColor')}
-        />
+        <ColorSetting draft={picture} name="bgColor" picture={slice} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-});

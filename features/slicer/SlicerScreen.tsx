@@ -5,16 +5,15 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { runJob } from '@/components/JobDialog';
 import { ChoosePhoto } from '@/features/editor/ChoosePhoto';
-import { focusOn, useSettled } from '@/features/editor/draft';
+import { focusOn, useFilled, useSettled } from '@/features/editor/draft';
 import { EditorScreen } from '@/features/editor/EditorScreen';
 import type { Editor } from '@/features/editor/openEditor';
-import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
 import { useEditor } from '@/features/editor/useEditor';
 import { chooseOriginal } from '@/features/import/choosePhotos';
 import { painter } from '@/lib/device/painter';
 import { renderPart } from '@/lib/picture/render';
-import { newSlice } from '@/lib/picture/slicing';
+import { newSlice, withinRoom, withPhoto } from '@/lib/picture/slicing';
 import type { Part, SliceComposition } from '@/lib/plan/composition';
 
 import { cropSummary } from './cropWording';
@@ -37,7 +36,9 @@ export function SlicerScreen() {
 
   async function choose() {
     const panorama = await chooseOriginal();
-    if (panorama) editor.draft.change(() => newSlice(panorama, editor.fixedRatio ?? DEFAULT_RATIO));
+    if (!panorama) return;
+    const opened = newSlice(panorama, editor.fixedRatio ?? DEFAULT_RATIO);
+    editor.draft.change(() => withinRoom(opened, editor.mostSlides));
   }
 
   return (
@@ -51,16 +52,10 @@ export function SlicerScreen() {
 }
 
 function SliceEditor({ editor, first }: { editor: Slicer; first: SliceComposition }) {
-  // Undo can take the photo away just before this goes.
-  const [standIn] = useState(first);
+  const filled = useFilled(editor.draft, first);
   const picture = useMemo(
-    () =>
-      focusOn(
-        editor.draft,
-        (value) => value ?? standIn,
-        (_value, slice) => slice,
-      ),
-    [editor, standIn],
+    () => focusOn(filled, (slice) => slice, (_, slice) => withinRoom(slice, editor.mostSlides)),
+    [filled, editor],
   );
   const slice = useSettled(picture);
   const [previewed, setPreviewed] = useState<Part>();
@@ -89,7 +84,7 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
         testID="choose-photo"
         onPress={() => replacePhoto(picture)}
       />
-      <PhotoTools photo={slice.photo} onChange={(edit) => picture.change(editPhotoAt(0, edit))} />
+      <PhotoTools photo={slice.photo} onChange={(edit) => picture.change((now) => withPhoto(now, edit(now.photo)))} />
     </>
   );
 
@@ -102,7 +97,7 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
         tools={tools}
         hint={cropSummary(slice)}
       >
-        <SlicerControls picture={picture} hasFixedRatio={!!editor.fixedRatio}>
+        <SlicerControls picture={picture} hasFixedRatio={!!editor.fixedRatio} room={editor.mostSlides}>
           <View style={styles.actions}>
             <Chip
               label="Nudge seams"

@@ -1,5 +1,5 @@
 import type { EditorKind } from '@/features/editor/openEditor';
-import { newSlice, ownOriginal } from '@/lib/picture/slicing';
+import { newSlice, ownOriginal, withPhoto } from '@/lib/picture/slicing';
 import { compositionSchema, photosOf, type SliceComposition } from '@/lib/plan/composition';
 
 export const DEFAULT_RATIO = '4:5';
@@ -14,10 +14,9 @@ export const slicerKind: EditorKind<SliceComposition | null> = {
     if (sliced) return { ...sliced, ratio: ratio ?? sliced.ratio };
     const [photo] = compositions.flatMap(photosOf);
     if (!photo) return null;
-    return newSlice(
-      { media: photo.media, original: ownOriginal(photo.media) },
-      ratio ?? DEFAULT_RATIO,
-    );
+    const { media, quarterTurns, flipped } = photo;
+    const slice = newSlice({ media, original: ownOriginal(media) }, ratio ?? DEFAULT_RATIO);
+    return withPhoto(slice, { ...slice.photo, quarterTurns, flipped });
   },
   compose(slice) {
     if (!slice) throw new Error('Choose a photo first.');

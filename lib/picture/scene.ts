@@ -146,8 +146,14 @@ export interface Sheet {
 
 export const wholeSheet = (scene: Scene): Sheet => ({ scene, windows: [rectOf(scene)] });
 
+export function wholePhotoScene({ ratio, photo, bgColor }: SliceComposition) {
+  const { media, quarterTurns, flipped } = photo;
+  const uncropped = { ...centred(media, 'fit'), quarterTurns, flipped };
+  return sceneOf({ layout: 'photo', ratio, photo: uncropped, bgColor });
+}
+
 function sliceSheets(slice: SliceComposition): Sheet[] {
-  const { ratio, photo, bgColor, wholePhotoSlide } = slice;
+  const { ratio, photo, wholePhotoSlide } = slice;
   const slide = slideSize(ratio);
   const original = sliceItem(slice, isCutFromCopy(slice) ? photo.media : slice.original);
   // An original may be transparent, and lands on white as its small copy did.
@@ -161,9 +167,7 @@ function sliceSheets(slice: SliceComposition): Sheet[] {
   };
   if (wholePhotoSlide === 'none') return [strip];
 
-  const { media, quarterTurns, flipped } = photo;
-  const uncropped = { ...centred(media, 'fit'), quarterTurns, flipped };
-  const whole = wholeSheet(sceneOf({ layout: 'photo', ratio, photo: uncropped, bgColor }));
+  const whole = wholeSheet(wholePhotoScene(slice));
   return wholePhotoSlide === 'first' ? [whole, strip] : [strip, whole];
 }
 

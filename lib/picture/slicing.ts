@@ -18,6 +18,7 @@ import {
   placePhoto,
   sharpnessOf,
   slideSize,
+  turnedSize,
   type Size,
 } from './geometry';
 
@@ -58,18 +59,26 @@ export const ownOriginal = ({ sha256, width, height }: Media): Original => ({
 export const isCutFromCopy = ({ photo, original }: SliceComposition) =>
   original.sha256 === photo.media.sha256;
 
-/** The whole-photo slide takes one of a carousel's places. */
-export const mostSlices = ({ wholePhotoSlide }: Pick<SliceComposition, 'wholePhotoSlide'>) =>
-  Math.min(SLICE_COUNT.max, MAX_SLIDES - (wholePhotoSlide === 'none' ? 0 : 1));
+/** The whole-photo slide takes one of the places that there is `room` for. */
+export const mostSlices = ({ wholePhotoSlide }: SliceComposition, room: number) =>
+  Math.min(SLICE_COUNT.max, room - (wholePhotoSlide === 'none' ? 0 : 1));
 
-export const withWholePhoto = (
-  slice: SliceComposition,
-  wholePhotoSlide: SliceComposition['wholePhotoSlide'],
-): SliceComposition => ({
-  ...slice,
-  wholePhotoSlide,
-  sliceCount: Math.min(slice.sliceCount, mostSlices({ wholePhotoSlide })),
-});
+/** Gives up slices to fit, and the whole-photo slide only when too few would be left. */
+export function withinRoom(slice: SliceComposition, room = MAX_SLIDES): SliceComposition {
+  const most = mostSlices(slice, room);
+  if (slice.sliceCount <= most) return slice;
+  return most < SLICE_COUNT.min
+    ? { ...slice, sliceCount: SLICE_COUNT.min, wholePhotoSlide: 'none' }
+    : { ...slice, sliceCount: most };
+}
+
+/** A quarter turn gives the photo another shape, so the count that crops least is found again. */
+export function withPhoto(slice: SliceComposition, photo: PlacedPhoto): SliceComposition {
+  const placed = { ...slice, photo };
+  if ((photo.quarterTurns - slice.photo.quarterTurns) % 2 === 0) return placed;
+  const sliceCount = bestCount(turnedSize(atOriginalSize(placed)), slice.ratio);
+  return withinRoom({ ...placed, sliceCount });
+}
 
 /** A photo of the same shape keeps the crop and count: it may be the same one, found again. */
 export function withPanorama(slice: SliceComposition, panorama: Panorama): SliceComposition {
@@ -79,7 +88,7 @@ export function withPanorama(slice: SliceComposition, panorama: Panorama): Slice
     return { ...slice, original, photo: { ...slice.photo, media } };
   }
   const fresh = { ...newSlice(panorama, slice.ratio), photo: centred(media, slice.photo.fit) };
-  return withWholePhoto({ ...fresh, bgColor: slice.bgColor }, slice.wholePhotoSlide);
+  return withinRoom({ ...fresh, bgColor: slice.bgColor, wholePhotoSlide: slice.wholePhotoSlide });
 }
 
 /** The photo with the original's size, from which its slices are measured. */

@@ -41,9 +41,18 @@ function familyOf(face: number) {
   });
 }
 
+/** Pasted and dictated text holds odd line breaks, and characters that would draw as boxes. */
+const tidied = (text: string) =>
+  text
+    .normalize('NFC')
+    .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/(?![\n\t])[\p{Cc}\uFFFC]/gu, '')
+    // A stray Return would move the text off its place.
+    .replace(/^\s*\n|\n\s*$/g, '');
+
 /** Wraps and shapes the text. The caller disposes of the paragraph. */
 export async function layOutText(item: TextItem): Promise<SkParagraph> {
-  const text = item.text.normalize('NFC').replace(/\r\n?/g, '\n');
+  const text = tidied(item.text);
   const runs = text.split(EMOJI_RUN);
   const [letters, emoji] = await Promise.all([
     Promise.all([...bundledFaces(text, item), ...scriptFaces(text, item.bold)].map(familyOf)),

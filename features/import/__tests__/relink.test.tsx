@@ -5,6 +5,7 @@ import { Dialog } from '@/components/Dialog';
 import { files } from '@/lib/device/files';
 import { importPhoto, importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { renderPart } from '@/lib/picture/render';
+import { newSlice, ownOriginal } from '@/lib/picture/slicing';
 import { centred, photoPart, WHITE } from '@/lib/plan/composition';
 import { slidesOf } from '@/lib/plan/queries';
 import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/storage/mediaStore';
@@ -119,4 +120,14 @@ test('a panorama is cut again from its original, and asks for it only once that 
   await relinkPhoto('a', part.slides[1]);
   expect(post().parts[0].composition).toMatchObject(slice);
   expect((await pixelsOf(await readMedia(slidesOf(post())[1]))).at(9, 9)).toEqual([0, 0, 0]);
+});
+
+test('a panorama that was cut from a post’s own photo is cut from it again, without asking', async () => {
+  const media = await importPhoto(await picked('navy'));
+  const part = await renderPart(newSlice({ media, original: ownOriginal(media) }, '1:1'));
+  await storePost(part);
+  await lose(...part.slides);
+  await relinkPhoto('a', part.slides[0]);
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(await mediaUri(part.slides[0])).not.toBeNull();
 });

@@ -19,7 +19,7 @@ import {
   newSlice,
   ownOriginal,
   withPanorama,
-  withWholePhoto,
+  withinRoom,
 } from '../slicing';
 import { anyPhoto, anyRatio, gridOf, SEEDED } from './arbitraries';
 
@@ -136,7 +136,12 @@ test('the narrow-source rule counts the cropped width, in the original’s pixel
 });
 
 test('the whole-photo slide counts in the 20, and a photo found again keeps its crop', () => {
-  expect(withWholePhoto(sliced(30_000, 1000), 'last').sliceCount).toBe(19);
+  const long = sliced(30_000, 1000, { wholePhotoSlide: 'last' });
+  expect([20, 5, 2].map((room) => withinRoom(long, room))).toMatchObject([
+    { sliceCount: 19, wholePhotoSlide: 'last' },
+    { sliceCount: 4, wholePhotoSlide: 'last' },
+    { sliceCount: 2, wholePhotoSlide: 'none' },
+  ]);
 
   const slice = sliced(6000, 1500, { sliceCount: 3, wholePhotoSlide: 'first' });
   slice.photo.cropX = 0.1;

@@ -107,3 +107,8 @@ test('accents, Cyrillic and Korean have their own letters in every family, howev
   ];
   expect(differenceOf(composed.data, decomposed.data).largest).toBe(0);
 });
+
+test('blank lines at the ends, odd line breaks and control characters change nothing', async () => {
+  const [clean, pasted] = [await drawn('a\nb\nc'), await drawn(' \na\uFFFC\u2028b\u0007\vc\n')];
+  expect(differenceOf(clean.data, pasted.data).largest).toBe(0);
+});
