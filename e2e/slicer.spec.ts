@@ -35,7 +35,10 @@ test('check 3: carousel slicing', async ({ page }) => {
   const strip = await page.getByTestId('strip').boundingBox();
   const guide = await page.getByTestId('strip').getByTestId('guide').boundingBox();
   const inExport = (points) => (points * 3240) / strip.width;
-  expect([guide.x - strip.x, guide.width].map(inExport)).toEqual([expect.closeTo(34, -1), expect.closeTo(1012, -1)]);
+  expect([guide.x - strip.x, guide.width].map(inExport)).toEqual([
+    expect.closeTo(34, -1),
+    expect.closeTo(1012, -1),
+  ]);
   await saveEditor(page);
 
   const { slides } = await exportFirstPost(page, 3);
@@ -130,11 +133,14 @@ test('the slices of a scaled, panned photo are one strip drawn whole', async ({ 
   const down = tapsFor(source.height, rect.height, -rect.y, height);
   const read = { left: across.from, top: down.from, width: across.span, height: down.span };
   const rgba = new Uint8Array(await pattern().extract(read).ensureAlpha().raw().toBuffer());
-  const whole = resample(rgba.buffer, across, down).filter((_, at) => at % 4 < 3);
+  const strip = sharp(resample(rgba.buffer, across, down), { raw: { width, height, channels: 4 } });
+  const whole = await strip.removeAlpha().raw().toBuffer();
   expect(differenceOf(data, whole).largest).toBeLessThanOrEqual(1);
 });
 
-test('slices keep fine detail free of moiré, and a Display P3 HEIC its colours', async ({ page }) => {
+test('slices keep fine detail free of moiré, and a Display P3 HEIC its colours', async ({
+  page,
+}) => {
   await addFirstProfile(page);
   const rings = await zonePlate(4320, 4320)
     .toColourspace('b-w')

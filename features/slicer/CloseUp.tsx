@@ -67,7 +67,10 @@ export function CloseUp({ picture, height, margin }: Props) {
 function WholePhotoSlide({ picture, width }: Pick<Props, 'picture'> & { width: number }) {
   const { ratio, wholePhotoSlide } = useSettled(picture);
   // A pan changes nothing here.
-  const source = useMemo(() => ({ get: picture.getSettled, subscribe: picture.onSettled }), [picture]);
+  const source = useMemo(
+    () => ({ get: picture.getSettled, subscribe: picture.onSettled }),
+    [picture],
+  );
   const slide = slideSize(ratio);
   const isCover = wholePhotoSlide === 'first';
   return (

@@ -36,7 +36,8 @@ export function SlicerControls({ picture, hasFixedRatio, room, children }: Props
     picture.change((current) => ({ ...current, wholePhotoSlide }));
     const fitted = picture.get();
     const limit = `There is room for ${room} slides`;
-    if (fitted.wholePhotoSlide !== wholePhotoSlide) showToast(`${limit}, and the slices need them.`);
+    if (fitted.wholePhotoSlide !== wholePhotoSlide)
+      showToast(`${limit}, and the slices need them.`);
     else if (fitted.sliceCount < slice.sliceCount) {
       showToast(`${limit}, so there are now ${fitted.sliceCount} slices.`);
     }

@@ -54,7 +54,12 @@ export function SlicerScreen() {
 function SliceEditor({ editor, first }: { editor: Slicer; first: SliceComposition }) {
   const filled = useFilled(editor.draft, first);
   const picture = useMemo(
-    () => focusOn(filled, (slice) => slice, (_, slice) => withinRoom(slice, editor.mostSlides)),
+    () =>
+      focusOn(
+        filled,
+        (slice) => slice,
+        (_, slice) => withinRoom(slice, editor.mostSlides),
+      ),
     [filled, editor],
   );
   const slice = useSettled(picture);
@@ -84,7 +89,10 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
         testID="choose-photo"
         onPress={() => replacePhoto(picture)}
       />
-      <PhotoTools photo={slice.photo} onChange={(edit) => picture.change((now) => withPhoto(now, edit(now.photo)))} />
+      <PhotoTools
+        photo={slice.photo}
+        onChange={(edit) => picture.change((now) => withPhoto(now, edit(now.photo)))}
+      />
     </>
   );
 
@@ -97,7 +105,11 @@ function SliceEditor({ editor, first }: { editor: Slicer; first: SliceCompositio
         tools={tools}
         hint={cropSummary(slice)}
       >
-        <SlicerControls picture={picture} hasFixedRatio={!!editor.fixedRatio} room={editor.mostSlides}>
+        <SlicerControls
+          picture={picture}
+          hasFixedRatio={!!editor.fixedRatio}
+          room={editor.mostSlides}
+        >
           <View style={styles.actions}>
             <Chip
               label="Nudge seams"

@@ -57,8 +57,8 @@ test('it opens on the count that crops least, and says what is lost and how shar
 test('a panorama in a carousel keeps to the room that is left', async () => {
   const parts = Array.from({ length: 17 }, (_, at) => photoPart(mediaOf(`photo${at}`)));
   await open('/carousel?post=long', [postRecord('long', 'demo', { parts })]);
-  await press('Add slide');
-  await choose(/^Panorama/);
+  await press('Add slides');
+  await choose('Sliced panorama');
   await pick(asFile('wide.jpg', flatPicture('teal', 800, 100)));
   await countIs(3);
   await choose('First');

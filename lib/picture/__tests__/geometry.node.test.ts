@@ -13,14 +13,7 @@ import {
   zoomAt,
 } from '../geometry';
 import { sceneOf, sheetsOf } from '../scene';
-import {
-  bestCount,
-  cropFacts,
-  newSlice,
-  ownOriginal,
-  withPanorama,
-  withinRoom,
-} from '../slicing';
+import { bestCount, cropFacts, newSlice, ownOriginal, withPanorama, withinRoom } from '../slicing';
 import { anyPhoto, anyRatio, gridOf, SEEDED } from './arbitraries';
 
 const sized = (width, height) => mediaOf(`${width}x${height}`, { width, height });
