@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -11,7 +11,6 @@ import type { Editor } from '@/features/editor/openEditor';
 import { PhotoTools } from '@/features/editor/PhotoTools';
 import { useEditor } from '@/features/editor/useEditor';
 import { chooseOriginal } from '@/features/import/choosePhotos';
-import { painter } from '@/lib/device/painter';
 import { renderPart } from '@/lib/picture/render';
 import { newSlice, withinRoom, withPhoto } from '@/lib/picture/slicing';
 import type { Part, SliceComposition } from '@/lib/plan/composition';
@@ -31,7 +30,6 @@ type Slicer = Editor<SliceComposition | null>;
 export function SlicerScreen() {
   const editor = useEditor(slicerKind);
   const slice = useSettled(editor.draft);
-  useEffect(() => painter.warmUp(), []);
   if (slice) return <SliceEditor editor={editor} first={slice} />;
 
   async function choose() {
