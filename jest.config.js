@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/'];
 const ES_MODULES = ['image-meta', 'p-limit', 'yocto-queue'];
@@ -52,4 +54,10 @@ const node = {
   modulePathIgnorePatterns,
 };
 
-module.exports = { projects: [phone('ios'), phone('android'), node], testTimeout: 180_000 };
+module.exports = {
+  projects: [phone('ios'), phone('android'), node],
+  // Jest would leave one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), 8),
+  // The first test of a run compiles React Native.
+  testTimeout: 180_000,
+};

@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// Metro would leave one of two cores idle.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 2));
 // The browser build serves its own WebAssembly and fonts.
 config.resolver.assetExts.push('wasm', 'woff2');
 

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions, phone } from './e2e/support/browser';
@@ -6,7 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

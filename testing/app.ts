@@ -5,7 +5,7 @@ import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import 'expo-file-system';
 
 // The router's test library swaps in a Reanimated that keeps no values and runs no frames.
-jest.dontMock('react-native-reanimated');
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 /** Launches the whole app on the given stored `[key, text]` records. */
 export async function launchApp(records = [], initialUrl = '/', { fakeTimers = false } = {}) {
