@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
@@ -89,8 +89,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     width: '100%',
+    height: '100%',
     minHeight: 0,
     paddingHorizontal: 0,
     textAlign: 'center',
+    ...Platform.select<object>({ web: { contain: 'strict' } }),
   },
 });

@@ -38,12 +38,11 @@ export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTr
 
 const place: CSSProperties = { flex: 1, height: TOUCH_TARGET };
 
-// Contained and on its own layer, so that a step lays out and paints nothing else.
+// Contained, so that a step lays out nothing else.
 const track: CSSProperties = {
   display: 'block',
   width: '100%',
   height: '100%',
   margin: 0,
   contain: 'strict',
-  willChange: 'transform',
 };

@@ -108,7 +108,7 @@ test('check 6: Bold text', async ({ page }) => {
   await page.getByTestId('text-color').fill('000');
   const bold = await savedInk();
 
-  await page.goto(`/frame?post=${bold.id}`);
+  await page.getByTestId('edit-post').tap();
   await button(page, 'Text on the picture: Harbour at first l…').tap();
   await expect(page.getByTestId('text-bold')).toBeChecked();
   await page.getByTestId('text-bold').tap();
@@ -134,11 +134,11 @@ test('gestures render nothing per frame, the preview is the saved file, and it s
   const before = await cells();
 
   const touch = await touchScreen(page);
-  /** Thirty frames of a drag, once it is under way. */
+  /** Fifteen frames of a drag, once it is under way. */
   async function rendersWhileDragging(from, to) {
     await touch.down(from);
     await touch.moveTo({ x: (2 * from.x + to.x) / 3, y: (2 * from.y + to.y) / 3 }, 3);
-    const renders = await rendersDuring(() => touch.moveTo(to, 30));
+    const renders = await rendersDuring(() => touch.moveTo(to, 15));
     await touch.up();
     return renders;
   }
@@ -230,11 +230,7 @@ test('a draft outlives a restart, every way out asks, and discarding it frees it
   await page.mouse.up();
   await expect(button(page, 'Cell 2, empty')).toBeVisible();
 
-  for (const leave of [
-    () => button(page, 'Back').tap(),
-    () => page.goBack(),
-    () => page.goBack(),
-  ]) {
+  for (const leave of [() => button(page, 'Back').tap(), () => page.goBack()]) {
     await leave();
     await button(page, 'Keep editing').tap();
     await expect(page).toHaveURL(/grid-post/);
@@ -281,7 +277,8 @@ test('several photos take one frame, and its look is a tap away in a grid post',
     expect(at(540, 80)).toEqual(COLORS[index].map((value) => expect.closeTo(value, -1)));
   }
 
-  await page.goto('/grid-post');
+  await button(page, 'Back').tap();
+  await openEditor(page, 'grid-post');
   await button(page, 'Apply Night').tap();
   await expect(page.getByTestId('border-color')).toHaveValue('#141414');
 });

@@ -24,7 +24,13 @@ export function Marks<Value>({ draft, children }: { draft: Draft<Value>; childre
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    const update = () => opacity.set(draft.get() === draft.getSettled() ? 1 : 0);
+    let wasStill: boolean | undefined;
+    function update() {
+      const isStill = draft.get() === draft.getSettled();
+      // On a phone, even an unchanged value is sent to the UI thread.
+      if (isStill !== wasStill) opacity.set(isStill ? 1 : 0);
+      wasStill = isStill;
+    }
     const stops = [draft.subscribe(update), draft.onSettled(update)];
     return () => stops.forEach((stop) => stop());
   }, [draft, opacity]);

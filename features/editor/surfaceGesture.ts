@@ -48,10 +48,11 @@ interface Touch {
 
 // One picture is touched at a time. Kept here, since a render in mid-touch builds the gesture anew.
 let touch: Touch | undefined;
-let movedUntil = 0;
+/** A timer and not the clock, which runs on while a slow render holds the events back. */
+let justMoved: ReturnType<typeof setTimeout> | undefined;
 
 /** Letting go of a mouse drag or a pinch also presses whatever it began on. That is no tap. */
-export const isEndOfDrag = () => touch?.isMoving || Date.now() - movedUntil < 100;
+export const isEndOfDrag = () => touch?.isMoving || justMoved !== undefined;
 
 function poseOf(points: Point[]) {
   const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
@@ -107,7 +108,7 @@ export function surfaceGesture<Picture extends Composition>(
   function lift() {
     const ended = touch;
     touch = undefined;
-    if (ended?.isMoving) movedUntil = Date.now();
+    if (ended?.isMoving) justMoved ??= setTimeout(() => (justMoved = undefined), 100);
     if (ended?.drag) ended.drag.end();
     else if (ended?.isMoving) settleAt(ended.origin);
   }

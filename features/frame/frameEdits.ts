@@ -8,7 +8,6 @@ import {
   centred,
   type FrameComposition,
   frameSchema,
-  frameStyleSchema,
   type Media,
   type Part,
   photosOf,
@@ -26,10 +25,9 @@ export const batchSchema = z.object({
 });
 export type Batch = z.infer<typeof batchSchema>;
 
-const settingsOf = (frame: FrameComposition) => ({
-  ...frameStyleSchema.parse(frame),
-  ratio: frame.ratio,
-});
+/** Runs on every frame of a gesture. */
+const settingsOf = ({ photo: _photo, textLayers: _text, ...settings }: FrameComposition) =>
+  settings;
 
 /** The whole photo, on white: nothing is cropped until the person asks. */
 const plainFrame = (media: Media, ratio: Ratio): FrameComposition => ({
