@@ -11,6 +11,7 @@ export function Glider({ ref, x, y, size, glides, isFaint, children }: GliderPro
       style={{
         position: 'absolute',
         left: 0,
+        top: 0,
         display: 'flex',
         ...size,
         contain: 'strict',

@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useEffect } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   type AnimatedRef,
   type FrameInfo,
@@ -107,8 +107,7 @@ const useStyles = themed((colors) =>
       left: 0,
       top: 0,
       pointerEvents: 'none',
-      // Gives it a layer of its own in a browser, so that moving it repaints nothing.
-      backfaceVisibility: 'hidden',
+      ...Platform.select({ web: { willChange: 'transform' } }),
     },
     shadow: { boxShadow: `0 8px 20px ${colors.scrim}` },
     count: {

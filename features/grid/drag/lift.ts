@@ -36,12 +36,14 @@ function heldLift() {
   return lift?.landing ? null : lift;
 }
 
+export const isHolding = () => heldLift() !== null;
+
 let serial = 0;
 
 function setLift(lift: Lift | null) {
   useLift.setState(lift, true);
   useHover.setState(null, true);
-  usePlanStore.setState({ isDragging: heldLift() !== null });
+  usePlanStore.setState({ isDragging: isHolding() });
 }
 
 /** The UI thread may report a slot just after the drop. */

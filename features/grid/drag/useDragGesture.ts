@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
 import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '../tiles/slots';
+import { hasMouse } from './hasMouse';
 import { dropTile } from './lift';
 
 const HOLD_MS = 280;
@@ -47,7 +47,7 @@ export function useDragGesture({ isEnabled, scroll, onLift }: Options) {
         });
 
     const byHolding = dragging(Gesture.Pan().activateAfterLongPress(HOLD_MS)).withTestId('drag');
-    if (Platform.OS !== 'web') return byHolding;
+    if (!hasMouse()) return byHolding;
     const byMouse = dragging(Gesture.Pan().minDistance(MOUSE_SLOP)).onTouchesDown(
       ({ pointerType }, manager) => {
         'worklet';

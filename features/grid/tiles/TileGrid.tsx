@@ -12,18 +12,19 @@ import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-reanimated';
 
+import { useHoldStill } from '@/components/useHoldStill';
 import { GRID_COLUMNS } from '@/constants/instagram';
 import type { Post } from '@/lib/plan/records';
 
 import { CellContext, GlidingCell } from '../drag/GlidingCell';
-import { abandonLift, liftTile, useLift } from '../drag/lift';
+import { abandonLift, isHolding, liftTile, useLift } from '../drag/lift';
 import { LiftedTile } from '../drag/LiftedTile';
 import { useDragGesture } from '../drag/useDragGesture';
 import { useReveal } from './reveal';
 import { cornerOf, type Point, slotSizeFor, TILE_GAP, within } from './slots';
 import { Tile } from './Tile';
 import { TileFace, type TileLook } from './TileFace';
-import { useBrowserInput } from './useBrowserInput';
+import { useTileKeys } from './useTileKeys';
 import { useListData } from './useListData';
 
 interface Props {
@@ -49,7 +50,7 @@ const idOf = (post: Post | undefined, index: number) => post?.id ?? String(index
 export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const { look, nextId, selected, canMove, onPressTile } = tiles;
   const size = useMemo(() => slotSizeFor(width), [width]);
-  const area = useRef<View>(null);
+  const area = useHoldStill(isHolding);
   const list = useRef<FlashListRef<Post>>(null);
   const scroller = useAnimatedRef<ScrollView>();
   useImperativeHandle(scroller, () => list.current?.getNativeScrollRef() as ScrollView, []);
@@ -74,7 +75,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const lift = useLift();
   const held = lift && !lift.landing ? lift : undefined;
   useEffect(() => abandonLift, []);
-  useBrowserInput(area, posts, canMove);
+  useTileKeys(area, posts, canMove);
 
   useReveal(posts, (index) => {
     if (held) return;

@@ -3,7 +3,6 @@ import type { View } from 'react-native';
 
 import { GRID_COLUMNS } from '@/constants/instagram';
 import type { Post } from '@/lib/plan/records';
-import { usePlanStore } from '@/lib/storage/planStore';
 
 import { movePosts, TO_TOP } from '../gridActions';
 import { revealTile } from './reveal';
@@ -24,13 +23,8 @@ function focusTile(id: string, framesLeft = FRAMES_TO_MOUNT) {
   if (!tile && framesLeft > 0) requestAnimationFrame(() => focusTile(id, framesLeft - 1));
 }
 
-/** The browser would take a held tile's movement for scrolling, and cancel the drag. */
-function holdStill(event: Event) {
-  if (usePlanStore.getState().isDragging) event.preventDefault();
-}
-
 /** Arrows and Home move the focus among the tiles. With Shift, they move the tile. */
-export function useBrowserInput(
+export function useTileKeys(
   area: RefObject<View | null>,
   posts: readonly Post[],
   canMove: boolean,
@@ -50,10 +44,8 @@ export function useBrowserInput(
 
   useEffect(() => {
     const element = area.current as unknown as HTMLElement;
-    const listening = new AbortController();
-    const { signal } = listening;
-    element.addEventListener('touchmove', holdStill, { signal, passive: false });
-    element.addEventListener('keydown', (event) => onKey(event), { signal });
-    return () => listening.abort();
+    const listener = (event: KeyboardEvent) => onKey(event);
+    element.addEventListener('keydown', listener);
+    return () => element.removeEventListener('keydown', listener);
   }, [area]);
 }
