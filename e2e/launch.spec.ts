@@ -1,4 +1,4 @@
-import { openWithPosts } from './support/storage';
+import { openWithPosts, storedRecords } from './support/storage';
 import { expect, test } from './support/test';
 
 test('two tabs take turns with the plan, and neither overwrites the other', async ({
@@ -44,6 +44,24 @@ test('a new tab waits for the last write of a tab that is busy', async ({ page, 
   await release();
   await typing;
   await expect(second.getByTestId('caption-input')).toHaveValue('Last words');
+});
+
+test('a full storage is shown, and the edit is stored once there is room', async ({ page }) => {
+  await openWithPosts(page, { planned: 1 });
+  await page.getByTestId('tile-p0').tap();
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.makeRoom = () => void (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('', 'QuotaExceededError');
+    };
+  });
+  await page.getByTestId('caption-input').fill('Kept');
+  await expect(page.getByText(/^The storage is full/)).toBeVisible();
+  await page.evaluate(() => window.makeRoom());
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await expect(page.getByText('Changes not saved')).toBeHidden();
+  expect((await storedRecords(page))['post:p0'].caption).toBe('Kept');
 });
 
 test('a link opened before there is a profile leads to the welcome screen', async ({ page }) => {

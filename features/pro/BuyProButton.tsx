@@ -22,7 +22,7 @@ export function BuyProButton() {
 
   if (pro) return null;
   const terms = billing.isSandbox
-    ? 'Sandbox purchase. Nothing is charged in a browser.'
+    ? 'Sandbox purchase. Nothing is charged.'
     : 'Pay once and keep it. No subscription.';
   return (
     <View style={styles.offer}>

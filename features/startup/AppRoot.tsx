@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
@@ -63,7 +64,9 @@ export function AppRoot() {
       <StatusBar />
       <StorageNotices />
       <BottomSheetModalProvider>
-        <RootStack />
+        <View style={styles.underNotices}>
+          <RootStack />
+        </View>
       </BottomSheetModalProvider>
       <Toast />
       <JobDialog />
@@ -71,3 +74,5 @@ export function AppRoot() {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({ underNotices: { flex: 1 } });

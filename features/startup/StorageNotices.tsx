@@ -27,12 +27,7 @@ export function StorageNotices() {
   if (!saveError) return null;
   return (
     <SafeAreaView role="alert" edges={['top']} style={styles.banner}>
-      <Row
-        danger
-        icon="warning-outline"
-        label="Your latest changes aren’t saved"
-        detail={describeError(saveError)}
-      >
+      <Row danger label="Changes not saved" detail={describeError(saveError)}>
         <Button compact kind="secondary" label="Try again" onPress={flushRecords} />
       </Row>
     </SafeAreaView>

@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { askToConfirm } from '@/components/dialogs';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
 import { cloud } from '@/lib/device/cloud';
 import type { Cloud } from '@/lib/device/cloudTypes';
@@ -64,7 +67,13 @@ function CloudRows({ cloud }: { cloud: Cloud }) {
             Syncing…
           </Typography>
         ) : (
-          !isSignedOut && <Button compact kind="quiet" label="Sync now" onPress={syncNow} />
+          !isSignedOut && (
+            <Tappable onPress={syncNow} style={styles.action}>
+              <Typography variant="label" color="accent">
+                Sync now
+              </Typography>
+            </Tappable>
+          )
         )}
       </Row>
       {account && !isSignedOut && (
@@ -77,3 +86,5 @@ function CloudRows({ cloud }: { cloud: Cloud }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { justifyContent: 'center' } });

@@ -33,6 +33,8 @@ const REASONS: Record<string, string> = {
   [ErrorCode.IapNotAvailable]: UNAVAILABLE,
   [ErrorCode.ItemUnavailable]: NOT_ON_SALE,
   [ErrorCode.SkuNotFound]: NOT_ON_SALE,
+  // On iOS a failed restore loses its code, and its message is written for developers.
+  ERR_UNEXPECTED: 'The store didn’t answer. Check your connection, and sign in if it asks.',
 };
 
 const codeOf = (error: unknown) => String(Object(error).code);

@@ -62,7 +62,7 @@ export const mediaOf = (post: Post): Media[] =>
     ...photosOf(composition).map((photo) => photo.media),
   ]);
 
-export type PostType = 'single' | 'carousel' | 'gridPost' | 'framed';
+type PostType = 'single' | 'carousel' | 'gridPost' | 'framed';
 
 export function typeOf(post: Pick<Post, 'parts'>): PostType {
   if (slidesOf(post).length > 1) return 'carousel';

@@ -41,7 +41,7 @@ export type PostStatus = Post['status'];
 /** Apart from the posts, so that a drag can't overwrite a caption. Its id is the profile's. */
 const orderSchema = z.object({ id: z.string(), postIds: z.array(z.string()), ...version });
 
-export const recordSchemas = {
+const recordSchemas = {
   profile: profileSchema,
   post: postSchema,
   order: orderSchema,

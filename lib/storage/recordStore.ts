@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { Write } from '@/lib/device/keyValueStore';
 import { keyValues } from '@/lib/device/keyValues';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'format';
 
 export const useStorageHealth = create(() => ({

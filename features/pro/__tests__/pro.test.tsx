@@ -185,7 +185,8 @@ test('neither an offline restore nor an empty one takes Pro away', async () => {
   await loadStored([['local:entitlement', '{"pro":true}']]);
   await relaunch();
   await press('restore-purchase');
-  const offline = Object.assign(new Error('The network is down.'), { code: 'service-error' });
+  const code = isApple ? 'ERR_UNEXPECTED' : 'service-error';
+  const offline = Object.assign(new Error('Calling the function has failed'), { code });
   (isApple ? store.syncIOS : store.getAvailableItems).mockRejectedValue(offline);
   await press('restore-purchase');
   expect(messages().at(-1)).toMatch(/^Nothing was restored.*connection/);

@@ -159,6 +159,6 @@ test('three phones converge, whatever the clocks and the cloud do, and lose noth
         expect(newPhone.plan.post.get(id)).toMatchObject({ id, ...fields });
       }
     }),
-    { seed: 6, numRuns: 200 },
+    { seed: Number(process.env.SYNC_SEED ?? 6), numRuns: Number(process.env.SYNC_RUNS ?? 200) },
   );
 });
