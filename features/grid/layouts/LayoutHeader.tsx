@@ -31,7 +31,7 @@ export function LayoutHeader({ trial, onDone, children }: Props) {
   return (
     <>
       <Bar place="title">
-        <ModeTitle>Try a layout</ModeTitle>
+        <ModeTitle>Layouts</ModeTitle>
         <Button compact kind="quiet" label="Cancel" onPress={onDone} />
         <Button compact label="Keep" disabled={!trial} style={styles.keep} onPress={keep} />
       </Bar>
