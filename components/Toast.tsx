@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,15 +12,19 @@ import { Typography } from './Typography';
 
 interface Notice {
   message: string;
+  shownAt: number;
   action?: { label: string; onPress: () => unknown };
 }
+
+/** A toast this new is about the very action that changes the screen. */
+const FRESH_MS = 1000;
 
 const useNotice = create<Notice | null>(() => null);
 
 export const hideToast = () => useNotice.setState(null, true);
 
 export function showToast(message: string, action?: Notice['action']) {
-  useNotice.setState({ message, action }, true);
+  useNotice.setState({ message, action, shownAt: Date.now() }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -28,6 +33,12 @@ export function Toast() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const notice = useNotice();
+  const screen = usePathname();
+
+  useEffect(() => {
+    const left = useNotice.getState();
+    if (left && Date.now() - left.shownAt > FRESH_MS) hideToast();
+  }, [screen]);
 
   useEffect(() => {
     if (!notice) return;

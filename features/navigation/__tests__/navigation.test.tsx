@@ -55,3 +55,16 @@ test('a dialog hides the screens from TalkBack, and the back button cancels it',
   expect(await answer).toBe(false);
   expect(hiddenLayers()).toEqual([]);
 });
+
+test('a toast follows the action that changes the screen, and no later change', async () => {
+  await launchApp(plan);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  act(() => showToast('Post deleted'));
+  fireEvent.press(screen.getByTestId('tab-settings'));
+  expect(screen.getByText('Restore purchase')).toBeOnTheScreen();
+  expect(screen.getByText('Post deleted')).toBeOnTheScreen();
+
+  clock.mockReturnValue(Date.now() + 1500);
+  fireEvent.press(screen.getByTestId('tab-grid'));
+  expect(screen.queryByText('Post deleted')).toBeNull();
+});
