@@ -142,7 +142,7 @@ test('slices keep fine detail free of moiré, and a Display P3 HEIC its colours'
   page,
 }) => {
   await addFirstProfile(page);
-  const rings = await zonePlate(4320, 4320)
+  const rings = await zonePlate(8640, 544)
     .toColourspace('b-w')
     .png({ compressionLevel: 1 })
     .toBuffer();
@@ -151,7 +151,7 @@ test('slices keep fine detail free of moiré, and a Display P3 HEIC its colours'
   await page.getByRole('radio', { name: 'Fit' }).tap();
   await saveEditor(page);
   const strip = await joined((await exportFirstPost(page, 2)).slides);
-  const plate = { width: 1080, height: 1080, at: (x, y) => strip.at(x + 540, y) };
+  const plate = { width: 2160, height: 136, at: (x, y) => strip.at(x, y + 472) };
   expect(aliasingOf(plate, 1 / 4)).toBeLessThan(15);
 
   await page.goto('/');

@@ -27,8 +27,15 @@ export function PreviewView({ onReady }: PreviewViewProps) {
         remote.servePreview(transfer(screen, [screen]), transfer(there, [there])),
       )
       .catch(showError);
-    onReady({ show: send, retry: () => send('retry') });
+    // Each finger of a pinch moves the picture, and only the frame's last move is worth sending.
+    let frame = 0;
+    function show(shot: PreviewOrder) {
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(() => send(shot));
+    }
+    onReady({ show, retry: () => send('retry') });
     return () => {
+      cancelAnimationFrame(frame);
       send('close');
       here.onmessage = null;
       canvas.remove();
