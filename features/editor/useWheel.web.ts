@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { muffleMoves } from '@/components/muffleMoves';
 import type { Point } from '@/lib/picture/geometry';
 
 import type { Wheel } from './surfaceGesture';
@@ -31,6 +32,9 @@ export function useWheel(wheel: Wheel) {
       element.removeEventListener('wheel', onWheel);
     };
   }, []);
+
+  // The recognisers listen to pointer events.
+  useEffect(() => (ref.current ? muffleMoves(ref.current, ['touchmove']) : undefined), []);
 
   return ref;
 }
