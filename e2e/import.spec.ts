@@ -47,7 +47,7 @@ test('real files arrive upright, in sRGB and bare, and bad ones are named', asyn
     file('clear.png', await transparentPng()),
     await asFile('sweep.png', sweep(4032, 16)),
     file('IMG_1.HEIC', P3_HEIC),
-    file('long.jpg', await cameraJpeg(7, 9000, 200)),
+    file('long.jpg', await cameraJpeg(7, 9000, 400)),
     scrambled,
   ]);
   await expect(page.getByText('“scrambled.heic” is damaged')).toBeVisible();

@@ -1,13 +1,11 @@
 // The browser decodes, and pieces arrive at their drawn size: Skia's WebAssembly is slow at both.
-import { transfer } from 'comlink';
-
 import type { Size } from '@/lib/picture/geometry';
 import { bytesOf, DAMAGED_PHOTO, type PhotoSource } from '@/lib/picture/photoSource';
 import { rgbaLayout } from '@/lib/picture/rgba';
 import type { PhotoFile } from '@/lib/picture/scene';
 
 import { decodeBitmap } from './browser/decodeBitmap';
-import { inPhotoWorker } from './browser/photoWorkers';
+import { resampleInWorker } from './browser/photoWorkers';
 import { cuttingFor, halveTowards } from './browser/resampleBitmap';
 import { AlphaType, Skia } from './skia';
 
@@ -18,10 +16,7 @@ export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSour
   const bitmap = await halveTowards(decoded, drawn);
   return {
     async piece(region) {
-      const cutting = cuttingFor(bitmap, drawn, region);
-      const rgba = await inPhotoWorker((worker) =>
-        worker.resample(transfer(cutting, [cutting.bitmap]), drawn, region),
-      );
+      const rgba = await resampleInWorker(cuttingFor(bitmap, drawn, region), drawn, region);
       const image = Skia.Image.MakeImage(
         { ...rgbaLayout(region), alphaType: AlphaType.Opaque },
         Skia.Data.fromBytes(rgba),

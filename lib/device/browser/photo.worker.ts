@@ -1,10 +1,9 @@
 import { expose, transfer } from 'comlink';
 
-import { type Rect, rectOf, type Size } from '@/lib/picture/geometry';
+import { overlapOf, type Rect, rectOf, type Size } from '@/lib/picture/geometry';
 import type { Media } from '@/lib/plan/composition';
 
 import {
-  type ImportedPhoto,
   importSizeOf,
   PHOTO_QUALITY,
   type Previews,
@@ -15,8 +14,11 @@ import {
 import type { Bytes } from '../fileStore';
 import { decodeBitmap } from './decodeBitmap';
 import { opaqueCanvas } from './opaqueCanvas';
-import { type Cutting, halveTowards, resampleRegion, uncut } from './resampleBitmap';
+import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';
 import { WorkerLoadError } from './workerCalls';
+
+/** A 12-megapixel photo makes four bands. */
+const BAND_PIXELS = 3.2e6;
 
 function canvasOf(pixels: ImageData) {
   const context = opaqueCanvas(pixels);
@@ -25,7 +27,7 @@ function canvasOf(pixels: ImageData) {
 }
 
 /** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
-async function shrink(whole: ImageBitmap, drawn: Size, region = rectOf(drawn)) {
+async function shrink(whole: ImageBitmap, drawn: Size, region: Rect) {
   const bitmap = await halveTowards(whole, drawn);
   try {
     return canvasOf(resampleRegion(uncut(bitmap), drawn, region));
@@ -51,12 +53,36 @@ async function preview(bitmap: ImageBitmap): Promise<Previews> {
   return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
 }
 
-async function convert(bitmap: ImageBitmap): Promise<ImportedPhoto> {
-  const source = { width: bitmap.width, height: bitmap.height };
+/** Bands of a photo, top first, for several workers to shrink to its imported size at once. */
+async function bandsOf(whole: ImageBitmap) {
+  const source = { width: whole.width, height: whole.height };
   const size = importSizeOf(source);
-  const canvas = await shrink(bitmap, size);
-  const jpeg = await fileOf(canvas, 'jpg', PHOTO_QUALITY);
-  return { ...size, source, jpeg, ...(await preview(canvas.transferToImageBitmap())) };
+  const bitmap = await halveTowards(whole, size);
+  const rows = Math.ceil(size.height / Math.ceil((bitmap.width * bitmap.height) / BAND_PIXELS));
+  try {
+    const bands = Array.from({ length: Math.ceil(size.height / rows) }, (_, index) => {
+      const region = overlapOf({ ...rectOf(size), y: index * rows, height: rows }, rectOf(size));
+      return { region, cutting: cuttingFor(bitmap, size, region) };
+    });
+    return transfer(
+      { source, size, bands },
+      bands.map(({ cutting }) => cutting.bitmap),
+    );
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function joinBands(bands: Bytes[], size: Size) {
+  const context = opaqueCanvas(size);
+  let top = 0;
+  for (const { buffer } of bands) {
+    const band = new ImageData(new Uint8ClampedArray(buffer), size.width);
+    context.putImageData(band, 0, top);
+    top += band.height;
+  }
+  const jpeg = await fileOf(context.canvas, 'jpg', PHOTO_QUALITY);
+  return { jpeg, ...(await preview(context.canvas.transferToImageBitmap())) };
 }
 
 function asUndecodable(error: unknown) {
@@ -65,7 +91,8 @@ function asUndecodable(error: unknown) {
 }
 
 const api = {
-  convert: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(convert, asUndecodable),
+  cutIntoBands: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(bandsOf, asUndecodable),
+  joinBands,
   preview: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(preview),
   resample(cutting: Cutting, drawn: Size, region: Rect) {
     const { buffer } = resampleRegion(cutting, drawn, region).data;

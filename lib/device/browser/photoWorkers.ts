@@ -1,8 +1,11 @@
 // Workers for the slow steps on pixels. They start when needed, and end soon after.
-import type { Remote } from 'comlink';
+import { type Remote, transfer } from 'comlink';
 import pLimit from 'p-limit';
 
+import type { Rect, Size } from '@/lib/picture/geometry';
+
 import type { PhotoWorker } from './photo.worker';
+import type { Cutting } from './resampleBitmap';
 import { connectTo } from './workerCalls';
 
 const IDLE_MS = 3000;
@@ -34,3 +37,7 @@ export const inPhotoWorker = <Result>(work: (api: Remote<PhotoWorker>) => Promis
       throw error;
     }
   });
+
+/** The RGBA pixels of a region of a photo that is drawn at a size. It uses up the cutting. */
+export const resampleInWorker = (cutting: Cutting, drawn: Size, region: Rect) =>
+  inPhotoWorker((worker) => worker.resample(transfer(cutting, [cutting.bitmap]), drawn, region));
