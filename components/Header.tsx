@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, TOUCH_TARGET } from '@/constants/theme';
@@ -19,15 +19,24 @@ interface Props {
 }
 
 export function Header({ title, onBack = goBack, children }: Props) {
+  const [controlsWidth, setControlsWidth] = useState(0);
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
+      <View style={[styles.balance, { maxWidth: Math.max(0, controlsWidth - TOUCH_TARGET) }]} />
       <Typography role="heading" variant="title" color="title" centered style={styles.title}>
         {title}
       </Typography>
-      <View style={[styles.side, styles.end]}>{children}</View>
+      <View style={[styles.side, styles.end]}>
+        <View
+          style={styles.controls}
+          onLayout={({ nativeEvent }) => setControlsWidth(nativeEvent.layout.width)}
+        >
+          {children}
+        </View>
+      </View>
     </View>
   );
 }
@@ -41,6 +50,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
   },
   side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: TOUCH_TARGET },
+  // Takes spare room first, until the left is as wide as the controls and the title is centred.
+  balance: { flexGrow: 1000 },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
