@@ -28,14 +28,22 @@ function framedPost(id, media, lines) {
   return postRecord(id, 'demo.feed', { parts: [{ composition, slides: [media] }] });
 }
 
-test('emoji and right-to-left text are drawn, from fonts fetched only when needed', async ({
+test('emoji and right-to-left text are drawn, from fonts fetched when needed, and boxes never are', async ({
   page,
 }) => {
   const white = await flatPicture('white', 1080, 1080).jpeg().toBuffer();
   const media = mediaOf(white, { width: 1080, height: 1080 });
   const posts = [
-    framedPost('world', media, ['❤️', 'ש', 'ש ll', 'سلام', 'س\u200cل\u200cا\u200cم']),
+    framedPost('world', media, [
+      '❤️',
+      'ש',
+      'ש ll',
+      'سلام',
+      'س\u200cل\u200cا\u200cم',
+      '👩‍💻\té 한 Ж 1️⃣',
+    ]),
     framedPost('latin', media, ['Lisboa']),
+    framedPost('thai', media, ['Krabi กระบี่']),
   ];
   await seedStorage(page, storedPlan([profileRecord('demo.feed')], posts), [
     [`media/${media.sha256}.jpg`, white],
@@ -48,6 +56,10 @@ test('emoji and right-to-left text are drawn, from fonts fetched only when neede
   await page.goto('/frame?post=latin');
   await previewIsDrawn(page);
   expect([...fetched].filter(Boolean)).toEqual(['Serif']);
+
+  await page.goto('/frame?post=thai');
+  await page.getByTestId('editor-save').tap();
+  await expect(page.getByText(/no font for “[กระบี่]”/)).toBeVisible();
 
   await page.goto('/frame?post=world');
   await saveEditor(page);

@@ -1,3 +1,6 @@
+import type { SkParagraph } from '@shopify/react-native-skia';
+import type { Paragraph } from 'canvaskit-wasm';
+
 // Skia can't reach a browser's fonts, so the app serves these when some text needs them.
 const SCRIPTS = [
   {
@@ -20,6 +23,13 @@ export const scriptFaces = (text: string, isBold: boolean): number[] =>
   SCRIPTS.filter(({ letters }) => letters.test(text)).map((script) =>
     isBold ? script.bold : script.regular,
   );
+
+/** The characters of a laid-out paragraph that no font here has, and that would draw as boxes. */
+export const undrawableIn = (paragraph: SkParagraph) =>
+  (paragraph as SkParagraph & { ref: Paragraph }).ref
+    .unresolvedCodepoints()
+    .map((point) => String.fromCodePoint(point))
+    .filter((character) => !/[\s\p{Default_Ignorable_Code_Point}]/u.test(character));
 
 /** In the web build, a required font is its address on the app's own server. */
 export async function readFace(face: number) {

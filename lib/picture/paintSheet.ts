@@ -4,6 +4,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Bytes } from '@/lib/device/fileStore';
 import { encodeImage } from '@/lib/device/pictureEncoder';
 import { Skia } from '@/lib/device/skia';
+import { undrawableIn } from '@/lib/device/typefaces';
 import type { Media } from '@/lib/plan/composition';
 
 import { overlapOf, type Rect } from './geometry';
@@ -53,8 +54,14 @@ export async function paintSheet({ scene, windows }: Sheet, output: Output, to: 
         if (!isWanted) return;
       } else if (item.kind === 'text') {
         const paragraph = await layOutText(item);
+        const [undrawable] = undrawableIn(paragraph);
         paintText(canvas, item, paragraph);
         paragraph.dispose();
+        if (undrawable) {
+          throw new Error(
+            `A browser has no font for “${undrawable}”. Take it out, or use the phone app.`,
+          );
+        }
       } else {
         paintColor(canvas, item);
       }
