@@ -3,6 +3,8 @@ const { availableParallelism } = require('node:os');
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/'];
 const ES_MODULES = ['image-meta', 'p-limit', 'yocto-queue'];
+const WITHOUT_FLOW =
+  '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/).*\\.m?[jt]sx?$';
 const untransformed = (packages) => [
   `/node_modules/(?!(${[...packages, ...ES_MODULES].join('|')}))`,
   '/node_modules/react-native-reanimated/plugin/',
@@ -17,6 +19,7 @@ function phone(platform) {
     displayName: platform,
     transform: {
       '\\.(otf|ttf)$': '<rootDir>/testing/phoneFonts.js',
+      [WITHOUT_FLOW]: ['<rootDir>/testing/packageTransform.js', { platform }],
       ...preset.transform,
       '\\.mjs$': preset.transform['\\.[jt]sx?$'],
     },

@@ -21,7 +21,7 @@ for (const { width, height, colorScheme, textScale } of PHONES) {
       await visit(page);
       const faults = [...(await seriousFindings(page)), ...(await layoutFaults(page))];
       expect.soft(faults, name).toEqual([]);
-      await page.screenshot({ path: info.outputPath(`${name}.png`), scale: 'css' });
+      if (faults.length > 0) await page.screenshot({ path: info.outputPath(`${name}.png`) });
     }
     await expect(page.getByRole('heading').first()).toHaveCSS('font-size', `${18 * textScale}px`);
   });

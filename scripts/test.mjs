@@ -1,18 +1,16 @@
-import { run } from './run.mjs';
+import { runTogether } from './run.mjs';
 
-for (const command of [
-  'node scripts/install.mjs',
-  'node scripts/install-browser.mjs',
-  'prettier --check .',
-  'eslint --max-warnings 0 .',
-  // Writes the types of the routes.
-  'expo customize tsconfig.json',
-  'tsc',
-  'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist/phone',
-  'jest',
-  'node scripts/build-web.mjs',
-  'playwright test',
+for (const commands of [
+  ['node scripts/install.mjs && node scripts/install-browser.mjs'],
+  // `expo customize` writes the types of the routes.
+  ['prettier --check . && expo customize tsconfig.json && tsc', 'eslint --max-warnings 0 .'],
+  [
+    'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist/phone',
+  ],
+  ['jest'],
+  ['node scripts/build-web.mjs'],
+  ['playwright test'],
 ]) {
-  console.log(`\n> ${command}`);
-  run(command);
+  for (const command of commands) console.log(`\n> ${command}`);
+  await runTogether(commands);
 }
