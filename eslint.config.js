@@ -81,7 +81,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', '**/*.mjs', ...TESTS],
+    files: ['*.js', '**/*.{c,m}js', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -8,6 +8,8 @@ config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(),
 // The browser build serves its own WebAssembly and fonts.
 config.resolver.assetExts.push('wasm', 'woff2');
 
+config.transformer.minifierPath = require.resolve('./scripts/minify.cjs');
+
 // Zod's index loads its messages in every language, 300 KB that the app never shows.
 config.resolver.resolveRequest = (context, name, platform) =>
   /\/locales\/index\.c?js$/.test(name) && /node_modules.zod/.test(context.originModulePath)

@@ -20,6 +20,7 @@ const FILES = [
   'index.ts',
   'babel.config.js',
   'metro.config.js',
+  'scripts/minify.cjs',
   'package-lock.json',
 ];
 
