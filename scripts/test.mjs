@@ -1,14 +1,17 @@
 import { runTogether } from './run.mjs';
 
+const BUNDLE_FOR_PHONES =
+  'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist/phone';
+
 for (const commands of [
   ['node scripts/install.mjs && node scripts/install-browser.mjs'],
-  // `expo customize` writes the types of the routes.
-  ['prettier --check . && expo customize tsconfig.json && tsc', 'eslint --max-warnings 0 .'],
+  // Writes the types of the routes.
+  ['expo customize tsconfig.json'],
   [
-    'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist/phone',
+    'prettier --check . && eslint --max-warnings 0 . && tsc',
+    `${BUNDLE_FOR_PHONES} && node scripts/build-web.mjs`,
   ],
   ['jest'],
-  ['node scripts/build-web.mjs'],
   ['playwright test'],
 ]) {
   for (const command of commands) console.log(`\n> ${command}`);
