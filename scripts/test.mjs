@@ -4,7 +4,7 @@ const BUNDLE_FOR_PHONES =
   'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist/phone';
 
 for (const commands of [
-  ['node scripts/install.mjs && node scripts/install-browser.mjs'],
+  ['node scripts/install-with-browser.mjs'],
   // Writes the types of the routes.
   ['expo customize tsconfig.json'],
   [
