@@ -24,3 +24,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(130, 173),
   };
 });
+
+// Reanimated follows a scroll view by its native tag, which React Native's stand-in lacks.
+jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => {
+  const standIn = jest.requireActual('@react-native/jest-preset/jest/mocks/ScrollView');
+  standIn.default.prototype.getScrollableNode = () => 1;
+  return standIn;
+});
