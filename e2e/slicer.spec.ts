@@ -61,6 +61,30 @@ test('check 4: narrow source warning', async ({ page }) => {
   await expect(page.getByTestId('slide-count')).toHaveValue('4');
 });
 
+test('a whole-photo slide shows in its place, and has the tile guide when it leads', async ({
+  page,
+}) => {
+  await addFirstProfile(page);
+  await openSlicerWith(page, await asFile('wide.png', patternPicture(2160, 1350)));
+  const whole = page.getByTestId('whole-photo-slide');
+  const strip = page.getByTestId('strip');
+  for (const [place, guided, left, right] of [
+    ['First', whole, whole, strip],
+    ['Last', strip, strip, whole],
+  ]) {
+    await page.getByRole('radio', { name: place }).tap();
+    await expect(guided.getByTestId('guide')).toBeInViewport();
+    await expect(page.getByTestId('guide')).toHaveCount(1);
+    const [one, other] = [await left.boundingBox(), await right.boundingBox()];
+    expect([
+      one.x,
+      other.x - one.x - one.width,
+      390 - other.x - other.width,
+      one.y - other.y,
+    ]).toEqual([12, 8, 12, 0].map((points) => expect.closeTo(points, 0)));
+  }
+});
+
 test('a pinched and panned crop saves what the preview shows, and re-slices in place', async ({
   page,
 }) => {

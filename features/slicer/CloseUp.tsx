@@ -1,14 +1,13 @@
-import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
 import { TileGuide } from '@/features/editor/TileGuide';
-import { rectOf, slideSize } from '@/lib/picture/geometry';
-import { wholePhotoScene } from '@/lib/picture/scene';
+import { slideSize } from '@/lib/picture/geometry';
 import type { SliceComposition } from '@/lib/plan/composition';
 
 import { Seams } from './Seams';
+import { WholePhotoSlide } from './WholePhotoSlide';
 
 /** One canvas for a long strip would pass the GPU's size limit. */
 const SLIDES_PER_CANVAS = 4;
@@ -64,23 +63,6 @@ export function CloseUp({ picture, height, margin }: Props) {
   );
 }
 
-function WholePhotoSlide({ picture, width }: Pick<Props, 'picture'> & { width: number }) {
-  const { ratio, wholePhotoSlide } = useSettled(picture);
-  // A pan changes nothing here.
-  const source = useMemo(
-    () => ({ get: picture.getSettled, subscribe: picture.onSettled }),
-    [picture],
-  );
-  const slide = slideSize(ratio);
-  const isCover = wholePhotoSlide === 'first';
-  return (
-    <View testID="whole-photo-slide" style={isCover ? styles.first : styles.last}>
-      <PictureCanvas {...{ source, width }} window={rectOf(slide)} toScene={wholePhotoScene} />
-      {isCover && <TileGuide size={slide} width={width} />}
-    </View>
-  );
-}
-
 /** The seam that falls between two canvases. */
 function Gap() {
   return <View style={styles.gap} />;
@@ -88,7 +70,5 @@ function Gap() {
 
 const styles = StyleSheet.create({
   list: { alignSelf: 'stretch' },
-  first: { marginRight: 8 },
-  last: { marginLeft: 8 },
   gap: { width: 1, backgroundColor: 'white' },
 });

@@ -33,7 +33,9 @@ export function SlicerStage({ picture }: { picture: Draft<SliceComposition> }) {
   return (
     <View style={styles.stage} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       <View style={styles.content}>
-        {stripRoom.height > 2 * NUMBERS_HEIGHT && <Strip picture={picture} room={stripRoom} />}
+        {stripRoom.height > 2 * NUMBERS_HEIGHT && (
+          <Strip picture={picture} room={stripRoom} isAlone={closeUp === 0} />
+        )}
         {closeUp > 0 && <CloseUp picture={picture} height={closeUp} margin={MARGIN} />}
       </View>
     </View>

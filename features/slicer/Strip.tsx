@@ -13,6 +13,7 @@ import type { SliceComposition } from '@/lib/plan/composition';
 
 import { Seams } from './Seams';
 import { NUMBERS_HEIGHT, SlideNumbers } from './SlideNumbers';
+import { WHOLE_PHOTO_GAP, WholePhotoSlide } from './WholePhotoSlide';
 
 const VEIL_OPACITY = 0.8;
 
@@ -32,16 +33,27 @@ function withSurroundings(slice: SliceComposition, ground: string): Scene {
   return { ...strip, background: ground, items: [...surroundings, backdrop, ...strip.items] };
 }
 
+interface Props {
+  picture: Draft<SliceComposition>;
+  room: Size;
+  /** With no close-up to show it, a whole-photo slide stands beside the strip. */
+  isAlone: boolean;
+}
+
 /** A long strip is too thin for a finger, so all of its room pans and pinches it. */
-export function Strip({ picture, room }: { picture: Draft<SliceComposition>; room: Size }) {
+export function Strip({ picture, room, isAlone }: Props) {
   const ground = usePalette().stone;
   // The count follows its slider as it moves. A pan or a pinch renders nothing.
   const sliceCount = useSyncExternalStore(picture.subscribe, () => picture.get().sliceCount);
   const slice = useSettled(picture);
   const strip = sizeOf({ ...slice, sliceCount });
   const isCover = slice.wholePhotoSlide !== 'first';
+  const slide = slideSize(slice.ratio);
+  const beside = isAlone ? slice.wholePhotoSlide : 'none';
   const scale = Math.min(
-    room.width / strip.width,
+    beside === 'none'
+      ? room.width / strip.width
+      : (room.width - WHOLE_PHOTO_GAP) / (strip.width + slide.width),
     (room.height - 2 * NUMBERS_HEIGHT) / strip.height,
   );
   const width = strip.width * scale;
@@ -55,20 +67,35 @@ export function Strip({ picture, room }: { picture: Draft<SliceComposition>; roo
   );
   const window = { x: 0, y: -top / scale, width: strip.width, height: room.height / scale };
 
+  const wholePhoto = (number: number) => (
+    <View>
+      <WholePhotoSlide picture={picture} width={slideWidth} />
+      <SlideNumbers first={number} count={1} slideWidth={slideWidth} />
+    </View>
+  );
+
   return (
-    <View accessible role="img" aria-label={`The photo across ${sliceCount} slides`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`The photo across ${sliceCount} slides`}
+      style={styles.row}
+    >
+      {beside === 'first' && wholePhoto(1)}
       <TouchArea {...{ picture, width, top }}>
         <PictureCanvas {...{ width, window, toScene }} source={picture} />
         <View testID="strip" style={[styles.strip, { top, width, height }]}>
           <Seams count={sliceCount} testID="seam" />
-          {isCover && <TileGuide size={slideSize(slice.ratio)} width={slideWidth} />}
+          {isCover && <TileGuide size={slide} width={slideWidth} />}
           <SlideNumbers first={isCover ? 1 : 2} count={sliceCount} slideWidth={slideWidth} />
         </View>
       </TouchArea>
+      {beside === 'last' && wholePhoto(sliceCount + 1)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   strip: { position: 'absolute', pointerEvents: 'none' },
 });
