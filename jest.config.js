@@ -2,6 +2,8 @@ const { availableParallelism } = require('node:os');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/'];
+// Looking Math up in Jest's sandbox is most of the time of a loop over pixels.
+const sandboxInjectedGlobals = ['Math'];
 const ES_MODULES = ['image-meta', 'p-limit', 'yocto-queue'];
 const WITHOUT_FLOW =
   '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/).*\\.m?[jt]sx?$';
@@ -29,6 +31,7 @@ function phone(platform) {
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/phoneSetup.js'],
     moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
     modulePathIgnorePatterns,
+    sandboxInjectedGlobals,
     transformIgnorePatterns: untransformed([
       'react-native',
       '@react-native',
@@ -55,6 +58,7 @@ const node = {
   transformIgnorePatterns: untransformed(['expo/virtual']),
   moduleNameMapper,
   modulePathIgnorePatterns,
+  sandboxInjectedGlobals,
 };
 
 module.exports = {

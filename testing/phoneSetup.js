@@ -1,3 +1,6 @@
+// React captures a stack for each element, and Jest would make it 100 frames deep.
+Error.stackTraceLimit = 15;
+
 // Stand-ins that the libraries ship. Our own are in __mocks__/.
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/react-native-skia/jestSetup');

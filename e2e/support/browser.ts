@@ -4,5 +4,11 @@ export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, is
 
 export const launchOptions = {
   executablePath: findBrowser(),
-  args: ['--disable-quic', '--disable-sync', '--enable-unsafe-swiftshader'],
+  args: [
+    '--disable-quic',
+    '--disable-sync',
+    '--enable-unsafe-swiftshader',
+    // Text then has the widths that it has on a phone.
+    '--font-render-hinting=none',
+  ],
 };
