@@ -1,5 +1,7 @@
 // IndexedDB rather than AsyncStorage's localStorage, which holds only 5 MB and has no transactions.
-import { createStore, entries, get, promisifyRequest } from 'idb-keyval';
+import { createStore, get, promisifyRequest } from 'idb-keyval';
+
+import { batchesOf } from '@/lib/batchesOf';
 
 import type { KeyValueStore } from './keyValueStore';
 
@@ -33,13 +35,25 @@ async function takeOver(onTakenOver: () => void) {
   await write({ signal: AbortSignal.timeout(HANDOVER_MS) }).catch(() => write({ steal: true }));
 }
 
+/** The page unpacks one batch while the browser reads the next. */
+const KEYS_A_READ = 100;
+
+async function readAll(records: IDBObjectStore) {
+  const keys = (await promisifyRequest(records.getAllKeys())) as string[];
+  const reads = batchesOf(keys, KEYS_A_READ).map((batch) =>
+    promisifyRequest<string[]>(records.getAll(IDBKeyRange.bound(batch[0], batch.at(-1)))),
+  );
+  const texts = (await Promise.all(reads)).flat();
+  return new Map(texts.map((text, index) => [keys[index] as string, text]));
+}
+
 let taking: Promise<void> | undefined;
 
 export const keyValues: KeyValueStore = {
   async open(onTakenOver) {
     // Once, or a second try at loading would take the plan from this very tab.
     await (taking ??= takeOver(onTakenOver));
-    return new Map(await entries<string, string>(store));
+    return store('readonly', readAll);
   },
   write: (writes) =>
     store('readwrite', (records) => {
