@@ -27,13 +27,17 @@ for (const { width, height, colorScheme, textScale } of PHONES) {
   });
 }
 
-test('the layout check finds a small target, cut-off text and a broken word', async ({ page }) => {
+test('the layout check finds a small target, what is cut off, and a broken word', async ({
+  page,
+}) => {
   await page.setContent(`<button style="height: 30px">Tiny</button>
     <div style="width: 20px; overflow: hidden"><div dir="auto">Clipped</div></div>
+    <div style="width: 20px; overflow: hidden"><input aria-label="Hex" style="height: 44px"></div>
     <div dir="auto" style="width: 20px; overflow-wrap: anywhere">Frame</div>`);
   expect(await layoutFaults(page)).toEqual([
     'too small: Tiny',
     'cut off: Clipped',
+    'cut off: Hex',
     'broken: Frame',
   ]);
 });

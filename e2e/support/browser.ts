@@ -8,7 +8,7 @@ export const launchOptions = {
     '--disable-quic',
     '--disable-sync',
     '--enable-unsafe-swiftshader',
-    // Text then has the widths that it has on a phone.
+    // The headless shell would otherwise snap letters to whole pixels.
     '--font-render-hinting=none',
   ],
 };

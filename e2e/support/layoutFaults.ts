@@ -1,4 +1,4 @@
-/** Lists the controls smaller than a thumb, the text that is cut off, and the words that break. */
+/** Lists the controls smaller than a thumb, whatever is cut off, and the words that break. */
 export const layoutFaults = (page) =>
   page.evaluate(() => {
     const CONTROLS =
@@ -13,14 +13,14 @@ export const layoutFaults = (page) =>
     function isCutOff(node) {
       const range = document.createRange();
       range.selectNodeContents(node);
-      const text = range.getBoundingClientRect();
+      const own = (node.matches('input, textarea') ? node : range).getBoundingClientRect();
       const scrolls = { x: false, y: false };
       for (let parent = node; parent; parent = parent.parentElement) {
         const { overflowX, overflowY } = getComputedStyle(parent);
         const box = parent.getBoundingClientRect();
         const spills = {
-          x: text.left < box.left - 2 || text.right > box.right + 2,
-          y: text.top < box.top - 3 || text.bottom > box.bottom + 3,
+          x: own.left < box.left - 2 || own.right > box.right + 2,
+          y: own.top < box.top - 3 || own.bottom > box.bottom + 3,
         };
         for (const [axis, overflow] of Object.entries({ x: overflowX, y: overflowY })) {
           scrolls[axis] ||= /auto|scroll/.test(overflow);
@@ -52,7 +52,9 @@ export const layoutFaults = (page) =>
       ...shown(CONTROLS)
         .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
         .map((node) => `too small: ${nameOf(node)}`),
-      ...texts.filter(isCutOff).map((node) => `cut off: ${nameOf(node)}`),
+      ...[...texts, ...shown('input, textarea')]
+        .filter(isCutOff)
+        .map((node) => `cut off: ${nameOf(node)}`),
       ...texts.flatMap(brokenWords).map(([word]) => `broken: ${word}`),
     ];
   });

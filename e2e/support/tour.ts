@@ -110,6 +110,7 @@ export const TOUR = [
     await openEditor(page, 'slicer');
     await pickWith(page.getByTestId('choose-photo'), await photos(['#79b'], 1728, 1080));
     await page.getByTestId('slide-count').fill('2');
+    await page.getByRole('radio', { name: 'Fit' }).tap();
     await drawn(page);
   }),
   stop('Grid post', 'grid-post', 'border-width', async (page) => {

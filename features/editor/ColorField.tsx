@@ -84,17 +84,19 @@ export function ColorField({ label, value, onChange, photos, testID }: Props) {
         <Typography variant="label" color="title" style={styles.label}>
           {label}
         </Typography>
-        <View style={[styles.dot, { backgroundColor: value }]} />
-        <InputBox
-          {...input}
-          testID={testID}
-          keyboardType={HEX_KEYBOARD}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-          selectTextOnFocus
-          style={[styles.hex, { width: 100 * scale }]}
-        />
+        <View style={styles.value}>
+          <View style={[styles.dot, { backgroundColor: value }]} />
+          <InputBox
+            {...input}
+            testID={testID}
+            keyboardType={HEX_KEYBOARD}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+            selectTextOnFocus
+            style={[styles.hex, { width: 100 * scale }]}
+          />
+        </View>
       </View>
       <FieldError message={error} />
       <Shelf label={`${label} swatches`}>
@@ -127,8 +129,9 @@ export function ColorField({ label, value, onChange, photos, testID }: Props) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     field: { gap: 2 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    label: { flex: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+    label: { flexGrow: 1, flexShrink: 1 },
+    value: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     hex: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, textAlign: 'center' },
     group: { flexDirection: 'row', marginLeft: -8, marginRight: 12 },
     swatch: { alignItems: 'center', justifyContent: 'center' },
