@@ -31,7 +31,11 @@ export function SlicerStage({ picture }: { picture: Draft<SliceComposition> }) {
   const closeUp = closeUpHeight(useSettled(picture), room);
   const stripRoom = { width: room.width - 2 * MARGIN, height: room.height - closeUp };
   return (
-    <View style={styles.stage} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View
+      testID="slicer-stage"
+      style={styles.stage}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
       <View style={styles.content}>
         {stripRoom.height > 2 * NUMBERS_HEIGHT && (
           <Strip picture={picture} room={stripRoom} isAlone={closeUp === 0} />

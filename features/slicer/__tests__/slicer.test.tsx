@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { willPick } from 'expo-image-picker';
 import { router } from 'expo-router';
 
@@ -52,6 +52,18 @@ test('it opens on the count that crops least, and says what is lost and how shar
   fireEvent.changeText(screen.getByTestId('slide-count'), '20');
   await choose('Last');
   await screen.findByText('There is room for 20 slides, so there are now 19 slices.');
+});
+
+test('a whole-photo slide that leads takes the tile guide, and a share of the width', async () => {
+  await open('/slicer');
+  await pick(asFile('wide.jpg', flatPicture('teal', 160, 100)));
+  await choose('First');
+  fireEvent(screen.getByTestId('slicer-stage'), 'layout', {
+    nativeEvent: { layout: { width: 392, height: 300 } },
+  });
+  const whole = await screen.findByTestId('whole-photo-slide');
+  expect(within(whole).getByTestId('guide')).toBe(screen.getByTestId('guide'));
+  expect(screen.getByTestId('strip')).toHaveStyle({ width: 240, height: 150 });
 });
 
 test('a panorama in a carousel keeps to the room that is left', async () => {
