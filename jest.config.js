@@ -4,7 +4,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/'];
 // Looking Math up in Jest's sandbox is most of the time of a loop over pixels.
 const sandboxInjectedGlobals = ['Math'];
-const ES_MODULES = ['image-meta', 'p-limit', 'yocto-queue'];
+const ES_MODULES = ['fractional-indexing', 'image-meta', 'p-limit', 'yocto-queue'];
 const WITHOUT_FLOW =
   '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/).*\\.m?[jt]sx?$';
 const untransformed = (packages) => [

@@ -3,7 +3,7 @@ import { type CSSProperties, useEffect, useEffectEvent, useRef } from 'react';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
-import { muffleMoves } from './muffleMoves';
+import { keepMovesFromReact } from './keepMovesFromReact';
 import type { SliderTrackProps } from './SliderField';
 import { usePalette } from './theme';
 
@@ -22,7 +22,7 @@ export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTr
     if (!element) return;
     element.oninput = () => step(element.valueAsNumber);
     element.onchange = () => finish(element.valueAsNumber);
-    return muffleMoves(element, ['touchmove', 'pointermove']);
+    return keepMovesFromReact(element, ['touchmove', 'pointermove']);
   }, []);
 
   return (

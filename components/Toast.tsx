@@ -23,7 +23,7 @@ const useNotice = create<Notice | null>(() => null);
 
 export const hideToast = () => useNotice.setState(null, true);
 
-export function showToast(message: string, action?: Notice['action']) {
+export function notify(message: string, action?: Notice['action']) {
   useNotice.setState({ message, action, shownAt: Date.now() }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }

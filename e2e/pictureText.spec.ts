@@ -1,4 +1,4 @@
-import { centred } from '../lib/plan/composition';
+import { centred } from '@/lib/canvas/composition';
 import { differenceOf } from '../testing/painting';
 import { flatPicture, pixelsOf } from '../testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '../testing/plans';

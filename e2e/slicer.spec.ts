@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { resample, tapsFor } from '../lib/picture/lanczos';
-import { sceneOf } from '../lib/picture/scene';
+import { resample, tapsFor } from '@/lib/photo/lanczos';
+import { sceneOf } from '@/lib/canvas/sceneOf';
 import { aliasingOf, differenceOf, joined, zonePlate } from '../testing/painting';
 import { cameraJpeg, cornerError, P3_HEIC } from '../testing/photoFiles';
 import { asFile, flatPicture, patternPicture, pixelsOf } from '../testing/pictures';
@@ -152,7 +152,7 @@ test('the slices of a scaled, panned photo are one strip drawn whole', async ({ 
   await saveEditor(page);
   const { data, width, height } = await joined((await exportFirstPost(page, 2)).slides);
 
-  const [{ rect }] = sceneOf((await storedPost(page)).parts[0].composition).items;
+  const [{ rect }] = sceneOf((await storedPost(page)).parts[0].composition).marks;
   const across = tapsFor(source.width, rect.width, -rect.x, width);
   const down = tapsFor(source.height, rect.height, -rect.y, height);
   const read = { left: across.from, top: down.from, width: across.span, height: down.span };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { photoPart } from '@/lib/plan/composition';
+import { photoPart } from '@/lib/canvas/composition';
 
 export const mediaOf = (bytes, { format = 'jpg', width = 900, height = 1200 } = {}) => ({
   sha256: createHash('sha256').update(bytes).digest('hex'),

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FieldError, InputBox } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import { copyText } from '@/lib/device/clipboard';
 import { updatePost } from '@/lib/plan/postEdits';
@@ -31,7 +31,7 @@ export function CaptionEditor({ post: { id, caption } }: { post: Post }) {
 
   async function copy() {
     await copyText(caption);
-    showToast('Caption copied');
+    notify('Caption copied');
   }
 
   return (

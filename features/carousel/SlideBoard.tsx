@@ -7,7 +7,7 @@ import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { editorOfPart, EDITORS } from '@/features/post/editors';
-import type { Ratio } from '@/lib/plan/composition';
+import type { Ratio } from '@/lib/canvas/composition';
 
 import { boardOf, cornerOf } from './board';
 import { type Item, slideNumbersOf } from './carouselDraft';

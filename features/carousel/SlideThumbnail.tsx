@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { SLIDE_HEIGHTS, SLIDE_WIDTH } from '@/constants/instagram';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
-import { MediaImage } from '@/features/import/MediaImage';
-import type { Ratio } from '@/lib/plan/composition';
+import { MediaImage } from '@/features/media/MediaImage';
+import type { Ratio } from '@/lib/canvas/composition';
 
 import { compositionOf, type Item } from './carouselDraft';
 

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useHoldStill } from '@/components/useHoldStill';
 import { feelLift, feelSnap } from '@/lib/device/haptics';
-import type { Point } from '@/lib/picture/geometry';
+import type { Point } from '@/lib/canvas/geometry';
 
 import { type Board, cornerOf, slotAt } from './board';
 

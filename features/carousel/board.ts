@@ -1,6 +1,6 @@
 // The slides wrap into rows, so that all twenty are in view and a drag never has to scroll.
 import { TOUCH_TARGET } from '@/constants/theme';
-import type { Point, Size } from '@/lib/picture/geometry';
+import type { Point, Size } from '@/lib/canvas/geometry';
 
 const GAP = 6;
 const ROOMY_COLUMNS = 5;

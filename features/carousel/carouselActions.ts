@@ -5,9 +5,9 @@ import { focusOn } from '@/features/editor/draft';
 import type { Editor } from '@/features/editor/openEditor';
 import { roomLeft, SLIDE_LIMIT } from '@/features/editor/pieces';
 import type { EditorRoute } from '@/features/editor/storedDrafts';
-import { choosePhotos } from '@/features/import/choosePhotos';
+import { choosePhotos } from '@/features/photos/choosePhotos';
 import { ensureOriginal } from '@/features/slicer/slicerActions';
-import { type Part, photoPart, type SliceComposition } from '@/lib/plan/composition';
+import { type Part, photoPart, type SliceComposition } from '@/lib/canvas/composition';
 
 import {
   addParts,

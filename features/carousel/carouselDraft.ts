@@ -5,7 +5,7 @@ import { SLIDE_HEIGHTS } from '@/constants/instagram';
 import { isSame } from '@/features/editor/draft';
 import { type Piece, pictureKeyOf, slidesIn } from '@/features/editor/pieces';
 import { newId } from '@/lib/device/crypto';
-import { sizeOf } from '@/lib/picture/geometry';
+import { sizeOf } from '@/lib/canvas/geometry';
 import {
   type Composition,
   compositionSchema,
@@ -14,7 +14,7 @@ import {
   photosOf,
   type Ratio,
   ratioSchema,
-} from '@/lib/plan/composition';
+} from '@/lib/canvas/composition';
 
 /** `part` is the item as it was last rendered, and `cropped` its composition if that has changed. */
 const itemSchema = z.object({

@@ -1,7 +1,7 @@
 import type { EditorKind } from '@/features/editor/openEditor';
 import { refitted } from '@/features/editor/photoEdits';
 import { combinePosts, postsToCombine } from '@/lib/plan/carouselEdits';
-import { type Part, photoPart, photosOf } from '@/lib/plan/composition';
+import { type Part, photoPart, photosOf } from '@/lib/canvas/composition';
 import { requireRoom } from '@/lib/plan/postEdits';
 import { currentPlan } from '@/lib/storage/planStore';
 

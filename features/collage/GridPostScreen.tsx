@@ -12,8 +12,8 @@ import { softBoxes } from '@/features/editor/sharpness';
 import { StyledEditor } from '@/features/editor/text/StyledEditor';
 import { useTextEditing } from '@/features/editor/text/useTextEditing';
 import { useEditor } from '@/features/editor/useEditor';
-import { choosePhotos } from '@/features/import/choosePhotos';
-import { centred, type GridComposition, photosOf } from '@/lib/plan/composition';
+import { choosePhotos } from '@/features/photos/choosePhotos';
+import { centred, type GridComposition, photosOf } from '@/lib/canvas/composition';
 
 import {
   cellCount,

@@ -12,10 +12,10 @@ import { over } from '@/features/editor/Marks';
 import { boxIndexAt, type Drag, isEndOfDrag } from '@/features/editor/surfaceGesture';
 import { StyledSurface } from '@/features/editor/text/StyledSurface';
 import type { TextEditing } from '@/features/editor/text/useTextEditing';
-import { MediaImage } from '@/features/import/MediaImage';
+import { MediaImage } from '@/features/media/MediaImage';
 import { feelLift, feelSnap } from '@/lib/device/haptics';
-import { photoBoxes, type Point } from '@/lib/picture/geometry';
-import type { GridComposition, Media } from '@/lib/plan/composition';
+import { photoBoxes, type Point } from '@/lib/canvas/geometry';
+import type { GridComposition, Media } from '@/lib/canvas/composition';
 
 import { withSwap } from './gridEdits';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { themed } from '@/components/theme';
 import { over } from '@/features/editor/Marks';
 import { PictureChoice } from '@/features/editor/PictureChoice';
-import { photoBoxes, slideSize } from '@/lib/picture/geometry';
-import { type GridComposition, type GridLayout } from '@/lib/plan/composition';
+import { photoBoxes, slideSize } from '@/lib/canvas/geometry';
+import { type GridComposition, type GridLayout } from '@/lib/canvas/composition';
 
 const LAYOUTS: [GridLayout, string][] = [
   ['2h', '2 side by side'],

@@ -1,5 +1,5 @@
 // The edits on a grid post. Cells past the layout's count keep their photos, out of sight.
-import { GRID_SHAPES } from '@/lib/picture/geometry';
+import { GRID_SHAPES } from '@/lib/canvas/geometry';
 import {
   centred,
   type GridComposition,
@@ -9,7 +9,7 @@ import {
   photosOf,
   type Ratio,
   WHITE,
-} from '@/lib/plan/composition';
+} from '@/lib/canvas/composition';
 
 const MAX_CELLS = 9;
 

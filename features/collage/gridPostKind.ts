@@ -2,7 +2,7 @@ import { askToConfirm } from '@/components/dialogs';
 import { countOf } from '@/components/wording';
 import type { EditorKind } from '@/features/editor/openEditor';
 import { draftLayersSchema, requireText } from '@/features/editor/text/textLayers';
-import { type GridComposition, gridSchema } from '@/lib/plan/composition';
+import { type GridComposition, gridSchema } from '@/lib/canvas/composition';
 
 import { cellCount, emptyCells, gridFrom, hiddenPhotos, isOneGrid } from './gridEdits';
 

@@ -10,9 +10,9 @@ import { editPhotoAt } from '@/features/editor/photoEdits';
 import { PhotoTools } from '@/features/editor/PhotoTools';
 import { ColorSetting } from '@/features/editor/Settings';
 import { useEditor } from '@/features/editor/useEditor';
-import { choosePhotos } from '@/features/import/choosePhotos';
-import { sizeOf } from '@/lib/picture/geometry';
-import { centred, type PhotoComposition, WHITE } from '@/lib/plan/composition';
+import { choosePhotos } from '@/features/photos/choosePhotos';
+import { sizeOf } from '@/lib/canvas/geometry';
+import { centred, type PhotoComposition, WHITE } from '@/lib/canvas/composition';
 
 import { cropKind } from './cropKind';
 import { CropStage, softnessNotice } from './CropStage';

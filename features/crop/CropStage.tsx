@@ -7,8 +7,8 @@ import { PhotoSurface } from '@/features/editor/PhotoSurface';
 import { softBoxes } from '@/features/editor/sharpness';
 import { Stage } from '@/features/editor/Stage';
 import { TileGuide } from '@/features/editor/TileGuide';
-import { sizeOf } from '@/lib/picture/geometry';
-import type { Composition } from '@/lib/plan/composition';
+import { sizeOf } from '@/lib/canvas/geometry';
+import type { Composition } from '@/lib/canvas/composition';
 
 interface Props<Picture> {
   picture: Draft<Picture>;

@@ -8,7 +8,7 @@ import {
   photoPart,
   photosOf,
   WHITE,
-} from '@/lib/plan/composition';
+} from '@/lib/canvas/composition';
 
 const [photoSchema] = compositionSchema.options;
 

@@ -7,7 +7,7 @@ import { describeError } from '@/components/dialogs';
 import { FieldError } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { themed } from '@/components/theme';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
 import { ensurePairingCode, pairingCode } from '@/lib/desktop/pairingCode';
@@ -21,7 +21,7 @@ const PAGE_ADDRESS = `${backendAddress}/desktop`;
 function Copyable({ name, text, children }: { name: string; text: string; children: ReactNode }) {
   async function copy() {
     await copyText(text);
-    showToast(`Copied the ${name}`);
+    notify(`Copied the ${name}`);
   }
   return (
     <View style={useStyles().field}>

@@ -16,7 +16,7 @@ import {
   useLedger,
 } from '@/lib/desktop/uploadLedger';
 import { retryUploads } from '@/lib/desktop/uploadQueue';
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { useIsOnline } from './useIsOnline';

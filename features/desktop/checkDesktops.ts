@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { create } from 'zustand';
 
 import { describeError } from '@/components/dialogs';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
 import { singleFlight } from '@/lib/backend/singleFlight';
 import { collectInbox } from '@/lib/desktop/inbox';
@@ -18,11 +18,11 @@ const takeDelivery = singleFlight(async () => {
   await collectInbox((handle) => {
     if (handle === undefined) {
       const onPress = () => router.navigate('/desktop-dashboard');
-      return showToast('A photo from your desktop wasn’t added', { label: 'See why', onPress });
+      return notify('A photo from your desktop wasn’t added', { label: 'See why', onPress });
     }
     const count = (counts.get(handle) ?? 0) + 1;
     counts.set(handle, count);
-    showToast(`${countOf(count, 'photo')} from your desktop added to ${handle}`);
+    notify(`${countOf(count, 'photo')} from your desktop added to ${handle}`);
     runUploads();
   });
 });

@@ -8,7 +8,7 @@ import { Typography } from '@/components/Typography';
 import { useTypedValue } from '@/components/useTypedValue';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { paletteOf } from '@/lib/photo/tone';
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 
 import { readColor, rememberColor, SWATCHES, useRecentColors } from './colors';
 import { Shelf } from './Shelf';

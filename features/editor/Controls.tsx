@@ -1,8 +1,8 @@
+import { clamp } from 'es-toolkit';
 import { type ReactNode, useRef } from 'react';
 import { type HostInstance, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAGE_PADDING } from '@/constants/theme';
-import { clamp } from '@/lib/picture/geometry';
 
 const MARGIN = 12;
 /** For the field's error. */

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import type { Rect } from '@/lib/picture/geometry';
+import type { Rect } from '@/lib/canvas/geometry';
 
 import type { Draft } from './draft';
 

@@ -1,4 +1,4 @@
-import type { Composition } from '@/lib/plan/composition';
+import type { Composition } from '@/lib/canvas/composition';
 
 import { PictureCanvas } from './PictureCanvas';
 import { TouchArea, type TouchAreaProps } from './TouchArea';

@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/IconButton';
-import type { PlacedPhoto } from '@/lib/plan/composition';
+import type { PlacedPhoto } from '@/lib/canvas/composition';
 
 import type { Edit } from './draft';
 import { flipped, refitted, turned } from './photoEdits';

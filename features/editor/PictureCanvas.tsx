@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { PixelRatio, View } from 'react-native';
 
-import { rectOf, sizeOf, type Rect } from '@/lib/picture/geometry';
-import { sceneOf, type Scene } from '@/lib/picture/scene';
-import type { Composition } from '@/lib/plan/composition';
-import { useMediaArrivals } from '@/lib/storage/mediaStore';
+import { rectOf, sizeOf, type Rect } from '@/lib/canvas/geometry';
+import { type Scene } from '@/lib/canvas/scene';
+import { sceneOf } from '@/lib/canvas/sceneOf';
+import type { Composition } from '@/lib/canvas/composition';
+import { useMediaArrivals } from '@/lib/media/mediaFiles';
 
 import { PreviewView, type OpenPreview } from './PreviewView';
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { createPreview, type Preview } from '@/lib/picture/preview';
+import { createPreview, type Preview } from '@/lib/render/preview';
 
 export type OpenPreview = Omit<Preview, 'close'>;
 

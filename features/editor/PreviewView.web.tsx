@@ -2,8 +2,8 @@ import { transfer } from 'comlink';
 import { useEffect, useRef } from 'react';
 
 import { showError } from '@/components/dialogs';
-import type { PreviewOrder } from '@/lib/device/browser/servePreview';
-import { painterWorker } from '@/lib/device/painter.web';
+import type { PreviewOrder } from '@/lib/render/browser/servePreview';
+import { painterWorker } from '@/lib/render/painter.web';
 
 import type { PreviewViewProps } from './PreviewView';
 

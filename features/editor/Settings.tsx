@@ -1,7 +1,7 @@
 // The rows for a draft's lengths and colours, which read the same in every editor.
 import { SliderField } from '@/components/SliderField';
 import { BORDER_PX, PADDING_PX, RADIUS_PX, TEXT_PT } from '@/constants/limits';
-import { type Composition, photosOf } from '@/lib/plan/composition';
+import { type Composition, photosOf } from '@/lib/canvas/composition';
 
 import { ColorField } from './ColorField';
 import type { Draft } from './draft';

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { IconButton } from '@/components/IconButton';
 import { themed } from '@/components/theme';
-import { showToast } from '@/components/Toast';
-import { type Size, tileWindow } from '@/lib/picture/geometry';
+import { notify } from '@/components/Toast';
+import { type Size, tileWindow } from '@/lib/canvas/geometry';
 import { localRecord } from '@/lib/storage/localRecord';
 
 const isShown = localRecord('local:tile-guide', z.boolean(), true);
@@ -27,7 +27,7 @@ export function TileGuide({ size, width }: { size: Size; width: number }) {
 export function TileGuideToggle() {
   const isOn = isShown.useValue();
   function toggle() {
-    if (!isOn) showToast('Your profile’s tile shows what is inside the dashed line.');
+    if (!isOn) notify('Your profile’s tile shows what is inside the dashed line.');
     return isShown.set(!isOn);
   }
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Composition } from '@/lib/plan/composition';
+import type { Composition } from '@/lib/canvas/composition';
 
 import type { Draft } from './draft';
 import { type Grips, SLOP, surfaceGesture } from './surfaceGesture';

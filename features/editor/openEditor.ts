@@ -3,10 +3,10 @@ import type { ZodType } from 'zod';
 
 import { askToConfirm, tell } from '@/components/dialogs';
 import { goBack } from '@/components/Header';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { MAX_SLIDES } from '@/constants/instagram';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
-import type { Part, Ratio } from '@/lib/plan/composition';
+import type { Part, Ratio } from '@/lib/canvas/composition';
 import type { Post } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { releaseMedia } from '@/lib/storage/cleanUp';
@@ -164,7 +164,7 @@ export function openEditor<Value>(
     resume() {
       news ??= restore();
       if (!news) return;
-      showToast(news);
+      notify(news);
       news = undefined;
       if (hasChanges()) keepDraft();
     },

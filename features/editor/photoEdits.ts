@@ -1,4 +1,4 @@
-import type { Composition, PlacedPhoto } from '@/lib/plan/composition';
+import type { Composition, PlacedPhoto } from '@/lib/canvas/composition';
 
 import type { Edit } from './draft';
 

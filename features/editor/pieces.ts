@@ -1,8 +1,8 @@
 // What an editor hands over to be saved, and how many slides that makes.
 import { countOf } from '@/components/wording';
 import { MAX_SLIDES } from '@/constants/instagram';
-import { sheetsOf } from '@/lib/picture/scene';
-import type { Composition, Part } from '@/lib/plan/composition';
+import { spreadsOf } from '@/lib/canvas/sceneOf';
+import type { Composition, Part } from '@/lib/canvas/composition';
 
 /** A composition still has to be drawn; a part already was. */
 export type Piece = Composition | Part;
@@ -12,7 +12,7 @@ export const pictureKeyOf = ({ slides }: Part) => slides.map(({ sha256 }) => sha
 
 export const slidesIn = (pieces: readonly Piece[]) =>
   pieces.flatMap<unknown>((piece) =>
-    'slides' in piece ? piece.slides : sheetsOf(piece).flatMap(({ windows }) => windows),
+    'slides' in piece ? piece.slides : spreadsOf(piece).flatMap(({ windows }) => windows),
   ).length;
 
 export const SLIDE_LIMIT = `A carousel holds up to ${MAX_SLIDES} slides.`;

@@ -1,5 +1,5 @@
-import { photoBoxes, sharpnessOf } from '@/lib/picture/geometry';
-import type { Composition } from '@/lib/plan/composition';
+import { photoBoxes, sharpnessOf } from '@/lib/canvas/geometry';
+import type { Composition } from '@/lib/canvas/composition';
 
 import { photoAt } from './photoEdits';
 

@@ -2,7 +2,7 @@
 import { type Href, router } from 'expo-router';
 
 import { newId } from '@/lib/device/crypto';
-import type { Part, Ratio } from '@/lib/plan/composition';
+import type { Part, Ratio } from '@/lib/canvas/composition';
 
 import type { DraftHome, EditorRoute } from './storedDrafts';
 

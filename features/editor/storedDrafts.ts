@@ -1,7 +1,7 @@
 // Unsaved work. Each editor keeps one draft for every post and profile, so none replaces another.
 import { z } from 'zod';
 
-import { partSchema } from '@/lib/plan/composition';
+import { partSchema } from '@/lib/canvas/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 import { localRecord } from '@/lib/storage/localRecord';
 import { currentPlan, usePlanStore } from '@/lib/storage/planStore';

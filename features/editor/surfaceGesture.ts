@@ -1,7 +1,7 @@
 // What fingers and a wheel do to a picture. Apart from the recognisers in TouchArea, whose
 // callbacks the worklet compiler copies along with every variable that they use.
-import { panBy, photoBoxes, type Point, type Rect, sizeOf, zoomAt } from '@/lib/picture/geometry';
-import type { Composition, PlacedPhoto } from '@/lib/plan/composition';
+import { panBy, photoBoxes, type Point, type Rect, sizeOf, zoomAt } from '@/lib/canvas/geometry';
+import type { Composition, PlacedPhoto } from '@/lib/canvas/composition';
 
 import type { Draft } from './draft';
 import { editPhotoAt, recentred } from './photoEdits';

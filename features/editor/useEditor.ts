@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ask } from '@/components/dialogs';
-import { painter } from '@/lib/device/painter';
+import { painter } from '@/lib/render/painter';
 
 import { type EditorKind, openEditor } from './openEditor';
 import { useBrowserBack } from './useBrowserBack';

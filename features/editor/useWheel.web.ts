@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { muffleMoves } from '@/components/muffleMoves';
-import type { Point } from '@/lib/picture/geometry';
+import { keepMovesFromReact } from '@/components/keepMovesFromReact';
+import type { Point } from '@/lib/canvas/geometry';
 
 import type { Wheel } from './surfaceGesture';
 
@@ -34,7 +34,7 @@ export function useWheel(wheel: Wheel) {
   }, []);
 
   // The recognisers listen to pointer events.
-  useEffect(() => (ref.current ? muffleMoves(ref.current, ['touchmove']) : undefined), []);
+  useEffect(() => (ref.current ? keepMovesFromReact(ref.current, ['touchmove']) : undefined), []);
 
   return ref;
 }

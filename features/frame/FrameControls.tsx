@@ -4,7 +4,7 @@ import { ControlRow } from '@/features/editor/Controls';
 import { bind, type Draft, useSettled } from '@/features/editor/draft';
 import { FITS, RATIOS } from '@/features/editor/options';
 import { ColorSetting, LengthSetting } from '@/features/editor/Settings';
-import type { FrameComposition } from '@/lib/plan/composition';
+import type { FrameComposition } from '@/lib/canvas/composition';
 
 import { withFit } from './frameEdits';
 import { PresetChoice } from './PresetChoice';

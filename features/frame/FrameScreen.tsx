@@ -17,8 +17,8 @@ import { StyledEditor } from '@/features/editor/text/StyledEditor';
 import { StyledSurface } from '@/features/editor/text/StyledSurface';
 import { useTextEditing } from '@/features/editor/text/useTextEditing';
 import { useEditor } from '@/features/editor/useEditor';
-import { choosePhotos } from '@/features/import/choosePhotos';
-import type { FrameComposition } from '@/lib/plan/composition';
+import { choosePhotos } from '@/features/photos/choosePhotos';
+import type { FrameComposition } from '@/lib/canvas/composition';
 
 import { FrameControls } from './FrameControls';
 import {

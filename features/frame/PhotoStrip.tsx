@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { PictureChoice } from '@/features/editor/PictureChoice';
 import { Shelf } from '@/features/editor/Shelf';
-import { MediaImage } from '@/features/import/MediaImage';
-import type { FrameComposition } from '@/lib/plan/composition';
+import { MediaImage } from '@/features/media/MediaImage';
+import type { FrameComposition } from '@/lib/canvas/composition';
 
 interface Props {
   frames: FrameComposition[];

@@ -6,9 +6,9 @@ import { isSame } from '@/features/editor/draft';
 import { over } from '@/features/editor/Marks';
 import { PictureChoice } from '@/features/editor/PictureChoice';
 import { Shelf } from '@/features/editor/Shelf';
-import { MediaImage } from '@/features/import/MediaImage';
-import { overlapOf, photoBoxes, placePhoto, sizeOf } from '@/lib/picture/geometry';
-import type { FrameComposition } from '@/lib/plan/composition';
+import { MediaImage } from '@/features/media/MediaImage';
+import { overlapOf, photoBoxes, placePhoto, sizeOf } from '@/lib/canvas/geometry';
+import type { FrameComposition } from '@/lib/canvas/composition';
 
 import { type Preset, PRESETS, withPreset } from './presets';
 

@@ -15,7 +15,7 @@ import {
   type Ratio,
   type TextLayer,
   WHITE,
-} from '@/lib/plan/composition';
+} from '@/lib/canvas/composition';
 
 export const batchSchema = z.object({
   frames: z.array(frameSchema.extend({ textLayers: draftLayersSchema })),

@@ -1,5 +1,5 @@
 import { withTextReadable } from '@/features/editor/text/textLayers';
-import { type FrameComposition, type PlacedPhoto, WHITE } from '@/lib/plan/composition';
+import { type FrameComposition, type PlacedPhoto, WHITE } from '@/lib/canvas/composition';
 import type { Look } from '@/lib/plan/look';
 
 import { withFit } from './frameEdits';

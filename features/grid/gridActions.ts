@@ -1,7 +1,7 @@
 // What the Grid's controls do to the open profile, and what they say about it.
 import { router } from 'expo-router';
 
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
 import { commitWithUndo } from '@/features/post/commitWithUndo';
 import { arrangePosts, moveBy, swapPosts } from '@/lib/plan/orderEdits';
@@ -28,10 +28,10 @@ export function movePosts(ids: string[], steps: number) {
   const profileId = activeProfile().id;
   const before = currentPlan();
   void commit('move', (plan) => moveBy(plan, profileId, ids, steps));
-  if (currentPlan() === before) return showToast('That is as far as it goes in its section');
+  if (currentPlan() === before) return notify('That is as far as it goes in its section');
   const index = gridOf(currentPlan(), profileId).findIndex(({ id }) => id === ids[0]);
   revealTile(ids[0]);
-  showToast(`Moved to position ${index + 1}`);
+  notify(`Moved to position ${index + 1}`);
 }
 
 export const swap = (one: string, other: string) =>
@@ -54,10 +54,10 @@ export const sendToProfile = (ids: string[], { id, handle }: Profile) =>
 
 export function undoAndSay() {
   const label = undo();
-  if (label) showToast(`Undone: ${label}`);
+  if (label) notify(`Undone: ${label}`);
 }
 
 export function redoAndSay() {
   const label = redo();
-  if (label) showToast(`Redone: ${label}`);
+  if (label) notify(`Redone: ${label}`);
 }

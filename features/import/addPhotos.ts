@@ -7,7 +7,7 @@ import { activeProfile } from '@/lib/storage/activeProfile';
 import { localRecord } from '@/lib/storage/localRecord';
 
 import { type Destination, importPosts } from './importPosts';
-import { pickPhotos } from './pickPhotos';
+import { pickPhotos } from '@/features/photos/pickPhotos';
 
 /** Where the photos being picked will go. Android may close the app while its picker is open. */
 export const pickingFor = localRecord<Destination | null>(

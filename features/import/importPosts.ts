@@ -4,13 +4,13 @@ import { create } from 'zustand';
 import { reportUsage } from '@/lib/backend/usageEvents';
 import { newId } from '@/lib/device/crypto';
 import type { PickedPhoto } from '@/lib/photo/picked';
-import { type Media, photoPart } from '@/lib/plan/composition';
+import { type Media, photoPart } from '@/lib/canvas/composition';
 import { addPosts } from '@/lib/plan/postEdits';
 import type { Post } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 
-import { importInOrder } from './importInOrder';
+import { importInOrder } from '@/features/photos/importInOrder';
 
 export type Destination = Pick<Post, 'profileId' | 'status'>;
 

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { PAGE_PADDING } from '@/constants/theme';
-import { MediaImage } from '@/features/import/MediaImage';
-import { relinkPhoto } from '@/features/import/relink';
-import { sizeOf } from '@/lib/picture/geometry';
+import { MediaImage } from '@/features/media/MediaImage';
+import { relinkPhoto } from './relink';
+import { sizeOf } from '@/lib/canvas/geometry';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 

@@ -1,4 +1,4 @@
-import { hideToast, showToast } from '@/components/Toast';
+import { hideToast, notify } from '@/components/Toast';
 import type { Change, Plan } from '@/lib/plan/plan';
 import { commit, undo, usePlanStore } from '@/lib/storage/planStore';
 
@@ -10,7 +10,7 @@ export function commitWithUndo(label: string, message: string, edit: (plan: Plan
   const saved = commit(label, edit);
   const step = latestStep();
   if (step === before) return saved;
-  showToast(message, { label: 'Undo', onPress: undo });
+  notify(message, { label: 'Undo', onPress: undo });
   const stopWatching = usePlanStore.subscribe(() => {
     if (latestStep() === step) return;
     stopWatching();

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { EditorRoute } from '@/features/editor/storedDrafts';
-import type { Composition } from '@/lib/plan/composition';
+import type { Composition } from '@/lib/canvas/composition';
 import type { Post } from '@/lib/plan/records';
 
 /** Every type of post, by the route of its editor. */

@@ -2,13 +2,13 @@ import dayjs from 'dayjs';
 
 import { ask } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
 import { reviewCaption } from '@/features/captions/captionText';
-import { saveToPhotos } from '@/features/import/saveToPhotos';
+import { saveToPhotos } from '@/features/photos/saveToPhotos';
 import { copyText } from '@/lib/device/clipboard';
 import { newId } from '@/lib/device/crypto';
-import { slideFile } from '@/lib/picture/render';
+import { slideFile } from '@/lib/render/render';
 import { piecesOf, splitPost } from '@/lib/plan/carouselEdits';
 import { addPosts, deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { slidesOf } from '@/lib/plan/queries';
@@ -43,7 +43,7 @@ function savedWords(post: Post) {
 /** Resolves to whether every slide was saved. */
 export async function saveSlides(post: Post) {
   const isSaved = await addSlidesToPhotos(post);
-  if (isSaved) showToast(savedWords(post));
+  if (isSaved) notify(savedWords(post));
   return isSaved;
 }
 

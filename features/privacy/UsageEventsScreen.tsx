@@ -5,7 +5,7 @@ import { askToConfirm, showError } from '@/components/dialogs';
 import { Header } from '@/components/Header';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import { hasBackend } from '@/lib/backend/connection';
 import { deleteUsageData } from '@/lib/backend/usageEvents';
@@ -29,7 +29,7 @@ function DeleteButton() {
     if (!isSure) return;
     setIsDeleting(true);
     await deleteUsageData().then(
-      () => showToast('Your usage data is deleted'),
+      () => notify('Your usage data is deleted'),
       (error: unknown) => void showError(error, 'Your usage data is not deleted yet'),
     );
     setIsDeleting(false);

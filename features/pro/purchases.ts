@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { tell } from '@/components/dialogs';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { reportUsage } from '@/lib/backend/usageEvents';
 import { withSystemScreen } from '@/lib/device/appActivity';
 import { billing } from '@/lib/device/billing';
@@ -56,7 +56,7 @@ export async function restorePro() {
   if (useIsStoreBusy.getState()) return;
   setRequested(false);
   const status = await askStore(billing.restore);
-  if (status.state === 'owned') showToast('Purchase restored');
+  if (status.state === 'owned') notify('Purchase restored');
   if (status.state === 'failed') await tell('Nothing was restored', status.reason);
   if (status.state === 'none') {
     await tell('No purchase found', 'Sign in to the store account that bought Pro, and try again.');

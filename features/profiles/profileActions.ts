@@ -11,11 +11,11 @@ import { gridOf, postCountOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
 import { releaseMedia } from '@/lib/storage/cleanUp';
-import { commit, commitForGood, currentPlan, usePlanStore } from '@/lib/storage/planStore';
+import { commit, commitWithoutUndo, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 
 export function createProfile(fields: ProfileFields) {
   const id = newId();
-  void commitForGood((plan) => addProfile(plan, id, fields, Date.now()));
+  void commitWithoutUndo((plan) => addProfile(plan, id, fields, Date.now()));
   return switchProfile(id);
 }
 
@@ -33,6 +33,6 @@ export const confirmDeletion = ({ id, handle }: Profile) =>
 /** The history goes too: its steps hold the profile's photos, and could bring its posts back. */
 export async function deleteProfileForGood(id: string) {
   const { plan, past, future } = usePlanStore.getState();
-  const saved = commitForGood((current) => deleteProfile(current, id));
+  const saved = commitWithoutUndo((current) => deleteProfile(current, id));
   if (await saved) await releaseMedia([gridOf(plan, id), past, future]);
 }

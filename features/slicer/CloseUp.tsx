@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
 import { TileGuide } from '@/features/editor/TileGuide';
-import { slideSize } from '@/lib/picture/geometry';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { slideSize } from '@/lib/canvas/geometry';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 import { Seams } from './Seams';
 import { WholePhotoSlide } from './WholePhotoSlide';

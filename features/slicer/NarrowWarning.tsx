@@ -4,7 +4,7 @@ import { Icon } from '@/components/Icon';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
-import type { SliceComposition } from '@/lib/plan/composition';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 import { narrowWarning } from './cropWording';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChipChoice } from '@/components/Chip';
 import { SliderField } from '@/components/SliderField';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import { SLICE_COUNT } from '@/constants/limits';
 import { ControlRow } from '@/features/editor/Controls';
@@ -10,8 +10,8 @@ import { bind, type Draft, slides, useSettled } from '@/features/editor/draft';
 import { FITS, RATIOS } from '@/features/editor/options';
 import { editPhotoAt, refitted } from '@/features/editor/photoEdits';
 import { ColorSetting } from '@/features/editor/Settings';
-import { mostSlices } from '@/lib/picture/slicing';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { mostSlices } from '@/lib/canvas/slicing';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 const WHOLE_PHOTO_PLACES = [
   { value: 'none', label: 'Off' },
@@ -36,10 +36,9 @@ export function SlicerControls({ picture, hasFixedRatio, room, children }: Props
     picture.change((current) => ({ ...current, wholePhotoSlide }));
     const fitted = picture.get();
     const limit = `There is room for ${room} slides`;
-    if (fitted.wholePhotoSlide !== wholePhotoSlide)
-      showToast(`${limit}, and the slices need them.`);
+    if (fitted.wholePhotoSlide !== wholePhotoSlide) notify(`${limit}, and the slices need them.`);
     else if (fitted.sliceCount < slice.sliceCount) {
-      showToast(`${limit}, so there are now ${fitted.sliceCount} slices.`);
+      notify(`${limit}, so there are now ${fitted.sliceCount} slices.`);
     }
   }
 

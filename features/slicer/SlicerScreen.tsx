@@ -10,10 +10,10 @@ import { EditorScreen } from '@/features/editor/EditorScreen';
 import type { Editor } from '@/features/editor/openEditor';
 import { PhotoTools } from '@/features/editor/PhotoTools';
 import { useEditor } from '@/features/editor/useEditor';
-import { chooseOriginal } from '@/features/import/choosePhotos';
-import { renderPart } from '@/lib/picture/render';
-import { newSlice, withinRoom, withPhoto } from '@/lib/picture/slicing';
-import type { Part, SliceComposition } from '@/lib/plan/composition';
+import { chooseOriginal } from '@/features/photos/choosePhotos';
+import { renderPart } from '@/lib/render/render';
+import { newSlice, withinRoom, withPhoto } from '@/lib/canvas/slicing';
+import type { Part, SliceComposition } from '@/lib/canvas/composition';
 
 import { cropSummary } from './cropWording';
 import { NarrowWarning } from './NarrowWarning';

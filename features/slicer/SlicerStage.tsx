@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Draft, useSettled } from '@/features/editor/draft';
-import { type Size, sizeOf, turnedSize } from '@/lib/picture/geometry';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { type Size, sizeOf, turnedSize } from '@/lib/canvas/geometry';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 import { CloseUp } from './CloseUp';
 import { NUMBERS_HEIGHT } from './SlideNumbers';

@@ -7,9 +7,10 @@ import { type Draft, useSettled } from '@/features/editor/draft';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
 import { TileGuide } from '@/features/editor/TileGuide';
 import { TouchArea } from '@/features/editor/TouchArea';
-import { rectOf, type Size, sizeOf, slideSize } from '@/lib/picture/geometry';
-import { type Item, type Scene, sceneOf } from '@/lib/picture/scene';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { rectOf, type Size, sizeOf, slideSize } from '@/lib/canvas/geometry';
+import { type Mark, type Scene } from '@/lib/canvas/scene';
+import { sceneOf } from '@/lib/canvas/sceneOf';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 import { Seams } from './Seams';
 import { NUMBERS_HEIGHT, SlideNumbers } from './SlideNumbers';
@@ -21,16 +22,16 @@ const VEIL_OPACITY = 0.8;
 function withSurroundings(slice: SliceComposition, ground: string): Scene {
   const strip = sceneOf(slice);
   const veil = colord(ground).alpha(VEIL_OPACITY).toRgbString();
-  const surroundings = strip.items.flatMap((item): Item[] =>
-    item.kind === 'photo'
+  const surroundings = strip.marks.flatMap((mark): Mark[] =>
+    mark.kind === 'photo'
       ? [
-          { ...item, clip: item.rect },
-          { kind: 'fill', rect: item.rect, color: veil },
+          { ...mark, clip: mark.rect },
+          { kind: 'fill', rect: mark.rect, color: veil },
         ]
       : [],
   );
-  const backdrop: Item = { kind: 'fill', rect: rectOf(strip), color: strip.background };
-  return { ...strip, background: ground, items: [...surroundings, backdrop, ...strip.items] };
+  const backdrop: Mark = { kind: 'fill', rect: rectOf(strip), color: strip.background };
+  return { ...strip, background: ground, marks: [...surroundings, backdrop, ...strip.marks] };
 }
 
 interface Props {

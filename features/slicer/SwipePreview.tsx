@@ -5,9 +5,9 @@ import { Header } from '@/components/Header';
 import { Overlay } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
 import { useDismiss } from '@/components/useDismiss';
-import { MediaImage } from '@/features/import/MediaImage';
+import { MediaImage } from '@/features/media/MediaImage';
 import { SlidePager } from '@/features/post/SlidePager';
-import type { Part } from '@/lib/plan/composition';
+import type { Part } from '@/lib/canvas/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 
 const TITLE = 'Swipe preview';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { type Draft, useSettled } from '@/features/editor/draft';
 import { PictureCanvas } from '@/features/editor/PictureCanvas';
 import { TileGuide } from '@/features/editor/TileGuide';
-import { rectOf, slideSize } from '@/lib/picture/geometry';
-import { wholePhotoScene } from '@/lib/picture/scene';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { rectOf, slideSize } from '@/lib/canvas/geometry';
+import { wholePhotoScene } from '@/lib/canvas/sceneOf';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 export const WHOLE_PHOTO_GAP = 8;
 

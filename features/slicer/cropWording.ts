@@ -1,6 +1,6 @@
 import { softBoxes } from '@/features/editor/sharpness';
-import { atOriginalSize, cropFacts, isCutFromCopy } from '@/lib/picture/slicing';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { atOriginalSize, cropFacts, isCutFromCopy } from '@/lib/canvas/slicing';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 /** How much of the photo is lost, and whether the slides will be sharp. */
 export function cropSummary(slice: SliceComposition) {

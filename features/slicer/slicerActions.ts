@@ -1,12 +1,12 @@
 import { askToConfirm } from '@/components/dialogs';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import type { Draft } from '@/features/editor/draft';
-import { chooseOriginal } from '@/features/import/choosePhotos';
-import { originalUri } from '@/lib/photo/originals';
-import { renderScene } from '@/lib/picture/render';
-import { nudgeRange, seamSample, withQuietSeams } from '@/lib/picture/seams';
-import { isCutFromCopy, withPanorama } from '@/lib/picture/slicing';
-import type { SliceComposition } from '@/lib/plan/composition';
+import { chooseOriginal } from '@/features/photos/choosePhotos';
+import { originalUri } from '@/lib/media/originals';
+import { renderScene } from '@/lib/render/render';
+import { nudgeRange, seamSample, withQuietSeams } from '@/lib/canvas/seams';
+import { isCutFromCopy, withPanorama } from '@/lib/canvas/slicing';
+import type { SliceComposition } from '@/lib/canvas/composition';
 
 type Picture = Draft<SliceComposition>;
 
@@ -31,19 +31,17 @@ export async function ensureOriginal(picture: Picture) {
   const chosen = agrees ? await replacePhoto(picture) : undefined;
   if (!chosen) return false;
   const isSameFile = chosen.original.sha256 === slice.original.sha256;
-  if (!isSameFile) showToast('This is a different file. Check the crop before you save.');
+  if (!isSameFile) notify('This is a different file. Check the crop before you save.');
   return isSameFile;
 }
 
 export async function nudgeSeams(picture: Picture) {
   const slice = picture.get();
   const { min, max } = nudgeRange(slice);
-  if (min === max) return showToast('The photo has no room to move sideways. Zoom in a little.');
+  if (min === max) return notify('The photo has no room to move sideways. Zoom in a little.');
   const nudged = withQuietSeams(slice, await renderScene(seamSample(slice), 'rgba'));
   // The answer is for the crop that was looked at.
   if (picture.get() !== slice) return;
   picture.change(() => nudged);
-  showToast(
-    nudged === slice ? 'The seams are already well placed.' : 'Seams moved to quieter spots.',
-  );
+  notify(nudged === slice ? 'The seams are already well placed.' : 'Seams moved to quieter spots.');
 }

@@ -1,6 +1,6 @@
 import type { EditorKind } from '@/features/editor/openEditor';
-import { newSlice, ownOriginal, withPhoto } from '@/lib/picture/slicing';
-import { compositionSchema, photosOf, type SliceComposition } from '@/lib/plan/composition';
+import { newSlice, ownOriginal, withPhoto } from '@/lib/canvas/slicing';
+import { compositionSchema, photosOf, type SliceComposition } from '@/lib/canvas/composition';
 
 export const DEFAULT_RATIO = '4:5';
 

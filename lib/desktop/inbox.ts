@@ -3,12 +3,12 @@
 import { create } from 'zustand';
 
 import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
-import { photoPart } from '@/lib/plan/composition';
+import { photoPart } from '@/lib/canvas/composition';
 import { put } from '@/lib/plan/plan';
 import { keyOf } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { newPost } from '@/lib/storage/newPost';
-import { afterDrag, commitForGood, currentPlan } from '@/lib/storage/planStore';
+import { afterDrag, commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 import { flushRecords } from '@/lib/storage/recordStore';
 import type { InboxItem } from '@/protocol/desktop';
 
@@ -43,7 +43,7 @@ async function addPost(item: InboxItem) {
     const profile = currentPlan().profile.get(item.profileId) ?? activeProfile();
     // The order is left alone, which puts the post on top and keeps the person's undo steps.
     const post = newPost({ id: item.id, profileId: profile.id, parts: [photoPart(media)] });
-    void commitForGood(() => [put('post', post)]);
+    void commitWithoutUndo(() => [put('post', post)]);
     return profile;
   } catch (error) {
     useStuckItems.setState((stuck) => [...stuck, { item, error }], true);

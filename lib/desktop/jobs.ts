@@ -1,7 +1,7 @@
 // What a pairing needs next for the server to hold exactly what it shares.
 import type { Session } from '@/lib/backend/connection';
-import { slideFile } from '@/lib/picture/render';
-import type { Media } from '@/lib/plan/composition';
+import { slideFile } from '@/lib/render/render';
+import type { Media } from '@/lib/canvas/composition';
 import { afterDrag, currentPlan } from '@/lib/storage/planStore';
 import { type Manifest, slidesIn } from '@/protocol/desktop';
 

@@ -1,4 +1,4 @@
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 import type { Plan } from '@/lib/plan/plan';
 import { gridOf, profilesOf, slidesOf } from '@/lib/plan/queries';
 import type { Manifest } from '@/protocol/desktop';

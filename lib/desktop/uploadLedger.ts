@@ -1,7 +1,7 @@
 // The queue is whatever a pairing shares and has not been sent. This is the stored part of that.
 import { z } from 'zod';
 
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 import { localRecord } from '@/lib/storage/localRecord';
 
 export const MAX_TRIES = 8;

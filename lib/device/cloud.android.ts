@@ -1,8 +1,8 @@
 // Google Drive. Nothing here contacts Google until the person connects an account.
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
-import { createDriveFolder } from '@/lib/sync/driveFolder';
-import { DISCONNECTED } from '@/lib/sync/driveRequests';
+import { createDriveFolder } from './drive/driveFolder';
+import { DISCONNECTED } from './drive/driveRequests';
 
 import { withSystemScreen } from './appActivity';
 import type { Cloud, CloudFolder } from './cloudTypes';

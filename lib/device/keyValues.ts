@@ -1,7 +1,6 @@
+import { chunk } from 'es-toolkit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-
-import { batchesOf } from '@/lib/batchesOf';
 
 import type { KeyValueStore, Write } from './keyValueStore';
 
@@ -43,7 +42,7 @@ export const keyValues: KeyValueStore = {
   async open() {
     const stored = new Map<string, string>();
     filedKeys.clear();
-    for (const keys of batchesOf(await AsyncStorage.getAllKeys(), KEYS_A_READ)) {
+    for (const keys of chunk(await AsyncStorage.getAllKeys(), KEYS_A_READ)) {
       for (const [key, text] of await AsyncStorage.multiGet(keys)) {
         stored.set(key, text ?? '');
         if (isFiled(text)) filedKeys.add(key);

@@ -1,7 +1,6 @@
 // IndexedDB rather than AsyncStorage's localStorage, which holds only 5 MB and has no transactions.
+import { chunk } from 'es-toolkit';
 import { createStore, get, promisifyRequest } from 'idb-keyval';
-
-import { batchesOf } from '@/lib/batchesOf';
 
 import type { KeyValueStore } from './keyValueStore';
 
@@ -40,7 +39,7 @@ const KEYS_A_READ = 100;
 
 async function readAll(records: IDBObjectStore) {
   const keys = (await promisifyRequest(records.getAllKeys())) as string[];
-  const reads = batchesOf(keys, KEYS_A_READ).map((batch) =>
+  const reads = chunk(keys, KEYS_A_READ).map((batch) =>
     promisifyRequest<string[]>(records.getAll(IDBKeyRange.bound(batch[0], batch.at(-1)))),
   );
   const texts = (await Promise.all(reads)).flat();

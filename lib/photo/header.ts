@@ -2,7 +2,7 @@
 import { imageMeta } from 'image-meta';
 
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@/constants/limits';
-import type { EncodedPhoto } from '@/lib/device/codec';
+import type { EncodedPhoto } from './codec';
 import type { Bytes } from '@/lib/device/fileStore';
 
 import { isCutOff } from './cutOff';

@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 
-import { photoCodec } from '@/lib/device/photoCodec';
-import type { Media, Original } from '@/lib/plan/composition';
+import { photoCodec } from './photoCodec';
+import type { Media, Original } from '@/lib/canvas/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
-import { saveMedia } from '@/lib/storage/mediaStore';
+import { saveMedia } from '@/lib/media/mediaFiles';
 
 import { readPhotoFile, UnreadablePhotoError } from './header';
-import { saveOriginal } from './originals';
+import { saveOriginal } from '@/lib/media/originals';
 import type { PickedPhoto } from './picked';
 import { savePreviews } from './thumbnails';
 

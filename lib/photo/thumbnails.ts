@@ -1,11 +1,11 @@
 // Thumbnails are a cache: made with an import, or else when first wanted.
 import pLimit from 'p-limit';
 
-import type { Previews } from '@/lib/device/codec';
+import type { Previews } from './codec';
 import { files } from '@/lib/device/files';
-import { photoCodec } from '@/lib/device/photoCodec';
-import type { Media } from '@/lib/plan/composition';
-import { readMedia } from '@/lib/storage/mediaStore';
+import { photoCodec } from './photoCodec';
+import type { Media } from '@/lib/canvas/composition';
+import { readMedia } from '@/lib/media/mediaFiles';
 
 const EXTENSIONS = { thumbnail: 'jpg', sample: 'rgba' } as const;
 const nameOf = (media: Media, kind: keyof Previews) => `${media.sha256}.${EXTENSIONS[kind]}`;

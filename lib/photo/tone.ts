@@ -1,4 +1,4 @@
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 
 import { paletteOfSample, type Tone, toneOfSample } from './sampleColors';
 import { readSample } from './thumbnails';

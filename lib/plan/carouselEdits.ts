@@ -1,4 +1,4 @@
-import { type Part, photoPart } from './composition';
+import { type Part, photoPart } from '@/lib/canvas/composition';
 import type { Change, Plan } from './plan';
 import { addPosts, deletePosts, type NewPost, updatePost } from './postEdits';
 import { gridOf } from './queries';

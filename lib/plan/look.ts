@@ -9,7 +9,7 @@ import {
   type GridComposition,
   gridStyleSchema,
   textStyleSchema,
-} from './composition';
+} from '@/lib/canvas/composition';
 
 /** A style saved for one profile, to apply to later frames and grid posts. */
 export const lookSchema = z.object({

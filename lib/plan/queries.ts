@@ -1,4 +1,4 @@
-import { type Media, photosOf } from './composition';
+import { type Media, photosOf } from '@/lib/canvas/composition';
 import type { Plan } from './plan';
 import type { Post, Profile } from './records';
 

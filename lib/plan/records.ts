@@ -1,7 +1,7 @@
 // The records of a plan, as they are stored and synced. Times are milliseconds since 1970.
 import { z } from 'zod';
 
-import { partSchema } from './composition';
+import { partSchema } from '@/lib/canvas/composition';
 import { lookSchema } from './look';
 
 const version = {

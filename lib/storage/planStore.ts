@@ -126,7 +126,7 @@ export function mergeEntries(entries: Entry[]) {
 }
 
 /** Makes an edit that is not the person's to undo. */
-export const commitForGood = (edit: (plan: Plan) => Change[]) =>
+export const commitWithoutUndo = (edit: (plan: Plan) => Change[]) =>
   mergeEntries(stamped(edit(currentPlan())));
 
 function travel(from: 'past' | 'future', to: 'past' | 'future') {

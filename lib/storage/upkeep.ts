@@ -1,10 +1,11 @@
 // Work that grows with the whole plan, done in slices after launch so that the Grid needn't wait.
+import { chunk } from 'es-toolkit';
+
 import { gridOf } from '@/lib/plan/queries';
-import { batchesOf } from '@/lib/batchesOf';
 
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
-import { countStoresBegun } from './mediaStore';
+import { countStoresBegun } from '@/lib/media/mediaFiles';
 import { afterDrag, checkPosts, currentPlan } from './planStore';
 
 const POSTS_A_SLICE = 100;
@@ -18,7 +19,7 @@ async function checkAllPosts() {
   const plan = currentPlan();
   const shown = plan.profile.size > 0 ? gridOf(plan, activeProfile().id) : [];
   const ids = new Set([...shown, ...plan.post.values()].map(({ id }) => id));
-  for (const [index, slice] of batchesOf([...ids], POSTS_A_SLICE).entries()) {
+  for (const [index, slice] of chunk([...ids], POSTS_A_SLICE).entries()) {
     if (index > 0) await pause(index === 1 ? FIRST_PAUSE_MS : 0);
     checkPosts(slice);
   }

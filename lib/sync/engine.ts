@@ -7,7 +7,7 @@ import { recoveredProfile } from '@/lib/plan/profileEdits';
 import { keyOf, stampOf } from '@/lib/plan/records';
 
 import { entriesChanged, entryAt, postsIn, rankOf } from './entries';
-import { openLedger } from './ledger';
+import { openCloudIndex } from './cloudIndex';
 import { createMediaSync } from './mediaSync';
 import type { Phone } from './phone';
 import { isNewerFormat, isPlanFile, nameFile, packFiles } from './planFile';
@@ -32,7 +32,7 @@ export type Outcome =
 
 /** Run one round at a time. */
 export function createSyncEngine(phone: Phone) {
-  const ledger = openLedger(phone);
+  const index = openCloudIndex(phone);
   const media = createMediaSync(phone);
   let published = emptyPlan;
   let surveyedAt: number | undefined;
@@ -52,24 +52,24 @@ export function createSyncEngine(phone: Phone) {
   async function publish(folder: CloudFolder, replaced: string[]) {
     const plan = phone.plan();
     const newer = entriesChanged(published, plan)
-      .filter((entry) => rankOf(entry) > (ledger.holderOf(keyOf(entry))?.rank ?? -1))
+      .filter((entry) => rankOf(entry) > (index.holderOf(keyOf(entry))?.rank ?? -1))
       .map(keyOf);
-    const keys = new Set([...newer, ...replaced.flatMap(ledger.keysHeldBy)]);
-    const generation = ledger.nextGeneration();
+    const keys = new Set([...newer, ...replaced.flatMap(index.keysHeldBy)]);
+    const generation = index.nextGeneration();
     for (const { entries, bytes } of packFiles(
       [...keys].flatMap((key) => entryAt(plan, key) ?? []),
     )) {
       await media.uploadFor(folder, postsIn(entries));
       const name = await nameFile(phone, generation, bytes);
       await folder.write('plans', name, bytes);
-      ledger.add(name, entries);
+      index.add(name, entries);
     }
     published = plan;
   }
 
   /** Clears out old versions, with what was deleted, and gathers small files into large ones. */
   async function tidy(folder: CloudFolder) {
-    const { spent, untidy, isSettled } = ledger.review();
+    const { spent, untidy, isSettled } = index.review();
     await phone.merge((plan) =>
       repairsOf(plan, (gone) =>
         isSettled(gone) ? recoveredProfile(plan, gone.id, stampOf(gone)) : undefined,
@@ -77,7 +77,7 @@ export function createSyncEngine(phone: Phone) {
     );
     await publish(folder, untidy);
     await transferEach(spent, (name) => folder.remove('plans', name));
-    ledger.forget(spent);
+    index.forget(spent);
     await media.removeUnused(folder);
   }
 
@@ -89,21 +89,21 @@ export function createSyncEngine(phone: Phone) {
     const isSurvey = Math.abs(phone.now() - (surveyedAt ?? Infinity)) > SURVEY_EVERY_MS;
     if (isSurvey) {
       await media.relist(folder);
-      ledger.forgetAheadOf(phone.plan());
+      index.forgetAheadOf(phone.plan());
       published = emptyPlan;
     }
     const listed = new Set(listing.filter(isPlanFile));
-    const unread = [...listed].filter((name) => !ledger.has(name));
-    const { merged, late, damaged } = await pull(phone, ledger, folder, unread);
+    const unread = [...listed].filter((name) => !index.has(name));
+    const { merged, late, damaged } = await pull(phone, index, folder, unread);
     await media.expect(postsIn(merged));
 
     const unsent = isSurvey ? await media.findMissing() : [];
 
     try {
       // What a vanished file held is put back, unless a file on its way may have replaced it.
-      const vanished = late > 0 ? [] : ledger.names().filter((name) => !listed.has(name));
+      const vanished = late > 0 ? [] : index.names().filter((name) => !listed.has(name));
       await publish(folder, vanished);
-      ledger.forget(vanished);
+      index.forget(vanished);
       await media.upload(folder, unsent);
       if (isSurvey && late + damaged === 0) await tidy(folder);
     } catch (error) {

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import type { CloudFolder } from '@/lib/device/cloudTypes';
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 import { coverOf, mediaOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 

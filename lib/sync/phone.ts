@@ -1,5 +1,5 @@
 import type { Bytes } from '@/lib/device/fileStore';
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 import type { Plan } from '@/lib/plan/plan';
 import type { Entry } from '@/lib/plan/records';
 

@@ -1,10 +1,11 @@
-import { batchesOf } from '@/lib/batchesOf';
+import { chunk } from 'es-toolkit';
+
 import type { CloudFolder } from '@/lib/device/cloudTypes';
 import { type Plan, withEntries } from '@/lib/plan/plan';
 import { type Entry, keyOf } from '@/lib/plan/records';
 
 import { entryAt, rankOf } from './entries';
-import { beats, type Ledger, type Version } from './ledger';
+import { beats, type CloudIndex, type Version } from './cloudIndex';
 import type { Phone } from './phone';
 import { textOf, unpackFile } from './planFile';
 import { repairsOf, rescueFields } from './repairs';
@@ -21,14 +22,14 @@ interface Arrival {
   best?: Version & { entry: Entry };
 }
 
-function arrivalsIn(files: Map<string, Entry[]>, ledger: Ledger) {
+function arrivalsIn(files: Map<string, Entry[]>, index: CloudIndex) {
   const arrivals = new Map<string, Arrival>();
   for (const [file, entries] of files) {
     for (const entry of entries) {
       const key = keyOf(entry);
       const arrival = arrivals.get(key) ?? { key, versions: [] };
       const version = { rank: rankOf(entry), file, entry };
-      if (beats(version, arrival.best ?? ledger.holderOf(key))) arrival.best = version;
+      if (beats(version, arrival.best ?? index.holderOf(key))) arrival.best = version;
       arrival.versions.push(entry);
       arrivals.set(key, arrival);
     }
@@ -56,7 +57,7 @@ function mergeInto(plan: Plan, arrivals: Arrival[]) {
 }
 
 /** Reads the named plan files and merges them. One that can't be read is left for next time. */
-export async function pull(phone: Phone, ledger: Ledger, folder: CloudFolder, names: string[]) {
+export async function pull(phone: Phone, index: CloudIndex, folder: CloudFolder, names: string[]) {
   const files = new Map<string, Entry[]>();
   let late = 0;
   await transferEach(names, async (name) => {
@@ -66,14 +67,14 @@ export async function pull(phone: Phone, ledger: Ledger, folder: CloudFolder, na
     if (entries) files.set(name, entries);
   });
 
-  const arrivals = arrivalsIn(files, ledger);
+  const arrivals = arrivalsIn(files, index);
   // Profiles go last: whether one is repaired depends on what has become of its posts.
   const isProfile = ({ key }: Arrival) => key.startsWith('profile:');
   const inOrder = [...arrivals].sort((a, b) => Number(isProfile(a)) - Number(isProfile(b)));
-  for (const batch of batchesOf(inOrder, RECORDS_A_WRITE)) {
+  for (const batch of chunk(inOrder, RECORDS_A_WRITE)) {
     await phone.merge((plan) => mergeInto(plan, batch));
   }
-  for (const [name, entries] of files) ledger.add(name, entries);
+  for (const [name, entries] of files) index.add(name, entries);
   const merged = arrivals.flatMap(({ key }) => entryAt(phone.plan(), key) ?? []);
   return { merged, late, damaged: names.length - late - files.size };
 }

@@ -3,7 +3,7 @@ import { files } from '@/lib/device/files';
 import { profilesOf } from '@/lib/plan/queries';
 import type { Entry } from '@/lib/plan/records';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
-import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/storage/mediaStore';
+import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/media/mediaFiles';
 import { afterDrag, currentPlan, mergeEntries } from '@/lib/storage/planStore';
 import { readRecord, recordTexts, saveRecords, useStorageHealth } from '@/lib/storage/recordStore';
 

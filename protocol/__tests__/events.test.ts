@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { SLICE_COUNT } from '@/constants/limits';
-import { gridLayoutSchema } from '@/lib/plan/composition';
+import { gridLayoutSchema } from '@/lib/canvas/composition';
 
 import { EVENT_ARGUMENTS, EVENT_KINDS, usageEventSchema } from '../events';
 

@@ -9,7 +9,7 @@ import { cropKind } from '@/features/crop/cropKind';
 import { requireSlideRoom } from '@/features/editor/pieces';
 import { editorOf } from '@/features/post/editors';
 import { splitWithUndo } from '@/features/post/postActions';
-import { centred, photoPart } from '@/lib/plan/composition';
+import { centred, photoPart } from '@/lib/canvas/composition';
 import { deletePosts, updatePost } from '@/lib/plan/postEdits';
 import { gridOf, slidesOf } from '@/lib/plan/queries';
 import { commit, currentPlan, undo } from '@/lib/storage/planStore';

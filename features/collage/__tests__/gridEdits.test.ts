@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { gridLayoutSchema, photoPart, photosOf } from '@/lib/plan/composition';
+import { gridLayoutSchema, photoPart, photosOf } from '@/lib/canvas/composition';
 import { mediaOf } from '@/testing/plans';
 
 import {

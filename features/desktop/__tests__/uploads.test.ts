@@ -8,7 +8,7 @@ import { pairings, revokePairing, setShared } from '@/lib/desktop/pairings';
 import { sharedSlides } from '@/lib/desktop/sharedView';
 import { ledgerOf, tally } from '@/lib/desktop/uploadLedger';
 import { retryUploads } from '@/lib/desktop/uploadQueue';
-import { slideFile } from '@/lib/picture/render';
+import { slideFile } from '@/lib/render/render';
 import { deletePosts } from '@/lib/plan/postEdits';
 import { commit, currentPlan, loadPlan } from '@/lib/storage/planStore';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
@@ -17,7 +17,7 @@ import { loadStored } from '@/testing/storedPlan';
 import { startDesktop } from '../startDesktop';
 
 jest.useFakeTimers();
-jest.mock('@/lib/picture/render', () => ({
+jest.mock('@/lib/render/render', () => ({
   slideFile: jest.fn(async (_, format) => ({ format, bytes: Uint8Array.of(0xff, 0xd8, 0xff) })),
 }));
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { gridFrom } from '@/features/collage/gridEdits';
-import { photosOf } from '@/lib/plan/composition';
+import { photosOf } from '@/lib/canvas/composition';
 import { updatePost } from '@/lib/plan/postEdits';
 import { typeOf } from '@/lib/plan/queries';
 import { commit } from '@/lib/storage/planStore';

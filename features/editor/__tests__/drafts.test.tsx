@@ -7,7 +7,7 @@ import { files } from '@/lib/device/files';
 import { deletePosts, updatePost } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
 import { typeOf } from '@/lib/plan/queries';
-import { commit, commitForGood } from '@/lib/storage/planStore';
+import { commit, commitWithoutUndo } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { mediaOf } from '@/testing/plans';
 
@@ -129,7 +129,7 @@ test('deleting a profile takes its drafts and their photos', async () => {
   await pick('choose-photo', 'pink');
   await restart();
   expect(await files.list('media')).toHaveLength(1);
-  await act(() => commitForGood((plan) => deleteProfile(plan, 'demo')));
+  await act(() => commitWithoutUndo((plan) => deleteProfile(plan, 'demo')));
   await waitFor(async () => expect(await files.list('media')).toEqual([]));
   expect(await drafts()).toEqual([]);
 });

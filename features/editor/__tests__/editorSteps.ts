@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 
 import { useDialogs } from '@/components/dialogs';
 import { reportUsage } from '@/lib/backend/usageEvents';
-import { photoPart } from '@/lib/plan/composition';
+import { photoPart } from '@/lib/canvas/composition';
 import { gridOf } from '@/lib/plan/queries';
 import { currentPlan } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
@@ -14,10 +14,10 @@ import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans'
 
 jest.mock('@/lib/backend/usageEvents');
 // The painter has tests of its own. Here a slide only has to be a file.
-jest.mock('@/lib/picture/render', () => ({
-  ...jest.requireActual('@/lib/picture/render'),
+jest.mock('@/lib/render/render', () => ({
+  ...jest.requireActual('@/lib/render/render'),
   async renderPart(composition) {
-    const { saveMedia } = require('@/lib/storage/mediaStore');
+    const { saveMedia } = require('@/lib/media/mediaFiles');
     const bytes = new TextEncoder().encode(JSON.stringify(composition));
     const slide = await saveMedia(bytes, { format: 'png', width: 1080, height: 1350 });
     return { composition, slides: [slide] };

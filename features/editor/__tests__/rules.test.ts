@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { UNDO_STEPS } from '@/constants/limits';
-import { placePhoto } from '@/lib/picture/geometry';
-import { centred } from '@/lib/plan/composition';
+import { placePhoto } from '@/lib/canvas/geometry';
+import { centred } from '@/lib/canvas/composition';
 import { mediaOf } from '@/testing/plans';
 
 import { readColor } from '../colors';

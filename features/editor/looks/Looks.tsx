@@ -6,7 +6,7 @@ import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import type { Look, Styled } from '@/lib/plan/look';
 import { usePlan } from '@/lib/storage/planStore';
 
@@ -28,7 +28,7 @@ export function Looks({ profileId, picture, onApply }: Props) {
   async function save(name: string) {
     if (!(await saveLook(profileId, name, picture))) return;
     setIsOpen(false);
-    showToast('Look saved for this profile.');
+    notify('Look saved for this profile.');
   }
 
   return (

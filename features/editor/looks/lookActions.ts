@@ -2,7 +2,7 @@ import { askToConfirm } from '@/components/dialogs';
 import { newId } from '@/lib/device/crypto';
 import { type Look, type Styled, styleOf } from '@/lib/plan/look';
 import { type Plan, put, remove } from '@/lib/plan/plan';
-import { commitForGood, currentPlan } from '@/lib/storage/planStore';
+import { commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 
 export const MAX_LOOK_NAME_LENGTH = 40;
 
@@ -26,7 +26,7 @@ export async function saveLook(profileId: string, typedName: string, picture: St
     return false;
   }
   const { id, createdAt } = namesake ?? { id: newId(), createdAt: Date.now() };
-  return commitForGood(() => [
+  return commitWithoutUndo(() => [
     put('look', { id, profileId, name, createdAt, ...styleOf(picture) }),
   ]);
 }
@@ -38,5 +38,5 @@ export async function deleteLook({ id, name }: Look) {
     action: 'Delete',
     danger: true,
   });
-  if (isSure) await commitForGood(() => [remove('look', id)]);
+  if (isSure) await commitWithoutUndo(() => [remove('look', id)]);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextTabs } from '@/components/TextTabs';
-import { sizeOf } from '@/lib/picture/geometry';
+import { sizeOf } from '@/lib/canvas/geometry';
 import type { Styled } from '@/lib/plan/look';
 
 import { type Draft, useSettled } from '../draft';

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
-import { sizeOf } from '@/lib/picture/geometry';
+import { sizeOf } from '@/lib/canvas/geometry';
 import type { Styled } from '@/lib/plan/look';
 
 import { type Draft, useSettled } from '../draft';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Chip, ChipChoice } from '@/components/Chip';
 import { FieldError, InputBox } from '@/components/Field';
 import { TOUCH_TARGET } from '@/constants/theme';
-import type { TextLayer } from '@/lib/plan/composition';
+import type { TextLayer } from '@/lib/canvas/composition';
 import type { Styled } from '@/lib/plan/look';
 
 import { ControlRow } from '../Controls';

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/picture/geometry';
+import { clamp } from 'es-toolkit';
 
 /** Export pixels: about 6 points on a phone. */
 const REACH = 20;

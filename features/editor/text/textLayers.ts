@@ -1,16 +1,10 @@
 // The rules of text layers, and the edits on them.
+import { clamp } from 'es-toolkit';
 import { colord } from 'colord';
 import { z } from 'zod';
 
-import {
-  clamp,
-  overlapOf,
-  photoBoxes,
-  placePhoto,
-  type Point,
-  sizeOf,
-} from '@/lib/picture/geometry';
-import { type TextLayer, textLayerSchema, type TextStyle, WHITE } from '@/lib/plan/composition';
+import { overlapOf, photoBoxes, placePhoto, type Point, sizeOf } from '@/lib/canvas/geometry';
+import { type TextLayer, textLayerSchema, type TextStyle, WHITE } from '@/lib/canvas/composition';
 import type { Styled } from '@/lib/plan/look';
 
 import { contains } from '../surfaceGesture';

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -5,10 +6,10 @@ import { TEXT_PT } from '@/constants/limits';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { newId } from '@/lib/device/crypto';
 import { feelSnap } from '@/lib/device/haptics';
-import { clamp, type Point, type Rect, type Size, sizeOf, slideSize } from '@/lib/picture/geometry';
-import { measureText } from '@/lib/picture/render';
-import { TEXT_MARGIN } from '@/lib/picture/scene';
-import { type TextLayer, type TextStyle, textStyleSchema } from '@/lib/plan/composition';
+import { type Point, type Rect, type Size, sizeOf, slideSize } from '@/lib/canvas/geometry';
+import { measureText } from '@/lib/render/render';
+import { TEXT_MARGIN } from '@/lib/canvas/sceneOf';
+import { type TextLayer, type TextStyle, textStyleSchema } from '@/lib/canvas/composition';
 import { type Look, type Styled, withLook } from '@/lib/plan/look';
 
 import { type Draft, useSettled } from '../draft';

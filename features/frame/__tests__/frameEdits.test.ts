@@ -1,6 +1,6 @@
 import { gridFrom } from '@/features/collage/gridEdits';
 import { withLayer, withNewLayer, withoutLayer } from '@/features/editor/text/textLayers';
-import { photoPart } from '@/lib/plan/composition';
+import { photoPart } from '@/lib/canvas/composition';
 import { styleOf, withLook } from '@/lib/plan/look';
 import { mediaOf } from '@/testing/plans';
 

@@ -1,8 +1,8 @@
 import { askToConfirm } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
 import { profileColors } from '@/constants/profileColors';
-import { saveToPhotos } from '@/features/import/saveToPhotos';
-import { saveMedia } from '@/lib/storage/mediaStore';
+import { saveToPhotos } from '@/features/photos/saveToPhotos';
+import { saveMedia } from '@/lib/media/mediaFiles';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord } from '@/testing/plans';
 
@@ -11,7 +11,7 @@ import { savePreview } from '../preview/savePreview';
 
 jest.mock('@/components/dialogs');
 jest.mock('@/components/JobDialog');
-jest.mock('@/features/import/saveToPhotos');
+jest.mock('@/features/photos/saveToPhotos');
 beforeEach(() => [askToConfirm, runJob, saveToPhotos].forEach((mock) => mock.mockReset()));
 
 const profile = profileRecord('demo');
@@ -29,7 +29,7 @@ test.each([
   [1000, 0, 96, 539],
 ])('%i planned over %i posted are pictured as %i, %i px wide', (planned, posted, count, width) => {
   const scene = profileScene(profile, gridWith(planned, posted), profileColors.light);
-  const photos = scene.items.filter(({ kind }) => kind === 'photo');
+  const photos = scene.marks.filter(({ kind }) => kind === 'photo');
   expect([photos.length, scene.width]).toEqual([count, width]);
   expect(scene.height).toBeLessThanOrEqual(8192);
   for (const { clip } of photos.slice(-1)) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
-import { MediaImage } from '@/features/import/MediaImage';
+import { MediaImage } from '@/features/media/MediaImage';
 import { publishPost } from '@/features/post/postActions';
 import { coverOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';

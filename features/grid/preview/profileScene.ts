@@ -2,16 +2,17 @@
 import { countOf } from '@/components/wording';
 import { GRID_COLUMNS, SLIDE_WIDTH, TILE_ASPECT } from '@/constants/instagram';
 import type { ProfileColors } from '@/constants/profileColors';
-import type { Rect } from '@/lib/picture/geometry';
-import { type Item, photoItem, type Scene, type TextItem } from '@/lib/picture/scene';
-import { centred, WHITE } from '@/lib/plan/composition';
+import type { Rect } from '@/lib/canvas/geometry';
+import { type Mark, type Scene, type TextMark } from '@/lib/canvas/scene';
+import { photoMark } from '@/lib/canvas/sceneOf';
+import { centred, WHITE } from '@/lib/canvas/composition';
 import { coverOf, typeOf } from '@/lib/plan/queries';
 import type { Post, Profile } from '@/lib/plan/records';
 
 import { plannedCountOf } from '../mode';
 
 const GAP = 3;
-const HEADER_HEIGHT = 336;
+const TOP_BAR_HEIGHT = 336;
 const WORDS_X = 328;
 const BADGE_EDGE = '#555555';
 const POSTED_ROWS = 3;
@@ -28,8 +29,8 @@ export function picturedPosts(posts: readonly Post[]) {
   return posts.slice(0, Math.min(rows, MAX_ROWS) * GRID_COLUMNS);
 }
 
-function carouselBadge({ x, y, width }: Rect, scale: number): Item[] {
-  const card = (inset: number, grow: number, color: string): Item => ({
+function carouselBadge({ x, y, width }: Rect, scale: number): Mark[] {
+  const card = (inset: number, grow: number, color: string): Mark => ({
     kind: 'fill',
     rect: {
       x: x + width - (52 + inset + grow) * scale,
@@ -43,9 +44,9 @@ function carouselBadge({ x, y, width }: Rect, scale: number): Item[] {
   return [card(0, 2, BADGE_EDGE), card(0, 0, WHITE), card(10, 2, BADGE_EDGE), card(10, 0, WHITE)];
 }
 
-function headerItems(profile: Profile, count: number, colors: ProfileColors, scale: number) {
+function headerMarks(profile: Profile, count: number, colors: ProfileColors, scale: number) {
   const avatar = { x: 48 * scale, y: 56 * scale, width: 224 * scale, height: 224 * scale };
-  const text = (words: string, y: number, style: Partial<TextItem>): TextItem => ({
+  const text = (words: string, y: number, style: Partial<TextMark>): TextMark => ({
     kind: 'text',
     text: words,
     font: 'sans',
@@ -72,7 +73,7 @@ function headerItems(profile: Profile, count: number, colors: ProfileColors, sca
     // The handle grows upwards and the rest downwards, so that long ones can wrap.
     text(handle, top, { bold: true, sizePt: 50 * scale, anchor: { x: 0, y: 1 } }),
     text([displayName, countOf(count, 'post')].filter(Boolean).join('\n'), top + 4 * scale, {}),
-  ] satisfies Item[];
+  ] satisfies Mark[];
 }
 
 /** Whole pixels, so that every gap is sharp and as wide as the others. */
@@ -80,7 +81,7 @@ function layoutOf(scale: number, rows: number) {
   const gap = Math.floor(GAP * scale);
   const width = Math.floor((SLIDE_WIDTH * scale + gap) / GRID_COLUMNS) - gap;
   const height = Math.round(width / TILE_ASPECT);
-  const top = HEADER_HEIGHT * scale;
+  const top = TOP_BAR_HEIGHT * scale;
   return {
     scale,
     size: { width: GRID_COLUMNS * (width + gap) - gap, height: top + rows * (height + gap) - gap },
@@ -103,12 +104,12 @@ export function profileScene(
   const full = layoutOf(1, rows);
   const { scale, size, boxOf } = full.size.height <= MAX_HEIGHT ? full : layoutOf(0.5, rows);
   const tiles = pictured.flatMap((post, index) => {
-    const photo = photoItem(centred(coverOf(post)), boxOf(index));
+    const photo = photoMark(centred(coverOf(post)), boxOf(index));
     return typeOf(post) === 'carousel' ? [photo, ...carouselBadge(boxOf(index), scale)] : [photo];
   });
   return {
     ...size,
     background: colors.page,
-    items: [...headerItems(profile, posts.length, colors, scale), ...tiles],
+    marks: [...headerMarks(profile, posts.length, colors, scale), ...tiles],
   };
 }

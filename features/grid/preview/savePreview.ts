@@ -1,9 +1,9 @@
 import { askToConfirm } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
-import { showToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import type { ProfileColors } from '@/constants/profileColors';
-import { saveToPhotos } from '@/features/import/saveToPhotos';
-import { renderScene } from '@/lib/picture/render';
+import { saveToPhotos } from '@/features/photos/saveToPhotos';
+import { renderScene } from '@/lib/render/render';
 import type { Post, Profile } from '@/lib/plan/records';
 
 import { plannedCountOf } from '../mode';
@@ -24,5 +24,5 @@ export async function savePreview(profile: Profile, posts: readonly Post[], colo
     renderScene(profileScene(profile, posts, colors), 'jpg', job),
   );
   if (!bytes || !(await saveToPhotos([{ name: `${profile.handle}-preview.jpg`, bytes }]))) return;
-  showToast(count < posts.length ? `Preview of the top ${count} posts saved` : 'Preview saved');
+  notify(count < posts.length ? `Preview of the top ${count} posts saved` : 'Preview saved');
 }

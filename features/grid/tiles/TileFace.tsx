@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
-import { MediaImage } from '@/features/import/MediaImage';
+import { MediaImage } from '@/features/media/MediaImage';
 import { toneOf } from '@/lib/photo/tone';
-import type { Media } from '@/lib/plan/composition';
+import type { Media } from '@/lib/canvas/composition';
 import { coverOf, typeOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { askToConfirm } from '@/components/dialogs';
-import { showToast, hideToast } from '@/components/Toast';
+import { notify, hideToast } from '@/components/Toast';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
@@ -29,7 +29,7 @@ test('a crash in one screen names its cause and leads back', async () => {
 test('a crash above the screens leads back to the plan', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   await launchApp(plan);
-  act(() => showToast({ cannot: 'be drawn' }));
+  act(() => notify({ cannot: 'be drawn' }));
   expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
 
   hideToast();
@@ -59,7 +59,7 @@ test('a dialog hides the screens from TalkBack, and the back button cancels it',
 test('a toast follows the action that changes the screen, and no later change', async () => {
   await launchApp(plan);
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-  act(() => showToast('Post deleted'));
+  act(() => notify('Post deleted'));
   fireEvent.press(screen.getByTestId('tab-settings'));
   expect(screen.getByText('Restore purchase')).toBeOnTheScreen();
   expect(screen.getByText('Post deleted')).toBeOnTheScreen();

@@ -3,9 +3,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { library } from 'expo-media-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { photoPart } from '@/lib/plan/composition';
+import { photoPart } from '@/lib/canvas/composition';
 import { gridOf } from '@/lib/plan/queries';
-import { saveMedia } from '@/lib/storage/mediaStore';
+import { saveMedia } from '@/lib/media/mediaFiles';
 import { currentPlan, undo } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { flatPicture, pixelsOf } from '@/testing/pictures';

@@ -2,7 +2,7 @@ import { act, configure, fireEvent, screen, waitFor, within } from '@testing-lib
 import { willPick } from 'expo-image-picker';
 import { router } from 'expo-router';
 
-import { centred, photoPart } from '@/lib/plan/composition';
+import { centred, photoPart } from '@/lib/canvas/composition';
 import { launchApp } from '@/testing/app';
 import { badFiles } from '@/testing/photoFiles';
 import { asFile, flatPicture } from '@/testing/pictures';

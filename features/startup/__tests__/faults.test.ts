@@ -13,12 +13,12 @@ import { nextJob } from '@/lib/desktop/jobs';
 import { callForDesktop, pairings, setShared } from '@/lib/desktop/pairings';
 import { files } from '@/lib/device/files';
 import { FOLDERS } from '@/lib/device/fileStore';
-import { photoCodec } from '@/lib/device/photoCodec';
+import { photoCodec } from '@/lib/photo/photoCodec';
 import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { moveBefore } from '@/lib/plan/orderEdits';
 import { deletePosts, moveToProfile, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { coverOf, gridOf, mediaOf as mediaIn, profilesOf } from '@/lib/plan/queries';
-import { fileNameOf, readMedia } from '@/lib/storage/mediaStore';
+import { fileNameOf, readMedia } from '@/lib/media/mediaFiles';
 import { commit, currentPlan, loadPlan, redo, undo, usePlanStore } from '@/lib/storage/planStore';
 import { flushRecords, recordTexts, useStorageHealth } from '@/lib/storage/recordStore';
 import { startUpkeep } from '@/lib/storage/upkeep';
@@ -33,20 +33,20 @@ import { memoryCloud, memoryPhone } from '@/testing/syncPhones';
 jest.mock('@/lib/backend/usageEvents');
 jest.mock('@/features/navigation/returnToGrid');
 // Each operation runs dozens of times, and always makes the same pixels, so they are made once.
-jest.mock('@/lib/device/painter', () => {
-  const { painter } = jest.requireActual('@/lib/device/painter');
+jest.mock('@/lib/render/painter', () => {
+  const { painter } = jest.requireActual('@/lib/render/painter');
   let slides;
-  async function paintSheet(sheet, output, listener) {
+  async function paintSpread(sheet, output, listener) {
     if (!slides) {
       slides = [];
-      await painter.paintSheet(sheet, output, {
+      await painter.paintSpread(sheet, output, {
         ...listener,
         take: (...made) => slides.push(made),
       });
     }
     for (const slide of slides) await listener.take(...slide);
   }
-  return { painter: { ...painter, paintSheet } };
+  return { painter: { ...painter, paintSpread } };
 });
 const { convert } = photoCodec;
 const converted = {};

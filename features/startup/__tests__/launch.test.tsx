@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { files } from '@/lib/device/files';
-import { saveMedia } from '@/lib/storage/mediaStore';
+import { saveMedia } from '@/lib/media/mediaFiles';
 import { currentPlan } from '@/lib/storage/planStore';
 import { useStorageHealth } from '@/lib/storage/recordStore';
 import { afterUpkeep, startUpkeep } from '@/lib/storage/upkeep';

@@ -12,7 +12,7 @@ import { files } from '@/lib/device/files';
 import { updatePost } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
-import { useMediaArrivals } from '@/lib/storage/mediaStore';
+import { useMediaArrivals } from '@/lib/media/mediaFiles';
 import { commit, currentPlan, undo, usePlanStore } from '@/lib/storage/planStore';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';

@@ -5,8 +5,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deletePosts } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
 import { coverOf, gridOf } from '@/lib/plan/queries';
-import { readMedia } from '@/lib/storage/mediaStore';
-import { commit, commitForGood, currentPlan, loadPlan, undo } from '@/lib/storage/planStore';
+import { readMedia } from '@/lib/media/mediaFiles';
+import { commit, commitWithoutUndo, currentPlan, loadPlan, undo } from '@/lib/storage/planStore';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';
@@ -83,7 +83,7 @@ test('a post deleted before its acknowledgement does not come back', async () =>
 });
 
 test('a photo for a deleted profile goes to the open one', async () => {
-  await commitForGood((plan) => deleteProfile(plan, 'shared'));
+  await commitWithoutUndo((plan) => deleteProfile(plan, 'shared'));
   await collect();
   expect(idsIn('open')).toEqual([itemId]);
 });

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 import { files } from '@/lib/device/files';
 import { listStoredFiles } from '@/lib/storage/cleanUp';
-import { readMedia } from '@/lib/storage/mediaStore';
+import { readMedia } from '@/lib/media/mediaFiles';
 import { unreleasedImages } from '@/testing/nativeImage';
 import { manageColorLikeAPhone } from '@/testing/phoneColor';
 import {
@@ -19,7 +19,7 @@ import { flatPicture, pixelsOf } from '@/testing/pictures';
 
 import { UnreadablePhotoError } from '../header';
 import { importPhoto, importWithOriginal, pickedFromBytes } from '../importPhoto';
-import { readOriginal } from '../originals';
+import { readOriginal } from '@/lib/media/originals';
 import { thumbnailUri } from '../thumbnails';
 import { paletteOf, toneOf } from '../tone';
 

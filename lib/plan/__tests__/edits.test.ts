@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { editRuns, PROFILE_IDS } from '@/testing/editRuns';
 import { mediaOf, postRecord, profileRecord } from '@/testing/plans';
 
-import { photoPart } from '../composition';
+import { photoPart } from '@/lib/canvas/composition';
 import { emptyPlan, put, stamp, withEntries } from '../plan';
 import { addPosts, setOrder, setStatus, updatePost } from '../postEdits';
 import { gridOf } from '../queries';

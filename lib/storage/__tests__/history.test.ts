@@ -8,10 +8,10 @@ import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans'
 import { loadStored, visiblePlan } from '@/testing/storedPlan';
 
 import { deleteUnused, listStoredFiles, releaseMedia } from '../cleanUp';
-import { fileNameOf, readMedia } from '../mediaStore';
+import { fileNameOf, readMedia } from '@/lib/media/mediaFiles';
 import {
   commit,
-  commitForGood,
+  commitWithoutUndo,
   currentPlan,
   loadPlan,
   mergeEntries,
@@ -81,7 +81,7 @@ test('undo never overwrites what another phone wrote', async () => {
 
 test('undo can’t bring back a handle that a new profile has taken', async () => {
   void commit('rename', (plan) => renameProfile(plan, 'one', { handle: 'renamed' }));
-  await commitForGood((plan) => addProfile(plan, 'new', { handle: 'one' }, 2));
+  await commitWithoutUndo((plan) => addProfile(plan, 'new', { handle: 'one' }, 2));
   expect(undo()).toBeUndefined();
 });
 

@@ -1,0 +1,14 @@
+import { sha256Of } from '@/lib/device/crypto';
+import { files } from '@/lib/device/files';
+import type { Bytes } from '@/lib/device/fileStore';
+import type { Original } from '@/lib/canvas/composition';
+
+export async function saveOriginal(bytes: Bytes, size: Omit<Original, 'sha256'>) {
+  const original: Original = { sha256: await sha256Of(bytes), ...size };
+  if (!(await originalUri(original))) await files.write('originals', original.sha256, bytes);
+  return original;
+}
+
+/** Both give null when the file is missing, as it is on every phone but the one that picked it. */
+export const readOriginal = ({ sha256 }: Original) => files.read('originals', sha256);
+export const originalUri = ({ sha256 }: Original) => files.uri('originals', sha256);

@@ -1,0 +1,9 @@
+import type { Size } from '@/lib/canvas/geometry';
+
+/** An sRGB canvas in main memory, with no transparency. */
+export function opaqueCanvas({ width, height }: Size) {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  if (!context) throw new Error('There isn’t enough memory to draw this picture.');
+  return context;
+}

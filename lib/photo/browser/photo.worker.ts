@@ -1,0 +1,110 @@
+import { expose, transfer } from 'comlink';
+
+import { overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
+import type { Media } from '@/lib/canvas/composition';
+
+import {
+  importSizeOf,
+  PHOTO_QUALITY,
+  type Previews,
+  SAMPLE_SIZE,
+  THUMBNAIL_QUALITY,
+  thumbnailLayoutOf,
+} from '../codec';
+import type { Bytes } from '@/lib/device/fileStore';
+import { decodeBitmap } from './decodeBitmap';
+import { opaqueCanvas } from './opaqueCanvas';
+import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';
+import { WorkerLoadError } from './workerCalls';
+
+/** A 12-megapixel photo makes four bands. */
+const BAND_PIXELS = 3.2e6;
+
+function canvasOf(pixels: ImageData) {
+  const context = opaqueCanvas(pixels);
+  context.putImageData(pixels, 0, 0);
+  return context.canvas;
+}
+
+/** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
+async function shrink(whole: ImageBitmap, drawn: Size, region: Rect) {
+  const bitmap = await halveTowards(whole, drawn);
+  try {
+    return canvasOf(resampleRegion(uncut(bitmap), drawn, region));
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function fileOf(canvas: OffscreenCanvas, format: Media['format'], quality: number) {
+  const type = format === 'png' ? 'image/png' : 'image/jpeg';
+  const blob = await canvas.convertToBlob({ type, quality: quality / 100 });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+async function preview(bitmap: ImageBitmap): Promise<Previews> {
+  const { drawn, region } = thumbnailLayoutOf(bitmap);
+  const canvas = await shrink(bitmap, drawn, region);
+  const { width, height } = SAMPLE_SIZE;
+  const small = opaqueCanvas(SAMPLE_SIZE);
+  small.imageSmoothingQuality = 'high';
+  small.drawImage(canvas, 0, 0, width, height);
+  const sample = new Uint8Array(small.getImageData(0, 0, width, height).data);
+  return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
+}
+
+/** Bands of a photo, top first, for several workers to shrink to its imported size at once. */
+async function bandsOf(whole: ImageBitmap) {
+  const source = { width: whole.width, height: whole.height };
+  const size = importSizeOf(source);
+  const bitmap = await halveTowards(whole, size);
+  const rows = Math.ceil(size.height / Math.ceil((bitmap.width * bitmap.height) / BAND_PIXELS));
+  try {
+    const bands = Array.from({ length: Math.ceil(size.height / rows) }, (_, index) => {
+      const region = overlapOf({ ...rectOf(size), y: index * rows, height: rows }, rectOf(size));
+      return { region, cutting: cuttingFor(bitmap, size, region) };
+    });
+    return transfer(
+      { source, size, bands },
+      bands.map(({ cutting }) => cutting.bitmap),
+    );
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function joinBands(bands: Bytes[], size: Size) {
+  const context = opaqueCanvas(size);
+  let top = 0;
+  for (const { buffer } of bands) {
+    const band = new ImageData(new Uint8ClampedArray(buffer), size.width);
+    context.putImageData(band, 0, top);
+    top += band.height;
+  }
+  const jpeg = await fileOf(context.canvas, 'jpg', PHOTO_QUALITY);
+  return { jpeg, ...(await preview(context.canvas.transferToImageBitmap())) };
+}
+
+function asUndecodable(error: unknown) {
+  if (error instanceof WorkerLoadError) throw error;
+  return null;
+}
+
+const api = {
+  cutIntoBands: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(bandsOf, asUndecodable),
+  joinBands,
+  preview: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(preview),
+  resample(cutting: Cutting, drawn: Size, region: Rect) {
+    const { buffer } = resampleRegion(cutting, drawn, region).data;
+    cutting.bitmap.close();
+    return transfer(new Uint8Array(buffer), [buffer]);
+  },
+  async encode(rgba: Bytes, width: number, format: Media['format'], quality: number) {
+    const pixels = new ImageData(new Uint8ClampedArray(rgba.buffer), width);
+    const bytes = await fileOf(canvasOf(pixels), format, quality);
+    return transfer(bytes, [bytes.buffer]);
+  },
+};
+
+export type PhotoWorker = typeof api;
+expose(api);

@@ -1,0 +1,43 @@
+// Workers for the slow steps on pixels. They start when needed, and end soon after.
+import { type Remote, transfer } from 'comlink';
+import pLimit from 'p-limit';
+
+import type { Rect, Size } from '@/lib/canvas/geometry';
+
+import type { PhotoWorker } from './photo.worker';
+import type { Cutting } from './resampleBitmap';
+import { connectTo } from './workerCalls';
+
+const IDLE_MS = 3000;
+export const WORKER_COUNT = Math.min(4, navigator.hardwareConcurrency);
+const inTurn = pLimit(WORKER_COUNT);
+
+const startWorker = () =>
+  connectTo<PhotoWorker>(new Worker(new URL('./photo.worker', self.location.href)));
+type Connection = ReturnType<typeof startWorker>;
+
+const idle = new Map<Connection, ReturnType<typeof setTimeout>>();
+
+function retire(worker: Connection) {
+  idle.delete(worker);
+  worker.end();
+}
+
+export const inPhotoWorker = <Result>(work: (api: Remote<PhotoWorker>) => Promise<Result>) =>
+  inTurn(async () => {
+    const [worker = startWorker()] = idle.keys();
+    clearTimeout(idle.get(worker));
+    idle.delete(worker);
+    try {
+      const result = await worker.call(work);
+      idle.set(worker, setTimeout(retire, IDLE_MS, worker));
+      return result;
+    } catch (error) {
+      retire(worker);
+      throw error;
+    }
+  });
+
+/** The RGBA pixels of a region of a photo that is drawn at a size. It uses up the cutting. */
+export const resampleInWorker = (cutting: Cutting, drawn: Size, region: Rect) =>
+  inPhotoWorker((worker) => worker.resample(transfer(cutting, [cutting.bitmap]), drawn, region));

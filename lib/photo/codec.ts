@@ -1,0 +1,56 @@
+// What the phone's codec and the browser's both do, and the sizes that they share.
+import { IMPORT_LONG_EDGE } from '@/constants/limits';
+import { longEdgeOf, shrunkBy, type Size, tileWindow } from '@/lib/canvas/geometry';
+
+import type { Bytes } from '@/lib/device/fileStore';
+
+/** The size is as stored, before any turn. */
+export interface PhotoHeader extends Size {
+  type?: string;
+  animated?: boolean;
+}
+
+export interface EncodedPhoto extends PhotoHeader {
+  bytes: Bytes;
+  type: string;
+}
+
+/** Both show what a tile shows: the picture's middle 3:4. */
+export interface Previews {
+  /** A JPEG. */
+  thumbnail: Bytes;
+  /** RGBA pixels of SAMPLE_SIZE, from which colours are worked out. */
+  sample: Bytes;
+}
+
+export interface ImportedPhoto extends Size, Previews {
+  /** Upright, sRGB, on white and free of metadata. */
+  jpeg: Bytes;
+  /** The upright size before scaling. */
+  source: Size;
+}
+
+export interface PhotoCodec {
+  /** How many photos are worth decoding at once. */
+  lanes: number;
+  /** Null if the file can't be decoded. A rejection, as for a full disk, is not the file's fault. */
+  convert(file: EncodedPhoto): Promise<ImportedPhoto | null>;
+  /** Takes the bytes of stored media. */
+  preview(bytes: Bytes): Promise<Previews>;
+}
+
+export const PHOTO_QUALITY = 95;
+export const THUMBNAIL_QUALITY = 88;
+export const SAMPLE_SIZE = { width: 24, height: 32 };
+// A third of the widest phone, at three pixels a point.
+const THUMBNAIL_WIDTH = 432;
+
+export const importSizeOf = (size: Size) => shrunkBy(size, IMPORT_LONG_EDGE / longEdgeOf(size));
+
+/** The size to draw a picture at for its thumbnail, and the whole pixels of it to keep. */
+export function thumbnailLayoutOf(picture: Size) {
+  const drawn = shrunkBy(picture, THUMBNAIL_WIDTH / tileWindow(picture).width);
+  const { width, height } = shrunkBy(tileWindow(drawn), 1);
+  const [x, y] = [(drawn.width - width) >> 1, (drawn.height - height) >> 1];
+  return { drawn, region: { x, y, width, height } };
+}

@@ -1,0 +1,30 @@
+import { transfer } from 'comlink';
+import pLimit from 'p-limit';
+
+import { inPhotoWorker, resampleInWorker, WORKER_COUNT } from './browser/photoWorkers';
+import type { PhotoCodec } from './codec';
+import type { Bytes } from '@/lib/device/fileStore';
+
+// A browser decodes at full size, so several photos this large could take the tab down.
+const HUGE_PIXELS = 50e6;
+const oneAtATime = pLimit(1);
+
+/** Every worker helps with each photo, so the first one shows early. */
+async function convert(bytes: Bytes) {
+  const cut = await inPhotoWorker((worker) => worker.cutIntoBands(bytes));
+  if (!cut) return null;
+  const { source, size } = cut;
+  const bands = await Promise.all(
+    cut.bands.map(({ cutting, region }) => resampleInWorker(cutting, size, region)),
+  );
+  const buffers = bands.map(({ buffer }) => buffer);
+  const files = await inPhotoWorker((worker) => worker.joinBands(transfer(bands, buffers), size));
+  return { ...size, source, ...files };
+}
+
+export const photoCodec: PhotoCodec = {
+  lanes: WORKER_COUNT,
+  convert: ({ bytes, width, height }) =>
+    width * height > HUGE_PIXELS ? oneAtATime(convert, bytes) : convert(bytes),
+  preview: (bytes) => inPhotoWorker((worker) => worker.preview(bytes)),
+};

@@ -1,0 +1,30 @@
+// The browser decodes, and patches arrive at their drawn size: Skia's WebAssembly is slow at both.
+import type { Size } from '@/lib/canvas/geometry';
+import { bytesOf, DAMAGED_PHOTO, type PhotoSource } from './photoSource';
+import { rgbaLayout } from './rgba';
+import type { PhotoFile } from '@/lib/canvas/scene';
+
+import { decodeBitmap } from './browser/decodeBitmap';
+import { resampleInWorker } from './browser/photoWorkers';
+import { cuttingFor, halveTowards } from './browser/resampleBitmap';
+import { AlphaType, Skia } from '@/lib/device/skia';
+
+export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSource> {
+  const decoded = await decodeBitmap(new Blob([await bytesOf(file)])).catch((cause: unknown) => {
+    throw new Error(DAMAGED_PHOTO, { cause });
+  });
+  const bitmap = await halveTowards(decoded, drawn);
+  return {
+    async patch(region) {
+      const rgba = await resampleInWorker(cuttingFor(bitmap, drawn, region), drawn, region);
+      const image = Skia.Image.MakeImage(
+        { ...rgbaLayout(region), alphaType: AlphaType.Opaque },
+        Skia.Data.fromBytes(rgba),
+        region.width * 4,
+      );
+      if (!image) throw new Error(DAMAGED_PHOTO);
+      return { image, covers: region };
+    },
+    close: () => bitmap.close(),
+  };
+}

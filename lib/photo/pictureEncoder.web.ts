@@ -1,0 +1,17 @@
+// The browser's own encoders are several times faster than those in Skia's WebAssembly.
+import type { SkImage } from '@shopify/react-native-skia';
+import { transfer } from 'comlink';
+
+import { SLIDE_JPEG_QUALITY } from '@/constants/export';
+import { rgbaOf } from './rgba';
+import type { Media } from '@/lib/canvas/composition';
+
+import { inPhotoWorker } from './browser/photoWorkers';
+
+/** It has read the image by the time it returns, so the image may be disposed of at once. */
+export async function encodeImage(image: SkImage, format: Media['format']) {
+  const [rgba, width] = [rgbaOf(image), image.width()];
+  return inPhotoWorker((worker) =>
+    worker.encode(transfer(rgba, [rgba.buffer]), width, format, SLIDE_JPEG_QUALITY),
+  );
+}

@@ -1,0 +1,152 @@
+import { Image } from 'expo-image';
+import sharp from 'sharp';
+
+import { files } from '@/lib/device/files';
+import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
+import { unreleasedImages } from '@/testing/nativeImage';
+import { aliasingOf, differenceOf, joined, zonePlate } from '@/testing/painting';
+import { manageColorLikeAPhone } from '@/testing/phoneColor';
+import { cameraJpeg, cornerError, quarteredPicture, transparentPng } from '@/testing/photoFiles';
+import { flatPicture, patternPicture, pixelsOf } from '@/testing/pictures';
+import { loadStored } from '@/testing/storedPlan';
+
+import { paintSpread } from '../paintSpread';
+import { renderPart, renderScene } from '../render';
+import { spreadsOf } from '@/lib/canvas/sceneOf';
+import { seamSample, withQuietSeams } from '@/lib/canvas/seams';
+import { newSlice } from '@/lib/canvas/slicing';
+import { boundsOf, slidesOf } from './fixtures';
+
+async function sliceOf(file, { photo, ratio = '1:1', ...fields } = {}) {
+  const bytes = new Uint8Array(await (file.png?.({ compressionLevel: 1 }).toBuffer() ?? file));
+  const slice = newSlice(await importWithOriginal(pickedFromBytes('panorama', bytes)), ratio);
+  return { ...slice, ...fields, photo: { ...slice.photo, ...photo } };
+}
+
+/** Cuts the original in two at a small size, by the slides' own path: full-size ones are slow. */
+async function cutSmall(slice, width, height) {
+  const rect = { x: 0, y: 0, width, height };
+  const mark = { ...spreadsOf(slice)[0].scene.marks.at(-1), rect, clip: rect };
+  const scene = { width, height, background: '#000000', marks: [mark] };
+  const windows = [0, 1].map((at) => ({ ...rect, x: (at * width) / 2, width: width / 2 }));
+  const slides = [];
+  await paintSpread({ scene, windows }, 'png', {
+    carryOn: () => true,
+    take: async (bytes) => slides.push(bytes),
+  });
+  return slides;
+}
+
+const asFile = ({ data, width, height }) =>
+  sharp(data, { raw: { width, height, channels: 3 } })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+
+beforeAll(manageColorLikeAPhone);
+beforeAll(() => loadStored([]));
+
+test('check 3: carousel slicing', async () => {
+  const slides = await slidesOf(await sliceOf(patternPicture(3240, 1350), { ratio: '4:5' }));
+  expect(slides).toHaveLength(3);
+  for (const slide of slides) {
+    expect(await sharp(slide).metadata()).toMatchObject({
+      format: 'png',
+      width: 1080,
+      height: 1350,
+    });
+  }
+  const source = await patternPicture(3240, 1350).raw().toBuffer();
+  expect(differenceOf((await joined(slides)).data, source).largest).toBe(0);
+  expect(unreleasedImages.size).toBe(0);
+});
+
+test('the slices of an enlarged, panned and turned photo are one strip, to within a level', async () => {
+  const photo = { cropScale: 1.37, cropX: 0.31, cropY: 0.83, quarterTurns: 1, flipped: true };
+  const slice = await sliceOf(patternPicture(701, 1103), { sliceCount: 2, photo });
+  const strip = await pixelsOf(await renderScene(spreadsOf(slice)[0].scene, 'png'));
+  const { largest } = differenceOf((await joined(await slidesOf(slice))).data, strip.data);
+  expect(largest).toBeLessThanOrEqual(1);
+});
+
+test('an original on its side is decoded once, at its drawn size, and comes out upright', async () => {
+  const slice = await sliceOf(cameraJpeg(6, 300, 150));
+  const load = jest.spyOn(Image, 'loadAsync');
+  const slides = await cutSmall(slice, 216, 108);
+  expect(load.mock.calls).toEqual([[expect.any(String), { maxWidth: 216, maxHeight: 216 }]]);
+  expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(5);
+  expect((await sharp(slides[0]).metadata()).exif).toBeUndefined();
+});
+
+test('a PNG original at quarter size has at most 15 RMS of aliasing', async () => {
+  const slides = await cutSmall(await sliceOf(zonePlate(800, 800)), 200, 200);
+  expect(aliasingOf(await joined(slides), 1 / 4)).toBeLessThanOrEqual(15);
+  expect(unreleasedImages.size).toBe(0);
+});
+
+test('an animation is sliced from its first frame', async () => {
+  const frames = [quarteredPicture(), flatPicture('black', 120, 80)];
+  const files = await Promise.all(frames.map((frame) => frame.png().toBuffer()));
+  const animation = sharp(files, { join: { animated: true } }).webp({ lossless: true });
+  const slides = await cutSmall(await sliceOf(await animation.toBuffer()), 96, 64);
+  expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(3);
+});
+
+test('a Display P3 original keeps its colours', async () => {
+  const slides = await cutSmall(await sliceOf(quarteredPicture().withIccProfile('p3')), 120, 80);
+  expect(await cornerError(await asFile(await joined(slides)))).toBeLessThan(3);
+});
+
+test('a slide that can’t be stored fails the save, and takes the others with it', async () => {
+  const slice = await sliceOf(quarteredPicture(20, 400), { sliceCount: 3, photo: { fit: 'fit' } });
+  const before = await files.list('media');
+  const { write } = files;
+  const writing = jest.spyOn(files, 'write');
+  writing.mockImplementationOnce(write).mockRejectedValueOnce(new Error('The disk is full'));
+  await expect(renderPart(slice)).rejects.toThrow('The disk is full');
+  writing.mockRestore();
+  expect(await files.list('media')).toEqual(before);
+  expect(unreleasedImages.size).toBe(0);
+});
+
+test('Fit and the whole-photo slide keep a small, tall, transparent photo whole and white', async () => {
+  const fields = { photo: { fit: 'fit' }, bgColor: '#000000', wholePhotoSlide: 'first' };
+  const [whole, ...slices] = await slidesOf(await sliceOf(transparentPng(), fields));
+  const isWhite = (red) => red > 250;
+  const size = { y: 0, width: 810, height: 1080, count: 810 * 1080 };
+  expect(boundsOf(await pixelsOf(whole), isWhite)).toEqual({ x: 135, ...size });
+  expect(boundsOf(await joined(slices), isWhite)).toEqual({ x: 675, ...size });
+});
+
+test('progress only rises, and cancelling or a missing original leaves no slide behind', async () => {
+  const slice = await sliceOf(quarteredPicture(4320, 1080).flop());
+  const before = await files.list('media');
+  const controller = new AbortController();
+  const progress = [];
+  function onProgress(fraction) {
+    progress.push(fraction);
+    if (fraction >= 0.5) controller.abort();
+  }
+  await expect(renderPart(slice, { signal: controller.signal, onProgress })).rejects.toThrow(
+    'cancelled',
+  );
+  expect(progress).toEqual([...progress].sort());
+  expect(progress.at(-1)).toBeLessThan(0.8);
+  expect(unreleasedImages.size).toBe(0);
+
+  await files.remove('originals', [slice.original.sha256]);
+  await expect(renderPart({ ...slice, wholePhotoSlide: 'first' })).rejects.toThrow('is missing');
+  expect(await files.list('media')).toEqual(before);
+});
+
+test('nudging moves a seam off a plain subject, within the free play, and then rests', async () => {
+  const subject = await flatPicture('#c22', 60, 100).png().toBuffer();
+  const scenery = flatPicture('#8ac', 780, 300).composite([{ input: subject, left: 365, top: 99 }]);
+  const nudged = async (slice) =>
+    withQuietSeams(slice, await renderScene(seamSample(slice), 'rgba'));
+
+  const slice = await nudged(await sliceOf(scenery, { sliceCount: 2 }));
+  const seamInPhoto = 180 * slice.photo.cropX + 300;
+  expect(seamInPhoto).toBeLessThan(365 - 5);
+  expect(seamInPhoto).toBeGreaterThan(365 - 30);
+  expect((await nudged(slice)).photo.cropX).toBeCloseTo(slice.photo.cropX, 1);
+});

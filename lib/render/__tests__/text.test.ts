@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+
+import { Skia } from '@shopify/react-native-skia';
+
+import { differenceOf } from '@/testing/painting';
+import { flatPicture, pixelsOf } from '@/testing/pictures';
+
+import { measureText, renderScene } from '../render';
+import { textMark } from '@/lib/canvas/sceneOf';
+import { boundsOf, exported, frameOf, stored } from './fixtures';
+
+const FILES = {
+  sans: (bold) => `pretendard/dist/public/static/Pretendard-${bold ? 'Bold' : 'Regular'}.otf`,
+  serif: (bold) => notoFile('noto-serif', 'NotoSerif', bold),
+  mono: (bold) => notoFile('noto-sans-mono', 'NotoSansMono', bold),
+};
+
+function notoFile(folder, name, bold) {
+  const weight = bold ? '700Bold' : '400Regular';
+  return `@expo-google-fonts/${folder}/${weight}/${name}_${weight}.ttf`;
+}
+
+const STRIP = { width: 1080, height: 400 };
+const style = { font: 'sans', bold: false, sizePt: 60, color: '#000000', align: 'center' };
+const layerOf = (text, fields) => ({ id: 'a', text, x: 0.5, y: 0.5, ...style, ...fields });
+const isInk = (red) => red < 128;
+
+const drawn = async (text, fields) =>
+  pixelsOf(
+    await renderScene(
+      { ...STRIP, background: '#ffffff', marks: [textMark(layerOf(text, fields), STRIP)] },
+      'png',
+    ),
+  );
+
+/** The same words straight from a font file, without the painter. */
+function reference(file, text, { isThickened = false } = {}) {
+  const bytes = readFileSync(`node_modules/${file}`);
+  const font = Skia.Font(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes)), 120);
+  font.setEmbolden(isThickened);
+  font.setSubpixel(true);
+  font.setLinearMetrics(true);
+  font.ref.setHinting(CanvasKit.FontHinting.None);
+  const surface = Skia.Surface.Make(1080, 300);
+  surface.getCanvas().clear(Skia.Color('white'));
+  surface.getCanvas().drawText(text, 50, 200, Skia.Paint(), font);
+  return pixelsOf(surface.makeImageSnapshot().encodeToBytes());
+}
+
+/** The share of ink that two pictures don't have in common, once laid over each other. */
+function mismatchOf(a, b) {
+  const [first, second] = [a, b].map((pixels) => boundsOf(pixels, isInk));
+  let differing = 0;
+  for (let y = 0; y < first.height + 9; y++) {
+    for (let x = 0; x < first.width + 9; x++) {
+      const [here, there] = [a.at(first.x + x, first.y + y), b.at(second.x + x, second.y + y)];
+      differing += Math.abs(here[0] - there[0]) / 255;
+    }
+  }
+  return differing / first.count;
+}
+
+test.each(['serif', 'sans', 'mono'])('check 6: bold text, in %s', async (font) => {
+  const text = 'mini gala';
+  const white = await stored(flatPicture('white', 880, 880));
+  const [bold, regular] = await Promise.all(
+    [true, false].map((bold) =>
+      exported(frameOf(white, { textLayers: [layerOf(text, { font, bold, sizePt: 120 })] })),
+    ),
+  );
+  const [boldFile, regularFile] = [true, false].map(FILES[font]);
+  const faked = await reference(regularFile, text, { isThickened: true });
+
+  expect(boundsOf(bold, isInk).count).toBeGreaterThan(boundsOf(regular, isInk).count * 1.25);
+  expect(mismatchOf(bold, await reference(boldFile, text))).toBeLessThan(0.12);
+  expect(mismatchOf(regular, await reference(regularFile, text))).toBeLessThan(0.12);
+  expect(mismatchOf(bold, faked)).toBeGreaterThan(0.2);
+});
+
+test('lines wrap inside the margins, and the measured block holds the ink in any alignment', async () => {
+  const text = 'A long evening on the river, with the last of the light\nLisboa';
+  const lastLineStarts = [];
+  for (const align of ['left', 'center', 'right']) {
+    const block = await measureText(layerOf(text, { align }), STRIP);
+    const pixels = await drawn(text, { align });
+    const ink = boundsOf(pixels, isInk);
+    expect(block.height).toBe(3 * 75);
+    expect(block.width).toBeLessThanOrEqual(1080 - 2 * 54);
+    expect(Math.abs(ink.x - block.x) + Math.abs(ink.width - block.width)).toBeLessThan(12);
+    const lastLine = { ...pixels, data: pixels.data.subarray(250 * 1080 * 3) };
+    lastLineStarts.push(boundsOf(lastLine, isInk).x);
+  }
+  expect(lastLineStarts[1] - lastLineStarts[0]).toBeGreaterThan(300);
+  expect(lastLineStarts[2] - lastLineStarts[1]).toBeGreaterThan(300);
+});
+
+test('accents, Cyrillic and Korean have their own letters in every family, however typed', async () => {
+  for (const font of ['sans', 'serif', 'mono']) {
+    for (const pair of ['éà', 'жя', '안녕']) {
+      const [a, b] = await Promise.all([...pair].map((letter) => drawn(letter, { font })));
+      expect(differenceOf(a.data, b.data).largest).toBe(255);
+    }
+  }
+  const [composed, decomposed] = [
+    await drawn('é 한\na'),
+    await drawn('é 한\r\na'.normalize('NFD')),
+  ];
+  expect(differenceOf(composed.data, decomposed.data).largest).toBe(0);
+});
+
+test('blank lines at the ends, odd line breaks and control characters change nothing', async () => {
+  const [clean, pasted] = [await drawn('a\nb\nc'), await drawn(' \na\uFFFC\u2028b\u0007\vc\n')];
+  expect(differenceOf(clean.data, pasted.data).largest).toBe(0);
+});
