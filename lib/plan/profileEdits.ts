@@ -1,40 +1,23 @@
 import { z } from 'zod';
 
-import { MAX_HANDLE_LENGTH } from '@/constants/instagram';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_PROFILES } from '@/constants/limits';
 
+import { handleSchema } from './handle';
 import { type Change, type Plan, put, remove } from './plan';
 import { deletePosts } from './postEdits';
 import { gridOf, profilesOf } from './queries';
 import type { Profile } from './records';
 
-const PROFILE_LINK = /^(?:https?:\/\/)?(?:www\.)?instagram\.com\/([\w.]+)\/?(?:\?.*)?$/i;
-
-/** Copied handles come as links, or with an "@", spaces, invisible marks or full-width letters. */
-const cleanHandle = (typed: string) =>
-  typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(PROFILE_LINK, '$1')
-    .replace(/^@/, '');
-
 /** The rules of the profile form. A profile being renamed may keep its own handle. */
 export const profileFormSchema = (plan: Plan, ownId?: string) =>
   z.object({
-    handle: z
-      .string()
-      .overwrite(cleanHandle)
-      .min(1, 'Enter the handle of the profile.')
-      .max(MAX_HANDLE_LENGTH, `A handle has at most ${MAX_HANDLE_LENGTH} characters.`)
-      .regex(/^[a-z0-9._]*$/i, 'Use only letters A to Z, digits, "." and "_".')
-      .refine(
-        (handle) =>
-          !profilesOf(plan).some(
-            (other) => other.id !== ownId && other.handle.toLowerCase() === handle.toLowerCase(),
-          ),
-        'You already have a profile with this handle.',
-      ),
+    handle: handleSchema.refine(
+      (handle) =>
+        !profilesOf(plan).some(
+          (other) => other.id !== ownId && other.handle.toLowerCase() === handle.toLowerCase(),
+        ),
+      'You already have a profile with this handle.',
+    ),
     displayName: z
       .string()
       .trim()
