@@ -2,12 +2,21 @@
 
 /** In the phone app or its web build. Their licences are shown in the app: `npm run licences`. */
 export const IN_THE_APP = {
+  '@expo-google-fonts/caveat': 'The Hand font',
   '@expo-google-fonts/noto-color-emoji': 'Emoji in text layers, in a browser',
   '@expo-google-fonts/noto-sans-arabic': 'Arabic in text layers, in a browser',
   '@expo-google-fonts/noto-sans-hebrew': 'Hebrew in text layers, in a browser',
   '@expo-google-fonts/noto-sans-mono': 'The Mono font',
   '@expo-google-fonts/noto-serif': 'The Serif font',
+  '@expo-google-fonts/playfair-display': 'The Display font',
   '@expo/vector-icons': 'Icons',
+  '@fontsource-variable/noto-sans-jp': 'Japanese in text layers, in a browser',
+  '@fontsource-variable/noto-sans-sc': 'Simplified Chinese in text layers, in a browser',
+  '@fontsource-variable/noto-sans-symbols': 'Symbols in text layers, in a browser',
+  '@fontsource-variable/noto-sans-tc': 'Traditional Chinese in text layers, in a browser',
+  '@fontsource/google-sans': 'Thai, Indic and other scripts in text layers, in a browser',
+  '@fontsource/noto-sans-math': 'Decorative letters in text layers, in a browser',
+  '@fontsource/noto-sans-symbols-2': 'Ornaments in text layers, in a browser',
   '@gorhom/bottom-sheet': 'Sheets',
   '@react-native-async-storage/async-storage': 'Stores plans and settings',
   '@react-native-community/netinfo': 'Says whether the phone is online, with its ping off',

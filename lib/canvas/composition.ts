@@ -40,7 +40,7 @@ const placedPhotoSchema = z.object({
 export type PlacedPhoto = z.infer<typeof placedPhotoSchema>;
 
 export const textStyleSchema = z.object({
-  font: z.enum(['sans', 'serif', 'mono']),
+  font: z.enum(['sans', 'serif', 'mono', 'display', 'hand']),
   bold: z.boolean(),
   sizePt: within(TEXT_PT),
   color,

@@ -1,7 +1,7 @@
 import type { TextStyle } from '@/lib/canvas/composition';
 
 /** The bundled font files. Bold is each family's own file, never a thickened regular. */
-const FACES: Record<TextStyle['font'], Record<'regular' | 'bold', number>> = {
+export const FACES: Record<TextStyle['font'], Record<'regular' | 'bold', number>> = {
   sans: {
     regular: require('pretendard/dist/public/static/Pretendard-Regular.otf'),
     bold: require('pretendard/dist/public/static/Pretendard-Bold.otf'),
@@ -14,9 +14,17 @@ const FACES: Record<TextStyle['font'], Record<'regular' | 'bold', number>> = {
     regular: require('@expo-google-fonts/noto-sans-mono/400Regular/NotoSansMono_400Regular.ttf'),
     bold: require('@expo-google-fonts/noto-sans-mono/700Bold/NotoSansMono_700Bold.ttf'),
   },
+  display: {
+    regular: require('@expo-google-fonts/playfair-display/400Regular/PlayfairDisplay_400Regular.ttf'),
+    bold: require('@expo-google-fonts/playfair-display/700Bold/PlayfairDisplay_700Bold.ttf'),
+  },
+  hand: {
+    regular: require('@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf'),
+    bold: require('@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf'),
+  },
 };
 
-/** The chosen face, then Sans for what Serif and Mono lack, such as Korean. */
+/** The chosen face, then Sans for what the others lack, such as Korean. */
 export function bundledFaces(text: string, { font, bold }: TextStyle) {
   const weight = bold ? 'bold' : 'regular';
   const needsSans = font !== 'sans' && /\P{ASCII}/u.test(text);

@@ -1,19 +1,15 @@
 import type { SkCanvas, SkParagraph, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
 import { FontWeight, Skia, TextAlign, TextDirection } from '@/lib/device/skia';
-import { emojiFaces, readFace, scriptFaces } from './typefaces';
+import { readFace } from './typefaces';
 
-import { bundledFaces } from './faces';
+import { runsOf } from './textRuns';
 import type { Rect } from '@/lib/canvas/geometry';
 import type { TextMark } from '@/lib/canvas/scene';
 
 const LINE_HEIGHT = 1.25;
 /** Android knows no such family, and finds its own emoji by fallback. */
 const SYSTEM_EMOJI = 'Apple Color Emoji';
-/** Whole emoji, with their joiners and tags. Splitting by it puts them at the odd indexes. */
-const EMOJI_RUN =
-  /((?:(?:\p{Emoji}\uFE0F|\p{Emoji_Modifier_Base}\p{Emoji_Modifier}|\p{Emoji_Presentation})(?:\u200D\p{Emoji}|[\uFE0F\u20E3\u{E0020}-\u{E007F}])*)+)/u;
-const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 /** How much of a line's spare room lies to its left. */
 const ROOM_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
@@ -41,46 +37,33 @@ function familyOf(face: number) {
   });
 }
 
-/** Pasted and dictated text holds odd line breaks, and characters that would draw as boxes. */
-const tidied = (text: string) =>
-  text
-    .normalize('NFC')
-    .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/(?![\n\t])[\p{Cc}\uFFFC]/gu, '')
-    // A stray Return would move the text off its place.
-    .replace(/^\s*\n|\n\s*$/g, '');
-
 /** Wraps and shapes the text. The caller disposes of the paragraph. */
 export async function layOutText(mark: TextMark): Promise<SkParagraph> {
-  const text = tidied(mark.text);
-  const runs = text.split(EMOJI_RUN);
-  const [letters, emoji] = await Promise.all([
-    Promise.all([...bundledFaces(text, mark), ...scriptFaces(text, mark.bold)].map(familyOf)),
-    Promise.all((runs.length > 1 ? emojiFaces : []).map(familyOf)),
-  ]);
+  const { runs, isRightToLeft } = runsOf(mark.text, mark);
+  const loaded = await Promise.all(
+    runs.map(async (run) => ({ ...run, names: await Promise.all(run.faces.map(familyOf)) })),
+  );
   const builder = Skia.ParagraphBuilder.Make(
     {
       textAlign: { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }[
         mark.align
       ],
-      textDirection: STARTS_RIGHT_TO_LEFT.test(text) ? TextDirection.RTL : TextDirection.LTR,
+      textDirection: isRightToLeft ? TextDirection.RTL : TextDirection.LTR,
       replaceTabCharacters: true,
       disableHinting: true,
     },
     fonts(),
   );
-  runs.forEach((run, index) => {
-    // Text faces hold a few emoji, such as the heart, in one colour.
-    const isEmoji = index % 2 === 1;
+  loaded.forEach(({ text, names, isEmoji }) => {
     builder.pushStyle({
       color: Skia.Color(mark.color),
-      fontFamilies: isEmoji ? [...emoji, SYSTEM_EMOJI] : letters,
+      fontFamilies: isEmoji ? [...names, SYSTEM_EMOJI] : names,
       fontSize: mark.sizePt,
       fontStyle: { weight: mark.bold && !isEmoji ? FontWeight.Bold : FontWeight.Normal },
       heightMultiplier: LINE_HEIGHT,
       halfLeading: true,
     });
-    builder.addText(run).pop();
+    builder.addText(text).pop();
   });
   const paragraph = builder.build();
   builder.reset();

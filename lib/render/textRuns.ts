@@ -1,0 +1,37 @@
+// Which font files draw which stretch of a text. The result is plain data.
+import type { TextStyle } from '@/lib/canvas/composition';
+
+import { bundledFaces } from './faces';
+import { emojiFaces, scriptFaces } from './typefaces';
+
+export interface TextRun {
+  text: string;
+  /** Each character is drawn by the first of these that has it. */
+  faces: number[];
+  isEmoji: boolean;
+}
+
+/** Whole emoji, with their joiners and tags. Splitting by it puts them at the odd indexes. */
+const EMOJI_RUN =
+  /((?:(?:\p{Emoji}\uFE0F|\p{Emoji_Modifier_Base}\p{Emoji_Modifier}|\p{Emoji_Presentation})(?:\u200D\p{Emoji}|[\uFE0F\u20E3\u{E0020}-\u{E007F}])*)+)/u;
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+
+/** Pasted and dictated text holds odd line breaks, and characters that would draw as boxes. */
+const tidied = (text: string) =>
+  text
+    .normalize('NFC')
+    .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/(?![\n\t])[\p{Cc}\uFFFC]/gu, '')
+    // A stray Return would move the text off its place.
+    .replace(/^\s*\n|\n\s*$/g, '');
+
+export function runsOf(typed: string, style: TextStyle) {
+  const whole = tidied(typed);
+  const letters = [...bundledFaces(whole, style), ...scriptFaces(whole, style.bold)];
+  // Emoji get runs of their own, since text faces hold a few, such as the heart, in one colour.
+  const runs = whole.split(EMOJI_RUN).map((text, index): TextRun => {
+    const isEmoji = index % 2 === 1;
+    return { text, faces: isEmoji ? emojiFaces : letters, isEmoji };
+  });
+  return { runs, isRightToLeft: STARTS_RIGHT_TO_LEFT.test(whole) };
+}
