@@ -13,6 +13,8 @@ import { showError } from './dialogs';
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What it throws or rejects with is shown to the person. */
   onPress: () => unknown;
+  /** Quick taps each count, as on Undo or a stepper. Otherwise a double tap counts once. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
