@@ -20,6 +20,7 @@ import { CellContext, GlidingCell } from '../drag/GlidingCell';
 import { abandonLift, isHolding, liftTile, useLift } from '../drag/lift';
 import { LiftedTile } from '../drag/LiftedTile';
 import { useDragGesture } from '../drag/useDragGesture';
+import { ListScroller } from './ListScroller';
 import { useReveal } from './reveal';
 import { cornerOf, type Point, slotSizeFor, TILE_GAP, within } from './slots';
 import { Tile } from './Tile';
@@ -120,6 +121,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
             keyExtractor={idOf}
             renderItem={renderItem}
             CellRendererComponent={GlidingCell}
+            renderScrollComponent={ListScroller}
             drawDistance={DRAW_DISTANCE}
             maintainVisibleContentPosition={FREE_POSITION}
             // A browser's scroll bar would take width from the tiles.
