@@ -16,7 +16,7 @@ interface ChipProps extends TappableProps {
 
 export function Chip({ label, icon, chosen, style, ...rest }: ChipProps) {
   const styles = useStyles();
-  const ink = chosen ? 'onCharcoal' : 'text';
+  const ink = chosen ? 'onChosen' : 'text';
   return (
     <Tappable
       role={chosen === undefined ? 'button' : 'checkbox'}
@@ -71,7 +71,7 @@ const useStyles = themed((colors) =>
       borderWidth: 1,
       borderColor: colors.rule,
     },
-    chosen: { backgroundColor: colors.charcoal, borderColor: colors.charcoal },
+    chosen: { backgroundColor: colors.chosen, borderColor: colors.chosen },
     label: { flexShrink: 1 },
   }),
 );

@@ -18,6 +18,9 @@ const light = {
   onAccent: '#FFFFFF',
   danger: '#C93434',
   onCharcoal: '#FFFFFF',
+  /** The fill of a chosen chip or option: the opposite of the page. */
+  chosen: '#3E3C3C',
+  onChosen: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 
@@ -38,6 +41,8 @@ const dark: Palette = {
   accent: '#8AB2FF',
   onAccent: '#10203F',
   danger: '#FF9191',
+  chosen: '#F5F2EB',
+  onChosen: '#171615',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -14,6 +14,7 @@ export function HistoryButtons() {
         icon="arrow-undo-outline"
         label={`Undo ${last ?? ''}`.trim()}
         testID="grid-undo"
+        repeatable
         disabled={!last}
         onPress={undoAndSay}
       />
@@ -21,6 +22,7 @@ export function HistoryButtons() {
         icon="arrow-redo-outline"
         label={`Redo ${next ?? ''}`.trim()}
         testID="grid-redo"
+        repeatable
         disabled={!next}
         onPress={redoAndSay}
       />

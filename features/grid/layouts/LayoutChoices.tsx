@@ -51,8 +51,9 @@ export function LayoutChoices({ grid, chosen, onTrial }: Props) {
           aria-label={spoken}
           icon={layout && layout === working ? 'hourglass-outline' : icon}
           label={label}
-          color={layout === chosen ? 'onCharcoal' : 'ink'}
-          style={[styles.choice, layout === chosen && { backgroundColor: colors.charcoal }]}
+          color={layout === chosen ? 'onChosen' : 'ink'}
+          style={[styles.choice, layout === chosen && { backgroundColor: colors.chosen }]}
+          repeatable={layout === 'shuffle'}
           onPress={() => choose(layout)}
         />
       ))}

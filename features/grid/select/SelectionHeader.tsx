@@ -47,6 +47,7 @@ export function SelectionHeader({ grid, ids, onSelect, onDone }: Props) {
                 icon={icon}
                 label={label}
                 aria-label={spoken}
+                repeatable
                 onPress={() => movePosts(ids, steps)}
               />
             ))}
