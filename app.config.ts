@@ -92,6 +92,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
     'expo-router',
+    // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     [
       'expo-image-picker',

@@ -13,24 +13,23 @@ const {
 // Only what is included is taken, so the secure store and its device token never are. The cloud
 // backup has no room for pictures: past 25 MB Android would skip it whole.
 const PLAN = '<include domain="database" path="."/>';
-const PICTURES = '<include domain="file" path="media"/>';
+const pictures = (condition = '') =>
+  ['media', 'originals']
+    .map((folder) => `<include domain="file" path="${folder}"${condition}/>`)
+    .join('');
 
-const RULES = [
-  {
-    // Android 11 and older.
-    attribute: 'android:fullBackupContent',
-    name: 'backup_rules',
-    xml: `<full-backup-content>${PLAN}</full-backup-content>`,
-  },
-  {
-    attribute: 'android:dataExtractionRules',
-    name: 'data_extraction_rules',
-    xml: `<data-extraction-rules>
+const RULE_FILES = {
+  // Android 8 and older can't tell a transfer from the cloud, and reject a rule with a condition.
+  'xml/backup_rules.xml': `<full-backup-content>${PLAN}</full-backup-content>`,
+  // Android 9 to 11.
+  'xml-v28/backup_rules.xml': `<full-backup-content>
+  ${PLAN}${pictures(' requireFlags="deviceToDeviceTransfer"')}
+</full-backup-content>`,
+  'xml/data_extraction_rules.xml': `<data-extraction-rules>
   <cloud-backup>${PLAN}</cloud-backup>
-  <device-transfer>${PLAN}${PICTURES}</device-transfer>
+  <device-transfer>${PLAN}${pictures()}</device-transfer>
 </data-extraction-rules>`,
-  },
-];
+};
 
 // AsyncStorage stops at 6 MB unless told otherwise.
 const withLargerDatabase = (config) =>
@@ -47,9 +46,11 @@ const withRuleFiles = (config) =>
   withDangerousMod(config, [
     'android',
     (mod) => {
-      const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(folder, { recursive: true });
-      for (const { name, xml } of RULES) writeFileSync(path.join(folder, `${name}.xml`), xml);
+      for (const [name, xml] of Object.entries(RULE_FILES)) {
+        const file = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res', name);
+        mkdirSync(path.dirname(file), { recursive: true });
+        writeFileSync(file, xml);
+      }
       return mod;
     },
   ]);
@@ -57,7 +58,8 @@ const withRuleFiles = (config) =>
 const withRulesInManifest = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    for (const { attribute, name } of RULES) application.$[attribute] = `@xml/${name}`;
+    application.$['android:fullBackupContent'] = '@xml/backup_rules';
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
     return mod;
   });
 

@@ -10,6 +10,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { XML } from 'expo/config-plugins';
 
 import { buildFilesIn, copyProject, libraryBuildFiles, prebuild } from '../nativeProjects';
 import { nativeDependenciesIn, nativeViolations } from '../nativeRules';
@@ -127,4 +128,30 @@ test('the plan has room and is backed up, and the device token is not', () => {
     expect(rules).toContain('<include domain="database"');
     expect(rules).not.toMatch(/sharedpref|root/);
   }
+});
+
+test('from Android 9 on, pictures go in a phone-to-phone transfer, and never in the cloud backup', async () => {
+  const rulesIn = async (name) =>
+    Object.values(await XML.parseXMLAsync(generated(`android/app/src/main/res/${name}.xml`)))[0];
+  const taken = ({ include }) => include.map(({ $ }) => Object.values($).join(' '));
+  const [plan, ...pictures] = ['database .', 'file media', 'file originals'];
+
+  expect(taken(await rulesIn('xml/backup_rules'))).toEqual([plan]);
+  expect(taken(await rulesIn('xml-v28/backup_rules'))).toEqual([
+    plan,
+    ...pictures.map((rule) => `${rule} deviceToDeviceTransfer`),
+  ]);
+  const sinceAndroid12 = await rulesIn('xml/data_extraction_rules');
+  expect(taken(sinceAndroid12['cloud-backup'][0])).toEqual([plan]);
+  expect(taken(sinceAndroid12['device-transfer'][0])).toEqual([plan, ...pictures]);
+});
+
+test('the iPhone app starts from a scene, as Xcode 27 requires', () => {
+  const { UIApplicationSceneManifest } = plist.parse(generated('ios/FeedPlanner/Info.plist'));
+  expect(UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+  const appDelegate = generated('ios/FeedPlanner/AppDelegate.swift');
+  expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toMatch(/UIWindow\(frame|startReactNative/);
 });

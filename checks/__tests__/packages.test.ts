@@ -35,3 +35,11 @@ test.each([
 test('the licences in the app are current (if not: npm run licences)', () => {
   expect(JSON.parse(readFileSync(LICENCES_FILE, 'utf8'))).toEqual(gatherLicences());
 });
+
+// Before 4.5.3 a stall loses a finished animation's values, and tiles snap back. Expo asks for 4.5.1.
+test('Reanimated is 4.5.3 or later, and `expo install --fix` leaves it so', () => {
+  const { version } = readLockFile().packages['node_modules/react-native-reanimated'];
+  expect(version.localeCompare('4.5.3', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  const { expo } = JSON.parse(readFileSync('package.json', 'utf8'));
+  expect(expo.install.exclude).toContain('react-native-reanimated');
+});
