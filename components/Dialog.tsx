@@ -8,6 +8,7 @@ export function Dialog() {
   if (!question) return null;
   return (
     <DialogCard
+      level="question"
       title={question.title}
       message={question.message}
       onDismiss={() => question.answer()}

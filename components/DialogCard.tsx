@@ -1,23 +1,22 @@
-import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Overlay } from './Overlay';
+import type { OverlayProps } from './overlayProps';
 import { themed } from './theme';
 import { Typography } from './Typography';
 import { useDismiss } from './useDismiss';
 
-interface Props {
+interface Props extends Omit<OverlayProps, 'label'> {
   title: string;
   message?: string;
   onDismiss: () => void;
-  children: ReactNode;
 }
 
-export function DialogCard({ title, message, onDismiss, children }: Props) {
+export function DialogCard({ title, message, onDismiss, level, children }: Props) {
   const styles = useStyles();
   useDismiss(true, onDismiss);
   return (
-    <Overlay label={title}>
+    <Overlay label={title} level={level}>
       <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
         <ScrollView style={styles.card} contentContainerStyle={styles.content}>
           <Typography role="heading" variant="title" color="title" centered>

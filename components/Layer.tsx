@@ -1,34 +1,39 @@
-import { useLayoutEffect } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { sortBy } from 'es-toolkit';
+import { useEffect, useId, useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
-const LEVELS = ['screens', 'sheet', 'dialog'] as const;
+const LEVELS = ['screens', 'sheet', 'overlay', 'question'] as const;
 type Level = (typeof LEVELS)[number];
 
-const useOpenLayers = create<Record<Level, number>>(() => ({ screens: 0, sheet: 0, dialog: 0 }));
+/** Takes layers in the order that they opened. */
+export const backToFront = <Open extends { level: Level }>(layers: Open[]) =>
+  sortBy(layers, [({ level }) => LEVELS.indexOf(level)]);
 
-/** Fills the app. Android has no modal views, so a layer hides from TalkBack while one covers it. */
-export function Layer({ level, ...view }: ViewProps & { level: Level }) {
-  const isCovered = useOpenLayers((open) =>
-    LEVELS.slice(LEVELS.indexOf(level) + 1).some((above) => open[above] > 0),
-  );
+const useLayers = create<{ id: string; level: Level }[]>(() => []);
+
+/**
+ * Fills the app. Screen readers reach the layer in front and no other, so a layer must never be
+ * drawn inside another, which would hide it too.
+ */
+export function Layer({ level, ...props }: ViewProps & { level: Level }) {
+  const id = useId();
+  const view = useRef<View>(null);
+  const isCovered = useLayers((open) => open.slice(0, -1).some((layer) => layer.id === id));
 
   useLayoutEffect(() => {
-    const count = (step: number) =>
-      useOpenLayers.setState((open) => ({ [level]: open[level] + step }));
-    count(1);
-    return () => count(-1);
-  }, [level]);
+    useLayers.setState((open) => backToFront([...open, { id, level }]), true);
+    return () => useLayers.setState((open) => open.filter((layer) => layer.id !== id), true);
+  }, [id, level]);
+
+  // A screen reader's cursor would stay on what has just been hidden.
+  useEffect(() => {
+    if (isCovered || level === 'screens' || !view.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+  }, [isCovered, level]);
 
   return (
-    <View
-      // VoiceOver skips only a modal view's siblings, so no layer may be flattened away.
-      collapsable={false}
-      accessibilityViewIsModal={level !== 'screens'}
-      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-      style={styles.layer}
-      {...view}
-    />
+    <View ref={view} collapsable={false} aria-hidden={isCovered} style={styles.layer} {...props} />
   );
 }
 

@@ -14,6 +14,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { fontFiles } from '@/components/fontFiles';
 import { iconFont } from '@/components/Icon';
 import { JobDialog } from '@/components/JobDialog';
+import { OverlayHost } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
 import { Toast } from '@/components/Toast';
 import { RootStack } from '@/features/navigation/RootStack';
@@ -62,13 +63,15 @@ export function AppRoot() {
   return (
     <GestureHandlerRootView>
       <StatusBar />
-      <StorageNotices />
-      <BottomSheetModalProvider>
-        <View style={styles.underNotices}>
-          <RootStack />
-        </View>
-      </BottomSheetModalProvider>
-      <Toast />
+      <OverlayHost>
+        <StorageNotices />
+        <BottomSheetModalProvider>
+          <View style={styles.underNotices}>
+            <RootStack />
+          </View>
+        </BottomSheetModalProvider>
+        <Toast />
+      </OverlayHost>
       <JobDialog />
       <Dialog />
     </GestureHandlerRootView>

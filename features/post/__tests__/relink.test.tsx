@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
 
 import { Dialog } from '@/components/Dialog';
+import { OverlayHost } from '@/components/Overlay';
 import { files } from '@/lib/device/files';
 import { importPhoto, importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { renderPart } from '@/lib/render/render';
@@ -84,7 +85,7 @@ test('a missing collage is drawn again from its photos, without asking or changi
 test('a collage asks for just the photos that are gone, and needs them all', async () => {
   const { photos, slide } = await collageOf('red', 'lime', 'blue');
   await lose(slide, photos[0], photos[2]);
-  render(<Dialog />);
+  render(<Dialog />, { wrapper: OverlayHost });
   async function relinkWith(colors, lastTap?) {
     willPick(await Promise.all(colors.map(photo)));
     const relinked = relinkPhoto('a', slide);
