@@ -119,3 +119,12 @@ export const P3_HEIC = Buffer.from(
     'NWfylzj6u+X/+tOrHvhROf3tPv/73TEP4U2jBIvzBoE=',
   'base64',
 );
+
+const littleEndian = (...numbers) => Buffer.from(Uint32Array.from(numbers).buffer);
+
+/** As Samsung's panoramas end: a named block, then an index of such blocks. */
+export function withSamsungTrailer(photo, content) {
+  const block = Buffer.concat([littleEndian(0x0a010000, 5), Buffer.from('Video'), content]);
+  const index = littleEndian(106, 1, 0x0a010000, block.length, block.length, 24);
+  return Buffer.concat([photo, block, Buffer.from('SEFH'), index, Buffer.from('SEFT')]);
+}

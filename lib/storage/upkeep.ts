@@ -6,6 +6,7 @@ import { gridOf } from '@/lib/plan/queries';
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
 import { countStoresBegun } from '@/lib/media/mediaFiles';
+import { cleanOldOriginals } from './oldOriginals';
 import { afterDrag, checkPosts, currentPlan } from './planStore';
 
 const POSTS_A_SLICE = 100;
@@ -34,6 +35,8 @@ async function keepUp() {
   await listStoredFiles()
     .then((listing) => deleteUnused(listing, isQuiet))
     .catch(() => undefined);
+  // On a full disk it is left for the next launch.
+  await cleanOldOriginals(() => pause(0)).catch(() => undefined);
 }
 
 let upkeep = Promise.resolve();

@@ -43,13 +43,15 @@ test('every orientation, colour space, format and name arrives upright, in sRGB 
   }
 });
 
-test('a large photo shrinks to 2160 px, and its original is kept whole with its upright size', async () => {
+test('a large photo shrinks to 2160 px, and its original is kept at full size without its location', async () => {
   const file = await cameraJpeg(6, 600, 2700);
   const { media, original } = await importWithOriginal(picked(file));
   expect(media).toMatchObject({ width: 480, height: 2160 });
   expect(await cornerError(await readMedia(media))).toBeLessThan(5);
   expect(original).toMatchObject({ width: 600, height: 2700 });
-  expect(file.equals(await readOriginal(original))).toBe(true);
+  const kept = Buffer.from(await readOriginal(original));
+  expect([file.includes('Pinhole'), kept.includes('Pinhole')]).toEqual([true, false]);
+  expect((await sharp(kept).metadata()).autoOrient).toEqual({ width: 600, height: 2700 });
 
   expect(unreleasedImages.size).toBe(0);
   expect(new Directory(Paths.cache).list().map(({ name }) => name)).toEqual(['thumbnails']);
