@@ -63,17 +63,69 @@ test('waits longer after each rate limit', async () => {
   pauses.forEach((pause, index) => expect(pause).toBeGreaterThan(10 * 2 ** index - 2));
 });
 
-test('starts an upload again when its second half is refused', async () => {
-  drive.refusals = [null, [500, 'internalError']];
-  await folder.write('media', 'picture', Buffer.from('bytes'));
+test.each([
+  [400, 'badRequest'],
+  [403, 'forbidden'],
+  [404, 'notFound'],
+  [410, 'gone'],
+  [500, 'internalError'],
+])('starts an upload afresh when its second piece gets %i', async (...refusal) => {
+  const text = 'bytes'.repeat(60_000);
+  drive.refusals = [null, null, refusal];
+  await folder.write('media', 'picture', Buffer.from(text));
+  expect(drive.calls.map(({ status }) => status)).toEqual([200, 308, refusal[0], 200, 308, 200]);
   expect(drive.files).toHaveLength(1);
-  expect(await textAt('picture')).toBe('bytes');
+  expect(await textAt('picture')).toBe(text);
+});
+
+test('carries on from what Drive has kept of a piece, unless that is nothing', async () => {
+  const text = 'bytes'.repeat(300_000);
+  drive.mostKept = 256 * 1024;
+  await folder.write('media', 'picture', Buffer.from(text));
+  expect(await textAt('picture')).toBe(text);
+  drive.mostKept = 0;
+  await expect(folder.write('media', 'other', Buffer.from(text))).rejects.toThrow(/stopped taking/);
+});
+
+describe('on a line that takes five minutes over a picture', () => {
+  const text = 'bytes'.repeat(600_000);
+  const transfers = [
+    [
+      'an upload',
+      () =>
+        folder.write('media', 'new', Buffer.from(text)).then(() => String(drive.files[1].bytes)),
+    ],
+    ['a download', () => textAt('old')],
+  ];
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.spyOn(global, 'fetch').mockImplementation(drive.fetch);
+    drive.speed = 10_000;
+    plant('old', text);
+  });
+  afterEach(() => jest.useRealTimers().restoreAllMocks());
+
+  test.each(transfers)('%s finishes', async (_, transfer) => {
+    const outcome = transfer().catch(String);
+    await jest.advanceTimersByTimeAsync(400_000);
+    expect(await outcome).toBe(text);
+  });
+
+  test.each(transfers)('%s is given up two minutes after the line hangs', async (_, transfer) => {
+    const outcome = transfer().catch(String);
+    await jest.advanceTimersByTimeAsync(200_000);
+    drive.speed = 0;
+    await jest.advanceTimersByTimeAsync(121_000);
+    expect(await outcome).toMatch(/can’t be reached/);
+  });
 });
 
 test.each([
   [429, 'rateLimitExceeded', /busy/, 6],
   [403, 'storageQuotaExceeded', /Drive is full/, 1],
   [403, 'insufficientPermissions', /connect it again/, 1],
+  [403, 'domainPolicy', /administrator/, 1],
+  [403, 'dailyLimitExceeded', /limit for today/, 1],
   [401, 'authError', /connect it again/, 2],
 ])('gives up on a lasting %i %s, and says why', async (status, reason, words, calls) => {
   drive.refusals = Array(9).fill([status, reason]);

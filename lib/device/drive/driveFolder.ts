@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import type { Area, CloudFolder } from '../cloudTypes';
 
-import { createDriveRequests, type DriveOptions, nullIfMissing } from './driveRequests';
+import { createDriveRequests, type DriveOptions } from './driveRequests';
+import { jsonOf, nullIfMissing } from './refusal';
+import { upload } from './upload';
 
 const FILES = '/drive/v3/files';
 
@@ -27,9 +29,7 @@ export function createDriveFolder(options: DriveOptions) {
         pageSize: '1000',
         ...(pageToken && { pageToken }),
       });
-      const page = await attempt(async (send) =>
-        pageSchema.parse(await (await send(`${FILES}?${query}`)).json()),
-      );
+      const page = pageSchema.parse(jsonOf(await attempt((send) => send(`${FILES}?${query}`))));
       found.push(...page.files);
       pageToken = page.nextPageToken;
     } while (pageToken);
@@ -58,23 +58,15 @@ export function createDriveFolder(options: DriveOptions) {
       // If this copy turns out gone or damaged, the next try looks for another.
       listed[area].delete(name);
       if (!file) return null;
-      return attempt(async (send) => {
-        const response = await send(`${FILES}/${file.id}?alt=media`);
-        return new Uint8Array(await response.arrayBuffer());
-      }).catch(nullIfMissing);
+      const reply = await attempt((send) => send(`${FILES}/${file.id}?alt=media`)).catch(
+        nullIfMissing,
+      );
+      return reply?.bytes ?? null;
     },
-    // A resumable upload takes files past 5 MB, and makes no file until it has every byte.
-    write: (area, name, body) =>
-      attempt(async (send) => {
-        const session = await send(`/upload${FILES}?uploadType=resumable`, {
-          method: 'POST',
-          headers: { 'Content-Type': 'application/json; charset=UTF-8' },
-          body: JSON.stringify({ name, parents: ['appDataFolder'], appProperties: { area } }),
-        });
-        const { pathname, search } = new URL(session.headers.get('Location') ?? '');
-        const headers = { 'Content-Type': 'application/octet-stream' };
-        await (await send(pathname + search, { method: 'PUT', headers, body })).text();
-      }),
+    write: (area, name, bytes) =>
+      attempt((send) =>
+        upload(send, { name, parents: ['appDataFolder'], appProperties: { area } }, bytes),
+      ),
     async remove(area, name) {
       listed[area].delete(name);
       for (const { id } of await copiesOf(name)) {
