@@ -34,6 +34,7 @@ export const libraryBuildFiles = () =>
         existsSync(path.join(folder, name)),
       ),
     )
+    .concat(path.join(ROOT, 'modules'))
     .flatMap(buildFilesIn);
 
 export function copyProject(folder: string) {

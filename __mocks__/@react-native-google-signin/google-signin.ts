@@ -7,6 +7,9 @@ const google = {
   user: null,
 };
 
+const refusal = (code, message) => Object.assign(new Error(message), { code });
+let tokenRequests = 0;
+
 NativeModules.RNGoogleSignin = {
   getConstants: () => ({ SIGN_IN_CANCELLED: '12501', SIGN_IN_REQUIRED: '4' }),
   async configure({ scopes }) {
@@ -14,13 +17,20 @@ NativeModules.RNGoogleSignin = {
   },
   playServicesAvailable: async () => true,
   async signIn() {
-    if (!google.choice) throw Object.assign(new Error('Cancelled'), { code: '12501' });
+    if (!google.choice) throw refusal('12501', 'Cancelled');
     const { email, scopes = google.askedScopes } = google.choice;
     return (google.user = { user: { email }, scopes });
   },
   signOut: async () => (google.user = null),
   getCurrentUser: () => google.user,
-  getTokens: jest.fn(async () => ({ accessToken: 'first' })),
+  getTokens: jest.fn(async () => {
+    if (!google.user) throw refusal('getTokens', 'getTokens requires a user to be signed in');
+    const request = ++tokenRequests;
+    await Promise.resolve();
+    if (request < tokenRequests)
+      throw refusal('ASYNC_OP_IN_PROGRESS', 'A later call replaced this one');
+    return { accessToken: 'first' };
+  }),
   clearCachedAccessToken: jest.fn(async () => null),
 };
 

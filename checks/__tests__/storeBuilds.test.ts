@@ -37,3 +37,12 @@ test.each([
   expect(linked.includes(SIGN_IN)).toBe(isIncluded);
   expect(bundleOf(platform).includes('RNGoogleSignin')).toBe(isIncluded);
 });
+
+test('the iPhone app links the iCloud module, which defines all that the app calls', () => {
+  expect(linkedOn('apple', 'resolve')).toMatch(/"podName":"ICloudIndex".*ICloudIndexModule/);
+  const swift = readFileSync('modules/icloud-index/ios/ICloudIndexModule.swift', 'utf8');
+  const caller = readFileSync('lib/device/iCloudIndex.ts', 'utf8');
+  const defined = swift.match(/(?<=\b(Name|Events|AsyncFunction)\(")\w+/g);
+  const called = caller.match(/(?<=>\('|\.addListener\('|=> index\.)\w+/g);
+  expect(called.sort()).toEqual(defined.sort());
+});

@@ -9,8 +9,15 @@ import { Typography } from '@/components/Typography';
 import { cloud } from '@/lib/device/cloud';
 import type { Cloud } from '@/lib/device/cloudTypes';
 
-import { describeLastSync, describeSync } from './describeSync';
-import { lastSyncAt, syncNow, syncWithThisAccount, useSync } from './syncRunner';
+import { describeSync, describeTime } from './describeSync';
+import {
+  lastReceivedAt,
+  lastSentAt,
+  lastSyncAt,
+  syncNow,
+  syncWithThisAccount,
+  useSync,
+} from './syncRunner';
 
 export function SyncSection() {
   return (
@@ -40,6 +47,8 @@ async function confirmAccount() {
 function CloudRows({ cloud }: { cloud: Cloud }) {
   const { status, isRunning } = useSync();
   const lastSync = lastSyncAt.useValue();
+  const lastSent = lastSentAt.useValue();
+  const lastReceived = lastReceivedAt.useValue();
   const { label, detail, isWarning } = describeSync(cloud, status);
   const { name, account } = cloud;
   const isSignedOut = status.state === 'signedOut';
@@ -61,7 +70,7 @@ function CloudRows({ cloud }: { cloud: Cloud }) {
           onPress={() => account.connect().then(syncNow)}
         />
       )}
-      <Row icon="time-outline" label="Last sync" detail={describeLastSync(lastSync)}>
+      <Row icon="time-outline" label="Last sync" detail={describeTime(lastSync)}>
         {isRunning ? (
           <Typography variant="label" color="secondary">
             Syncing…
@@ -76,6 +85,22 @@ function CloudRows({ cloud }: { cloud: Cloud }) {
           )
         )}
       </Row>
+      {!isSignedOut && (
+        <>
+          <Row
+            testID="last-sent"
+            icon="arrow-up-outline"
+            label="Last sent"
+            detail={describeTime(lastSent)}
+          />
+          <Row
+            testID="last-received"
+            icon="arrow-down-outline"
+            label="Last received"
+            detail={describeTime(lastReceived)}
+          />
+        </>
+      )}
       {account && !isSignedOut && (
         <Row
           icon="log-out-outline"

@@ -5,7 +5,7 @@ import type { Cloud } from '@/lib/device/cloudTypes';
 
 import type { SyncStatus } from './syncRunner';
 
-export function describeLastSync(time: number | null) {
+export function describeTime(time: number | null) {
   if (time === null) return 'Never';
   const day = dayjs(time);
   return day.isSame(dayjs(), 'day')
@@ -54,6 +54,12 @@ export function describeSync({ name, account }: Cloud, status: SyncStatus): Word
           'Some changes are missing',
           `${countOf(status.damaged, 'file')} in ${name} couldn’t be read. The rest is in sync.`,
         );
+      }
+      if (status.unsent > 0) {
+        return {
+          label: `Sending to ${name}`,
+          detail: `${countOf(status.unsent, 'file')} still to go`,
+        };
       }
       return {
         label: `Synced with ${name}`,

@@ -21,6 +21,10 @@ export function startSync() {
     cancelWait();
     syncNow();
   }
+  function syncSoon() {
+    cancelWait();
+    afterEdit = setTimeout(sync, AFTER_EDIT_MS);
+  }
 
   // Timers stop in the background, and people leave the app straight after an edit.
   const leaving = AppState.addEventListener('change', (state) => {
@@ -31,13 +35,12 @@ export function startSync() {
     onReturnToApp(sync),
     onOnlineChange(sync),
     usePlanStore.subscribe(({ plan }, previous) => {
-      if (plan === previous.plan) return;
-      cancelWait();
-      afterEdit = setTimeout(sync, AFTER_EDIT_MS);
+      if (plan !== previous.plan) syncSoon();
     }),
+    cloud.onArrival?.(syncSoon),
     cancelWait,
     () => leaving.remove(),
   ];
   sync();
-  return () => stops.forEach((stop) => stop());
+  return () => stops.forEach((stop) => stop?.());
 }

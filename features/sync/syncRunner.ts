@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { describeError } from '@/components/dialogs';
 import { cloud } from '@/lib/device/cloud';
+import type { CloudFolder } from '@/lib/device/cloudTypes';
 import { isOnline } from '@/lib/device/network';
 import { localRecord } from '@/lib/storage/localRecord';
 import { afterUpkeep } from '@/lib/storage/upkeep';
@@ -14,14 +15,19 @@ const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 300_000;
 
 export type SyncStatus =
-  Outcome | { state: 'starting' | 'signedOut' | 'offline' } | { state: 'failed'; reason: string };
+  | (Outcome & { unsent: number })
+  | { state: 'starting' | 'signedOut' | 'offline' }
+  | { state: 'failed'; reason: string };
 
 export const useSync = create(() => ({
   status: { state: 'starting' } as SyncStatus,
   isRunning: false,
 }));
 
-export const lastSyncAt = localRecord('local:lastSyncAt', z.number().nullable(), null);
+const timeSchema = z.number().nullable();
+export const lastSyncAt = localRecord('local:lastSyncAt', timeSchema, null);
+export const lastSentAt = localRecord('local:lastSentAt', timeSchema, null);
+export const lastReceivedAt = localRecord('local:lastReceivedAt', timeSchema, null);
 
 interface Session {
   engine?: ReturnType<typeof createSyncEngine>;
@@ -32,6 +38,14 @@ interface Session {
 
 let session: Session | undefined;
 
+const notingWrites = (folder: CloudFolder): CloudFolder => ({
+  ...folder,
+  async write(...file) {
+    await folder.write(...file);
+    void lastSentAt.set(Date.now());
+  },
+});
+
 async function runRound(current: Session): Promise<SyncStatus> {
   try {
     const folder = await cloud?.open();
@@ -39,7 +53,12 @@ async function runRound(current: Session): Promise<SyncStatus> {
     if (!isOnline()) return { state: 'offline' };
     await afterUpkeep();
     current.engine ??= createSyncEngine(thisPhone);
-    return await current.engine.sync(folder);
+    const outcome = await current.engine.sync(notingWrites(folder));
+    if (outcome.state !== 'synced') return { ...outcome, unsent: 0 };
+    if (outcome.received > 0) void lastReceivedAt.set(Date.now());
+    // A cloud that is too full to take files still has pictures to give.
+    const unsent = outcome.hasMore ? 0 : await folder.countUnsent?.();
+    return { ...outcome, unsent: unsent ?? 0 };
   } catch (error) {
     return { state: 'failed', reason: describeError(error) };
   }
@@ -48,7 +67,7 @@ async function runRound(current: Session): Promise<SyncStatus> {
 /** A listing can be wrongly empty for a while, so another account is looked at again too. */
 const mayImprove = (status: SyncStatus) =>
   status.state === 'synced'
-    ? status.late + status.damaged + status.picturesDue > 0
+    ? status.late + status.damaged + status.picturesDue + status.unsent > 0
     : status.state === 'failed' || status.state === 'otherAccount';
 
 async function run(current: Session) {
@@ -60,7 +79,7 @@ async function run(current: Session) {
     if (session !== current) return;
     useSync.setState({ status });
     if (status.state === 'synced') {
-      if (status.late === 0) void lastSyncAt.set(Date.now());
+      if (status.late + status.unsent === 0) void lastSyncAt.set(Date.now());
       current.isWanted ||= status.hasMore;
     }
   }

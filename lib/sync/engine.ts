@@ -22,6 +22,8 @@ export type Outcome =
   | { state: 'otherAccount' | 'newerFormat' }
   | {
       state: 'synced';
+      /** Records that arrived in this round. */
+      received: number;
       /** Plan files that are listed, but have not arrived. */
       late: number;
       damaged: number;
@@ -112,7 +114,13 @@ export function createSyncEngine(phone: Phone) {
       throw error;
     }
     if (isSurvey) surveyedAt = phone.now();
-    return { state: 'synced', late, damaged, ...(await media.downloadSome(folder)) };
+    return {
+      state: 'synced',
+      received: merged.length,
+      late,
+      damaged,
+      ...(await media.downloadSome(folder)),
+    };
   }
 
   return {
