@@ -50,6 +50,7 @@ export const IN_THE_APP = {
   'expo-splash-screen': 'The launch screen',
   'expo-status-bar': 'The status bar’s colour',
   'expo-system-ui': 'Dark mode on Android',
+  fflate: 'Unpacks a PNG’s colour profile',
   'fractional-indexing': 'The keys that order posts',
   'idb-keyval': 'Storage in a browser',
   'image-meta': 'Reads a photo’s type and size',

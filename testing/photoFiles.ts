@@ -128,3 +128,31 @@ export function withSamsungTrailer(photo, content) {
   const index = littleEndian(106, 1, 0x0a010000, block.length, block.length, 24);
   return Buffer.concat([photo, block, Buffer.from('SEFH'), index, Buffer.from('SEFT')]);
 }
+
+/** Gives a PNG a cICP chunk, which says what its numbers mean. */
+export function withColorCodes(png, primaries, transfer) {
+  const chunk = Buffer.from('\0\0\0\x04cICP..\0\x01....');
+  chunk.set([primaries, transfer], 8);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, 12)), 12);
+  return Buffer.concat([png.subarray(0, 33), chunk, png.subarray(33)]);
+}
+
+/** The same in 10-bit PQ and BT.2020, with white at 203 nits. */
+export const PQ_HEIC = Buffer.from(
+  'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAVRtZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAA' +
+    'AAAAAAAAAAAAAA5waXRtAAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAF4AAEAAAAAAAAAPgAAACNpaW5mAAAA' +
+    'AAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAA1GlwcnAAAAC1aXBjbwAAAHZodmNDAQQIAAAAAAAAAAAAHvAA/P36' +
+    '+gAADwMgAAEAF0ABDAH//wQIAAADAJ24AAADAAAeugJAIQABACpCAQEECAAAAwCduAAAAwAAHqAQIEE2W6kkprm4' +
+    'EBAwIAAAAwAgAAADACEiAAEAB0QBwXKwIkAAAAAUaXNwZQAAAAAAAACAAAAAQAAAABBwaXhpAAAAAAMKCgoAAAAT' +
+    'Y29scm5jbHgACQAQAAaAAAAAF2lwbWEAAAAAAAAAAQABBIECgwQAAABGbWRhdAAAADooAa8E+EEyadv/tI///9Lh' +
+    '9l9uGqT0FPS/lGv//OMPmrwhD+yv6Mwgf/LVBCooff3h//9Eu/83AJ3/',
+  'base64',
+);
+
+/** The quarters at half their light, where an HDR picture's ordinary colours land. */
+export const HDR_CORNERS = [
+  [146, 26, 26],
+  [26, 116, 49],
+  [34, 56, 146],
+  [169, 139, 41],
+];
