@@ -7,10 +7,11 @@ import { Typography } from '@/components/Typography';
 import { billing } from '@/lib/device/billing';
 
 import { entitlement } from './entitlement';
+import { PENDING_ADVICE } from './pendingAdvice';
 import { buyPro, useIsStoreBusy } from './purchases';
 
 /** Buys Pro in one tap, and is gone once Pro is owned. */
-export function BuyProButton() {
+export function BuyProButton({ isUnderStatus }: { isUnderStatus?: boolean }) {
   const { pro, pendingSince } = entitlement.useValue();
   const isBusy = useIsStoreBusy();
   const isFocused = useIsFocused();
@@ -34,7 +35,7 @@ export function BuyProButton() {
         onPress={buyPro}
       />
       <Typography variant="note" color="secondary" centered>
-        {pendingSince ? 'Pro unlocks as soon as the purchase is approved.' : terms}
+        {pendingSince && !isUnderStatus ? `Pending. ${PENDING_ADVICE}` : terms}
       </Typography>
     </View>
   );

@@ -114,6 +114,21 @@ test.each([
   expect([status(), messages()]).toEqual(['Free', [expect.stringMatching(words)]]);
 });
 
+test('a phone whose store won’t connect shows no price, and says why it can’t buy', async () => {
+  store.initConnection.mockRejectedValue(
+    Object.assign(new Error('Failed to initialize billing connection'), {
+      code: 'init-connection',
+    }),
+  );
+  render(<ProSection />);
+  await press('buy-pro');
+  expect(screen.getByText('Buy Pro')).toBeOnTheScreen();
+  expect([status(), messages()]).toEqual([
+    'Free',
+    [expect.stringMatching(/signed in to its store/)],
+  ]);
+});
+
 test('a product that the store doesn’t know is never requested', async () => {
   store.fetchProducts.mockResolvedValue([]);
   await press('buy-pro');
@@ -141,6 +156,9 @@ test.each([
   await press('buy-pro');
   await relaunch();
   expect([status(), finishes(), messages()]).toEqual(['Pending', [], []]);
+  expect(
+    screen.getByText(isApple ? /is approved/ : /within three days of paying/),
+  ).toBeOnTheScreen();
   await settle();
   expect([status(), reportUsage.mock.calls]).toEqual(['Pro active', [['pro_purchased']]]);
   expect(finishes()).toHaveLength(1);
@@ -182,7 +200,7 @@ test('another product, or a refunded one, unlocks nothing', async () => {
 });
 
 test('neither an offline restore nor an empty one takes Pro away', async () => {
-  await loadStored([['local:entitlement', '{"pro":true}']]);
+  await act(() => loadStored([['local:entitlement', '{"pro":true}']]));
   await relaunch();
   await press('restore-purchase');
   const code = isApple ? 'ERR_UNEXPECTED' : 'service-error';
