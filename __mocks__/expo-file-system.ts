@@ -20,10 +20,49 @@ class Entry {
     return path.basename(this.path);
   }
   get exists() {
-    return fs.existsSync(this.path);
+    const found = fs.statSync(this.path, { throwIfNoEntry: false });
+    return found?.isDirectory() === this instanceof Directory;
   }
   delete() {
     fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export const FileMode = {
+  ReadWrite: 'rw',
+  ReadOnly: 'r',
+  WriteOnly: 'w',
+  Append: 'wa',
+  Truncate: 'wt',
+};
+
+/** As strict as either phone: the file must exist, and the mode must allow the call. */
+class FileHandle {
+  constructor(file, mode) {
+    this.mode = mode;
+    this.descriptor = fs.openSync(file.path, 'r+');
+    if (mode === FileMode.Truncate) fs.ftruncateSync(this.descriptor);
+    this.offset = mode === FileMode.Append ? this.size : 0;
+  }
+  get size() {
+    return this.descriptor === null ? null : fs.fstatSync(this.descriptor).size;
+  }
+  openFor(use) {
+    if (this.descriptor === null) throw new Error('file handle is closed');
+    if (!this.mode.includes(use)) throw new Error(`File opened in mode ${this.mode}`);
+    return this.descriptor;
+  }
+  readBytes(length) {
+    const bytes = new Uint8Array(Math.max(0, Math.min(length, this.size - this.offset)));
+    this.offset += fs.readSync(this.openFor('r'), bytes, 0, bytes.length, this.offset);
+    return bytes;
+  }
+  writeBytes(bytes) {
+    this.offset += fs.writeSync(this.openFor('w'), bytes, 0, bytes.length, this.offset);
+  }
+  close() {
+    if (this.descriptor !== null) fs.closeSync(this.descriptor);
+    this.descriptor = null;
   }
 }
 
@@ -31,8 +70,12 @@ export class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
-  write(content) {
-    fs.writeFileSync(this.path, content);
+  create({ overwrite = false, intermediates = false } = {}) {
+    if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+  write(content, { append = false } = {}) {
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
@@ -40,18 +83,8 @@ export class File extends Entry {
   async text() {
     return fs.readFileSync(this.path, 'utf8');
   }
-  open() {
-    const bytes = fs.readFileSync(this.path);
-    return {
-      offset: 0,
-      size: bytes.length,
-      readBytes(length) {
-        const start = this.offset;
-        this.offset = Math.min(bytes.length, start + length);
-        return new Uint8Array(bytes.subarray(start, this.offset));
-      },
-      close() {},
-    };
+  open(mode = FileMode.ReadWrite) {
+    return new FileHandle(this, mode);
   }
   async copy(target, { overwrite = false } = {}) {
     if (target.exists && !overwrite) throw new Error('Destination already exists');

@@ -8,4 +8,7 @@ function checked(key) {
 }
 
 export const getItemAsync = jest.fn(async (key) => keychain.get(checked(key)) ?? null);
-export const setItemAsync = jest.fn(async (key, value) => void keychain.set(checked(key), value));
+export const setItemAsync = jest.fn(async (key, value) => {
+  if (typeof value !== 'string') throw new Error('Invalid value provided to SecureStore.');
+  keychain.set(checked(key), value);
+});

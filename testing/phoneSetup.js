@@ -14,9 +14,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
+  const read = storage.multiGet.getMockImplementation();
+  // Android stores a value of any length, and then can't read one past 2 MB.
+  storage.multiGet.mockImplementation(async (...args) => {
+    const pairs = await read(...args);
+    const isAndroid = require('react-native').Platform.OS === 'android';
+    if (isAndroid && pairs.some(([, text]) => text?.length > 2 ** 21))
+      throw new Error('Row too big to fit into CursorWindow');
+    return pairs;
+  });
+  return storage;
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (width, height) => () => ({ x: 0, y: 0, width, height });
