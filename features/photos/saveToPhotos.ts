@@ -1,4 +1,5 @@
-import { askToConfirm } from '@/components/dialogs';
+import { askToConfirm, describeError, tell } from '@/components/dialogs';
+import { notify } from '@/components/Toast';
 import { photoLibrary } from '@/lib/device/photoLibrary';
 import type { PictureFile } from '@/lib/device/pictureFile';
 import { openSettings } from '@/lib/device/systemSettings';
@@ -17,19 +18,38 @@ async function explainRefusal() {
   if (wantsSettings) await openSettings();
 }
 
+/** Without a reason, the person cancelled. */
+function explainStop(added: number, total: number, reason?: string) {
+  if (added === 0)
+    return reason ? void tell('Nothing was saved', reason) : notify('Nothing was saved');
+  const [saved, them] =
+    added === 1
+      ? [`slide ${total} is`, 'it']
+      : [`slides ${total - added + 1} to ${total} are`, 'them'];
+  const advice = `Only ${saved} saved. Delete ${them} before you save again, to avoid doubles.`;
+  void tell(`${added} of ${total} slides saved`, reason ? `${reason}\n\n${advice}` : advice);
+}
+
 /**
  * Takes files in reading order and adds them last first, so that a newest-first picker lists the
- * first one first. Resolves to whether all were saved.
+ * first one first. Resolves to whether all were saved, and says how far it got if not.
  */
 export async function saveToPhotos(files: PictureFile[], { signal, onProgress }: Job = {}) {
-  if (!(await photoLibrary.requestAdding())) {
+  if (!signal?.aborted && !(await photoLibrary.requestAdding())) {
     void explainRefusal();
     return false;
   }
-  for (const [index, file] of [...files].reverse().entries()) {
-    if (signal?.aborted) return false;
-    await photoLibrary.add(file);
-    onProgress?.((index + 1) / files.length);
+  let added = 0;
+  try {
+    for (const file of [...files].reverse()) {
+      if (signal?.aborted) throw new Error('Saving was cancelled.');
+      await photoLibrary.add(file, signal);
+      added++;
+      onProgress?.(added / files.length);
+    }
+    return true;
+  } catch (error) {
+    explainStop(added, files.length, signal?.aborted ? undefined : describeError(error));
+    return false;
   }
-  return true;
 }

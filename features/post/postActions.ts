@@ -22,17 +22,22 @@ import { commitWithUndo } from './commitWithUndo';
 async function addSlidesToPhotos(post: Post) {
   const slides = slidesOf(post);
   const stem = `feed-planner-${dayjs().format('YYYYMMDD-HHmmss')}`;
-  const saved = await runJob('Saving to Photos', async ({ signal, onProgress }) => {
+  // Not the job's result: a Cancel that comes too late to stop the last slide stops nothing.
+  let isSaved = false;
+  await runJob('Saving to Photos', async ({ signal, onProgress }) => {
     const files = [];
     for (const [index, slide] of slides.entries()) {
-      if (signal.aborted) return false;
       const { bytes, format } = await slideFile(slide);
       files.push({ name: `${stem}-${String(index + 1).padStart(2, '0')}.${format}`, bytes });
       onProgress(files.length / slides.length / 2);
+      if (signal.aborted) break;
     }
-    return saveToPhotos(files, { signal, onProgress: (added) => onProgress((1 + added) / 2) });
+    isSaved = await saveToPhotos(files, {
+      signal,
+      onProgress: (added) => onProgress((1 + added) / 2),
+    });
   });
-  return saved === true;
+  return isSaved;
 }
 
 function savedWords(post: Post) {

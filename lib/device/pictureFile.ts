@@ -9,5 +9,6 @@ export interface PictureFile {
 export interface PhotoLibrary {
   /** Asks for add-only access, where the system wants any. */
   requestAdding(): Promise<boolean>;
-  add(file: PictureFile): Promise<void>;
+  /** Each picture is dated later than the one before. */
+  add(file: PictureFile, signal?: AbortSignal): Promise<void>;
 }
