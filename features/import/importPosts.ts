@@ -12,10 +12,14 @@ import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 
 import { importInOrder } from '@/features/photos/importInOrder';
 
+import { forgetProgress, noteProgress } from './unfinishedImports';
+
 export type Destination = Pick<Post, 'profileId' | 'status'>;
 
 interface Run {
+  /** Counts the files that couldn't be read too. */
   done: number;
+  added: number;
   total: number;
   cancel: () => void;
 }
@@ -31,9 +35,18 @@ export async function importPosts(photos: PickedPhoto[], { profileId, status }: 
 
   function cancel() {
     controller.abort();
+    forgetProgress(run);
     useImports.setState(({ [run]: _, ...others }) => others, true);
   }
-  const showProgress = () => useImports.setState({ [run]: { done, total: photos.length, cancel } });
+
+  function showProgress() {
+    if (controller.signal.aborted) return;
+    const progress = { added: added.length, total: photos.length };
+    useImports.setState({ [run]: { ...progress, done, cancel } });
+    const next = photos[done];
+    if (next) noteProgress(run, { ...progress, nextName: next.name });
+    else forgetProgress(run);
+  }
 
   function isInPlace(id: string) {
     const post = currentPlan().post.get(id);

@@ -28,6 +28,15 @@ async function accessFrom(check: typeof getPermissionsAsync): Promise<PhotoAcces
   return accessPrivileges === 'limited' ? 'limited' : 'all';
 }
 
+/** The picker fails the whole choice over one photo, in words meant for developers. */
+function explainUnread(cause: unknown): never {
+  if (!String(Object(cause).code).startsWith('ERR_FAILED_TO_READ_')) throw cause;
+  throw new Error(
+    'The picker couldn’t hand over a photo, so none was added. If your photos are in the cloud, check your connection and try again.',
+    { cause },
+  );
+}
+
 export const picker: Picker = {
   requestAccess: () => withSystemScreen(() => accessFrom(requestPermissionsAsync)),
   currentAccess: () => accessFrom(getPermissionsAsync),
@@ -41,7 +50,7 @@ export const picker: Picker = {
         // Anything less makes the picker recompress the photo.
         quality: 1,
       }),
-    );
+    ).catch(explainUnread);
     return assets?.map(pickedFrom) ?? [];
   },
   async recover() {
