@@ -5,7 +5,10 @@ Error.stackTraceLimit = 15;
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/react-native-skia/jestSetup');
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => ({
+  ...require('react-native-worklets/src/mock'),
+  ...require('./workletRuntime'),
+}));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

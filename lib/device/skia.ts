@@ -1,5 +1,7 @@
 export {
   AlphaType,
+  BlendMode,
+  BlurStyle,
   ClipOp,
   ColorType,
   FilterMode,

@@ -1,12 +1,17 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 interface SkiaObject {
   dispose(): void;
 }
 
 export type Keep = <Made extends SkiaObject>(made: Made | null) => Made;
 
-/** Skia reports a failure as null. */
+export const NO_MEMORY =
+  'There isn’t enough memory for this picture. Close other apps and try again.';
+
+/** Skia answers null when it can’t get the memory for something. */
 export function present<Made>(made: Made | null) {
-  if (!made) throw new Error('The picture couldn’t be drawn.');
+  if (!made) throw new Error(NO_MEMORY);
   return made;
 }
 
@@ -20,5 +25,18 @@ export function withDisposal<Result>(work: (keep: Keep) => Result) {
     });
   } finally {
     for (const made of kept) made.dispose();
+  }
+}
+
+/** Lends an image that is being made to some work, and disposes of it once that has settled. */
+export async function withImage<Result>(
+  making: Promise<SkImage>,
+  work: (image: SkImage) => Result | Promise<Result>,
+) {
+  const image = await making;
+  try {
+    return await work(image);
+  } finally {
+    image.dispose();
   }
 }

@@ -1,14 +1,6 @@
 // The system's decoders read, turn and shrink a photo off the main thread. Skia then settles its
 // colours and encodes it, which leaves no metadata behind.
-import {
-  AlphaType,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { FilterMode, ImageFormat, MipmapMode, type SkImage } from '@shopify/react-native-skia';
 import { SaveFormat } from 'expo-image-manipulator';
 
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
@@ -24,8 +16,10 @@ import {
   THUMBNAIL_QUALITY,
   thumbnailLayoutOf,
 } from './codec';
-import type { Bytes } from '@/lib/device/fileStore';
-import { type Keep, present, withDisposal } from '@/lib/device/skiaObjects';
+import { withImage } from '@/lib/device/skiaObjects';
+import { paintImage } from '@/lib/device/skiaSurface';
+import { encodeOffThread } from '@/lib/device/skiaThread';
+import { rgbaOf } from './rgba';
 import { decodeSrgb } from './srgb';
 import { loadUpright, takeBytes } from './systemImage';
 import { withTemporaryFile } from '@/lib/device/temporaryFile';
@@ -42,28 +36,19 @@ async function decodeUpright(uri: string, file: EncodedPhoto) {
 const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
 
 /** Draws the image at a size, and keeps a region of that. */
-function drawOnWhite(keep: Keep, image: SkImage, drawn: Size, region = rectOf(drawn)) {
-  const surface = keep(Skia.Surface.Make(region.width, region.height));
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color('white'));
-  canvas.translate(-region.x, -region.y);
-  canvas.scale(drawn.width / image.width(), drawn.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
-  return keep(surface.makeImageSnapshot());
-}
-
-const jpegOf = (image: SkImage, quality: number) =>
-  present(image.encodeToBytes(ImageFormat.JPEG, quality)) as Bytes;
-
-function previewsOf(keep: Keep, image: SkImage): Previews {
-  const { drawn, region } = thumbnailLayoutOf(sizeOf(image));
-  const thumbnail = drawOnWhite(keep, image, drawn, region);
-  const sample = drawOnWhite(keep, thumbnail, SAMPLE_SIZE).readPixels(0, 0, {
-    ...SAMPLE_SIZE,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+const scaled = (image: SkImage, drawn: Size, region = rectOf(drawn)) =>
+  paintImage(region, (canvas) => {
+    canvas.translate(-region.x, -region.y);
+    canvas.scale(drawn.width / image.width(), drawn.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   });
-  return { thumbnail: jpegOf(thumbnail, THUMBNAIL_QUALITY), sample: present(sample) as Bytes };
+
+function previewsOf(image: SkImage): Promise<Previews> {
+  const { drawn, region } = thumbnailLayoutOf(sizeOf(image));
+  return withImage(scaled(image, drawn, region), async (thumbnail) => ({
+    thumbnail: await encodeOffThread(thumbnail, ImageFormat.JPEG, THUMBNAIL_QUALITY),
+    sample: await withImage(scaled(thumbnail, SAMPLE_SIZE), rgbaOf),
+  }));
 }
 
 export const photoCodec: PhotoCodec = {
@@ -74,24 +59,15 @@ export const photoCodec: PhotoCodec = {
       decodeUpright(uri, file),
     );
     if (!upright) return null;
-    return withDisposal((keep) => {
-      const decoded = keep(decodeSrgb(upright.bytes));
-      const size = importSizeOf(sizeOf(decoded));
-      const photo = drawOnWhite(keep, decoded, size);
-      return {
-        ...size,
-        source: upright.source,
-        jpeg: jpegOf(photo, PHOTO_QUALITY),
-        ...previewsOf(keep, photo),
-      };
-    });
+    const shrinking = withImage(decodeSrgb(upright.bytes), (decoded) =>
+      scaled(decoded, importSizeOf(sizeOf(decoded))),
+    );
+    return withImage(shrinking, async (photo) => ({
+      ...sizeOf(photo),
+      source: upright.source,
+      jpeg: await encodeOffThread(photo, ImageFormat.JPEG, PHOTO_QUALITY),
+      ...(await previewsOf(photo)),
+    }));
   },
-  async preview(bytes) {
-    // Skia blocks the thread, so taps get a turn between pictures.
-    await new Promise((resolve) => setTimeout(resolve));
-    return withDisposal((keep) => {
-      const data = keep(Skia.Data.fromBytes(bytes));
-      return previewsOf(keep, keep(Skia.Image.MakeImageFromEncoded(data)));
-    });
-  },
+  preview: (bytes) => withImage(decodeSrgb(bytes), previewsOf),
 };

@@ -6,8 +6,6 @@ import { bytesOf, DAMAGED_PHOTO, uriOf, type PhotoSource } from './photoSource';
 import type { PhotoFile } from '@/lib/canvas/scene';
 import type { Media, Original } from '@/lib/canvas/composition';
 
-import { Skia } from '@/lib/device/skia';
-import { withDisposal } from '@/lib/device/skiaObjects';
 import { decodeSrgb } from './srgb';
 import { cropOf, loadUpright, takeBytes } from './systemImage';
 
@@ -18,13 +16,7 @@ const FILTER_REACH = 3;
 async function openMedia(media: Media, drawn: Size): Promise<PhotoSource> {
   const bytes = await bytesOf(media);
   return {
-    async patch() {
-      const image = withDisposal((keep) =>
-        Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))),
-      );
-      if (!image) throw new Error(DAMAGED_PHOTO);
-      return { image, covers: rectOf(drawn) };
-    },
+    patch: async () => ({ image: await decodeSrgb(bytes), covers: rectOf(drawn) }),
     close() {},
   };
 }
@@ -56,7 +48,7 @@ async function openOriginal(original: Original, drawn: Size): Promise<PhotoSourc
       const down = spanUnder(region.y, region.height, drawn.height, decoded.height);
       const crop = { x: across.from, y: down.from, width: across.length, height: down.length };
       return {
-        image: decodeSrgb(await takeBytes(await cropOf(decoded, crop), SaveFormat.PNG)),
+        image: await decodeSrgb(await takeBytes(await cropOf(decoded, crop), SaveFormat.PNG)),
         covers: {
           x: across.drawnFrom,
           y: down.drawnFrom,

@@ -10,9 +10,11 @@ import type { PhotoFile, PhotoMark } from '@/lib/canvas/scene';
 export interface Patch {
   image: SkImage;
   covers: Rect;
+  /** The part of `covers` that is worth drawing, if not all of it. */
+  needed?: Rect;
 }
 
-/** A decoded photo: upright and sRGB, but not yet turned or mirrored. */
+/** A decoded photo: upright, sRGB and on white, but not yet turned or mirrored. */
 export interface PhotoSource {
   /** Gives at least `region`. The caller disposes of the image. */
   patch(region: Rect): Promise<Patch>;
@@ -31,6 +33,9 @@ export const bytesOf = async (file: PhotoFile) => present(await files.read(...pl
 export const uriOf = async (file: PhotoFile) => present(await files.uri(...placeOf(file)));
 
 export const DAMAGED_PHOTO = 'A photo is damaged and can’t be drawn. Choose it again first.';
+/** For a file that was read once before. Decoders don't say why they fail. */
+export const UNOPENED_PHOTO =
+  'A photo couldn’t be opened, most likely for lack of memory. Close other apps and try again, or choose it again.';
 
 /** The size that a photo is drawn at, before it is turned. */
 export const drawnSize = ({ rect: { width, height }, quarterTurns }: PhotoMark): Size =>

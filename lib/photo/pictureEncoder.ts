@@ -3,11 +3,8 @@ import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { SLIDE_JPEG_QUALITY } from '@/constants/export';
 import type { Media } from '@/lib/canvas/composition';
 
-import type { Bytes } from '@/lib/device/fileStore';
+import { encodeOffThread } from '@/lib/device/skiaThread';
 
-export async function encodeImage(image: SkImage, format: Media['format']) {
-  const type = format === 'png' ? ImageFormat.PNG : ImageFormat.JPEG;
-  const bytes = image.encodeToBytes(type, SLIDE_JPEG_QUALITY);
-  if (!bytes) throw new Error('There isn’t enough memory to save this picture.');
-  return bytes as Bytes;
-}
+/** The image must outlive the call. */
+export const encodeImage = (image: SkImage, format: Media['format']) =>
+  encodeOffThread(image, format === 'png' ? ImageFormat.PNG : ImageFormat.JPEG, SLIDE_JPEG_QUALITY);

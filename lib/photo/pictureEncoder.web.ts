@@ -8,7 +8,6 @@ import type { Media } from '@/lib/canvas/composition';
 
 import { inPhotoWorker } from './browser/photoWorkers';
 
-/** It has read the image by the time it returns, so the image may be disposed of at once. */
 export async function encodeImage(image: SkImage, format: Media['format']) {
   const [rgba, width] = [rgbaOf(image), image.width()];
   return inPhotoWorker((worker) =>

@@ -1,53 +1,81 @@
-// On phones, Skia's ordinary surfaces ignore colour profiles, which leaves Display P3 photos dull.
-// Only a P3 surface is colour-managed, so a tagged picture goes there first and on to sRGB by matrix.
-import { AlphaType, ColorType, Skia, type SkImage, type SkPaint } from '@shopify/react-native-skia';
+// On phones, Skia's surfaces in main memory have no colour space, so a profile is ignored and a
+// Display P3 photo comes out dull. But a recording that is used as a shader is first drawn on an
+// sRGB surface of Skia's own, which converts from any profile without the GPU.
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { isEqual, range } from 'es-toolkit';
+
+import type { Size } from '@/lib/canvas/geometry';
+import type { Bytes } from '@/lib/device/fileStore';
+import { BlendMode, FilterMode, Skia, TileMode } from '@/lib/device/skia';
+import { type Keep, withDisposal } from '@/lib/device/skiaObjects';
+import { buildImage } from '@/lib/device/skiaSurface';
+import { drawOn } from '@/lib/device/skiaThread';
 
 import { hasOwnColorSpace } from './colorProfile';
-import type { Bytes } from '@/lib/device/fileStore';
-import { type Keep, present, withDisposal } from '@/lib/device/skiaObjects';
+import { DAMAGED_PHOTO, UNOPENED_PHOTO } from './photoSource';
+import { rgbaLayout } from './rgba';
 
-// prettier-ignore
-const LINEAR_P3_TO_SRGB = [
-  1.2249402, -0.2249402, 0, 0, 0,
-  -0.042057, 1.042057, 0, 0, 0,
-  -0.0196376, -0.078636, 1.0982736, 0, 0,
-  0, 0, 0, 1, 0,
-];
+/** Skia would scale down a recording of more than 2048 × 2048 pixels. */
+const BAND_PIXELS = 4e6;
+/** Skia draws nothing, and says nothing, when decoding fails. This colour is then still there. */
+const UNDRAWN = { color: '#ff00ff33', premultiplied: [0x33, 0, 0x33, 0x33] };
 
-function p3ToSrgbPaint(keep: Keep): SkPaint {
-  const { ColorFilter } = Skia;
-  const toLinear = keep(ColorFilter.MakeSRGBToLinearGamma());
-  const matrix = keep(ColorFilter.MakeMatrix(LINEAR_P3_TO_SRGB));
-  const toGamma = keep(ColorFilter.MakeLinearToSRGBGamma());
+function replacingPaint(keep: Keep) {
   const paint = keep(Skia.Paint());
-  const inLinearSrgb = keep(ColorFilter.MakeCompose(matrix, toLinear));
-  paint.setColorFilter(keep(ColorFilter.MakeCompose(toGamma, inLinearSrgb)));
+  paint.setBlendMode(BlendMode.Src);
   return paint;
 }
 
-function toSrgb(tagged: SkImage, keep: Keep) {
-  const [width, height] = [tagged.width(), tagged.height()];
-  const p3 = keep(Skia.Surface.MakeOffscreen(width, height, { colorSpace: 'display-p3' }));
-  p3.getCanvas().clear(Skia.Color('transparent'));
-  p3.getCanvas().drawImage(tagged, 0, 0);
-  p3.flush();
+function copyBand(canvas: SkCanvas, image: SkImage, top: number, { width, height }: Size) {
+  withDisposal((keep) => {
+    const band = Skia.XYWHRect(0, 0, width, height);
+    const from = Skia.XYWHRect(0, top, width, height);
+    canvas.drawImageRect(image, from, band, replacingPaint(keep));
+  });
+}
 
-  // Reading the pixels back drops the surface's tag and keeps its numbers.
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  const pixels = present(keep(p3.makeImageSnapshot()).readPixels(0, 0, info)) as Uint8Array;
-  const untagged = keep(Skia.Image.MakeImage(info, keep(Skia.Data.fromBytes(pixels)), width * 4));
+function convertBand(canvas: SkCanvas, image: SkImage, top: number, size: Size) {
+  withDisposal((keep) => {
+    const band = Skia.XYWHRect(0, 0, size.width, size.height);
+    const recorder = keep(Skia.PictureRecorder());
+    const inSrgb = recorder.beginRecording(band);
+    inSrgb.clear(Skia.Color(UNDRAWN.color));
+    copyBand(inSrgb, image, top, size);
+    const recording = keep(recorder.finishRecordingAsPicture());
+    const paint = replacingPaint(keep);
+    paint.setShader(keep(recording.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest)));
+    canvas.drawRect(band, paint);
+  });
+}
 
-  const srgb = keep(Skia.Surface.Make(width, height));
-  srgb.getCanvas().drawImage(untagged, 0, 0, p3ToSrgbPaint(keep));
-  return srgb.makeImageSnapshot();
+function isUndrawn(canvas: SkCanvas, y: number) {
+  const pixel = canvas.readPixels(0, y, rgbaLayout({ width: 1, height: 1 }));
+  return !pixel || isEqual([...pixel], UNDRAWN.premultiplied);
 }
 
 /**
- * Decodes a JPEG or PNG of at most 8192 px a side into sRGB numbers. One that is sRGB already keeps
- * its exact pixels. The caller disposes of the image.
+ * Decodes a JPEG or PNG into sRGB numbers, on white. One that is sRGB and opaque already keeps its
+ * exact pixels. The caller disposes of the image.
  */
-export const decodeSrgb = (bytes: Bytes): SkImage =>
-  withDisposal((keep) => {
-    const image = present(Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))));
-    return hasOwnColorSpace(bytes) ? toSrgb(keep(image), keep) : image;
-  });
+export async function decodeSrgb(bytes: Bytes): Promise<SkImage> {
+  const image = withDisposal((keep) =>
+    Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))),
+  );
+  if (!image) throw new Error(DAMAGED_PHOTO);
+  const [width, height] = [image.width(), image.height()];
+  const rows = Math.floor(BAND_PIXELS / width);
+  const drawBand = hasOwnColorSpace(bytes) ? convertBand : copyBand;
+
+  return buildImage({ width, height }, async (canvas) => {
+    const tops = range(0, height, rows);
+    await drawOn(canvas, (on) => {
+      on.clear(Skia.Color(UNDRAWN.color));
+      for (const top of tops) {
+        drawBand(on, image, top, { width, height: Math.min(rows, height - top) });
+        on.translate(0, rows);
+      }
+    });
+    if (tops.some((top) => isUndrawn(canvas, top))) throw new Error(UNOPENED_PHOTO);
+    await drawOn(canvas, (on) => on.drawColor(Skia.Color('white'), BlendMode.DstOver));
+  }).finally(() => image.dispose());
+}

@@ -1,15 +1,24 @@
+import { uniqBy } from 'es-toolkit';
+
 interface Slot<Value> {
   value?: Value;
   state: 'loading' | 'ready' | 'failed';
-  isUsed: boolean;
 }
 
-/** Holds Skia objects that load in the background, for as long as each frame asks for them. */
+export interface Wish<Value> {
+  key: string;
+  load(): Promise<Value>;
+  /** What won't do is still shown, until a better one has loaded. */
+  willDo?(held: Value): boolean;
+}
+
+/** Holds Skia objects that load in the background, from one frame to the next. */
 export function frameCache<Value extends { dispose(): void }>(onLoad: () => void) {
   const slots = new Map<string, Slot<Value>>();
 
-  async function fill(key: string, slot: Slot<Value>, load: () => Promise<Value>) {
-    slot.state = 'loading';
+  async function fill({ key, load }: Wish<Value>) {
+    const slot: Slot<Value> = { value: slots.get(key)?.value, state: 'loading' };
+    slots.set(key, slot);
     try {
       const value = await load();
       if (slots.get(key) !== slot) return value.dispose();
@@ -23,29 +32,31 @@ export function frameCache<Value extends { dispose(): void }>(onLoad: () => void
     onLoad();
   }
 
-  function drop(shouldGo: (slot: Slot<Value>) => boolean) {
+  function drop(shouldGo: (slot: Slot<Value>, key: string) => boolean) {
     for (const [key, slot] of slots) {
-      if (!shouldGo(slot)) continue;
+      if (!shouldGo(slot, key)) continue;
       slot.value?.dispose();
       slots.delete(key);
     }
   }
 
+  function isUnmet({ key, willDo = () => true }: Wish<Value>) {
+    const { state = 'ready', value } = slots.get(key) ?? {};
+    return state === 'ready' && !(value && willDo(value));
+  }
+
+  const isLoading = (key: string) => slots.get(key)?.state === 'loading';
+
   return {
-    /** What is held now. Starts to load it if it is absent, or a better one if it won't do. */
-    get(key: string, load: () => Promise<Value>, willDo: (held: Value) => boolean = () => true) {
-      const slot = slots.get(key) ?? { state: 'ready', isUsed: true };
-      slots.set(key, slot);
-      slot.isUsed = true;
-      if (slot.state === 'ready' && !(slot.value && willDo(slot.value))) void fill(key, slot, load);
-      return slot.value;
+    get: (key: string) => slots.get(key)?.value,
+    /** Starts on what is lacking, `atOnce` at a time. True once each has loaded or failed. */
+    load(wishes: Wish<Value>[], atOnce = Infinity) {
+      const room = Math.max(0, atOnce - [...slots.keys()].filter(isLoading).length);
+      const unmet = uniqBy(wishes.filter(isUnmet), ({ key }) => key);
+      for (const wish of unmet.slice(0, room)) void fill(wish);
+      return unmet.length === 0 && !wishes.some(({ key }) => isLoading(key));
     },
-    isLoading: () => [...slots.values()].some(({ state }) => state === 'loading'),
-    dropUnused() {
-      drop(({ isUsed }) => !isUsed);
-      for (const slot of slots.values()) slot.isUsed = false;
-    },
+    keepOnly: (wishes: Wish<Value>[]) => drop((_, key) => !wishes.some((wish) => wish.key === key)),
     forgetFailures: () => drop(({ state }) => state === 'failed'),
-    dropAll: () => drop(() => true),
   };
 }

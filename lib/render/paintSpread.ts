@@ -1,18 +1,22 @@
 // The export: each window of a spread at full quality, one surface at a time.
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Bytes } from '@/lib/device/fileStore';
-import { encodeImage } from '@/lib/photo/pictureEncoder';
-import { Skia } from '@/lib/device/skia';
-import { undrawableIn } from './typefaces';
 import type { Media } from '@/lib/canvas/composition';
-
-import { overlapOf, type Rect } from '@/lib/canvas/geometry';
-import { paintColor, paintImage, paintPhoto } from './paint';
-import { type Cut, patchQueue } from './patchQueue';
+import type { Rect } from '@/lib/canvas/geometry';
+import type { Scene, Spread, TextMark } from '@/lib/canvas/scene';
+import type { Bytes } from '@/lib/device/fileStore';
+import { Skia } from '@/lib/device/skia';
+import { buildImage } from '@/lib/device/skiaSurface';
+import { drawOn } from '@/lib/device/skiaThread';
+import { encodeImage } from '@/lib/photo/pictureEncoder';
 import { rgbaOf } from '@/lib/photo/rgba';
-import type { Scene, Spread } from '@/lib/canvas/scene';
-import { layOutText, paintText } from './text';
+
+import { inkBoxOf, paintColor, paintPhoto, paintWords } from './paint';
+import { type Cut, patchQueue } from './patchQueue';
+import { type Page, placeMark } from './placeMark';
+import { boxOf, regionShown } from './reach';
+import { layOutText } from './text';
+import { undrawableIn } from './typefaces';
 
 /** Slides that may still be on their way to a file while the next is drawn. */
 const MOST_UNSAVED = 3;
@@ -29,47 +33,68 @@ export interface SpreadListener {
 const cutsIn = ({ marks }: Scene, window: Rect): Cut[] =>
   marks
     .filter((mark) => mark.kind === 'photo')
-    .map((mark) => ({ mark, visible: overlapOf(mark.clip, window) }))
-    .filter(({ visible }) => visible.width > 0 && visible.height > 0);
+    .flatMap((mark) => {
+      const region = regionShown(mark, window);
+      return region ? { mark, region } : [];
+    });
+
+async function placeText(page: Page, mark: TextMark) {
+  const paragraph = await layOutText(mark);
+  try {
+    const [undrawable] = undrawableIn(paragraph);
+    if (undrawable) {
+      throw new Error(
+        `A browser has no font for “${undrawable}”. Take it out, or use the phone app.`,
+      );
+    }
+    const box = inkBoxOf(mark, paragraph);
+    await placeMark(page, mark, box, (canvas) => paintWords(canvas, mark, paragraph));
+  } finally {
+    paragraph.dispose();
+  }
+}
+
+/** Uses up the image. */
+async function bytesFrom(image: SkImage, output: Output) {
+  try {
+    return output === 'rgba' ? rgbaOf(image) : await encodeImage(image, output);
+  } finally {
+    image.dispose();
+  }
+}
 
 export async function paintSpread({ scene, windows }: Spread, output: Output, to: SpreadListener) {
-  const pages = windows.map((window) => ({ window, cuts: cutsIn(scene, window) }));
-  const queue = patchQueue(pages.flatMap(({ cuts }) => cuts));
+  const slides = windows.map((window) => ({ window, cuts: cutsIn(scene, window) }));
+  const queue = patchQueue(slides.flatMap(({ cuts }) => cuts));
   const saves: Promise<void>[] = [];
   let isWanted = true;
 
-  async function paintWindow(canvas: SkCanvas, window: Rect, cuts: Cut[]) {
-    canvas.clear(Skia.Color(scene.background));
-    canvas.translate(-window.x, -window.y);
+  async function report(share: number) {
+    isWanted = await to.carryOn((saves.length + share) / windows.length);
+  }
+
+  async function paintWindow(page: Page, cuts: Cut[]) {
+    await report(0);
+    await drawOn(page.canvas, (canvas) => canvas.clear(Skia.Color(scene.background)));
     for (const mark of scene.marks) {
+      if (!isWanted) return;
       if (mark.kind === 'photo') {
         const cut = cuts.find((each) => each.mark === mark);
-        if (cut) {
-          const patch = await queue.take(cut);
-          paintPhoto(canvas, mark, patch, mark.isBlurred);
-          patch.image.dispose();
-        }
-        const share = cut ? (cuts.indexOf(cut) + 1) / (cuts.length + 1) : 0;
-        isWanted = await to.carryOn((saves.length + share) / windows.length);
-        if (!isWanted) return;
+        if (!cut) continue;
+        const patch = await queue.take(cut);
+        const placing = placeMark(page, mark, boxOf(mark), (on) => paintPhoto(on, mark, patch));
+        await placing.finally(() => patch.image.dispose());
+        await report((cuts.indexOf(cut) + 1) / (cuts.length + 1));
       } else if (mark.kind === 'text') {
-        const paragraph = await layOutText(mark);
-        const [undrawable] = undrawableIn(paragraph);
-        paintText(canvas, mark, paragraph);
-        paragraph.dispose();
-        if (undrawable) {
-          throw new Error(
-            `A browser has no font for “${undrawable}”. Take it out, or use the phone app.`,
-          );
-        }
+        await placeText(page, mark);
       } else {
-        paintColor(canvas, mark);
+        await placeMark(page, mark, boxOf(mark), (on) => paintColor(on, mark));
       }
     }
   }
 
   /** Encoding and storing go on behind the next window. */
-  function save(encoding: Bytes | Promise<Bytes>, window: Rect) {
+  function save(encoding: Promise<Bytes>, window: Rect) {
     const before = saves.at(-1);
     const saving = Promise.allSettled([encoding, before]).then(async () => {
       await before;
@@ -81,15 +106,13 @@ export async function paintSpread({ scene, windows }: Spread, output: Output, to
   }
 
   try {
-    for (const { window, cuts } of pages) {
+    for (const { window, cuts } of slides) {
       await saves.at(-MOST_UNSAVED);
-      const image = await paintImage(window, (canvas) => paintWindow(canvas, window, cuts));
-      try {
-        if (!isWanted) return;
-        save(output === 'rgba' ? rgbaOf(image) : encodeImage(image, output), window);
-      } finally {
-        image.dispose();
-      }
+      const image = await buildImage(window, (canvas) =>
+        paintWindow({ canvas, scene, window }, cuts),
+      );
+      if (!isWanted) return image.dispose();
+      save(bytesFrom(image, output), window);
     }
     await saves.at(-1);
   } finally {

@@ -1,7 +1,7 @@
 import { openPhoto } from '@/lib/photo/photoPixels';
 
 import { rectOf, type Rect } from '@/lib/canvas/geometry';
-import { drawnSize, type PhotoSource, type Patch, regionUnder } from '@/lib/photo/photoSource';
+import { drawnSize, type PhotoSource, type Patch } from '@/lib/photo/photoSource';
 import type { PhotoMark } from '@/lib/canvas/scene';
 import { blurredCopy } from './smallCopy';
 
@@ -11,7 +11,8 @@ const LOOK_AHEAD = 3;
 /** The part of a photo that shows in one window. */
 export interface Cut {
   mark: PhotoMark;
-  visible: Rect;
+  /** Of the unturned photo, at its drawn size. */
+  region: Rect;
 }
 
 async function openMark(mark: PhotoMark): Promise<PhotoSource> {
@@ -31,7 +32,7 @@ export function patchQueue(cuts: Cut[]) {
 
   function start(cut: Cut) {
     const source = sources.get(cut.mark) ?? openMark(cut.mark);
-    const patch = source.then((opened) => opened.patch(regionUnder(cut.visible, cut.mark)));
+    const patch = source.then((opened) => opened.patch(cut.region));
     sources.set(cut.mark, source);
     started.set(cut, patch);
     // A failure is reported when that patch's turn comes.
@@ -47,12 +48,12 @@ export function patchQueue(cuts: Cut[]) {
 
   return {
     /** The caller disposes of the image. */
-    async take(cut: Cut) {
+    async take(cut: Cut): Promise<Patch> {
       waiting.splice(0, LOOK_AHEAD + 1 - started.size).forEach(start);
       const patch = await (started.get(cut) ?? start(cut));
       started.delete(cut);
       if (cuts.findLast(({ mark }) => mark === cut.mark) === cut) await close(cut.mark);
-      return patch;
+      return { ...patch, needed: cut.region };
     },
     async close() {
       const unused = [...started.values()];

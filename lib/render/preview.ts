@@ -1,18 +1,18 @@
 // The preview: the export's scene, drawn small from copies that are kept between frames.
-import type { SkCanvas, SkImage, SkParagraph } from '@shopify/react-native-skia';
-
-import { Skia } from '@/lib/device/skia';
+import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
+import { omit, pick } from 'es-toolkit';
 
 import { rectOf, type Rect, type Size } from '@/lib/canvas/geometry';
-import { paintColor, paintPhoto } from './paint';
+import type { Mark, Scene, TextMark } from '@/lib/canvas/scene';
+import { Skia } from '@/lib/device/skia';
 import { drawnSize } from '@/lib/photo/photoSource';
-import type { PhotoMark, Scene, TextMark } from '@/lib/canvas/scene';
-import { frameCache } from './frameCache';
-import { blurredCopy, smallCopy } from './smallCopy';
-import { layOutText, paintText } from './text';
 
-/** Copies are made larger than needed, so that a pinch seldom asks for a new one. */
-const ROOM_TO_ZOOM = 1.4;
+import { frameCache } from './frameCache';
+import { inkBoxOf, paintColor, paintPhoto, paintWords } from './paint';
+import { previewCopies } from './previewCopies';
+import { boxOf, showsIn } from './reach';
+import { layOutText } from './text';
+
 const ABSENT_PHOTO = 'rgba(128, 128, 128, 0.35)';
 
 export interface Shot {
@@ -29,13 +29,16 @@ export interface Preview {
   close(): void;
 }
 
-/** Shows one frame. `isComplete` is false while a photo or a font is still loading. */
+/** Shows one frame. `isComplete` is false while a font, or a photo in view, is still loading. */
 export type Present = (pixels: Size, draw: (canvas: SkCanvas) => void, isComplete: boolean) => void;
+
+/** Moving, turning and fading a text leave its lines as they are. */
+const layoutKeyOf = (mark: TextMark) => JSON.stringify(omit(mark, ['at', 'turn', 'opacity']));
 
 export function createPreview(present: Present): Preview {
   let shot: Shot | undefined;
   let isScheduled = false;
-  const images = frameCache<SkImage>(schedule);
+  const copies = previewCopies(schedule);
   const paragraphs = frameCache<SkParagraph>(schedule);
 
   function schedule() {
@@ -47,37 +50,33 @@ export function createPreview(present: Present): Preview {
     });
   }
 
-  function photoStep(mark: PhotoMark, zoom: number) {
-    const { file, isBlurred } = mark;
-    const covers = rectOf(drawnSize(mark));
-    const scale = Math.min(1, (covers.width * zoom) / file.width);
-    const image = isBlurred
-      ? images.get(`${file.sha256} blurred`, () => blurredCopy(file))
-      : images.get(
-          file.sha256,
-          () => smallCopy(file, scale * ROOM_TO_ZOOM),
-          (held) => held.width() >= file.width * scale,
-        );
-    return (canvas: SkCanvas) =>
-      image
-        ? paintPhoto(canvas, mark, { image, covers }, true)
-        : paintColor(canvas, { kind: 'fill', rect: mark.clip, color: ABSENT_PHOTO });
-  }
-
-  function textStep(mark: TextMark) {
-    const paragraph = paragraphs.get(JSON.stringify({ ...mark, at: null }), () => layOutText(mark));
-    return (canvas: SkCanvas) => paragraph && paintText(canvas, mark, paragraph);
+  function paintMark(canvas: SkCanvas, mark: Mark, window: Rect, zoom: number) {
+    if (mark.kind === 'text') {
+      const paragraph = paragraphs.get(layoutKeyOf(mark));
+      if (paragraph && showsIn(window, mark, inkBoxOf(mark, paragraph))) {
+        paintWords(canvas, mark, paragraph);
+      }
+      return;
+    }
+    if (!showsIn(window, mark, boxOf(mark))) return;
+    if (mark.kind !== 'photo') return paintColor(canvas, mark);
+    const image = copies.get(mark);
+    if (image) return paintPhoto(canvas, mark, { image, covers: rectOf(drawnSize(mark)) }, zoom);
+    const look = pick(mark, ['turn', 'opacity', 'mask', 'radius']);
+    paintColor(canvas, { ...look, kind: 'fill', rect: mark.clip, color: ABSENT_PHOTO });
   }
 
   function drawFrame({ scene, window, pixels }: Shot) {
     const zoom = pixels.width / window.width;
-    const steps = scene.marks.map((mark) => {
-      if (mark.kind === 'photo') return photoStep(mark, zoom);
-      if (mark.kind === 'text') return textStep(mark);
-      return (canvas: SkCanvas) => paintColor(canvas, mark);
-    });
+    const photos = scene.marks.filter((mark) => mark.kind === 'photo');
+    const inView = photos.filter((mark) => showsIn(window, mark, mark.clip));
+    const isComplete = copies.prepare(photos, inView, zoom);
+    const texts = scene.marks
+      .filter((mark) => mark.kind === 'text')
+      .map((mark) => ({ key: layoutKeyOf(mark), load: () => layOutText(mark) }));
     // Keeping the last frame while text is laid out stops it blinking as it is typed or resized.
-    if (paragraphs.isLoading()) return;
+    if (!paragraphs.load(texts)) return;
+    paragraphs.keepOnly(texts);
     present(
       pixels,
       (canvas) => {
@@ -85,13 +84,11 @@ export function createPreview(present: Present): Preview {
         canvas.save();
         canvas.scale(zoom, pixels.height / window.height);
         canvas.translate(-window.x, -window.y);
-        for (const step of steps) step(canvas);
+        for (const mark of scene.marks) paintMark(canvas, mark, window, zoom);
         canvas.restore();
       },
-      !images.isLoading(),
+      isComplete,
     );
-    images.dropUnused();
-    paragraphs.dropUnused();
   }
 
   return {
@@ -100,14 +97,14 @@ export function createPreview(present: Present): Preview {
       schedule();
     },
     retry() {
-      images.forgetFailures();
+      copies.forgetFailures();
       paragraphs.forgetFailures();
       schedule();
     },
     close() {
       shot = undefined;
-      images.dropAll();
-      paragraphs.dropAll();
+      copies.dropAll();
+      paragraphs.keepOnly([]);
     },
   };
 }

@@ -25,10 +25,8 @@ interface Job {
 /** Throws if the job is cancelled. */
 async function paint(spread: Spread, output: Output, job: Job, take: SpreadListener['take']) {
   await painter.paintSpread(spread, output, {
-    async carryOn(fraction) {
+    carryOn(fraction) {
       job.onProgress?.(fraction);
-      // Lets the screen update and Cancel be heard, where painting shares their thread.
-      await new Promise((resolve) => setTimeout(resolve));
       return !job.signal?.aborted;
     },
     take,

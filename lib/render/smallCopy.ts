@@ -4,7 +4,8 @@ import { openPhoto } from '@/lib/photo/photoPixels';
 import { FilterMode, MipmapMode, Skia, TileMode } from '@/lib/device/skia';
 
 import { rectOf } from '@/lib/canvas/geometry';
-import { paintImage, paintPhoto } from './paint';
+import { paintImage } from '@/lib/device/skiaSurface';
+import { paintPhoto } from './paint';
 import type { PhotoFile } from '@/lib/canvas/scene';
 
 // A blur has no detail to lose, so it is worked out small and enlarged.

@@ -71,7 +71,7 @@ export async function layOutText(mark: TextMark): Promise<SkParagraph> {
   return paragraph;
 }
 
-function blockOf({ at, anchor }: TextMark, paragraph: SkParagraph): Rect {
+export function blockOf({ at, anchor }: TextMark, paragraph: SkParagraph): Rect {
   const width = paragraph.getLongestLine();
   const height = paragraph.getHeight();
   return { x: at.x - width * anchor.x, y: at.y - height * anchor.y, width, height };

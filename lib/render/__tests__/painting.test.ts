@@ -8,7 +8,7 @@ import { cornerError, CORNERS, quarteredPicture } from '@/testing/photoFiles';
 import { flatPicture, patternPicture, pixelsOf } from '@/testing/pictures';
 import { loadStored } from '@/testing/storedPlan';
 
-import { paintImage } from '../paint';
+import { paintImage } from '@/lib/device/skiaSurface';
 import { createPreview } from '../preview';
 import { renderPart, renderScene, slideFile } from '../render';
 import { photoMark, sceneOf } from '@/lib/canvas/sceneOf';
