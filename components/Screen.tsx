@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { PAGE_PADDING, type Palette } from '@/constants/theme';
 
 import { usePalette } from './theme';
+import { ToastRoom, ToastSpacer } from './Toast';
 
 interface Props {
   background?: keyof Palette;
@@ -22,19 +23,23 @@ export function Screen({ background = 'page', isTab, children }: Props) {
     >
       <SafeAreaView edges={isTab ? ['top'] : ['top', 'bottom']} style={styles.fill}>
         {children}
+        <ToastRoom rank="screen" />
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
 }
 
 /** The padded, scrolling part of a page. */
-export function ScreenBody({ contentContainerStyle, ...rest }: ScrollViewProps) {
+export function ScreenBody({ contentContainerStyle, children, ...rest }: ScrollViewProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, contentContainerStyle]}
       {...rest}
-    />
+    >
+      {children}
+      <ToastSpacer />
+    </ScrollView>
   );
 }
 

@@ -1,19 +1,20 @@
 import {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { createContext, type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_PADDING } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { SheetBackdrop } from './SheetBackdrop';
 import { SheetLayer } from './SheetLayer';
 import { themed } from './theme';
+import { useToastRoom } from './Toast';
 import { Typography } from './Typography';
 import { useDismiss } from './useDismiss';
 
@@ -41,6 +42,12 @@ function OpenSheet({ title, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   useDismiss(true, onClose);
+  // Offered from here, because the backdrop lingers after the sheet is closed.
+  const toastRoom = useToastRoom('sheet');
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} toastRoom={toastRoom} />,
+    [toastRoom],
+  );
 
   useLayoutEffect(() => {
     const opened = modal.current;
@@ -70,7 +77,7 @@ function OpenSheet({ title, onClose, children }: Props) {
       // A sheet that its owner closed reports that late, when the next one may be open.
       onDismiss={() => modal.current && onClose()}
       containerComponent={SheetLayer}
-      backdropComponent={Backdrop}
+      backdropComponent={renderBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >
@@ -92,18 +99,6 @@ function OpenSheet({ title, onClose, children }: Props) {
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.4}
-      accessibilityLabel="Dismiss"
-    />
   );
 }
 

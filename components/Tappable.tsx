@@ -1,4 +1,5 @@
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -9,18 +10,20 @@ import {
 import { TOUCH_TARGET } from '@/constants/theme';
 
 import { showError } from './dialogs';
+import { admitPress } from './doubleTaps';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What it throws or rejects with is shown to the person. */
   onPress: () => unknown;
-  /** Quick taps each count, as on Undo or a stepper. Otherwise a double tap counts once. */
+  /** Quick taps each count. Only for a control that stays in place, such as Undo or a stepper. */
   repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: thumb-sized, and dimmed while pressed. */
-export function Tappable({ onPress, style, disabled, ...rest }: TappableProps) {
-  async function press() {
+export function Tappable({ onPress, repeatable, style, disabled, ...rest }: TappableProps) {
+  async function press(event: GestureResponderEvent) {
+    if (!admitPress(event, repeatable)) return;
     try {
       await onPress();
     } catch (error) {
@@ -31,7 +34,7 @@ export function Tappable({ onPress, style, disabled, ...rest }: TappableProps) {
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => void press()}
+      onPress={(event) => void press(event)}
       style={({ pressed }) => [
         styles.target,
         style,

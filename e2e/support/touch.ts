@@ -47,3 +47,34 @@ export async function pinch(page, { x, y }, fromGap, toGap) {
   await touch.moveTo(pair(toGap));
   await touch.up();
 }
+
+/**
+ * Two taps or clicks on a control's spot, whatever is there by the second. They carry their own
+ * times, 150 ms apart, so a slow machine can't pull them apart.
+ */
+export async function doubleTap(control, pointer = 'touch') {
+  await control.click({ trial: true });
+  const { x, y } = await centreOf(control);
+  const page = control.page();
+  const session = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000 - 0.15;
+  const send = (isDown, point, timestamp) =>
+    pointer === 'touch'
+      ? session.send('Input.dispatchTouchEvent', {
+          type: isDown ? 'touchStart' : 'touchEnd',
+          touchPoints: isDown ? [point] : [],
+          timestamp,
+        })
+      : session.send('Input.dispatchMouseEvent', {
+          type: isDown ? 'mousePressed' : 'mouseReleased',
+          button: 'left',
+          clickCount: 1,
+          ...point,
+          timestamp,
+        });
+  for (const turn of [0, 1]) {
+    const point = { x: x + 3 * turn, y: y + 2 * turn };
+    for (const isDown of [true, false]) await send(isDown, point, start + 0.15 * turn);
+  }
+  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
+}

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { Screen } from '@/components/Screen';
+import { ToastRoom } from '@/components/Toast';
 import { useDismiss } from '@/components/useDismiss';
 import { profileColors } from '@/constants/profileColors';
 import { ImportProgress } from '@/features/import/ImportProgress';
@@ -125,6 +126,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
         />
       )}
 
+      <ToastRoom />
       <DragHint postCount={grid.length} isHidden={name !== 'plan'} />
       <ImportProgress />
       {name === 'plan' && next && <NextUp post={next} />}

@@ -16,7 +16,7 @@ import { iconFont } from '@/components/Icon';
 import { JobDialog } from '@/components/JobDialog';
 import { OverlayHost } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
-import { Toast } from '@/components/Toast';
+import { TapShield } from '@/components/TapShield';
 import { RootStack } from '@/features/navigation/RootStack';
 
 import { StorageNotices } from './StorageNotices';
@@ -70,10 +70,10 @@ export function AppRoot() {
             <RootStack />
           </View>
         </BottomSheetModalProvider>
-        <Toast />
       </OverlayHost>
       <JobDialog />
       <Dialog />
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -12,6 +12,7 @@ import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-reanimated';
 
+import { ToastSpacer } from '@/components/Toast';
 import { useHoldStill } from '@/components/useHoldStill';
 import { GRID_COLUMNS } from '@/constants/instagram';
 import type { Post } from '@/lib/plan/records';
@@ -91,6 +92,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const data = useListData(shown);
   const total = held ? held.posts.length + held.ids.length - 1 : posts.length;
   const cells = useMemo(() => ({ posts: shown, total, size }), [shown, total, size]);
+  const end = useMemo(() => <>{footer}<ToastSpacer /></>, [footer]);
 
   const renderItem = useCallback<NonNullable<FlashListProps<Post>['renderItem']>>(
     ({ item, index }) => (
@@ -127,7 +129,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
             // A browser's scroll bar would take width from the tiles.
             showsVerticalScrollIndicator={Platform.OS !== 'web'}
             ListHeaderComponent={header}
-            ListFooterComponent={footer}
+            ListFooterComponent={end}
           />
         </CellContext>
         {lift && (

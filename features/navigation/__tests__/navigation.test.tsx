@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
-import { askToConfirm } from '@/components/dialogs';
+import { askToConfirm, tell, useDialogs } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
-import { notify, hideToast } from '@/components/Toast';
+import { notify } from '@/components/Toast';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
@@ -50,10 +50,10 @@ test('a crash in one screen names its cause and leads back', async () => {
 test('a crash above the screens leads back to the plan', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   await launchApp(plan);
-  act(() => notify({ cannot: 'be drawn' }));
+  act(() => void tell('Broken', { cannot: 'be drawn' }));
   expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
 
-  hideToast();
+  useDialogs.setState({ waiting: [] });
   fireEvent.press(screen.getByText('Go back'));
   expect(await screen.findByTestId('tile-a')).toBeOnTheScreen();
 });
@@ -97,4 +97,23 @@ test('a toast follows the action that changes the screen, and no later change', 
   clock.mockReturnValue(Date.now() + 1500);
   fireEvent.press(screen.getByTestId('tab-grid'));
   expect(screen.queryByText('Post deleted')).toBeNull();
+});
+
+test('a second tap that beats the shield is dropped, unlike a later one or a screen reader’s', async () => {
+  await launchApp(plan, '/post?id=a');
+  const toggle = screen.getByTestId('toggle-posted');
+  const press = (nativeEvent) => act(async () => fireEvent.press(toggle, { nativeEvent }));
+
+  await press({ pageX: 100, pageY: 700, timestamp: 1000 });
+  expect(screen.getByTestId('tap-shield')).toHaveStyle({ left: 76, top: 676, width: 48 });
+  for (const [nativeEvent, offered] of [
+    [{ pageX: 110, pageY: 690, timestamp: 1399 }, /Mark planned/],
+    [{}, /Mark posted/],
+    [{ pageX: 100, pageY: 700, timestamp: 1400 }, /Mark planned/],
+    [{ pageX: 144, pageY: 700, timestamp: 1410 }, /Mark posted/],
+  ]) {
+    await press(nativeEvent);
+    expect(toggle).toHaveTextContent(offered);
+  }
+  await waitForElementToBeRemoved(() => screen.getByTestId('tap-shield'), { timeout: 20_000 });
 });

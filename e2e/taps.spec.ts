@@ -1,0 +1,121 @@
+import { asFile, flatPicture } from '../testing/pictures';
+import { tiles } from './support/actions';
+import { button } from './support/editors';
+import { expectOrder, tile } from './support/grid';
+import { openWithPosts } from './support/storage';
+import { expect, test } from './support/test';
+import { doubleTap } from './support/touch';
+
+for (const pointer of ['touch', 'mouse']) {
+  test(`a double tap counts once, by ${pointer}`, async ({ page }) => {
+    const byId = (id) => page.getByTestId(id);
+    const twice = (control) => doubleTap(control, pointer);
+    const [choosers, downloads] = [[], []];
+    page.on('filechooser', (chooser) => choosers.push(chooser));
+    page.on('download', (download) => downloads.push(download));
+    await openWithPosts(page, { planned: 9 });
+
+    await test.step('"+" opens one picker', async () => {
+      await twice(byId('add-photos'));
+      await expect.poll(() => choosers.length).toBe(1);
+      await choosers[0].setFiles(await asFile('new.jpg', flatPicture('teal')));
+      await expect(tiles(page)).toHaveCount(10);
+    });
+
+    await test.step('Layout’s Cancel doesn’t reach Undo', async () => {
+      await byId('try-layout').tap();
+      await twice(button(page, 'Cancel'));
+      await expect(byId('grid-redo')).toBeDisabled();
+      await expect(tiles(page)).toHaveCount(10);
+    });
+
+    await test.step('a tab stays chosen', async () => {
+      await twice(byId('preview-toggle'));
+      await expect(byId('preview-header')).toBeVisible();
+      await byId('plan-toggle').tap();
+    });
+
+    await test.step('a sheet stays open, and its backdrop lets nothing through', async () => {
+      await twice(byId('profile-switcher'));
+      await expect(byId('profile-add')).toBeInViewport();
+      await twice(button(page, 'Dismiss'));
+      await expect(byId('profile-add')).toBeHidden();
+      await expect(byId('add-photos')).toBeVisible();
+    });
+
+    await test.step('Get ready saves once, and its dialog lets nothing through', async () => {
+      await twice(byId('publish-next'));
+      await twice(button(page, 'Not yet'));
+      expect(downloads).toHaveLength(1);
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await expect(byId('add-photos')).toBeVisible();
+    });
+
+    await test.step('a tile opens once, and Mark posted stays marked', async () => {
+      await twice(tile(page, 'p8'));
+      await expect(byId('caption-input')).not.toBeFocused();
+      await twice(byId('toggle-posted'));
+      await expect(byId('toggle-posted')).toHaveText(/Mark planned/);
+    });
+
+    await test.step('a caption idea doesn’t reach what is under its sheet', async () => {
+      await byId('caption-ideas').tap();
+      await byId('generate-ideas').tap();
+      const idea = await byId('idea-3').textContent();
+      await twice(byId('idea-3'));
+      await expect(byId('caption-input')).toHaveValue(idea);
+      await twice(button(page, 'Back'));
+      await expect(tiles(page)).toHaveCount(10);
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    });
+  });
+}
+
+test('quick taps each count on a stepper, on Undo, elsewhere and by key', async ({ page }) => {
+  await openWithPosts(page, { planned: 4 });
+  await page.getByTestId('select-posts').tap();
+  for (const id of ['p0', 'p1']) {
+    const { x, y } = await tile(page, id).boundingBox();
+    await page.touchscreen.tap(x + 60, y + 60);
+  }
+  await expect(tile(page, 'p1')).toBeChecked();
+  for (let presses = 0; presses < 3; presses++) await tile(page, 'p1').press('Enter');
+  await expect(tile(page, 'p1')).not.toBeChecked();
+
+  await doubleTap(button(page, 'Move later'));
+  await expectOrder(page, ['p1', 'p2', 'p0', 'p3']);
+  await button(page, 'Done').tap();
+  await doubleTap(page.getByTestId('grid-undo'));
+  await expectOrder(page, ['p0', 'p1', 'p2', 'p3']);
+  await doubleTap(page.getByTestId('grid-redo'), 'mouse');
+  await expectOrder(page, ['p1', 'p2', 'p0', 'p3']);
+
+  await tile(page, 'p0').tap();
+  const toggle = page.getByTestId('toggle-posted');
+  for (const act of [() => toggle.press('Enter'), () => toggle.tap()]) {
+    // Playwright's own tap waits for the shield, so it is never lost.
+    await act();
+    await act();
+    await expect(page.getByTestId('toast')).toContainText('Marked planned');
+  }
+});
+
+test('a toast takes room from the scrolling part, and moves no control', async ({ page }) => {
+  const boxOf = (id) => page.getByTestId(id).boundingBox();
+  async function expectRoomFor(act, scroller, controls) {
+    const before = await Promise.all(controls.map(boxOf));
+    await act();
+    const toast = await boxOf('toast');
+    expect(await Promise.all(controls.map(boxOf))).toEqual(before);
+    for (const { y, height } of [...before, await boxOf(scroller)]) {
+      expect(y + height <= toast.y || y >= toast.y + toast.height).toBe(true);
+    }
+  }
+  const tap = (id) => () => page.getByTestId(id).tap();
+
+  await openWithPosts(page, { planned: 30 });
+  await tile(page, 'p4').tap();
+  await expectRoomFor(tap('toggle-posted'), 'post-page', ['toggle-posted', 'slide-pager']);
+  await button(page, 'Back').tap();
+  await expectRoomFor(tap('grid-undo'), 'grid', ['tile-p0', 'publish-next', 'tab-grid']);
+});
