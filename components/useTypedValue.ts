@@ -1,5 +1,7 @@
 import { createContext, useContext, useEffect, useId, useState } from 'react';
 
+import { useVisit } from './useVisit';
+
 /** What typed text means. An unfinished one may still become right, so it isn't pointed out yet. */
 export type Reading<Value> = { value: Value } | { problem: string; isUnfinished?: boolean };
 
@@ -21,12 +23,12 @@ interface Options<Value> {
 export function useTypedValue<Value>({ label, value, read, onChange }: Options<Value>) {
   const id = useId();
   const problems = useContext(FieldProblems);
-  const [visits, setVisits] = useState(0);
+  const { run, leave } = useVisit();
   const [typed, setTyped] = useState<{
     text: string;
     value: Value;
     before: Value;
-    visit: number;
+    run: string;
   }>();
   // A slider, a swatch or undo has changed the value since.
   if (typed && typed.value !== value) setTyped(undefined);
@@ -42,21 +44,21 @@ export function useTypedValue<Value>({ label, value, read, onChange }: Options<V
   }, [id, label, problem, problems]);
 
   return {
-    error: fault?.isUnfinished && typed?.visit === visits ? undefined : problem,
+    error: fault?.isUnfinished && typed?.run === run ? undefined : problem,
     forget: () => setTyped(undefined),
     input: {
       'aria-label': label,
       value: typed?.text ?? String(value),
       onChangeText(text: string) {
-        const before = typed?.visit === visits ? typed.before : value;
+        const before = typed?.run === run ? typed.before : value;
         const outcome = read(text);
         // A refused "41" must not leave the 4 that counted on the way.
         const next = 'value' in outcome ? outcome.value : before;
-        setTyped({ text, value: next, before, visit: visits });
-        if ('value' in outcome || next !== value) onChange(next, `${id}${visits}`);
+        setTyped({ text, value: next, before, run });
+        if ('value' in outcome || next !== value) onChange(next, run);
       },
       onBlur() {
-        setVisits(visits + 1);
+        leave();
         if (!fault) setTyped(undefined);
       },
     },

@@ -6,6 +6,7 @@ import { FieldError, InputBox } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
+import { useVisit } from '@/components/useVisit';
 import { copyText } from '@/lib/device/clipboard';
 import { updatePost } from '@/lib/plan/postEdits';
 import type { Post } from '@/lib/plan/records';
@@ -17,10 +18,11 @@ import { reviewCaption, withIdea } from './captionText';
 /** A post's caption, saved as it is typed. */
 export function CaptionEditor({ post: { id, caption } }: { post: Post }) {
   const [areIdeasOpen, setAreIdeasOpen] = useState(false);
+  const { run, leave } = useVisit();
   const { count, problem, hint } = reviewCaption(caption);
 
   const type = (text: string) =>
-    void commit('edit caption', (plan) => updatePost(plan, id, { caption: text }), `caption ${id}`);
+    void commit('edit caption', (plan) => updatePost(plan, id, { caption: text }), run);
 
   function insert(idea: string) {
     setAreIdeasOpen(false);
@@ -51,6 +53,7 @@ export function CaptionEditor({ post: { id, caption } }: { post: Post }) {
         placeholder="Write a caption"
         value={caption}
         onChangeText={type}
+        onBlur={leave}
         style={styles.input}
       />
       <FieldError message={problem} />

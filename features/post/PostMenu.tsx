@@ -9,7 +9,7 @@ import type { Post } from '@/lib/plan/records';
 import { ChangeType } from './ChangeType';
 import { deleteWithUndo, duplicatePost, splitWithUndo } from './postActions';
 
-/** The actions that are used now and then. Each shows its result on the Grid. */
+/** The actions that are used now and then, a row each. `thenLeave` shows the result on the Grid. */
 export function PostMenu({ post, onDelete }: { post: Post; onDelete: () => void }) {
   const pieceCount = piecesOf(post).length;
 

@@ -1,27 +1,33 @@
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { PAGE_PADDING } from '@/constants/theme';
 import { MediaImage } from '@/features/media/MediaImage';
-import { relinkPhoto } from './relink';
 import { sizeOf } from '@/lib/canvas/geometry';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
+import { relinkPhoto } from './relink';
 import { SlidePager } from './SlidePager';
 
-/** Leaves the start of the caption in view. */
-const SHARE_OF_WINDOW = 0.52;
+/** What stays in view with the picture: the header, the handle, the dots, the actions and a toast. */
+const AROUND = 236;
 
 /** A post's slides in the shape that they are saved in. Typing a caption leaves them be. */
 export const PostSlides = memo(function PostSlides({ id, parts }: Pick<Post, 'id' | 'parts'>) {
   const window = useWindowDimensions();
-  const [room, setRoom] = useState(window.width - 2 * PAGE_PADDING);
+  const [room, setRoom] = useState(window.width);
+  const { top, bottom } = useSafeAreaInsets();
+  const tallest = Math.max(window.height / 2, window.height - top - bottom - AROUND);
   const aspect = SLIDE_WIDTH / sizeOf(parts[0].composition).height;
-  const width = Math.floor(Math.min(room, window.height * SHARE_OF_WINDOW * aspect));
+  const width = Math.floor(Math.min(room, tallest * aspect));
   return (
-    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}>
+    <View
+      style={styles.edgeToEdge}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}
+    >
       <SlidePager
         pages={slidesOf({ parts })}
         width={width}
@@ -40,4 +46,7 @@ export const PostSlides = memo(function PostSlides({ id, parts }: Pick<Post, 'id
   );
 });
 
-const styles = StyleSheet.create({ slide: { flex: 1 } });
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -PAGE_PADDING },
+  slide: { flex: 1 },
+});

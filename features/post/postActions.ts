@@ -83,12 +83,8 @@ export const changeStatus = ({ id, profileId }: Post, status: PostStatus) =>
     setStatus(plan, profileId, [id], status),
   );
 
-export const writeNote = (id: string, note: string) =>
-  commit(
-    'edit note',
-    (plan) => updatePost(plan, id, { scheduledNote: note || undefined }),
-    `note ${id}`,
-  );
+export const writeNote = (id: string, note: string, run?: string) =>
+  commit('edit note', (plan) => updatePost(plan, id, { scheduledNote: note || undefined }), run);
 
 export const duplicatePost = ({ profileId, parts, caption, scheduledNote }: Post) =>
   commitWithUndo('duplicate', 'Copy added at the top', (plan) =>

@@ -46,7 +46,7 @@ beforeEach(() => {
   setStringAsync.mockClear();
 });
 
-test('a caption is saved as typed, never cut, and undone as one step', async () => {
+test('a caption is saved as typed, never cut, and undone a visit at a time', async () => {
   await openPost();
   const long = `  Hello\n\n${'🌊'.repeat(2200)} `;
   for (const text of ['  H', long]) fireEvent.changeText(screen.getByTestId('caption-input'), text);
@@ -55,11 +55,30 @@ test('a caption is saved as typed, never cut, and undone as one step', async () 
   press('Copy caption');
   await screen.findByText('Caption copied');
   expect(setStringAsync).toHaveBeenCalledWith(long);
+  fireEvent(screen.getByTestId('caption-input'), 'blur');
+  fireEvent.changeText(screen.getByTestId('caption-input'), 'A typo');
+  act(() => void undo());
+  expect(post('a').caption).toBe(long);
   act(() => void undo());
   expect(post('a').caption).toBe('');
 });
 
-test('the keyboard takes the footer’s place', async () => {
+test('next and previous follow the grid, and a return to a post is a new undo step', async () => {
+  await openPost();
+  const note = (text) => fireEvent.changeText(screen.getByTestId('note-input'), text);
+  note('Friday');
+  press('Next post');
+  expect(screen.getByRole('heading', { name: 'Posted' })).toBeOnTheScreen();
+  expect(screen.getByTestId('next-post')).toBeDisabled();
+  press('Previous post');
+  note('Fridayy');
+  await act(async () => void undo());
+  expect(post('a').scheduledNote).toBe('Friday');
+  await act(async () => press('Previous post'));
+  expect(screen.getByTestId('previous-post')).toBeDisabled();
+});
+
+test('while the keyboard is up, Done takes the place of next and previous', async () => {
   await openPost();
   const keyboard = (change) =>
     act(() =>
@@ -68,10 +87,10 @@ test('the keyboard takes the footer’s place', async () => {
       }),
     );
   keyboard('Show');
-  expect(screen.queryByTestId('save-slides')).toBeNull();
+  expect(screen.queryByTestId('next-post')).toBeNull();
   expect(screen.getByText('Done')).toBeOnTheScreen();
   keyboard('Hide');
-  expect(screen.getByTestId('save-slides')).toBeOnTheScreen();
+  expect(screen.getByTestId('next-post')).toBeOnTheScreen();
 });
 
 test('slides swipe, and are saved last first, 1080 px wide within Instagram’s range', async () => {
