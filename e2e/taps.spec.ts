@@ -116,6 +116,12 @@ test('a toast takes room from the scrolling part, and moves no control', async (
   await openWithPosts(page, { planned: 30 });
   await tile(page, 'p4').tap();
   await expectRoomFor(tap('toggle-posted'), 'post-page', ['toggle-posted', 'slide-pager']);
+  await page.getByTestId('post-page').evaluate(({ firstChild }) => (firstChild.scrollTop = 9999));
+  const atTheEnd = await boxOf('delete-post');
+  await button(page, 'Undo').tap();
+  await expect(page.getByTestId('toast')).toBeHidden();
+  expect(await boxOf('delete-post')).toEqual(atTheEnd);
+
   await button(page, 'Back').tap();
-  await expectRoomFor(tap('grid-undo'), 'grid', ['tile-p0', 'publish-next', 'tab-grid']);
+  await expectRoomFor(tap('grid-redo'), 'grid', ['tile-p0', 'publish-next', 'tab-grid']);
 });

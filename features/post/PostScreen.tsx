@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { ToastSpacer } from '@/components/Toast';
 import { CaptionEditor } from '@/features/captions/CaptionEditor';
 import { Controls } from '@/features/editor/Controls';
 import { useIsKeyboardUp } from '@/features/editor/useIsKeyboardUp';
@@ -61,6 +62,7 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
           <CaptionEditor post={post} />
           <NoteField post={post} />
           <PostMenu post={post} onDelete={onDelete} />
+          <ToastSpacer />
         </Controls>
       </View>
     </Screen>

@@ -92,7 +92,15 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const data = useListData(shown);
   const total = held ? held.posts.length + held.ids.length - 1 : posts.length;
   const cells = useMemo(() => ({ posts: shown, total, size }), [shown, total, size]);
-  const end = useMemo(() => <>{footer}<ToastSpacer /></>, [footer]);
+  const end = useMemo(
+    () => (
+      <>
+        {footer}
+        <ToastSpacer />
+      </>
+    ),
+    [footer],
+  );
 
   const renderItem = useCallback<NonNullable<FlashListProps<Post>['renderItem']>>(
     ({ item, index }) => (
