@@ -115,7 +115,7 @@ test('a toast takes room from the scrolling part, and moves no control', async (
 
   await openWithPosts(page, { planned: 30 });
   await tile(page, 'p4').tap();
-  await expectRoomFor(tap('toggle-posted'), 'post-page', ['toggle-posted', 'slide-pager']);
+  await expectRoomFor(tap('toggle-posted'), 'post-page', ['save-slides', 'slide-pager']);
   await page.getByTestId('post-page').evaluate(({ firstChild }) => (firstChild.scrollTop = 9999));
   const atTheEnd = await boxOf('delete-post');
   await button(page, 'Undo').tap();

@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { askToConfirm, tell, useDialogs } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
-import { notify } from '@/components/Toast';
+import { hideToast, notify } from '@/components/Toast';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
@@ -15,19 +15,20 @@ jest.mock('@/features/privacy/AboutScreen', () => ({
 
 jest.mock('@/features/privacy/LicencesScreen', () => {
   const { Button } = require('@/components/Button');
+  const { Screen } = require('@/components/Screen');
   const { Overlay } = require('@/components/Overlay');
   return {
     LicencesScreen() {
       const [isOpen, setOpen] = require('react').useState(false);
       return (
-        <>
+        <Screen>
           <Button label="Open" onPress={() => setOpen(true)} />
           {isOpen && (
             <Overlay label="Preview">
               <Button label="Close" onPress={() => setOpen(false)} />
             </Overlay>
           )}
-        </>
+        </Screen>
       );
     },
   };
