@@ -20,6 +20,8 @@ export const ImageManipulator = {
         }),
       crop: ({ originX: left, originY: top, width, height }) =>
         then((picture) => picture.extract({ left, top, width, height })),
+      rotate: (degrees) => then((picture) => picture.rotate(degrees)),
+      flip: (way) => then((picture) => (way === 'horizontal' ? picture.flop() : picture.flip())),
       renderAsync: () => nativeImage().from(source, steps),
       release() {},
     };

@@ -5,7 +5,9 @@ import {
   cameraJpeg,
   cornerError,
   goodFiles,
+  HDR_CORNERS,
   P3_HEIC,
+  PQ_HEIC,
   transparentPng,
 } from '../testing/photoFiles';
 import { asFile, flatPicture, pixelsOf } from '../testing/pictures';
@@ -47,16 +49,20 @@ test('real files arrive upright, in sRGB and bare, and bad ones are named', asyn
     file('clear.png', await transparentPng()),
     await asFile('sweep.png', sweep(4032, 16)),
     file('IMG_1.HEIC', P3_HEIC),
+    file('IMG_2.HIF', PQ_HEIC),
+    file('scan.tif', await flatPicture('teal', 9, 9).tiff().toBuffer()),
     file('long.jpg', await cameraJpeg(7, 9000, 400)),
     scrambled,
   ]);
   await expect(page.getByText('“scrambled.heic” is damaged')).toBeVisible();
+  await expect(page.getByText(/“scan.tif” is a TIFF.*Export it as a JPEG/)).toBeVisible();
   expect(hasLoaded('/heic')).toBe(true);
 
-  await expect.poll(async () => (await storedCovers(page)).length).toBe(good.length + 4);
-  const [clear, swept, heic, long, ...rest] = await storedCovers(page);
+  await expect.poll(async () => (await storedCovers(page)).length).toBe(good.length + 5);
+  const [clear, swept, heic, hdr, long, ...rest] = await storedCovers(page);
   expect((await pixelsOf(clear)).at(30, 40)).toEqual([255, 255, 255]);
   expect(await cornerError(heic)).toBeLessThan(6);
+  expect(await cornerError(hdr, HDR_CORNERS)).toBeLessThan(6);
   expect(await cornerError(long)).toBeLessThan(6);
   for (const [index, stored] of rest.entries()) {
     const { width, height, exif } = await sharp(stored).metadata();

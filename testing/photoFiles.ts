@@ -37,8 +37,8 @@ const GPS = {
   IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
 };
 
-/** A JPEG with a location, stored on its side or mirrored, that shows as the quartered picture. */
-export async function cameraJpeg(orientation, width, height) {
+/** A photo with a location, stored on its side or mirrored, that shows as the quartered picture. */
+async function cameraPhoto(format, orientation, width, height) {
   const tagged = await quarteredPicture(width, height)
     .withMetadata({ orientation: UNDONE_BY[orientation] ?? orientation })
     .png()
@@ -47,9 +47,12 @@ export async function cameraJpeg(orientation, width, height) {
   return sharp(stored)
     .withMetadata({ orientation })
     .withExifMerge(GPS)
-    .jpeg({ quality: 98 })
+    .toFormat(format, { quality: 98 })
     .toBuffer();
 }
+
+export const cameraJpeg = (orientation, width, height) =>
+  cameraPhoto('jpeg', orientation, width, height);
 
 const jpeg = (picture, options = {}) => picture.jpeg({ quality: 98, ...options }).toBuffer();
 const named = (files) =>
@@ -65,7 +68,13 @@ const named = (files) =>
 export const goodFiles = () =>
   named({
     ...Object.fromEntries(
-      [1, 2, 3, 4, 5, 6, 7, 8].map((turn) => [`${turn}.jpg`, cameraJpeg(turn)]),
+      ['jpeg', 'png', 'webp'].flatMap((format) =>
+        [1, 2, 3, 4, 5, 6, 7, 8].map((turn) => [`${turn}.${format}`, cameraPhoto(format, turn)]),
+      ),
+    ),
+    '7.avif': cameraPhoto('avif', 7),
+    'no end marker.jpg': cameraJpeg(6).then((photo) =>
+      withSamsungTrailer(photo.subarray(0, -2), photo),
     ),
     'p3.jpg': jpeg(quarteredPicture().withIccProfile('p3')),
     'p3.png': quarteredPicture().withIccProfile('p3').png().toBuffer(),

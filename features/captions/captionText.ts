@@ -1,9 +1,10 @@
 import { countOf } from '@/components/wording';
 import { MAX_CAPTION_LENGTH, MAX_HASHTAGS } from '@/constants/instagram';
 
-/** Not the "#" of a link's fragment, nor of "#1": a hashtag needs a letter. */
-const LINK = /https?:\/\/\S+/g;
-const HASHTAG = /[#＃][\p{N}_]*\p{L}/gu;
+/** Not the "#" of a link's fragment, nor of "#1": a hashtag needs a letter or an emoji. */
+const LINK = /(?:https?:\/\/|\bwww\.|\.[a-z]{2,}\/)\S+/gi;
+const HASHTAG =
+  /[#＃][\p{N}\p{Cf}_]*(?:[\p{L}\p{Extended_Pictographic}\p{Regional_Indicator}]|\d\uFE0F?\u20E3)/gu;
 
 /** What to tell the writer about a caption. It is never cut, whatever its length. */
 export function reviewCaption(caption: string) {

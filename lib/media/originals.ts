@@ -8,8 +8,8 @@ import { withoutPrivateData } from '@/protocol/photoFile';
  * Keeps a picked file without its location or camera data. It is named by the hash of the file as
  * picked, so that picking it again is recognised: the stored bytes don't hash to their name.
  */
-export async function saveOriginal(bytes: Bytes, size: Omit<Original, 'sha256'>) {
-  const original: Original = { sha256: await sha256Of(bytes), ...size };
+export async function saveOriginal(bytes: Bytes, size: Omit<Original, 'sha256'>, asPicked = bytes) {
+  const original: Original = { sha256: await sha256Of(asPicked), ...size };
   if (!(await originalUri(original))) {
     await files.write('originals', original.sha256, withoutPrivateData(bytes));
   }

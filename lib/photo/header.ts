@@ -1,14 +1,26 @@
 // What can be known of a file without decoding it. Its name and extension are never trusted.
+import { attempt } from 'es-toolkit';
 import { imageMeta } from 'image-meta';
 
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@/constants/limits';
-import type { EncodedPhoto } from './codec';
-import type { Bytes } from '@/lib/device/fileStore';
+import { dissect } from '@/protocol/photoFile';
+import { CutOffError, textAt } from '@/protocol/photoFile/anatomy';
 
-import { isCutOff } from './cutOff';
+import type { EncodedPhoto } from './codec';
 import type { PickedPhoto } from './picked';
 
 const FORMATS = ['jpg', 'heic', 'png', 'webp', 'avif', 'gif', 'bmp', 'tiff'];
+/** How the raw files of Canon, Fujifilm, Olympus, Panasonic and Sigma begin. The rest are TIFFs. */
+const RAW = /^([^]{4}ftypcrx|II[^]{4}HEAPCCDR|FUJIFILMCCD-RAW|IIR[OS]|MMOR|IIU\0|FOVb)/;
+/** A device may have no decoder for these, so a failure says nothing about the file. */
+const OFTEN_UNREAD: Record<string, string> = {
+  raw: 'a camera’s raw file',
+  tiff: 'a TIFF file',
+  avif: 'an AVIF file',
+  jxl: 'a JPEG XL file',
+  jp2: 'a JPEG 2000 file',
+  psd: 'a Photoshop file',
+};
 const NOT_A_PHOTO = 'isn’t a photo that can be opened. JPEG, HEIC, PNG and WebP all work.';
 
 /** The fault is the file's, so trying again won't help. The message names the file. */
@@ -18,16 +30,16 @@ export class UnreadablePhotoError extends Error {
   }
 }
 
-function headerOf(name: string, bytes: Bytes) {
-  try {
-    return imageMeta(bytes);
-  } catch (error) {
-    throw new UnreadablePhotoError(name, isCutOff(bytes) ? 'is cut off.' : NOT_A_PHOTO, error);
-  }
+function whyUndecodable(kind: string) {
+  const what = OFTEN_UNREAD[kind];
+  if (what) return `is ${what} that can’t be opened here. Export it as a JPEG, and add that.`;
+  return FORMATS.includes(kind)
+    ? `is damaged, or a kind of ${kind.toUpperCase()} file that can’t be opened here.`
+    : NOT_A_PHOTO;
 }
 
 /** Reads a picked file, refusing what is empty, too large, incomplete or not a photo. */
-export async function readPhotoFile({ name, open }: PickedPhoto): Promise<EncodedPhoto> {
+export async function readPhotoFile({ name, open }: PickedPhoto) {
   const refusal = (reason: string) => new UnreadablePhotoError(name, reason);
   const unreachable = (cause: unknown): never => {
     throw new UnreadablePhotoError(name, 'couldn’t be read. It may have moved.', cause);
@@ -40,12 +52,19 @@ export async function readPhotoFile({ name, open }: PickedPhoto): Promise<Encode
   const bytes = await file.bytes().catch(unreachable);
   if (bytes.length === 0) throw refusal('is empty.');
 
-  const { type = '', width, height, animated } = headerOf(name, bytes);
-  if (!FORMATS.includes(type)) throw refusal(NOT_A_PHOTO);
+  const [, header] = attempt(() => imageMeta(bytes));
+  const [fault, anatomy] = attempt(() => dissect(bytes));
+  const isRaw = anatomy?.isRaw ?? RAW.test(textAt(bytes, 0, 16));
+  const undecodable = refusal(whyUndecodable(isRaw ? 'raw' : (header?.type ?? '')));
+  if (fault instanceof CutOffError && !isRaw) throw refusal('is cut off.');
+  if (!header || !anatomy) throw undecodable;
+
+  const { type = '', width, height, animated } = header;
   const megapixels = Math.ceil((width * height) / 1e6);
   if (megapixels > MAX_PHOTO_MEGAPIXELS) {
     throw refusal(`has ${megapixels} megapixels. The limit is ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
   }
-  if (isCutOff(bytes)) throw refusal('is cut off.');
-  return { bytes, type, width, height, animated };
+  const readable = anatomy.needsMending ? anatomy.bare() : bytes;
+  const photo: EncodedPhoto = { bytes: readable, type, width, height, animated };
+  return { photo, asPicked: bytes, undecodable };
 }

@@ -5,7 +5,7 @@ import type { Media, Original } from '@/lib/canvas/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 import { saveMedia } from '@/lib/media/mediaFiles';
 
-import { readPhotoFile, UnreadablePhotoError } from './header';
+import { readPhotoFile } from './header';
 import { saveOriginal } from '@/lib/media/originals';
 import type { PickedPhoto } from './picked';
 import { savePreviews } from './thumbnails';
@@ -23,16 +23,13 @@ async function convert(picked: PickedPhoto, signal?: AbortSignal) {
   try {
     stopIfCancelled(signal);
     const file = await readPhotoFile(picked);
-    const photo = await photoCodec.convert(file);
-    if (!photo) {
-      const reason = `is damaged, or a kind of ${file.type.toUpperCase()} file that can’t be opened here.`;
-      throw new UnreadablePhotoError(picked.name, reason);
-    }
+    const photo = await photoCodec.convert(file.photo);
+    if (!photo) throw file.undecodable;
     stopIfCancelled(signal);
     const { jpeg, width, height } = photo;
     const media = await saveMedia(jpeg, { format: 'jpg', width, height });
     await savePreviews(media, photo);
-    return { media, bytes: file.bytes, source: photo.source };
+    return { media, file, source: photo.source };
   } finally {
     picked.discard?.();
   }
@@ -45,9 +42,9 @@ export const importPhoto = (picked: PickedPhoto, signal?: AbortSignal): Promise<
 /** Also keeps the file itself, for slicing at its full size. */
 export const importWithOriginal = (picked: PickedPhoto, signal?: AbortSignal) =>
   inLane(async (): Promise<{ media: Media; original: Original }> => {
-    const { media, bytes, source } = await convert(picked, signal);
+    const { media, file, source } = await convert(picked, signal);
     try {
-      return { media, original: await saveOriginal(bytes, source) };
+      return { media, original: await saveOriginal(file.photo.bytes, source, file.asPicked) };
     } catch (error) {
       await releaseMedia(media);
       throw error;

@@ -21,7 +21,8 @@ import { paintImage } from '@/lib/device/skiaSurface';
 import { encodeOffThread } from '@/lib/device/skiaThread';
 import { rgbaOf } from './rgba';
 import { decodeSrgb } from './srgb';
-import { loadUpright, takeBytes } from './systemImage';
+import { takeBytes } from './systemImage';
+import { loadUpright } from './uprightImage';
 import { withTemporaryFile } from '@/lib/device/temporaryFile';
 
 /** A file that Skia can read, or null if the system can't decode this one. */

@@ -7,7 +7,8 @@ import type { PhotoFile } from '@/lib/canvas/scene';
 import type { Media, Original } from '@/lib/canvas/composition';
 
 import { decodeSrgb } from './srgb';
-import { cropOf, loadUpright, takeBytes } from './systemImage';
+import { cropOf, takeBytes } from './systemImage';
+import { loadUpright } from './uprightImage';
 
 /** Pixels past a patch's edge that the painter's filter reads. Without them a seam would show. */
 const FILTER_REACH = 3;
@@ -34,10 +35,10 @@ function spanUnder(start: number, length: number, drawnLength: number, decodedLe
  * converts colours on the GPU, so it gets one slide's worth at a time, without loss.
  */
 async function openOriginal(original: Original, drawn: Size): Promise<PhotoSource> {
-  const header = imageMeta(await bytesOf(original));
+  const bytes = await bytesOf(original);
   const { image: decoded } = await loadUpright(
     await uriOf(original),
-    header,
+    { ...imageMeta(bytes), bytes },
     longEdgeOf(drawn),
   ).catch((cause: unknown) => {
     throw new Error(DAMAGED_PHOTO, { cause });

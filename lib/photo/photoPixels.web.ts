@@ -10,7 +10,7 @@ import { cuttingFor, halveTowards } from './browser/resampleBitmap';
 import { AlphaType, Skia } from '@/lib/device/skia';
 
 export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSource> {
-  const decoded = await decodeBitmap(new Blob([await bytesOf(file)])).catch((cause: unknown) => {
+  const decoded = await decodeBitmap(await bytesOf(file)).catch((cause: unknown) => {
     throw new Error(DAMAGED_PHOTO, { cause });
   });
   const bitmap = await halveTowards(decoded, drawn);

@@ -12,6 +12,7 @@ import { Platform } from 'react-native';
 import { longEdgeOf, type Rect, shrunkBy, type Size } from '@/lib/canvas/geometry';
 
 import type { PhotoHeader } from './codec';
+import type { Turn } from './orientation';
 
 /** About 400 MB. A larger photo is decoded smaller, so that the system doesn't stop the app. */
 const MAX_DECODED_PIXELS = 100e6;
@@ -63,7 +64,7 @@ function uprightSizeOf({ width, height }: Size, decoded: Size): Size {
 }
 
 /** A photo at no more than `longEdge`, and the size that it had. Release the image after use. */
-export async function loadUpright(uri: string, header: PhotoHeader, longEdge: number) {
+export async function loadShrunk(uri: string, header: PhotoHeader, longEdge: number) {
   const decodedEdge = decodedEdgeFor(header, longEdge);
   const decoded = await (decodedEdge < longEdgeOf(header)
     ? decodeAt(uri, decodedEdge)
@@ -73,6 +74,13 @@ export async function loadUpright(uri: string, header: PhotoHeader, longEdge: nu
   if (longEdgeOf(decoded) <= longEdge + 1) return { image: decoded, source };
   const size = shrunkBy(source, longEdge / longEdgeOf(source));
   return { image: await shrinkInSteps(decoded, size), source };
+}
+
+/** Releases the image that it is given. */
+export function turnedImage(image: ImageRef, { degrees, isMirrored }: Turn) {
+  const context = ImageManipulator.manipulate(image).rotate(degrees);
+  if (isMirrored) context.flip('horizontal');
+  return render(context).finally(() => image.release());
 }
 
 export const cropOf = (image: ImageRef, { x, y, width, height }: Rect) =>

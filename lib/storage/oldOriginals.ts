@@ -1,4 +1,5 @@
 // The first release kept originals as they were picked, location and all.
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { files } from '@/lib/device/files';
@@ -11,13 +12,7 @@ const SPARE = '.spare';
 const areClean = localRecord('local:originalsClean', z.boolean(), false);
 
 /** A file that can't be taken apart may still slice, so it is kept as it is. */
-function cleaned(bytes: Bytes) {
-  try {
-    return withoutPrivateData(bytes);
-  } catch {
-    return null;
-  }
-}
+const cleaned = (bytes: Bytes) => attempt(() => withoutPrivateData(bytes))[1];
 
 /** A phone replaces a file by deleting it first, so a spare copy stands by until that is over. */
 async function clean(name: string) {

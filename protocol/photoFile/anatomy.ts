@@ -8,8 +8,8 @@ export interface ColorCodes {
 }
 
 export interface Anatomy {
-  /** The EXIF block, in the formats where that decides which way is up. */
-  exif?: Uint8Array;
+  /** The EXIF block of a PNG or a WebP, whose orientation a decoder may pass over. */
+  unheededExif?: Uint8Array;
   icc?: Uint8Array;
   /** PNG keeps its profile compressed. */
   deflatedIcc?: Uint8Array;

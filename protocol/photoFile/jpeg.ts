@@ -122,7 +122,6 @@ export function dissectJpeg(file: Uint8Array): Anatomy {
   }
 
   return {
-    exif: exif?.body,
     icc: icc.length > 0 ? joined(icc) : undefined,
     needsMending: !hasEnd,
     bare() {

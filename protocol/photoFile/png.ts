@@ -33,7 +33,7 @@ export function dissectPng(file: Uint8Array): Anatomy {
   const profile = bodyOf('iCCP');
 
   return {
-    exif,
+    unheededExif: exif,
     // After its name and the method of compression.
     deflatedIcc: profile?.subarray(profile.indexOf(0) + 2),
     colorCodes: codes && { primaries: numberAt(codes, 0, 1), transfer: numberAt(codes, 1, 1) },

@@ -24,7 +24,7 @@ export function dissectWebp(file: Uint8Array): Anatomy {
   const exif = bodyOf('EXIF');
 
   return {
-    exif,
+    unheededExif: exif,
     icc: bodyOf('ICCP'),
     bare({ withExif } = { withExif: true }) {
       const kept = chunks.flatMap(({ name, body }) => {

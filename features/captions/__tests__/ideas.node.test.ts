@@ -83,6 +83,8 @@ test('a caption is counted by characters, and flagged only past the limits', () 
   const five = '#a#b #바다 #35mm #c no. #1 https://example.com/#part';
   expect(reviewCaption(five).hint).toBeUndefined();
   expect(reviewCaption(`${five} #f`).hint).toMatch(/^6 hashtags/);
+  const emoji = '#travel #☀ #1️⃣ #❤️ #🌊 #🇮🇹italy #️⃣ example.com/shop#prints';
+  expect(reviewCaption(emoji).hint).toMatch(/^6 hashtags/);
 });
 
 test('an idea is added without changing what is written', () => {

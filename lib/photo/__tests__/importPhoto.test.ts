@@ -68,6 +68,7 @@ test('a bad file is named with its reason, and stores nothing', async () => {
   const cut = ['png', 'webp', 'gif', 'avif'].map(async (type) => picked(await cutOff(type), type));
   const photos = [
     ...(await badFiles()).map(({ name, buffer }) => picked(buffer, name)),
+    picked(Buffer.from('FUJIFILMCCD-RAW 0201'), 'DSCF1.RAF'),
     ...(await Promise.all(cut)),
     picked(scrambled, 'scrambled.png'),
     picked(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 'a.svg'),
@@ -84,6 +85,7 @@ test('a bad file is named with its reason, and stores nothing', async () => {
     '“half.jpg” is cut off.',
     expect.stringContaining('“notes.jpg” isn’t a photo'),
     '“huge.png” has 260 megapixels. The limit is 250 megapixels.',
+    expect.stringMatching(/“DSCF1.RAF” is a camera’s raw file.*Export it as a JPEG/),
     '“png” is cut off.',
     '“webp” is cut off.',
     '“gif” is cut off.',

@@ -91,9 +91,9 @@ function asUndecodable(error: unknown) {
 }
 
 const api = {
-  cutIntoBands: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(bandsOf, asUndecodable),
+  cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
-  preview: (bytes: Bytes) => decodeBitmap(new Blob([bytes])).then(preview),
+  preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),
   resample(cutting: Cutting, drawn: Size, region: Rect) {
     const { buffer } = resampleRegion(cutting, drawn, region).data;
     cutting.bitmap.close();

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { unzlibSync } from 'fflate';
 
 import { dissect } from '@/protocol/photoFile';
@@ -60,10 +61,6 @@ function tablesFor(file: Uint8Array, bitDepth: number): Conversion | null {
  * browsers, a picture with no profile or a broken one is taken as sRGB.
  */
 export function conversionFor(file: Uint8Array, bitDepth = 8) {
-  try {
-    const conversion = tablesFor(file, bitDepth);
-    return conversion && !changesNothing(conversion) ? conversion : null;
-  } catch {
-    return null;
-  }
+  const [, conversion] = attempt(() => tablesFor(file, bitDepth));
+  return conversion && !changesNothing(conversion) ? conversion : null;
 }
