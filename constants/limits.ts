@@ -1,6 +1,8 @@
 export const MAX_PROFILES = 20;
 export const MAX_DISPLAY_NAME_LENGTH = 64;
 export const UNDO_STEPS = 50;
+/** How long Recently deleted keeps a thing. */
+export const KEPT_DAYS = 30;
 
 export const IMPORT_LONG_EDGE = 2160;
 export const MAX_PHOTO_MEGAPIXELS = 250;

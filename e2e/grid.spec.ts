@@ -78,7 +78,7 @@ test('among 1,000 posts, few tiles are mounted and a drop writes one record', as
     (key) =>
       !key.startsWith('local:') && JSON.stringify(after[key]) !== JSON.stringify(before[key]),
   );
-  expect(written).toEqual(['order:demo.feed']);
+  expect(written).toEqual(['post:p1']);
   const order = await storedOrder(page);
   expect(order.indexOf('p1') % 3).toBe(1);
   await expect.poll(async () => order.join().includes((await tileOrder(page)).join())).toBe(true);

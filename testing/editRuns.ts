@@ -1,14 +1,8 @@
 // Random runs of the edits that a person makes, for property tests.
 import fc from 'fast-check';
 
-import {
-  addPosts,
-  deletePosts,
-  moveToProfile,
-  setOrder,
-  setStatus,
-  updatePost,
-} from '@/lib/plan/postEdits';
+import { addPosts, deletePosts, moveToProfile, setStatus, updatePost } from '@/lib/plan/postEdits';
+import { arrangePosts } from '@/lib/plan/orderEdits';
 import { renameProfile } from '@/lib/plan/profileEdits';
 import { gridOf } from '@/lib/plan/queries';
 
@@ -24,7 +18,7 @@ const EDITS = {
   drag({ ids, id, to, profileId }) {
     const rest = ids.filter((other) => other !== id);
     rest.splice(to % ids.length, 0, id);
-    return setOrder(profileId, rest);
+    return arrangePosts(plan, profileId, rest);
   },
   delete: ({ id }) => deletePosts([id]),
   caption: ({ plan, id, tag }) => updatePost(plan, id, { caption: tag }),

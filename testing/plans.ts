@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { generateNKeysBetween } from 'fractional-indexing';
+
 import { photoPart } from '@/lib/canvas/composition';
 
 export const mediaOf = (bytes, { format = 'jpg', width = 900, height = 1200 } = {}) => ({
@@ -22,6 +24,7 @@ export const postRecord = (id, profileId, { media = mediaOf(id), ...fields } = {
   id,
   profileId,
   status: 'planned',
+  place: 'a0',
   caption: '',
   parts: [photoPart(media)],
   createdAt: 1,
@@ -30,15 +33,11 @@ export const postRecord = (id, profileId, { media = mediaOf(id), ...fields } = {
 });
 
 /** Profiles and posts as the app stores them, each profile's posts in the order given. */
-export const storedPlan = (profiles, posts) =>
-  [
-    ['format', 1],
-    ...profiles.flatMap((profile) => {
-      const postIds = posts.filter((post) => post.profileId === profile.id).map(({ id }) => id);
-      return [
-        [`profile:${profile.id}`, profile],
-        [`order:${profile.id}`, { id: profile.id, postIds, updatedAt: 1 }],
-      ];
-    }),
-    ...posts.map((post) => [`post:${post.id}`, post]),
+export function storedPlan(profiles, posts) {
+  const places = generateNKeysBetween(null, null, posts.length);
+  return [
+    ['format', 2],
+    ...profiles.map((profile) => [`profile:${profile.id}`, profile]),
+    ...posts.map((post, index) => [`post:${post.id}`, { ...post, place: places[index] }]),
   ].map(([key, value]) => [key, JSON.stringify(value)]);
+}

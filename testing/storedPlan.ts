@@ -14,6 +14,6 @@ export async function loadStored(records) {
 export const visiblePlan = () =>
   profilesOf(currentPlan()).map((profile) =>
     [profile, ...gridOf(currentPlan(), profile.id)].map(
-      ({ updatedAt, keptSince, repairs, ...record }) => record,
+      ({ updatedAt, edits, ...record }) => record,
     ),
   );

@@ -1,16 +1,20 @@
 // Phones and a cloud in memory, so that several can sync in one test.
 import { createHash } from 'node:crypto';
 
-import { emptyPlan, stamp, withEntries } from '@/lib/plan/plan';
+import { changesToUndo, stepOf } from '@/lib/plan/history';
+import { emptyPlan, withEntries } from '@/lib/plan/plan';
 import { addPosts } from '@/lib/plan/postEdits';
 import { addProfile } from '@/lib/plan/profileEdits';
 import { gridOf, profilesOf } from '@/lib/plan/queries';
+import { stamp } from '@/lib/plan/stamp';
 import { createSyncEngine } from '@/lib/sync/engine';
 
 import { mediaOf, postRecord } from './plans';
 
 export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
+
+let launches = 0;
 
 const nameOf = ({ sha256, format }) => `${sha256}.${format}`;
 
@@ -61,9 +65,20 @@ export function memoryPhone(name, folder, { clock = { now: 1e12 }, skew = 0, bac
     folder,
     plan: backupOf?.plan ?? emptyPlan,
     engine: start(),
-    relaunch: () => (phone.engine = start()),
-    edit: (edit) =>
-      (phone.plan = withEntries(phone.plan, stamp(phone.plan, edit(phone.plan), now()))),
+    writer: `launch${launches++}`,
+    relaunch: () => Object.assign(phone, { engine: start(), writer: `launch${launches++}` }),
+    steps: [],
+    edit(edit) {
+      const { plan, writer } = phone;
+      const changes = edit(plan);
+      phone.plan = withEntries(plan, stamp(plan, changes, { now: now(), writer }));
+      if (changes.length > 0) phone.steps.push(stepOf('edit', changes, plan, phone.plan));
+    },
+    undo() {
+      const [step, earlier] = [phone.steps.at(-1), phone.steps.slice(0, -1)];
+      if (step) phone.edit((plan) => changesToUndo(plan, step));
+      phone.steps = earlier;
+    },
     addProfile: (id, handle = id) => phone.edit((plan) => addProfile(plan, id, { handle }, now())),
     addPosts(profileId, ids) {
       for (const id of ids) pictures.set(pictureNameOf(id), new TextEncoder().encode(id));

@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { tileOrder } from './actions';
-import { storedRecords } from './storage';
+import { storedPosts } from './storage';
 import { centreOf, touchScreen } from './touch';
 
 export const tile = (page, id) => page.getByTestId(`tile-${id}`);
 
-export const storedOrder = async (page) => (await storedRecords(page))['order:demo.feed'].postIds;
+export const storedOrder = async (page, profileId = 'demo.feed') =>
+  (await storedPosts(page, profileId)).map(({ id }) => id);
 
 /** Waits until the grid starts with these posts. */
 export const expectOrder = (page, ids) =>

@@ -33,6 +33,13 @@ export const storedRecords = async (page) =>
     (await exchange(page, 'records', [])).map(([key, text]) => [key, JSON.parse(text)]),
   );
 
+/** The stored posts of a profile, or of the only one, in grid order. */
+export const storedPosts = async (page, profileId) =>
+  Object.entries(await storedRecords(page))
+    .flatMap(([key, post]) => (key.startsWith('post:') && post.place ? post : []))
+    .filter((post) => post.profileId === (profileId ?? post.profileId))
+    .sort((a, b) => (a.status + a.place < b.status + b.place ? -1 : 1));
+
 /** The size of every stored file, by `folder/name`. */
 export const storedFiles = async (page) => Object.fromEntries(await exchange(page, 'files', []));
 

@@ -1,11 +1,9 @@
-import { storedRecords } from './storage';
+import { storedPosts } from './storage';
 
 /** The stored file behind each tile of the only profile, in grid order. */
 export async function storedCovers(page) {
-  const records = await storedRecords(page);
-  const { postIds } = Object.entries(records).find(([key]) => key.startsWith('order:'))[1];
-  const keys = postIds
-    .map((id) => records[`post:${id}`].parts[0].slides[0])
+  const keys = (await storedPosts(page))
+    .map(({ parts }) => parts[0].slides[0])
     .map(({ sha256, format }) => `media/${sha256}.${format}`);
   const encoded = await page.evaluate(async (keys) => {
     const settled = (request) =>

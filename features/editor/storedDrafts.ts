@@ -72,7 +72,7 @@ function releaseWhere(test: (home: DraftHome) => boolean) {
 /** Drafts go with their profile at once, and with their post once its deletion can't be undone. */
 export function startDraftCleanUp() {
   const lostProfile = (home: DraftHome) => !currentPlan().profile.has(profileOf(home));
-  const lostPost = ({ params }: DraftHome) => currentPlan().deleted.has(`post:${params.post}`);
+  const lostPost = ({ params }: DraftHome) => currentPlan().unshown.has(`post:${params.post}`);
   releaseWhere((home) => lostProfile(home) || lostPost(home));
   return usePlanStore.subscribe(({ plan }, before) => {
     if (plan.profile !== before.plan.profile) releaseWhere(lostProfile);

@@ -9,7 +9,8 @@ import { moveToProfile, setStatus } from '@/lib/plan/postEdits';
 import { gridOf } from '@/lib/plan/queries';
 import type { PostStatus, Profile } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
-import { commit, currentPlan, redo, undo } from '@/lib/storage/planStore';
+import { commit, currentPlan } from '@/lib/storage/planStore';
+import { redo, undo } from '@/lib/storage/undo';
 
 import { revealTile } from './tiles/reveal';
 

@@ -62,7 +62,8 @@ export async function importPosts(photos: PickedPhoto[], { profileId, status }: 
 
   // Undoing what has arrived, or deleting the profile, calls off the rest.
   const stopWatching = usePlanStore.subscribe(({ plan, future }, before) => {
-    const isUndone = future.length > before.future.length && before.past.at(-1)?.run === run;
+    const isUndone =
+      future !== before.future && added.length > 0 && !added.some((id) => plan.post.has(id));
     if (isUndone || !plan.profile.has(profileId)) cancel();
   });
 

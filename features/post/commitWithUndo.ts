@@ -1,6 +1,8 @@
 import { hideToast, notify } from '@/components/Toast';
 import type { Change, Plan } from '@/lib/plan/plan';
-import { commit, undo, usePlanStore } from '@/lib/storage/planStore';
+import { onProfileSwitch } from '@/lib/storage/activeProfile';
+import { commit, usePlanStore } from '@/lib/storage/planStore';
+import { undo } from '@/lib/storage/undo';
 
 const latestStep = () => usePlanStore.getState().past.at(-1);
 
@@ -11,10 +13,13 @@ export function commitWithUndo(label: string, message: string, edit: (plan: Plan
   const step = latestStep();
   if (step === before) return saved;
   notify(message, { label: 'Undo', onPress: undo });
-  const stopWatching = usePlanStore.subscribe(() => {
-    if (latestStep() === step) return;
-    stopWatching();
+  function withdraw() {
+    for (const stop of stops) stop();
     hideToast();
-  });
+  }
+  const stops = [
+    usePlanStore.subscribe(() => latestStep() !== step && withdraw()),
+    onProfileSwitch(withdraw),
+  ];
   return saved;
 }

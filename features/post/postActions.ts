@@ -93,7 +93,7 @@ export const duplicatePost = ({ profileId, parts, caption, scheduledNote }: Post
 
 export const splitWithUndo = (post: Post) =>
   commitWithUndo('split carousel', `Split into ${countOf(piecesOf(post).length, 'post')}`, (plan) =>
-    splitPost(plan, post, newId, Date.now()),
+    splitPost(plan, post.id, newId, Date.now()),
   );
 
 export const deleteWithUndo = (ids: readonly string[]) =>

@@ -7,11 +7,11 @@ import {
   type ProfileFields,
   renameProfile,
 } from '@/lib/plan/profileEdits';
-import { gridOf, postCountOf } from '@/lib/plan/queries';
+import { postCountOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
-import { releaseMedia } from '@/lib/storage/cleanUp';
-import { commit, commitWithoutUndo, currentPlan, usePlanStore } from '@/lib/storage/planStore';
+import { erase } from '@/lib/storage/cleanUp';
+import { commit, commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 
 export function createProfile(fields: ProfileFields) {
   const id = newId();
@@ -30,9 +30,4 @@ export const confirmDeletion = ({ id, handle }: Profile) =>
     danger: true,
   });
 
-/** The history goes too: its steps hold the profile's photos, and could bring its posts back. */
-export async function deleteProfileForGood(id: string) {
-  const { plan, past, future } = usePlanStore.getState();
-  const saved = commitWithoutUndo((current) => deleteProfile(current, id));
-  if (await saved) await releaseMedia([gridOf(plan, id), past, future]);
-}
+export const deleteProfileForGood = (id: string) => erase((plan) => deleteProfile(plan, id));

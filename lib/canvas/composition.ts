@@ -13,7 +13,7 @@ const storedFile = {
 };
 
 /** An upright sRGB picture file. It never changes, and its name is its hash. */
-const mediaSchema = z.object({ ...storedFile, format: z.enum(['jpg', 'png']) });
+export const mediaSchema = z.object({ ...storedFile, format: z.enum(['jpg', 'png']) });
 export type Media = z.infer<typeof mediaSchema>;
 
 /** A picked file, byte for byte, with its upright size. It never leaves the phone. */

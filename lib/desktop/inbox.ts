@@ -4,8 +4,9 @@ import { create } from 'zustand';
 
 import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { photoPart } from '@/lib/canvas/composition';
-import { put } from '@/lib/plan/plan';
-import { keyOf } from '@/lib/plan/records';
+import { entryAt } from '@/lib/plan/plan';
+import { addPosts } from '@/lib/plan/postEdits';
+import { keyOf } from '@/lib/plan/kinds';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { newPost } from '@/lib/storage/newPost';
 import { afterDrag, commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
@@ -29,7 +30,7 @@ export async function discardItem(id: string) {
 }
 
 const wasAdded = ({ id }: InboxItem) =>
-  currentPlan().post.has(id) || currentPlan().deleted.has(keyOf({ kind: 'post', id }));
+  entryAt(currentPlan(), keyOf({ kind: 'post', id })) !== undefined;
 
 /** Resolves to the profile that the post went to, or to nothing if the photo would not import. */
 async function addPost(item: InboxItem) {
@@ -41,9 +42,8 @@ async function addPost(item: InboxItem) {
     const media = await importPhoto(pickedFromBytes(item.name, bytes));
     await afterDrag();
     const profile = currentPlan().profile.get(item.profileId) ?? activeProfile();
-    // The order is left alone, which puts the post on top and keeps the person's undo steps.
     const post = newPost({ id: item.id, profileId: profile.id, parts: [photoPart(media)] });
-    void commitWithoutUndo(() => [put('post', post)]);
+    void commitWithoutUndo((plan) => addPosts(plan, [post]));
     return profile;
   } catch (error) {
     useStuckItems.setState((stuck) => [...stuck, { item, error }], true);

@@ -1,8 +1,10 @@
+import { uniq } from 'es-toolkit';
+
 import { type Part, photoPart } from '@/lib/canvas/composition';
 import type { Change, Plan } from './plan';
-import { addPosts, deletePosts, type NewPost, updatePost } from './postEdits';
+import { addPosts, deletePosts, type NewPost } from './postEdits';
 import { gridOf } from './queries';
-import type { Post } from './records';
+import type { Post, WorkField } from './records';
 
 /** Those of the posts that still exist, as their grid shows them. */
 export function postsToCombine(plan: Plan, ids: readonly string[]): Post[] {
@@ -10,42 +12,44 @@ export function postsToCombine(plan: Plan, ids: readonly string[]): Post[] {
   return profileId ? gridOf(plan, profileId).filter((post) => ids.includes(post.id)) : [];
 }
 
-const joinTexts = (texts: (string | undefined)[], gap: string) =>
-  [...new Set(texts)].filter((text) => text?.trim()).join(gap);
-
-/** The carousel takes the highest post's place and status, and every post's caption and note. */
+/**
+ * The carousel is a new post, so an edit elsewhere can bring an old one back but can't hollow it
+ * out. It takes every post's words, and the place of the highest one in its section.
+ */
 export function combinePosts(plan: Plan, ids: readonly string[], carousel: NewPost): Change[] {
   const posts = postsToCombine(plan, ids);
-  const [highest, ...rest] = posts;
-  if (!highest) return addPosts(plan, [carousel]);
-  const captions = posts.map((post) => post.caption);
-  const notes = posts.map((post) => post.scheduledNote);
-  return [
-    ...updatePost(plan, highest.id, {
-      parts: carousel.parts,
-      caption: joinTexts(captions, '\n\n'),
-      scheduledNote: joinTexts(notes, ' · ') || undefined,
-    }),
-    ...deletePosts(rest.map((post) => post.id)),
-  ];
+  const highest = posts.find(({ status }) => status === carousel.status);
+  const joined = (field: Exclude<WorkField, 'parts'>, gap: string) =>
+    uniq(posts.map((post) => post[field]))
+      .filter((text) => text?.trim())
+      .join(gap);
+  const combined: NewPost = {
+    ...highest,
+    ...carousel,
+    edits: undefined,
+    caption: joined('caption', '\n\n'),
+    firstComment: joined('firstComment', '\n\n') || undefined,
+    scheduledNote: joined('scheduledNote', ' · ') || undefined,
+  };
+  return [...addPosts(plan, [combined], highest?.id), ...deletePosts(posts.map(({ id }) => id))];
 }
 
 /** A panorama among other slides stays whole. On its own, it falls into its slices. */
 export const piecesOf = ({ parts }: Pick<Post, 'parts'>): Part[] =>
   parts.length > 1 ? parts : parts[0].slides.map(photoPart);
 
-/** Each piece becomes a post, in the carousel's place. The first keeps its caption and note. */
-export function splitPost(plan: Plan, post: Post, newId: () => string, now: number): Change[] {
-  const [first, ...rest] = piecesOf(post);
-  if (!first || rest.length === 0) return [];
-  const { profileId, status } = post;
-  const posts = rest.map((part): NewPost => ({
+/** Each part becomes a new post, in the carousel's place. The first takes its words and marks. */
+export function splitPost(plan: Plan, id: string, newId: () => string, now: number): Change[] {
+  const post = plan.post.get(id);
+  const parts = post ? piecesOf(post) : [];
+  if (!post || parts.length < 2) return [];
+  const { profileId, status, isAside } = post;
+  const posts = parts.map((part, index): NewPost => ({
+    ...(index === 0 ? post : { profileId, status, isAside, caption: '' }),
     id: newId(),
-    profileId,
-    status,
-    caption: '',
+    edits: undefined,
     parts: [part],
     createdAt: now,
   }));
-  return [...updatePost(plan, post.id, { parts: [first] }), ...addPosts(plan, posts, post.id)];
+  return [...addPosts(plan, posts, id), ...deletePosts([id])];
 }

@@ -1,62 +1,70 @@
-// Edits that only reorder. Each writes the one order record, or nothing if no tile would move.
+// Edits that only reorder. No tile leaves its section, and if none would move nothing is written.
+import { placeInOrder } from './places';
 import type { Change, Plan } from './plan';
-import { setOrder } from './postEdits';
-import { gridOf } from './queries';
+import { sectionOf } from './queries';
+import type { Post } from './records';
 
-/** Rearranges the planned and the posted section apart, so that no tile can leave its own. */
-function reorder(plan: Plan, profileId: string, arrange: (ids: string[]) => string[]): Change[] {
-  const grid = gridOf(plan, profileId);
-  const order = (['planned', 'posted'] as const).flatMap((status) =>
-    arrange(grid.filter((post) => post.status === status).map((post) => post.id)),
-  );
-  return order.every((id, index) => id === grid[index]?.id) ? [] : setOrder(profileId, order);
-}
+/** Without `movingIds`, every post that ends in another slot counts as moved. */
+const reorder = (
+  plan: Plan,
+  profileId: string,
+  arrange: (section: readonly Post[]) => readonly Post[],
+  movingIds?: readonly string[],
+): Change[] =>
+  (['planned', 'posted'] as const).flatMap((status) => {
+    const section = sectionOf(plan, profileId, status);
+    const wanted = arrange(section);
+    const shifted = wanted.filter((post, index) => post !== section[index]);
+    const moving = new Set(movingIds ?? shifted.map(({ id }) => id));
+    return shifted.length > 0 ? placeInOrder(wanted, ({ id }) => moving.has(id)) : [];
+  });
 
-function gather(section: string[], ids: readonly string[], place: (rest: string[]) => number) {
+function gather(section: readonly Post[], ids: readonly string[], at: (rest: Post[]) => number) {
   const moving = new Set(ids);
-  const rest = section.filter((id) => !moving.has(id));
-  const at = place(rest);
-  return [...rest.slice(0, at), ...section.filter((id) => moving.has(id)), ...rest.slice(at)];
+  const rest = section.filter(({ id }) => !moving.has(id));
+  rest.splice(at(rest), 0, ...section.filter(({ id }) => moving.has(id)));
+  return rest;
 }
 
 /** Puts posts together before another, or at the end of their section if it isn't there. */
-export const moveBefore = (
+export function moveBefore(
   plan: Plan,
   profileId: string,
   ids: readonly string[],
   beforeId: string | undefined,
-) =>
-  reorder(plan, profileId, (section) =>
-    gather(section, ids, (rest) =>
-      beforeId && rest.includes(beforeId) ? rest.indexOf(beforeId) : rest.length,
-    ),
-  );
+) {
+  function slotIn(rest: Post[]) {
+    const slot = rest.findIndex(({ id }) => id === beforeId);
+    return slot < 0 ? rest.length : slot;
+  }
+  return reorder(plan, profileId, (section) => gather(section, ids, slotIn), ids);
+}
 
 /** Puts posts together, `steps` places from the first of them. Negative steps lead to the top. */
-export const moveBy = (plan: Plan, profileId: string, ids: readonly string[], steps: number) => {
+export function moveBy(plan: Plan, profileId: string, ids: readonly string[], steps: number) {
   const moving = new Set(ids);
-  return reorder(plan, profileId, (section) =>
-    gather(section, ids, () => Math.max(0, section.findIndex((id) => moving.has(id)) + steps)),
-  );
-};
+  const arrange = (section: readonly Post[]) =>
+    gather(section, ids, () => Math.max(0, section.findIndex(({ id }) => moving.has(id)) + steps));
+  return reorder(plan, profileId, arrange, ids);
+}
 
-export const swapPosts = (plan: Plan, profileId: string, one: string, other: string) =>
-  reorder(plan, profileId, (section) =>
-    section.includes(one) && section.includes(other)
-      ? section.map((id) => (id === one ? other : id === other ? one : id))
-      : section,
-  );
+export const swapPosts = (plan: Plan, profileId: string, oneId: string, otherId: string) =>
+  reorder(plan, profileId, (section) => {
+    const [one, other] = section.filter(({ id }) => id === oneId || id === otherId);
+    if (!one || !other) return section;
+    return section.map((post) => (post === one ? other : post === other ? one : post));
+  });
 
-/** Items in the order of `ids`. Those that it doesn't list stay on top, as they were. */
-export function inOrderOf<Item>(
+/** Values in the order of `ids`. Those that it doesn't list stay on top, as they were. */
+export function inOrderOf<Value>(
   ids: readonly string[],
-  items: readonly Item[],
-  idOf: (item: Item) => string,
+  values: readonly Value[],
+  idOf: (value: Value) => string,
 ) {
   const ranks = new Map(ids.map((id, index) => [id, index]));
-  const rankOf = (item: Item) => ranks.get(idOf(item)) ?? -1;
-  return [...items].sort((a, b) => rankOf(a) - rankOf(b));
+  const rankOf = (value: Value) => ranks.get(idOf(value)) ?? -1;
+  return [...values].sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 export const arrangePosts = (plan: Plan, profileId: string, ids: readonly string[]) =>
-  reorder(plan, profileId, (section) => inOrderOf(ids, section, (id) => id));
+  reorder(plan, profileId, (section) => inOrderOf(ids, section, ({ id }) => id));

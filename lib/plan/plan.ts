@@ -1,23 +1,24 @@
-import { keptStamps } from './fieldStamps';
-import { PostTable } from './postTable';
 import {
   type Entry,
-  isTombstone,
   keyOf,
   type Kind,
-  type Post,
+  KIND_NAMES,
+  kindNamed,
+  KINDS,
   type RecordOf,
-  stampOf,
-} from './records';
+  splitKey,
+  travels,
+} from './kinds';
+import { PostTable } from './postTable';
+import type { Post } from './records';
+import { isTombstone, latestStampOf } from './versions';
 
-type Tables = {
-  readonly [K in Kind]: K extends 'post' ? PostTable : ReadonlyMap<string, RecordOf<K>>;
-};
+type Table<Value> = ReadonlyMap<string, Value>;
 
 /** Every record, in tables that are replaced rather than changed. */
-export type Plan = Tables & {
-  /** Tombstones by record key. */
-  readonly deleted: ReadonlyMap<string, Entry>;
+export type Plan = { readonly [K in Kind]: K extends 'post' ? PostTable : Table<RecordOf<K>> } & {
+  /** Deletions and carried records, by key. */
+  readonly unshown: Table<Entry>;
   readonly highestStamp: number;
 };
 
@@ -26,14 +27,11 @@ export type Change = {
   [K in Kind]: { kind: K; id: string; value: Omit<RecordOf<K>, 'updatedAt'> | null };
 }[Kind];
 
-export const emptyPlan: Plan = {
-  profile: new Map(),
+export const emptyPlan = {
+  ...Object.fromEntries([...KIND_NAMES, 'unshown'].map((name) => [name, new Map()])),
   post: new PostTable(),
-  order: new Map(),
-  look: new Map(),
-  deleted: new Map(),
   highestStamp: 0,
-};
+} as Plan;
 
 export const put = <K extends Kind>(
   kind: K,
@@ -42,40 +40,67 @@ export const put = <K extends Kind>(
 
 export const remove = (kind: Kind, id: string): Change => ({ kind, id, value: null });
 
-/** The changes that would take `changes` back, once they are made to `plan`. */
-export const inverseOf = (plan: Plan, changes: Change[]) =>
-  changes.map(({ kind, id }) => ({ kind, id, value: plan[kind].get(id) ?? null }) as Change);
-
-/** Stamps later than anything seen, so that a wrong clock can't beat a later edit. */
-export function stamp(plan: Plan, changes: Change[], now: number): Entry[] {
-  const time = Math.max(now, plan.highestStamp + 1);
-  return changes.map(({ kind, id, value }) => {
-    if (!value) return { kind, id, value: { deletedAt: time } };
-    const { repairs: _, keptSince: __, ...fields } = value as Post;
-    const before = kind === 'post' && plan.post.get(id);
-    const kept = before && { keptSince: keptStamps(before, fields) };
-    return { kind, id, value: { ...fields, updatedAt: time, ...kept } } as Entry;
-  });
-}
-
 /** Tables that no entry touches keep their identity, so their readers don't render again. */
 export function withEntries(plan: Plan, entries: Entry[]): Plan {
-  type Name = Exclude<Kind, 'post'> | 'deleted';
+  type Name = Exclude<Kind, 'post'> | 'unshown';
   const copies: Partial<Record<Name, Map<string, unknown>>> = {};
-  const table = (name: Name) => (copies[name] ??= new Map<string, unknown>(plan[name]));
   const posts = new Map<string, Post | null>();
+  function set(name: Name, id: string, value: unknown) {
+    if (!value && !(copies[name] ?? plan[name]).has(id)) return;
+    const table = (copies[name] ??= new Map<string, unknown>(plan[name]));
+    if (value) table.set(id, value);
+    else table.delete(id);
+  }
+
   let { highestStamp } = plan;
   for (const entry of entries) {
-    const { kind, id, value } = entry;
     const key = keyOf(entry);
-    if (kind === 'post') posts.set(id, isTombstone(value) ? null : value);
-    else if (isTombstone(value)) table(kind).delete(id);
-    else table(kind).set(id, value);
-
-    if (isTombstone(value)) table('deleted').set(key, entry);
-    else if ((copies.deleted ?? plan.deleted).has(key)) table('deleted').delete(key);
-    highestStamp = Math.max(highestStamp, stampOf(entry));
+    const { kind, id } = entry.kind === 'carried' ? splitKey(key) : entry;
+    const shown = entry.kind === 'carried' || isTombstone(entry.value) ? null : entry.value;
+    if (kind === 'post') posts.set(id, shown as Post | null);
+    else if (kindNamed(kind)) set(kind as Name, id, shown);
+    set('unshown', key, !shown && travels(key) && entry);
+    highestStamp = Math.max(highestStamp, latestStampOf(entry.value));
   }
   const post = posts.size > 0 ? plan.post.with(posts) : plan.post;
   return { ...plan, ...copies, post, highestStamp } as Plan;
 }
+
+/** What the plan knows under a key, be it a record, its deletion, or something carried. */
+export function entryAt(plan: Plan, key: string) {
+  const { kind, id } = splitKey(key);
+  const value = kindNamed(kind) && plan[kind as Kind].get(id);
+  return value ? ({ kind, id, value } as Entry) : plan.unshown.get(key);
+}
+
+/** Records and tables are replaced rather than changed, so identity tells which ones differ. */
+function changedIn<Value>(before: Table<Value>, after: Table<Value>) {
+  const changed: Value[] = [];
+  if (before === after) return changed;
+  after.forEach((value, id) => {
+    if (before.get(id) !== value) changed.push(value);
+  });
+  return changed;
+}
+
+/** The entries that travel, and that differ from an earlier plan's. By default, all of them. */
+export function travellingEntries(plan: Plan, since = emptyPlan): Entry[] {
+  const entries = (kind: Kind, earlier: Table<{ id: string }>, later: Table<{ id: string }>) =>
+    changedIn(earlier, later).map((value) => ({ kind, id: value.id, value }) as Entry);
+  return [
+    ...changedIn(since.unshown, plan.unshown),
+    ...KIND_NAMES.filter((kind) => KINDS[kind].travels).flatMap((kind) =>
+      kind === 'post'
+        ? [...plan.post.groups].flatMap(([id, posts]) => entries(kind, since.post.of(id), posts))
+        : entries(kind, since[kind], plan[kind]),
+    ),
+  ];
+}
+
+/** The records that belong to a profile, and go where it goes. */
+export const belongingsOf = (plan: Plan, profileId: string) =>
+  KIND_NAMES.flatMap((kind) =>
+    [...(kind === 'post' ? plan.post.of(profileId) : plan[kind]).values()]
+      .filter((value) => 'profileId' in value && value.profileId === profileId)
+      .map((value) => ({ kind, id: value.id, value })),
+  );

@@ -1,13 +1,13 @@
 // An edit reads a plan and returns changes. It throws, in words for the person, to refuse.
 import { MAX_SLIDES } from '@/constants/instagram';
 
+import { placeOnTopAt } from './placeKeys';
+import { type NewPost, placeInOrder } from './places';
 import { type Change, type Plan, put, remove } from './plan';
-import { gridOf, slidesOf } from './queries';
+import { gridOf, sectionOf, slidesOf } from './queries';
 import type { Post, PostStatus } from './records';
 
-export type NewPost = Omit<Post, 'updatedAt'>;
-
-const idsOf = (posts: readonly { id: string }[]) => posts.map((post) => post.id);
+export type { NewPost };
 
 export function requireRoom(slideCount: number) {
   if (slideCount > MAX_SLIDES) {
@@ -21,36 +21,31 @@ function requirePost(plan: Plan, id: string) {
   return post;
 }
 
-function requireProfile(plan: Plan, id: string) {
-  if (!plan.profile.has(id)) throw new Error('This profile has been deleted.');
-}
-
-/** The only change that a drag makes. Sections still come first, whatever the order says. */
-export const setOrder = (profileId: string, postIds: string[]): Change[] => [
-  put('order', { id: profileId, postIds }),
-];
-
 /** Adds posts of one profile, in their order, at the top of their section or just after a post. */
 export function addPosts(plan: Plan, posts: NewPost[], afterId?: string): Change[] {
-  const profileId = posts[0]?.profileId;
-  if (profileId === undefined) return [];
-  requireProfile(plan, profileId);
+  const [first] = posts;
+  if (!first) return [];
+  if (!plan.profile.has(first.profileId)) throw new Error('This profile has been deleted.');
   for (const post of posts) requireRoom(slidesOf(post).length);
-  const order = idsOf(gridOf(plan, profileId));
-  order.splice(afterId ? order.indexOf(afterId) + 1 : 0, 0, ...idsOf(posts));
-  return [...posts.map((post) => put('post', post)), ...setOrder(profileId, order)];
+  const added = new Set(posts);
+  return (['planned', 'posted'] as const).flatMap((status) => {
+    const own = posts.filter((post) => post.status === status);
+    if (own.length === 0) return [];
+    const section = sectionOf(plan, first.profileId, status);
+    const at = section.findIndex(({ id }) => id === afterId) + 1;
+    const wanted = [...section.slice(0, at), ...own, ...section.slice(at)];
+    const ceiling = status === 'planned' ? placeOnTopAt(first.createdAt) : undefined;
+    return placeInOrder(wanted, (post) => added.has(post), ceiling);
+  });
 }
 
-export function updatePost(
-  plan: Plan,
-  id: string,
-  fields: Partial<Pick<Post, 'caption' | 'scheduledNote' | 'parts'>>,
-): Change[] {
+type Editable = Omit<NewPost, 'id' | 'profileId' | 'status' | 'createdAt' | 'edits'>;
+
+export function updatePost(plan: Plan, id: string, fields: Partial<Editable>): Change[] {
   if (fields.parts) requireRoom(slidesOf({ parts: fields.parts }).length);
   return [put('post', { ...requirePost(plan, id), ...fields })];
 }
 
-/** The order is left alone: it skips ids that have no post, and undo finds their places there. */
 export const deletePosts = (ids: readonly string[]): Change[] =>
   ids.map((id) => remove('post', id));
 
@@ -62,16 +57,13 @@ export function setStatus(
   status: PostStatus,
 ): Change[] {
   const chosen = new Set(ids);
-  const moves = (post: Post) => chosen.has(post.id) && post.status !== status;
-  const grid = gridOf(plan, profileId);
-  const moving = grid.filter(moves);
-  if (moving.length === 0) return [];
-  const staying = (section: PostStatus) =>
-    grid.filter((post) => post.status === section && !moves(post));
-  return [
-    ...moving.map((post) => put('post', { ...post, status })),
-    ...setOrder(profileId, idsOf([...staying('planned'), ...moving, ...staying('posted')])),
-  ];
+  const moving = gridOf(plan, profileId)
+    .filter((post) => chosen.has(post.id) && post.status !== status)
+    .map((post) => ({ ...post, status }));
+  const section = sectionOf(plan, profileId, status);
+  const wanted = status === 'posted' ? [...moving, ...section] : [...section, ...moving];
+  const moved = new Set<NewPost>(moving);
+  return placeInOrder(wanted, (post) => moved.has(post));
 }
 
 export function moveToProfile(plan: Plan, ids: readonly string[], profileId: string): Change[] {

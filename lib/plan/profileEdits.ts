@@ -1,12 +1,13 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MAX_DISPLAY_NAME_LENGTH, MAX_PROFILES } from '@/constants/limits';
 
 import { handleSchema } from './handle';
-import { type Change, type Plan, put, remove } from './plan';
-import { deletePosts } from './postEdits';
-import { gridOf, profilesOf } from './queries';
+import { belongingsOf, type Change, type Plan, put, remove } from './plan';
+import { profilesOf } from './queries';
 import type { Profile } from './records';
+import { isLive, stampOfField, type Version } from './versions';
 
 /** The rules of the profile form. A profile being renamed may keep its own handle. */
 export const profileFormSchema = (plan: Plan, ownId?: string) =>
@@ -28,19 +29,29 @@ export type ProfileFields = z.output<ReturnType<typeof profileFormSchema>>;
 
 const nextSortIndex = (plan: Plan) => (profilesOf(plan).at(-1)?.sortIndex ?? -1) + 1;
 
-/** Stands for a profile that still has posts, and whose handle is lost. */
-export const recoveredProfile = (plan: Plan, id: string, time: number): Profile => ({
-  id,
-  handle: `recovered.${id.slice(0, 8).replace(/\W/g, '_')}`,
-  sortIndex: nextSortIndex(plan),
-  createdAt: time,
-  updatedAt: time,
-});
+const BEFORE_ALL = -1;
 
-export function addProfile(plan: Plan, id: string, fields: ProfileFields, now: number): Change[] {
+/** Stands for a profile whose record is damaged. Any real copy beats each of its fields. */
+export function standInProfile(plan: Plan, id: string): Profile {
+  const fields = {
+    handle: `recovered.${id.slice(0, 8).replace(/\W/g, '_')}`,
+    sortIndex: nextSortIndex(plan),
+    createdAt: 0,
+  };
+  return { id, ...fields, updatedAt: 0, edits: mapValues(fields, () => ({ standIn: BEFORE_ALL })) };
+}
+
+export const isStandIn = (version: Version) =>
+  isLive(version) && stampOfField(version, 'createdAt') === BEFORE_ALL;
+
+export function requireProfileRoom(plan: Plan) {
   if (plan.profile.size >= MAX_PROFILES) {
     throw new Error(`You can plan up to ${MAX_PROFILES} profiles. Delete one to add another.`);
   }
+}
+
+export function addProfile(plan: Plan, id: string, fields: ProfileFields, now: number): Change[] {
+  requireProfileRoom(plan);
   return [put('profile', { id, ...fields, sortIndex: nextSortIndex(plan), createdAt: now })];
 }
 
@@ -49,11 +60,10 @@ export function renameProfile(plan: Plan, id: string, fields: ProfileFields): Ch
   return profile ? [put('profile', { ...profile, ...fields })] : [];
 }
 
-export const deleteProfile = (plan: Plan, id: string): Change[] => [
-  ...deletePosts(gridOf(plan, id).map((post) => post.id)),
-  ...[...plan.look.values()]
-    .filter((look) => look.profileId === id)
-    .map((look) => remove('look', look.id)),
-  remove('order', id),
-  remove('profile', id),
+export const deleteProfile = (plan: Plan, profileId: string): Change[] => [
+  ...belongingsOf(plan, profileId).map(({ kind, id }) => remove(kind, id)),
+  ...[...plan.kept.values()]
+    .filter(({ post }) => (plan.post.get(post.id) ?? post).profileId === profileId)
+    .map(({ id }) => remove('kept', id)),
+  remove('profile', profileId),
 ];

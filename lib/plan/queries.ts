@@ -1,6 +1,10 @@
-import { type Media, photosOf } from '@/lib/canvas/composition';
+import { partition } from 'es-toolkit';
+
+import { type Media, mediaSchema } from '@/lib/canvas/composition';
+
+import { byPlace } from './places';
 import type { Plan } from './plan';
-import type { Post, Profile } from './records';
+import type { Post, PostStatus, Profile } from './records';
 
 /** Keeps one result for each table; tables never change, so it can't go stale. */
 function cachedBy<Table extends object, Result>(compute: (table: Table) => Result) {
@@ -21,46 +25,39 @@ export const profilesOf = (plan: Plan): readonly Profile[] => sortProfiles(plan.
 
 export const postCountOf = (plan: Plan, profileId: string) => plan.post.of(profileId).size;
 
-const NO_ORDER: readonly string[] = [];
+export const profileNamed = (plan: Plan, handle: string) =>
+  profilesOf(plan).find((profile) => profile.handle.toLowerCase() === handle.toLowerCase());
 
-const sortPosts = cachedBy((posts: ReadonlyMap<string, Post>) =>
-  cachedBy((order: readonly string[]) => {
-    const ranks = new Map(order.map((id, index) => [id, index]));
-    return [...posts.values()]
-      .map((post) => ({
-        post,
-        section: Number(post.status === 'posted'),
-        rank: ranks.get(post.id) ?? -1,
-      }))
-      .sort(
-        (a, b) =>
-          a.section - b.section ||
-          a.rank - b.rank ||
-          b.post.createdAt - a.post.createdAt ||
-          byId(a.post, b.post),
-      )
-      .map(({ post }) => post);
-  }),
-);
+const sortPosts = cachedBy((posts: ReadonlyMap<string, Post>) => {
+  const inOrder = [...posts.values()].sort(byPlace);
+  const [posted, planned] = partition(inOrder, ({ status }) => status === 'posted');
+  return { planned, posted, all: [...planned, ...posted] };
+});
 
-/**
- * A profile's posts as the grid shows them, planned first. A post's position is its index here.
- * Posts that the order doesn't list go to the top of their section, newest first.
- */
+/** A profile's posts in order, planned first. A post's position is its index here. */
 export const gridOf = (plan: Plan, profileId: string): readonly Post[] =>
-  sortPosts(plan.post.of(profileId))(plan.order.get(profileId)?.postIds ?? NO_ORDER);
+  sortPosts(plan.post.of(profileId)).all;
+
+export const sectionOf = (plan: Plan, profileId: string, status: PostStatus): readonly Post[] =>
+  sortPosts(plan.post.of(profileId))[status];
 
 export const slidesOf = (post: Pick<Post, 'parts'>): Media[] =>
   post.parts.flatMap((part) => part.slides);
 
 export const coverOf = (post: Post): Media => post.parts[0].slides[0];
 
-/** The slides, and the photos that they were made from. */
-export const mediaOf = (post: Post): Media[] =>
-  post.parts.flatMap(({ slides, composition }) => [
-    ...slides,
-    ...photosOf(composition).map((photo) => photo.media),
-  ]);
+/** Every picture file that a record names, found by its shape so that newer records count too. */
+export function mediaOf(record: unknown): Media[] {
+  if (typeof record !== 'object' || !record) return [];
+  if ('format' in record && mediaSchema.safeParse(record).success) return [record as Media];
+  return Object.values(record).flatMap(mediaOf);
+}
+
+/** Every hash in a text or a value. It also finds the files of a record that is damaged. */
+export const hashesIn = (value: unknown) =>
+  new Set((typeof value === 'string' ? value : JSON.stringify(value)).match(/[0-9a-f]{64}/g));
+
+export const hashOfFile = (name: string) => name.slice(0, 64);
 
 type PostType = 'single' | 'carousel' | 'gridPost' | 'framed';
 

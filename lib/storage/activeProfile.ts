@@ -11,6 +11,7 @@ const lastUsed = localRecord('local:profile', z.string(), '');
 const resolve = (plan: Plan, id: string) => plan.profile.get(id) ?? profilesOf(plan)[0];
 
 export const switchProfile = lastUsed.set;
+export const onProfileSwitch = lastUsed.subscribe;
 
 /** Undefined only while the plan has no profile. */
 export function useActiveProfile() {

@@ -1,37 +1,37 @@
+// The one place that decides which files are in use.
 import { files } from '@/lib/device/files';
 import { FOLDERS } from '@/lib/device/fileStore';
+import type { Change, Plan } from '@/lib/plan/plan';
+import { hashesIn, hashOfFile } from '@/lib/plan/queries';
 
-import { usePlanStore } from './planStore';
+import { commitWithoutUndo, currentPlan, usePlanStore } from './planStore';
 import { flushRecords, recordTexts, useStorageHealth } from './recordStore';
+import { forgetSteps } from './undo';
 
-const HASH = /[0-9a-f]{64}/g;
-const HASH_LENGTH = 64;
-
-// Searching the text also finds the pictures of a record that no longer parses.
 function hashesInUse() {
   const { past, future } = usePlanStore.getState();
-  const holders = [...recordTexts()].filter(([key]) => /^(post|draft|aside):/.test(key));
+  const holders = [...recordTexts()].filter(([key]) => !key.startsWith('local:'));
   const texts = [...holders.map(([, text]) => text), JSON.stringify([past, future])];
-  return new Set(texts.flatMap((text) => text.match(HASH) ?? []));
+  return hashesIn(texts.join());
 }
 
 export const listStoredFiles = () =>
   Promise.all(FOLDERS.map(async (folder) => ({ folder, names: await files.list(folder) })));
+type Listing = Awaited<ReturnType<typeof listStoredFiles>>;
 
-const hashIn = (name: string) => name.slice(0, HASH_LENGTH);
-
-/** Deletes those of the listed files that no post, draft or undo step refers to, if they `mayGo`. */
-export async function deleteUnused(
-  listing: Awaited<ReturnType<typeof listStoredFiles>>,
-  mayGo: (hash: string) => boolean = () => true,
-) {
-  // The stored plan may still need what the one in memory has let go.
-  if (!(await flushRecords()) || useStorageHealth.getState().isTakenOver) return;
+async function deleteNow(listing: Listing, mayGo: (hash: string) => boolean) {
+  if (useStorageHealth.getState().isTakenOver) return;
   const inUse = hashesInUse();
-  const isUnused = (name: string) => !inUse.has(hashIn(name)) && mayGo(hashIn(name));
+  const isUnused = (name: string) => !inUse.has(hashOfFile(name)) && mayGo(hashOfFile(name));
   await Promise.all(
     listing.map(({ folder, names }) => files.remove(folder, names.filter(isUnused))),
   );
+}
+
+/** Deletes those of the listed files that no record or undo step refers to, if they `mayGo`. */
+export async function deleteUnused(listing: Listing, mayGo = (_hash: string) => true) {
+  // The stored plan may still need what the one in memory has let go.
+  if (await flushRecords()) await deleteNow(listing, mayGo);
 }
 
 /**
@@ -39,6 +39,20 @@ export async function deleteUnused(
  * else uses them. Only these are considered, since other work may be between its file and its post.
  */
 export async function releaseMedia(values: unknown) {
-  const released = new Set(JSON.stringify(values).match(HASH));
+  const released = hashesIn(values);
   if (released.size > 0) await deleteUnused(await listStoredFiles(), (hash) => released.has(hash));
+}
+
+/**
+ * Removes records with their undo steps and their files, once the person has confirmed it. The
+ * files go even if the write fails, since on a full phone that is what makes room for it.
+ */
+export async function erase(removals: (plan: Plan) => Change[]) {
+  const plan = currentPlan();
+  const changes = removals(plan);
+  const steps = forgetSteps(new Set(changes.map(({ id }) => id)));
+  const released = hashesIn([steps, changes.map(({ kind, id }) => plan[kind].get(id))]);
+  await commitWithoutUndo(() => changes);
+  await deleteNow(await listStoredFiles(), (hash) => released.has(hash));
+  return flushRecords();
 }

@@ -1,33 +1,23 @@
-// The open plan, its history, and the only ways to change it.
+// The open plan, and the only ways to change it.
 import { create } from 'zustand';
 
 import { UNDO_STEPS } from '@/constants/limits';
-import { type Change, emptyPlan, inverseOf, type Plan, stamp, withEntries } from '@/lib/plan/plan';
-import { recoveredProfile } from '@/lib/plan/profileEdits';
+import { newId } from '@/lib/device/crypto';
+import { joinSteps, type Step, stepOf } from '@/lib/plan/history';
+import { type Entry, isPlanKey, keyOf, splitKey } from '@/lib/plan/kinds';
+import { type Change, emptyPlan, type Plan, withEntries } from '@/lib/plan/plan';
+import { standInProfile } from '@/lib/plan/profileEdits';
 import { postCountOf } from '@/lib/plan/queries';
-import {
-  type Entry,
-  isPlanKey,
-  isTombstone,
-  keyOf,
-  parseEntry,
-  skimEntry,
-  splitKey,
-} from '@/lib/plan/records';
+import { stamp } from '@/lib/plan/stamp';
 
 import { readLocalRecords } from './localRecord';
 import { loadRecords, readRecord, recordTexts, saveRecords, useStorageHealth } from './recordStore';
-
-interface Step {
-  /** What the person did, as in "Undo <label>". */
-  label: string;
-  /** The changes that take it back. */
-  changes: Change[];
-  run?: string;
-}
+import { parseEntry, skimEntry, writeOf } from './storedEntries';
+import { upgradeWrites } from './upgrade';
 
 export const usePlanStore = create(() => ({
   plan: emptyPlan,
+  /** The undo and redo steps of every profile. */
   past: [] as Step[],
   future: [] as Step[],
   /** While true, sync waits before merging. */
@@ -50,19 +40,22 @@ export const afterDrag = () =>
     });
   });
 
+/** Names this launch in the records that it edits. */
+let writer = '';
+
 /** Checking every post would take longer than the rest of a load, so `checkPosts` does it later. */
 export async function loadPlan() {
-  await loadRecords();
+  writer = newId().slice(0, 8);
+  await loadRecords((texts) => upgradeWrites(texts, writer));
   readLocalRecords();
   const entries = [...recordTexts().keys()]
     .filter(isPlanKey)
     .flatMap((key) => readRecord(key, (json) => skimEntry(key, json)) ?? []);
   usePlanStore.setState({ plan: withEntries(emptyPlan, entries), past: [], future: [] });
 
-  // The posts of a damaged profile need a home. Any copy in the cloud beats its stamp.
   for (const { kind, id } of useStorageHealth.getState().setAside.map(splitKey)) {
     if (kind !== 'profile' || postCountOf(currentPlan(), id) === 0) continue;
-    void mergeEntries([{ kind, id, value: recoveredProfile(currentPlan(), id, 0) }]);
+    void storeEntries([{ kind, id, value: standInProfile(currentPlan(), id) }]);
   }
 }
 
@@ -78,68 +71,43 @@ export function checkPosts(ids: string[]) {
   usePlanStore.setState({ plan: { ...plan, post } });
 }
 
-function store(entries: Entry[], history: { past?: Step[]; future?: Step[] }) {
-  const saved = saveRecords(entries.map((entry) => [keyOf(entry), JSON.stringify(entry.value)]));
-  usePlanStore.setState({ plan: withEntries(currentPlan(), entries), ...history });
+type History = { past?: Step[]; future?: Step[] };
+
+/** Stores entries as they are, in one write, and resolves to whether they are stored. */
+export function storeEntries(entries: Entry[], historyFor?: (after: Plan) => History) {
+  const saved = saveRecords(entries.map(writeOf));
+  if (entries.length === 0) return saved;
+  const plan = withEntries(currentPlan(), entries);
+  usePlanStore.setState({ plan, ...historyFor?.(plan) });
   return saved;
 }
 
-const stamped = (changes: Change[]) => stamp(currentPlan(), changes, Date.now());
+export const stamped = (changes: Change[]) =>
+  stamp(currentPlan(), changes, { now: Date.now(), writer });
 
 /**
  * Makes an edit, as one undo step and one write, and resolves to whether it is stored. Consecutive
- * edits of the same `run`, such as the keystrokes of a caption, share a step.
+ * edits of the same `run` share a step. An edit that changes nothing makes none.
  */
 export function commit(label: string, edit: (plan: Plan) => Change[], run?: string) {
-  const { plan, past } = usePlanStore.getState();
-  const changes = edit(plan);
-  if (changes.length === 0) return saveRecords([]);
-  const continued = run !== undefined && past.at(-1)?.run === run ? past.at(-1) : undefined;
-  const oldest = new Map(
-    [...inverseOf(plan, changes), ...(continued?.changes ?? [])].map((change) => [
-      keyOf(change),
-      change,
-    ]),
-  );
-  const step = { label, run, changes: [...oldest.values()] };
-  return store(stamped(changes), {
-    past: [...(continued ? past.slice(0, -1) : past), step].slice(-UNDO_STEPS),
-    future: [],
-  });
-}
-
-/** Profiles count as one record, since undoing a rename could repeat another's handle. */
-const subjectOf = (record: Change | Entry) => (record.kind === 'profile' ? '' : keyOf(record));
-
-/** Stores entries as they are. Steps that would overwrite them can no longer be taken. */
-export function mergeEntries(entries: Entry[]) {
   const { plan, past, future } = usePlanStore.getState();
-  const subjects = new Set(entries.map(subjectOf));
-  // Any step might put a post back into a profile that is gone.
-  const losesProfile = entries.some(
-    ({ kind, id, value }) => kind === 'profile' && isTombstone(value) && plan.profile.has(id),
-  );
-  const isBlocked = ({ changes }: Step) =>
-    losesProfile || changes.some((change) => subjects.has(subjectOf(change)));
-  const after = (steps: Step[]) => steps.slice(steps.findLastIndex(isBlocked) + 1);
-  return store(entries, { past: after(past), future: after(future) });
+  const changes = edit(plan);
+  return storeEntries(stamped(changes), (after) => {
+    const step = { ...stepOf(label, changes, plan, after), run };
+    const isOwn = ({ profileId }: Step) => profileId === step.profileId;
+    const own = past.filter(isOwn);
+    const continued = run !== undefined && own.at(-1)?.run === run ? own.at(-1) : undefined;
+    const spent = continued ?? own.at(-UNDO_STEPS);
+    return {
+      past: [
+        ...past.filter((each) => each !== spent),
+        continued ? joinSteps(continued, step) : step,
+      ],
+      future: future.filter((each) => !isOwn(each)),
+    };
+  });
 }
 
 /** Makes an edit that is not the person's to undo. */
 export const commitWithoutUndo = (edit: (plan: Plan) => Change[]) =>
-  mergeEntries(stamped(edit(currentPlan())));
-
-function travel(from: 'past' | 'future', to: 'past' | 'future') {
-  const state = usePlanStore.getState();
-  const step = state[from].at(-1);
-  if (!step) return undefined;
-  void store(stamped(step.changes), {
-    [from]: state[from].slice(0, -1),
-    [to]: [...state[to], { label: step.label, changes: inverseOf(state.plan, step.changes) }],
-  });
-  return step.label;
-}
-
-/** Each returns the label of the step that it took, if there was one. */
-export const undo = () => travel('past', 'future');
-export const redo = () => travel('future', 'past');
+  storeEntries(stamped(edit(currentPlan())));

@@ -3,8 +3,8 @@ import { create } from 'zustand';
 
 import type { Write } from '@/lib/device/keyValueStore';
 import { keyValues } from '@/lib/device/keyValues';
+import { FORMAT } from '@/lib/plan/kinds';
 
-const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'format';
 
 export const useStorageHealth = create(() => ({
@@ -19,14 +19,17 @@ let texts: Map<string, string> | null = null;
 const unsaved = new Map<string, string | null>();
 let queue = Promise.resolve(true);
 
-export async function loadRecords() {
+/** `upgrade` gives the writes that bring an older plan up to today's format. */
+export async function loadRecords(upgrade: (texts: ReadonlyMap<string, string>) => Write[]) {
   const stored = await keyValues.open(() => useStorageHealth.setState({ isTakenOver: true }));
-  if (Number(stored.get(FORMAT_KEY)) > FORMAT_VERSION) {
+  if (Number(stored.get(FORMAT_KEY)) > FORMAT) {
     throw new Error('It was saved by a newer version of Feed Planner. Update the app to open it.');
   }
   texts = stored;
   unsaved.clear();
   useStorageHealth.setState({ saveError: null, setAside: [] });
+  // On a full phone the upgrade stays in memory, and goes with the next write.
+  if (Number(stored.get(FORMAT_KEY)) < FORMAT) void saveRecords(upgrade(stored));
 }
 
 export const areRecordsLoaded = () => texts !== null;
@@ -58,7 +61,8 @@ export const flushRecords = () => (queue = queue.then(flush));
 
 export function saveRecords(writes: Write[]) {
   const current = loaded();
-  const format: Write[] = current.has(FORMAT_KEY) ? [] : [[FORMAT_KEY, String(FORMAT_VERSION)]];
+  const format: Write[] =
+    current.get(FORMAT_KEY) === `${FORMAT}` ? [] : [[FORMAT_KEY, `${FORMAT}`]];
   for (const [key, text] of [...format, ...writes]) {
     unsaved.set(key, text);
     if (text === null) current.delete(key);

@@ -2,12 +2,13 @@
 import { chunk } from 'es-toolkit';
 
 import { gridOf } from '@/lib/plan/queries';
+import { daysLeft, forgetKept } from '@/lib/plan/recentlyDeleted';
 
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
 import { countStoresBegun } from '@/lib/media/mediaFiles';
 import { cleanOldOriginals } from './oldOriginals';
-import { afterDrag, checkPosts, currentPlan } from './planStore';
+import { afterDrag, checkPosts, commitWithoutUndo, currentPlan } from './planStore';
 
 const POSTS_A_SLICE = 100;
 /** Long enough for the first tiles to appear. */
@@ -29,6 +30,7 @@ async function checkAllPosts() {
 async function keepUp() {
   const storesBefore = countStoresBegun();
   await checkAllPosts();
+  void commitWithoutUndo((plan) => forgetKept(plan, (kept) => daysLeft(kept, Date.now()) <= 0));
   // A picture being stored has no post yet, so strays are then left for the next launch.
   const isQuiet = () => countStoresBegun() === storesBefore;
   // Strays only take up room, so a failure to delete them is not worth reporting.
@@ -41,7 +43,7 @@ async function keepUp() {
 
 let upkeep = Promise.resolve();
 
-/** Checks every post and deletes the files that nothing uses. Call it only after a load. */
+/** Checks every post, and clears out what is old or unused. Call it only after a load. */
 export const startUpkeep = () => (upkeep = keepUp());
 
 export const afterUpkeep = () => upkeep;

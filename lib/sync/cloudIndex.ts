@@ -1,39 +1,26 @@
 // What this phone knows of the cloud: the plan files that it has read or written, and their versions.
+// The plan has taken in all of those, so a file is needed only for a version that is still current.
 import { z } from 'zod';
 
-import type { Plan } from '@/lib/plan/plan';
-import { type Entry, keyOf } from '@/lib/plan/records';
+import { entryAt, type Plan } from '@/lib/plan/plan';
+import { isStandIn } from '@/lib/plan/profileEdits';
+import { tagOf, type Version } from '@/lib/plan/versions';
 
-import { entryAt, rankOf } from './entries';
 import type { Phone } from './phone';
-import { generationOf, isPlanFile } from './planFile';
+import { type FileContents, generationOf, isPlanFile } from './planFile';
 
 /** iCloud takes a file at once and uploads it later, so nothing is removed for a new file's sake. */
 const SETTLES_MS = 24 * 60 * 60 * 1000;
 const SMALL_FILE_RECORDS = 50;
 const SMALL_FILES_KEPT = 8;
 
-const noteSchema = z.object({ seenAt: z.number(), ranks: z.record(z.string(), z.number()) });
+const noteSchema = z.object({
+  seenAt: z.number(),
+  tags: z.record(z.string(), z.string()),
+  /** The file also holds something that this release can make nothing of, so it stays. */
+  hasMore: z.boolean(),
+});
 type Note = z.infer<typeof noteSchema>;
-
-/** A version of a record, and a file that has it. The greatest version "holds" the record. */
-export interface Version {
-  rank: number;
-  file: string;
-}
-
-/** Every phone orders versions alike, so none removes the file that another relies on. */
-export const beats = (version: Version, other: Version | undefined) =>
-  !other || version.rank > other.rank || (version.rank === other.rank && version.file > other.file);
-
-function holdersAmong(files: Iterable<[string, Note]>, holders = new Map<string, Version>()) {
-  for (const [file, { ranks }] of files) {
-    for (const [key, rank] of Object.entries(ranks)) {
-      if (beats({ rank, file }, holders.get(key))) holders.set(key, { rank, file });
-    }
-  }
-  return holders;
-}
 
 export function openCloudIndex({ notes, now }: Phone) {
   const files = new Map<string, Note>();
@@ -41,61 +28,82 @@ export function openCloudIndex({ notes, now }: Phone) {
     const note = notes.read(name, noteSchema.parse);
     if (note) files.set(name, note);
   }
-  let holders = holdersAmong(files);
 
-  const keysIn = (file: string) => Object.keys(files.get(file)?.ranks ?? {});
-  const keysHeldBy = (file: string) =>
-    keysIn(file).filter((key) => holders.get(key)?.file === file);
+  const keysIn = (name: string) => Object.keys(files.get(name)?.tags ?? {});
 
   function forget(names: string[]) {
-    const heldAny = names.some((name) => keysHeldBy(name).length > 0);
     for (const name of names) {
       files.delete(name);
       notes.write(name, null);
     }
-    if (heldAny) holders = holdersAmong(files);
+  }
+
+  /** Of files with a record's current version, every phone relies on the one with the last name. */
+  function holdersAmong(names: string[], plan: Plan) {
+    const holders = new Map<string, string>();
+    for (const name of [...names].sort()) {
+      for (const [key, tag] of Object.entries(files.get(name)?.tags ?? {})) {
+        const entry = entryAt(plan, key);
+        if (entry && tagOf(entry.value) === tag) holders.set(key, name);
+      }
+    }
+    return holders;
   }
 
   return {
     names: () => [...files.keys()],
     has: (name: string) => files.has(name),
-    holderOf: (key: string) => holders.get(key),
-    keysHeldBy,
     forget,
+    isUnderstood: () => ![...files.values()].some(({ hasMore }) => hasMore),
     nextGeneration: () =>
       [...files.keys()].reduce((last, name) => Math.max(last, generationOf(name)), 0) + 1,
 
-    add(name: string, entries: Entry[]) {
-      const ranks = Object.fromEntries(entries.map((entry) => [keyOf(entry), rankOf(entry)]));
-      const note = { seenAt: now(), ranks };
+    holds(key: string, version: Version) {
+      const tag = tagOf(version);
+      for (const { tags } of files.values()) if (tags[key] === tag) return true;
+      return false;
+    },
+
+    /** The records that the cloud would lack without these files. */
+    keysHeldBy(names: string[], plan: Plan) {
+      if (names.length === 0) return [];
+      const holders = [...holdersAmong([...files.keys()], plan)];
+      return holders.filter(([, name]) => names.includes(name)).map(([key]) => key);
+    },
+
+    add(name: string, { records, hasMore }: FileContents) {
+      const tags = Object.fromEntries(records.map(([key, version]) => [key, tagOf(version)]));
+      const note = { seenAt: now(), tags, hasMore };
       files.set(name, note);
       notes.write(name, note);
-      holdersAmong([[name, note]], holders);
     },
 
     /** Has files read again if they hold what the plan has lost, such as a record set aside. */
     forgetAheadOf(plan: Plan) {
-      const ahead = [...holders].filter(([key, { rank }]) => rank > rankOf(entryAt(plan, key)));
-      forget([...new Set(ahead.map(([, { file }]) => file))]);
+      function isLost(key: string) {
+        const entry = entryAt(plan, key);
+        return !entry || isStandIn(entry.value);
+      }
+      forget([...files.keys()].filter((name) => keysIn(name).some(isLost)));
     },
 
     /** Judges the settled files against each other alone. */
-    review() {
-      const settled = [...files].filter(([, { seenAt }]) => Math.abs(now() - seenAt) > SETTLES_MS);
-      const settledHolders = holdersAmong(settled);
-      const names = settled.map(([name]) => name);
-      const isCurrent = (file: string) => (key: string) => settledHolders.get(key)?.file === file;
-      const small = names.filter(
-        (name) => keysIn(name).length < SMALL_FILE_RECORDS && keysHeldBy(name).length > 0,
-      );
+    review(plan: Plan) {
+      const settled = [...files]
+        .filter(([, { seenAt, hasMore }]) => !hasMore && Math.abs(now() - seenAt) > SETTLES_MS)
+        .map(([name]) => name);
+      const holders = holdersAmong(settled, plan);
+      const isReplacedIn = (name: string) => (key: string) => (holders.get(key) ?? name) !== name;
+      const spent = settled.filter((name) => keysIn(name).every(isReplacedIn(name)));
+      const needed = settled.filter((name) => !spent.includes(name));
+      const small = needed.filter((name) => keysIn(name).length < SMALL_FILE_RECORDS);
       return {
-        spent: names.filter((name) => !keysIn(name).some(isCurrent(name))),
+        spent,
         /** Writing what these still hold into a new file leaves them spent. */
         untidy: [
-          ...names.filter((name) => !keysIn(name).every(isCurrent(name))),
+          ...needed.filter((name) => keysIn(name).some(isReplacedIn(name))),
           ...(small.length > SMALL_FILES_KEPT ? small : []),
         ],
-        isSettled: (entry: Entry) => settledHolders.get(keyOf(entry))?.rank === rankOf(entry),
       };
     },
   };

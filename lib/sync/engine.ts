@@ -1,18 +1,18 @@
 // One round of sync: read the new plan files, write what the cloud lacks, then fetch pictures.
+import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { CloudFolder } from '@/lib/device/cloudTypes';
-import { emptyPlan } from '@/lib/plan/plan';
-import { recoveredProfile } from '@/lib/plan/profileEdits';
-import { keyOf, stampOf } from '@/lib/plan/records';
+import { type Entry, FORMAT, keyOf } from '@/lib/plan/kinds';
+import { emptyPlan, entryAt, type Plan, travellingEntries } from '@/lib/plan/plan';
+import { inUseUntil } from '@/lib/plan/repairs';
+import { isTombstone } from '@/lib/plan/versions';
 
-import { entriesChanged, entryAt, postsIn, rankOf } from './entries';
 import { openCloudIndex } from './cloudIndex';
 import { createMediaSync } from './mediaSync';
 import type { Phone } from './phone';
-import { isNewerFormat, isPlanFile, nameFile, packFiles } from './planFile';
+import { formatOf, isPlanFile, nameFile, packFiles } from './planFile';
 import { pull } from './pull';
-import { repairsOf } from './repairs';
 import { transferEach } from './transferEach';
 
 /** How often a round goes over the whole plan and every picture. The first after launch does. */
@@ -22,7 +22,7 @@ export type Outcome =
   | { state: 'otherAccount' | 'newerFormat' }
   | {
       state: 'synced';
-      /** Records that arrived in this round. */
+      /** Records that this round changed here. */
       received: number;
       /** Plan files that are listed, but have not arrived. */
       late: number;
@@ -31,6 +31,18 @@ export type Outcome =
       /** Another round has work to do at once. */
       hasMore: boolean;
     };
+
+/** The profiles of edited posts travel with them, so that an earlier deletion takes neither. */
+function profilesInUse(plan: Plan, entries: Entry[]) {
+  const posts = entries.flatMap(({ kind, value }) =>
+    kind === 'post' && !isTombstone(value) ? value : [],
+  );
+  return Object.entries(groupBy(posts, (post) => post.profileId)).flatMap(([id, own]): Entry[] => {
+    const profile = plan.profile.get(id);
+    const value = profile && inUseUntil(profile, own);
+    return value && value !== profile ? [{ kind: 'profile', id, value }] : [];
+  });
+}
 
 /** Run one round at a time. */
 export function createSyncEngine(phone: Phone) {
@@ -50,42 +62,45 @@ export function createSyncEngine(phone: Phone) {
     return true;
   }
 
+  const unsent = (plan: Plan) =>
+    travellingEntries(plan, published).filter((entry) => !index.holds(keyOf(entry), entry.value));
+
   /** Writes the records that are newer here, and again those held by the `replaced` files. */
   async function publish(folder: CloudFolder, replaced: string[]) {
+    const edited = unsent(phone.plan());
+    if (edited.length > 0) await phone.merge((current) => profilesInUse(current, edited));
     const plan = phone.plan();
-    const newer = entriesChanged(published, plan)
-      .filter((entry) => rankOf(entry) > (index.holderOf(keyOf(entry))?.rank ?? -1))
-      .map(keyOf);
-    const keys = new Set([...newer, ...replaced.flatMap(index.keysHeldBy)]);
+    const keys = new Set([...unsent(plan).map(keyOf), ...index.keysHeldBy(replaced, plan)]);
+    const entries = [...keys].flatMap((key) => entryAt(plan, key) ?? []);
     const generation = index.nextGeneration();
-    for (const { entries, bytes } of packFiles(
-      [...keys].flatMap((key) => entryAt(plan, key) ?? []),
-    )) {
-      await media.uploadFor(folder, postsIn(entries));
+    for (const { records, bytes } of packFiles(entries)) {
+      await media.uploadFor(folder, records);
       const name = await nameFile(phone, generation, bytes);
       await folder.write('plans', name, bytes);
-      index.add(name, entries);
+      index.add(name, { records, hasMore: false });
     }
     published = plan;
   }
 
   /** Clears out old versions, with what was deleted, and gathers small files into large ones. */
   async function tidy(folder: CloudFolder) {
-    const { spent, untidy, isSettled } = index.review();
-    await phone.merge((plan) =>
-      repairsOf(plan, (gone) =>
-        isSettled(gone) ? recoveredProfile(plan, gone.id, stampOf(gone)) : undefined,
-      ),
-    );
+    const { spent, untidy } = index.review(phone.plan());
     await publish(folder, untidy);
     await transferEach(spent, (name) => folder.remove('plans', name));
     index.forget(spent);
-    await media.removeUnused(folder);
+    if (index.isUnderstood()) await media.removeUnused(folder);
+  }
+
+  /** Format 1 kept an order apart from its posts, so those files are always read together. */
+  function toRead(listed: string[]) {
+    const isOld = (name: string) => formatOf(name) < FORMAT;
+    const hasOldNews = listed.some((name) => isOld(name) && !index.has(name));
+    return listed.filter((name) => !index.has(name) || (hasOldNews && isOld(name)));
   }
 
   async function sync(folder: CloudFolder): Promise<Outcome> {
     const listing = await folder.list('plans');
-    if (listing.some(isNewerFormat)) return { state: 'newerFormat' };
+    if (listing.some((name) => formatOf(name) > FORMAT)) return { state: 'newerFormat' };
     if (!(await isOwnAccount(folder, listing))) return { state: 'otherAccount' };
 
     const isSurvey = Math.abs(phone.now() - (surveyedAt ?? Infinity)) > SURVEY_EVERY_MS;
@@ -95,18 +110,17 @@ export function createSyncEngine(phone: Phone) {
       published = emptyPlan;
     }
     const listed = new Set(listing.filter(isPlanFile));
-    const unread = [...listed].filter((name) => !index.has(name));
-    const { merged, late, damaged } = await pull(phone, index, folder, unread);
-    await media.expect(postsIn(merged));
+    const { merged, late, damaged } = await pull(phone, index, folder, toRead([...listed]));
+    await media.expect(merged);
 
-    const unsent = isSurvey ? await media.findMissing() : [];
+    const lostInCloud = isSurvey ? await media.findMissing() : [];
 
     try {
       // What a vanished file held is put back, unless a file on its way may have replaced it.
       const vanished = late > 0 ? [] : index.names().filter((name) => !listed.has(name));
       await publish(folder, vanished);
       index.forget(vanished);
-      await media.upload(folder, unsent);
+      await media.upload(folder, lostInCloud);
       if (isSurvey && late + damaged === 0) await tidy(folder);
     } catch (error) {
       // A cloud that is too full to write to still has a new phone's pictures.
@@ -114,13 +128,8 @@ export function createSyncEngine(phone: Phone) {
       throw error;
     }
     if (isSurvey) surveyedAt = phone.now();
-    return {
-      state: 'synced',
-      received: merged.length,
-      late,
-      damaged,
-      ...(await media.downloadSome(folder)),
-    };
+    const received = merged.length;
+    return { state: 'synced', received, late, damaged, ...(await media.downloadSome(folder)) };
   }
 
   return {

@@ -3,8 +3,10 @@ import { z } from 'zod';
 
 import type { CloudFolder } from '@/lib/device/cloudTypes';
 import type { Media } from '@/lib/canvas/composition';
-import { coverOf, mediaOf } from '@/lib/plan/queries';
-import type { Post } from '@/lib/plan/records';
+import type { Entry } from '@/lib/plan/kinds';
+import { travellingEntries } from '@/lib/plan/plan';
+import { coverOf, hashesIn, hashOfFile, mediaOf } from '@/lib/plan/queries';
+import { isTombstone } from '@/lib/plan/versions';
 
 import type { Phone } from './phone';
 import { transferEach } from './transferEach';
@@ -24,11 +26,14 @@ export function createMediaSync({ media: local, notes, now, plan, sha256Of }: Ph
   /** Tried without success, and tried again once nothing else is wanted. */
   const late = new Map<string, Media>();
 
-  /** By file name, with the covers of the newest posts first, since the grid shows those. */
-  function usedBy(posts: Iterable<Post>) {
-    const newest = [...posts].sort((a, b) => b.createdAt - a.createdAt);
-    const media = [...newest.map(coverOf), ...newest.flatMap(mediaOf)];
-    return new Map(media.map((one) => [local.nameOf(one), one]));
+  const byName = (media: Media[]) => [...new Map(media.map((one) => [local.nameOf(one), one]))];
+
+  /** The covers of the newest posts come first, since the grid shows those. */
+  function usedBy(entries: Entry[]) {
+    const newest = entries
+      .flatMap(({ kind, value }) => (kind === 'post' && !isTombstone(value) ? value : []))
+      .sort((a, b) => b.createdAt - a.createdAt);
+    return byName([...newest.map(coverOf), ...mediaOf(entries)]);
   }
 
   const upload = (folder: CloudFolder, used: [string, Media][]) =>
@@ -49,11 +54,11 @@ export function createMediaSync({ media: local, notes, now, plan, sha256Of }: Ph
       late.clear();
     },
 
-    uploadFor: (folder: CloudFolder, posts: Post[]) => upload(folder, [...usedBy(posts)]),
+    uploadFor: (folder: CloudFolder, records: unknown) => upload(folder, byName(mediaOf(records))),
 
-    /** Wants the pictures of posts from the cloud, listed or not: they may be on their way. */
-    async expect(posts: Post[]) {
-      for (const [name, media] of usedBy(posts)) {
+    /** Wants the pictures of records from the cloud, listed or not: they may be on their way. */
+    async expect(entries: Entry[]) {
+      for (const [name, media] of usedBy(entries)) {
         if (!(await local.has(media))) wanted.set(name, media);
       }
     },
@@ -61,8 +66,8 @@ export function createMediaSync({ media: local, notes, now, plan, sha256Of }: Ph
     /** Wants what this phone has lost, and returns what the cloud has lost. */
     async findMissing() {
       const here = new Set(await local.names());
-      const used = [...usedBy(plan().post.values())];
-      for (const [name, media] of used) {
+      const used = usedBy(travellingEntries(plan()));
+      for (const [name, media] of [...used, ...byName(mediaOf([...plan().kept.values()]))]) {
         if (!here.has(name) && inCloud.has(name)) wanted.set(name, media);
       }
       return used.filter(([name]) => here.has(name) && !inCloud.has(name));
@@ -72,8 +77,8 @@ export function createMediaSync({ media: local, notes, now, plan, sha256Of }: Ph
 
     /** Removes pictures that no post has used for two weeks. Call it only with the whole plan. */
     async removeUnused(folder: CloudFolder) {
-      const used = usedBy(plan().post.values());
-      const unused = new Set([...inCloud].filter((name) => !used.has(name)));
+      const used = hashesIn(travellingEntries(plan()));
+      const unused = new Set([...inCloud].filter((name) => !used.has(hashOfFile(name))));
       const noted = notes.read('unused', unusedSchema.parse);
       const still = noted?.names.filter((name) => unused.has(name)) ?? [];
       if (noted && still.length > 0 && now() - noted.since < UNUSED_KEPT_MS) {

@@ -1,10 +1,10 @@
 import { newId, sha256Of } from '@/lib/device/crypto';
 import { files } from '@/lib/device/files';
-import { profilesOf } from '@/lib/plan/queries';
-import type { Entry } from '@/lib/plan/records';
+import { profileNamed } from '@/lib/plan/queries';
+import type { Entry } from '@/lib/plan/kinds';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
 import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/media/mediaFiles';
-import { afterDrag, currentPlan, mergeEntries } from '@/lib/storage/planStore';
+import { afterDrag, currentPlan, storeEntries } from '@/lib/storage/planStore';
 import { readRecord, recordTexts, saveRecords, useStorageHealth } from '@/lib/storage/recordStore';
 
 import type { Phone } from './phone';
@@ -13,11 +13,9 @@ const NOTE = 'local:sync:';
 
 function store(entries: Entry[]) {
   const shown = currentPlan().profile.size > 0 ? activeProfile() : undefined;
-  const saved = mergeEntries(entries);
+  const saved = storeEntries(entries);
   if (shown && !currentPlan().profile.has(shown.id)) {
-    const heir = profilesOf(currentPlan()).find(
-      ({ handle }) => handle.toLowerCase() === shown.handle.toLowerCase(),
-    );
+    const heir = profileNamed(currentPlan(), shown.handle);
     if (heir) void switchProfile(heir.id);
   }
   return saved;

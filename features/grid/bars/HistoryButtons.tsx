@@ -1,12 +1,12 @@
 import { IconButton } from '@/components/IconButton';
-import { usePlanStore } from '@/lib/storage/planStore';
+import { useNextStep } from '@/lib/storage/undo';
 
 import { redoAndSay, undoAndSay } from '../gridActions';
 
 /** Undo and redo. They appear with the first change. */
 export function HistoryButtons() {
-  const last = usePlanStore(({ past }) => past.at(-1)?.label);
-  const next = usePlanStore(({ future }) => future.at(-1)?.label);
+  const last = useNextStep('past');
+  const next = useNextStep('future');
   if (!last && !next) return null;
   return (
     <>

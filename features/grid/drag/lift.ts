@@ -90,13 +90,13 @@ export function liftTile({ posts: all, selected, ...view }: Grid, finger: Point,
   });
 }
 
-/** A drag that the system interrupted changes nothing. */
+/** A drag that ends where it began, or that the system interrupted, changes nothing. */
 export function dropTile(finger: Point, scroll: number, isReleased: boolean) {
   const lift = heldLift();
   if (!lift) return;
   const { post, ids, posts, from, frame } = lift;
   const to = isReleased ? hoveredSlot(frame, finger, scroll) : from;
-  if (isReleased) {
+  if (to !== from) {
     const next = posts[to < from ? to : to + 1];
     void commit('move', (plan) => moveBefore(plan, post.profileId, ids, next?.id));
   }

@@ -9,7 +9,7 @@ import { deleteUsageData, reportUsage } from '@/lib/backend/usageEvents';
 import { usageLog } from '@/lib/backend/usageLog';
 import { usageSetting } from '@/lib/backend/usageSetting';
 import { withSystemScreen } from '@/lib/device/appActivity';
-import { loadPlan, mergeEntries } from '@/lib/storage/planStore';
+import { loadPlan, storeEntries } from '@/lib/storage/planStore';
 import { recordTexts } from '@/lib/storage/recordStore';
 import { profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';
@@ -79,7 +79,7 @@ test.each([
   ['Don’t send', []],
 ])('a plan from the cloud skips the first screen, so it asks: %s', async (label, expected) => {
   await launch([]);
-  await mergeEntries([{ kind: 'profile', id: 'demo', value: profileRecord('demo') }]);
+  await storeEntries([{ kind: 'profile', id: 'demo', value: profileRecord('demo') }]);
   await wait();
   expect(fake.calls).toEqual([]);
 

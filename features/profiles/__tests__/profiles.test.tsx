@@ -2,7 +2,8 @@ import { configure, fireEvent, screen, waitFor } from '@testing-library/react-na
 
 import { files } from '@/lib/device/files';
 import { deletePosts } from '@/lib/plan/postEdits';
-import { commit, currentPlan, undo } from '@/lib/storage/planStore';
+import { commit, currentPlan } from '@/lib/storage/planStore';
+import { undo } from '@/lib/storage/undo';
 import { launchApp } from '@/testing/app';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';

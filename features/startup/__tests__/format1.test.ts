@@ -1,6 +1,8 @@
 // testing/format1 is what the first release wrote on a phone and in its cloud. It never changes.
 import fs from 'node:fs';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { carouselKind } from '@/features/carousel/carouselKind';
 import { gridPostKind } from '@/features/collage/gridPostKind';
 import { cropKind } from '@/features/crop/cropKind';
@@ -13,14 +15,14 @@ import { pairings } from '@/lib/desktop/pairings';
 import { files } from '@/lib/device/files';
 import { updatePost } from '@/lib/plan/postEdits';
 import { gridOf, profilesOf, slidesOf, typeOf } from '@/lib/plan/queries';
-import { isPlanKey, parseEntry } from '@/lib/plan/records';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
-import { commit, currentPlan } from '@/lib/storage/planStore';
-import { useStorageHealth } from '@/lib/storage/recordStore';
+import { commit, currentPlan, loadPlan } from '@/lib/storage/planStore';
+import { flushRecords, useStorageHealth } from '@/lib/storage/recordStore';
 import { startUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine } from '@/lib/sync/engine';
-import { entryAt } from '@/lib/sync/entries';
+import { entryAt } from '@/lib/plan/plan';
 import { thisPhone } from '@/lib/sync/thisPhone';
+import { failWhen } from '@/testing/failingDisk';
 import cloudFolder from '@/testing/format1/cloud.json';
 import records from '@/testing/format1/records.json';
 import { loadStored } from '@/testing/storedPlan';
@@ -43,11 +45,9 @@ function releasedCloud() {
 }
 
 function expectWhole(plan) {
-  for (const key of Object.keys(records).filter(isPlanKey)) {
-    const { value } = entryAt(plan, key);
-    expect(value).toMatchObject(JSON.parse(records[key]));
-    // Posts are used as they were stored, so their schema may neither add nor drop anything.
-    expect(parseEntry(key, value).value).toEqual(value);
+  for (const key of Object.keys(records).filter((each) => /^(post|profile|look):/.test(each))) {
+    const { keptSince, repairs, ...fields } = JSON.parse(records[key]);
+    expect(entryAt(plan, key)).toMatchObject({ kind: key.split(':')[0], value: fields });
   }
   const describe = (post) => [post.caption, post.status, typeOf(post), slidesOf(post).length];
   expect(
@@ -84,6 +84,23 @@ test('the plan opens whole, with its settings, and keeps every file', async () =
   ]);
   expect(pairings.get()).toMatchObject(JSON.parse(records['local:pairings']));
   expect(useStorageHealth.getState().setAside).toEqual([]);
+});
+
+test('it opens whole wherever its upgrade is stopped, and on a phone that stays full', async () => {
+  for (let at = 0, isDone = false; !isDone; at++) {
+    await flushRecords();
+    AsyncStorage.__INTERNAL_MOCK_STORAGE__ = { ...records };
+    failWhen((step) => step >= at);
+    await loadPlan();
+    isDone = await flushRecords();
+    for (const refuses of [() => true, () => false]) {
+      failWhen(refuses);
+      await loadPlan();
+      await flushRecords();
+      expectWhole(currentPlan());
+      expect(useStorageHealth.getState().setAside).toEqual([]);
+    }
+  }
 });
 
 test('each editor takes up its draft', async () => {

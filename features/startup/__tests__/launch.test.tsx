@@ -82,7 +82,7 @@ test('a damaged post is set aside with its picture, and reported', async () => {
 });
 
 test('a plan of a newer format is refused, untouched', async () => {
-  const newer = [...plan, ['format', '2'], ['post:b', '{"new":true}']];
+  const newer = [...plan, ['format', '3'], ['post:b', '{"new":true}']];
   await launchApp(newer);
   expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
   expect(AsyncStorage.__INTERNAL_MOCK_STORAGE__).toEqual(Object.fromEntries(newer));

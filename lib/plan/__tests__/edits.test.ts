@@ -4,11 +4,14 @@ import { editRuns, PROFILE_IDS } from '@/testing/editRuns';
 import { mediaOf, postRecord, profileRecord } from '@/testing/plans';
 
 import { photoPart } from '@/lib/canvas/composition';
-import { emptyPlan, put, stamp, withEntries } from '../plan';
-import { addPosts, setOrder, setStatus, updatePost } from '../postEdits';
+import { emptyPlan, put, withEntries } from '../plan';
+import { stamp } from '../stamp';
+import { addPosts, setStatus, updatePost } from '../postEdits';
+import { arrangePosts, moveBefore } from '../orderEdits';
 import { gridOf } from '../queries';
 
-const apply = (plan, changes, now = 1000) => withEntries(plan, stamp(plan, changes, now));
+const apply = (plan, changes, now = 1000) =>
+  withEntries(plan, stamp(plan, changes, { now, writer: 'me' }));
 const idsIn = (plan, profileId = 'one') => gridOf(plan, profileId).map((post) => post.id);
 const start = apply(
   emptyPlan,
@@ -44,21 +47,21 @@ test('any run of edits gives each post one position, planned first, and spares o
   );
 });
 
-test('a drag changes the order and stamps no post', () => {
+test('a drag writes only the post that moves, and one that goes nowhere writes nothing', () => {
   const plan = withPosts('a', 'b', 'c');
-  const dragged = apply(plan, setOrder('one', ['c', 'a', 'b']));
-  expect(idsIn(dragged)).toEqual(['c', 'a', 'b']);
-  expect(dragged.post).toBe(plan.post);
+  const drag = moveBefore(plan, 'one', ['c'], 'a');
+  expect(drag.map(({ id }) => id)).toEqual(['c']);
+  expect(idsIn(apply(plan, drag))).toEqual(['c', 'a', 'b']);
+  expect(arrangePosts(plan, 'one', ['a', 'b', 'c'])).toEqual([]);
+  expect(apply(plan, updatePost(plan, 'a', { caption: '' })).post).toBe(plan.post);
 });
 
-test('a post that the order lacks goes to the top of its section', () => {
-  const planned = withPosts('a', 'b');
-  const plan = apply(planned, [
-    ...setStatus(planned, 'one', ['b'], 'posted'),
-    put('post', postRecord('y', 'one')),
-    put('post', postRecord('z', 'one', { status: 'posted' })),
-  ]);
-  expect(idsIn(plan)).toEqual(['y', 'a', 'z', 'b']);
+test('a post drops between two that other phones gave the same place', () => {
+  const plan = apply(
+    start,
+    ['a', 'b', 'c', 'd'].map((id) => put('post', postRecord(id, 'one'))),
+  );
+  expect(idsIn(apply(plan, moveBefore(plan, 'one', ['d'], 'b')))).toEqual(['a', 'd', 'b', 'c']);
 });
 
 test('posting in order moves no tile, and out of order tops the posted section', () => {

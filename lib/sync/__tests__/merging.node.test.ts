@@ -1,6 +1,7 @@
-import { put } from '@/lib/plan/plan';
-import { deletePosts, moveToProfile, setOrder, setStatus, updatePost } from '@/lib/plan/postEdits';
-import { deleteProfile } from '@/lib/plan/profileEdits';
+import { put, withEntries } from '@/lib/plan/plan';
+import { deletePosts, moveToProfile, setStatus, updatePost } from '@/lib/plan/postEdits';
+import { arrangePosts } from '@/lib/plan/orderEdits';
+import { deleteProfile, standInProfile } from '@/lib/plan/profileEdits';
 import { DAY, memoryPhone, syncInTurn } from '@/testing/syncPhones';
 
 import { captionOn, clock, cloud, first, passDays, phoneNamed, second, type } from './twoPhones';
@@ -9,7 +10,7 @@ describe('conflicts', () => {
   test('a later drag on one phone keeps the caption typed on another', async () => {
     type(first, 'c', 'Golden hour');
     clock.now += 1000;
-    second.edit(() => setOrder('demo', ['c', 'a', 'b']));
+    second.edit((plan) => arrangePosts(plan, 'demo', ['c', 'a', 'b']));
     await syncInTurn(first, second, first);
     for (const phone of [first, second]) {
       expect(phone.grids()).toEqual([['demo', ['c', 'a', 'b']]]);
@@ -120,20 +121,28 @@ describe('profiles', () => {
     expect([first.grids(), second.grids()]).toEqual([[], []]);
   });
 
-  test('a post added to a profile that was deleted elsewhere brings the profile back', async () => {
-    second.addPosts('demo', ['new']);
-    clock.now += 1000;
+  test('later work in a deleted profile brings it back, even if its phone is never seen again', async () => {
     first.edit((plan) => deleteProfile(plan, 'demo'));
-    await syncInTurn(first, second, first);
-    for (const phone of [first, second]) expect(phone.grids()).toEqual([['demo', ['new']]]);
+    clock.now += 1000;
+    second.addPosts('demo', ['new']);
+    await syncInTurn(second, first);
+    expect(first.grids()).toEqual([['demo', ['new']]]);
   });
 
-  test('that post is recovered even if its phone is never seen again', async () => {
-    second.addPosts('demo', ['new']);
+  test('so it does when that phone hears of the deletion first', async () => {
     first.edit((plan) => deleteProfile(plan, 'demo'));
-    await syncInTurn(second, first);
-    await passDays(1, first);
-    expect(first.grids()).toEqual([['recovered.demo', ['new']]]);
+    clock.now += 1000;
+    type(second, 'b', 'Later');
+    await syncInTurn(first, second, first);
+    for (const phone of [first, second]) expect(phone.grids()).toEqual([['demo', ['b']]]);
+  });
+
+  test('a damaged profile gets its handle back from the cloud', async () => {
+    const value = standInProfile(second.plan, 'demo');
+    second.plan = withEntries(second.plan, [{ kind: 'profile', id: 'demo', value }]);
+    second.relaunch();
+    await second.sync();
+    expect(second.plan.profile).toEqual(first.plan.profile);
   });
 
   test('the limit of 20 does not apply to a merge', async () => {

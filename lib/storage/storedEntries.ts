@@ -1,0 +1,32 @@
+// How an entry of the plan is written under its key, and read back.
+import type { Write } from '@/lib/device/keyValueStore';
+import { type Entry, entryOf, keyOf, kindNamed, splitKey, travels } from '@/lib/plan/kinds';
+import type { Post } from '@/lib/plan/records';
+import { isTombstone, isVersion } from '@/lib/plan/versions';
+
+/** A carried record is wrapped, to tell it from one that was damaged here. */
+export function writeOf(entry: Entry): Write {
+  const { kind, value } = entry;
+  const key = keyOf(entry);
+  if (isTombstone(value) && !travels(key)) return [key, null];
+  return [key, JSON.stringify(kind === 'carried' ? { carried: value } : value)];
+}
+
+/** Throws if the record is damaged. */
+export function parseEntry(key: string, json: unknown): Entry {
+  const { carried } = Object(json) as { carried?: unknown };
+  if (isVersion(carried)) return entryOf(key, carried);
+  const entry = isVersion(json) && entryOf(key, json);
+  if (!entry || (entry.kind === 'carried' && kindNamed(splitKey(key).kind))) {
+    throw new Error(`"${key}" is damaged.`);
+  }
+  return entry;
+}
+
+/** As `parseEntry`, but of a post it checks only what a plan needs in order to hold it. */
+export function skimEntry(key: string, json: unknown): Entry {
+  const { kind, id } = splitKey(key);
+  const post = Object(json) as Post;
+  const isPost = kind === 'post' && post.id === id && Number.isFinite(post.updatedAt);
+  return isPost ? { kind, id, value: post } : parseEntry(key, json);
+}
