@@ -15,7 +15,7 @@ const EDITS = {
     addPosts(plan, [postRecord(`${tag}a`, profileId), postRecord(`${tag}b`, profileId)]),
   addPosted: ({ plan, profileId, tag }) =>
     addPosts(plan, [postRecord(tag, profileId, { status: 'posted' })]),
-  drag({ ids, id, to, profileId }) {
+  drag({ plan, ids, id, to, profileId }) {
     const rest = ids.filter((other) => other !== id);
     rest.splice(to % ids.length, 0, id);
     return arrangePosts(plan, profileId, rest);

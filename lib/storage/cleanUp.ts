@@ -43,16 +43,20 @@ export async function releaseMedia(values: unknown) {
   if (released.size > 0) await deleteUnused(await listStoredFiles(), (hash) => released.has(hash));
 }
 
-/**
- * Removes records with their undo steps and their files, once the person has confirmed it. The
- * files go even if the write fails, since on a full phone that is what makes room for it.
- */
+/** Removes records for good, with their undo steps and their files. Resolves to what they held. */
 export async function erase(removals: (plan: Plan) => Change[]) {
   const plan = currentPlan();
   const changes = removals(plan);
   const steps = forgetSteps(new Set(changes.map(({ id }) => id)));
-  const released = hashesIn([steps, changes.map(({ kind, id }) => plan[kind].get(id))]);
+  const held = [steps, changes.map(({ kind, id }) => plan[kind].get(id))];
   await commitWithoutUndo(() => changes);
+  await releaseMedia(held);
+  return held;
+}
+
+/** As `erase`, but the files go even if the write fails: on a full phone that makes room for it. */
+export async function eraseToMakeRoom(removals: (plan: Plan) => Change[]) {
+  const released = hashesIn(await erase(removals));
   await deleteNow(await listStoredFiles(), (hash) => released.has(hash));
   return flushRecords();
 }

@@ -26,7 +26,7 @@ export function useNextStep(from: Direction) {
 
 function travel(from: Direction, to: Direction) {
   const state = usePlanStore.getState();
-  const step = nextStep(state, from, activeProfile().id);
+  const step = state.plan.profile.size > 0 && nextStep(state, from, activeProfile().id);
   if (!step) return undefined;
   const changes = changesToUndo(state.plan, step);
   const isSpent = (each: Step, index: number) =>

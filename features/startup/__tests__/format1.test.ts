@@ -46,7 +46,7 @@ function releasedCloud() {
 
 function expectWhole(plan) {
   for (const key of Object.keys(records).filter((each) => /^(post|profile|look):/.test(each))) {
-    const { keptSince, repairs, ...fields } = JSON.parse(records[key]);
+    const { keptSince, repairs, updatedAt, ...fields } = JSON.parse(records[key]);
     expect(entryAt(plan, key)).toMatchObject({ kind: key.split(':')[0], value: fields });
   }
   const describe = (post) => [post.caption, post.status, typeOf(post), slidesOf(post).length];

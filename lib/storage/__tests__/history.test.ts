@@ -10,7 +10,7 @@ import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans'
 import { loadStored, visiblePlan } from '@/testing/storedPlan';
 
 import { switchProfile } from '../activeProfile';
-import { deleteUnused, erase, listStoredFiles, releaseMedia } from '../cleanUp';
+import { deleteUnused, erase, eraseToMakeRoom, listStoredFiles, releaseMedia } from '../cleanUp';
 import { fileNameOf, readMedia } from '@/lib/media/mediaFiles';
 import {
   commit,
@@ -156,7 +156,7 @@ test('a full phone can still delete for good, which makes room to store that', a
   let hasRoom = false;
   failWhen((_, isRemoval) => !(hasRoom ||= isRemoval));
   expect(await commit('delete', () => deletePosts(['a']))).toBe(false);
-  expect(await erase((plan) => forgetKept(plan, () => true))).toBe(true);
+  expect(await eraseToMakeRoom((plan) => forgetKept(plan, () => true))).toBe(true);
   failWhen();
   await loadPlan();
   expect([currentPlan().post.has('a'), await isStored('a')]).toEqual([false, false]);
