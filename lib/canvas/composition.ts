@@ -125,6 +125,8 @@ export type Composition = z.infer<typeof compositionSchema>;
 export const partSchema = z.object({
   composition: compositionSchema,
   slides: z.tuple([mediaSchema], mediaSchema),
+  /** Set on a tile that was cut from a screenshot of the live profile. */
+  screenshot: z.object({ badge: z.enum(['carousel', 'reel']).optional() }).optional(),
 });
 export type Part = z.infer<typeof partSchema>;
 

@@ -74,6 +74,7 @@ test('photos appear as they are ready, first picked first, and are one undo step
   ]);
   expect(new Directory(Paths.cache).list().map(({ name }) => name)).toEqual(['thumbnails']);
 
+  await act(() => switchProfile('demo'));
   act(() => void undo());
   expect(numbersOnGrid('demo')).toEqual([OLD]);
 });

@@ -7,6 +7,7 @@ import { deleteProfile } from '@/lib/plan/profileEdits';
 import { coverOf, gridOf } from '@/lib/plan/queries';
 import { readMedia } from '@/lib/media/mediaFiles';
 import { commit, commitWithoutUndo, currentPlan, loadPlan } from '@/lib/storage/planStore';
+import { switchProfile } from '@/lib/storage/activeProfile';
 import { undo } from '@/lib/storage/undo';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
@@ -38,6 +39,7 @@ beforeEach(async () => {
 test('a photo becomes the top planned post of its profile, and costs no undo step', async () => {
   await commit('Delete', () => deletePosts(['b']));
   await collect();
+  await switchProfile('shared');
   undo();
   expect(idsIn('shared')).toEqual([itemId, 'a', 'b']);
   const { at } = await pixelsOf(await readMedia(coverOf(currentPlan().post.get(itemId))));
