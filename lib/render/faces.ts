@@ -30,3 +30,6 @@ export function bundledFaces(text: string, { font, bold }: TextStyle) {
   const needsSans = font !== 'sans' && /\P{ASCII}/u.test(text);
   return [FACES[font][weight], ...(needsSans ? [FACES.sans[weight]] : [])];
 }
+
+/** Gives the font files that may hold the characters of a text that no face has drawn so far. */
+export type Fallback = (need: { text: string; missing: string[]; isBold: boolean }) => number[];

@@ -1,8 +1,8 @@
-import type { SkCanvas, SkParagraph, SkTypefaceFontProvider } from '@shopify/react-native-skia';
+import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
 
 import { FontWeight, Skia, TextAlign, TextDirection } from '@/lib/device/skia';
-import { readFace } from './typefaces';
 
+import { familiesFor, fonts } from './fontFamilies';
 import { runsOf } from './textRuns';
 import type { Rect } from '@/lib/canvas/geometry';
 import type { TextMark } from '@/lib/canvas/scene';
@@ -13,35 +13,11 @@ const SYSTEM_EMOJI = 'Apple Color Emoji';
 /** How much of a line's spare room lies to its left. */
 const ROOM_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
-let provider: SkTypefaceFontProvider | undefined;
-const fonts = () => (provider ??= Skia.TypefaceFontProvider.Make());
-const families = new Map<number, Promise<string>>();
-
-async function register(face: number) {
-  const data = Skia.Data.fromBytes(await readFace(face));
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
-  data.dispose();
-  if (!typeface) throw new Error('A font could not be read.');
-  const family = `face-${face}`;
-  fonts().registerFont(typeface, family);
-  return family;
-}
-
-/** Loads a font file once, as a family of its own. A failed load is tried again next time. */
-function familyOf(face: number) {
-  const family = families.get(face) ?? register(face);
-  families.set(face, family);
-  return family.catch((error: unknown) => {
-    families.delete(face);
-    throw error;
-  });
-}
-
 /** Wraps and shapes the text. The caller disposes of the paragraph. */
 export async function layOutText(mark: TextMark): Promise<SkParagraph> {
   const { runs, isRightToLeft } = runsOf(mark.text, mark);
   const loaded = await Promise.all(
-    runs.map(async (run) => ({ ...run, names: await Promise.all(run.faces.map(familyOf)) })),
+    runs.map(async (run) => ({ ...run, names: await familiesFor(run, mark.bold) })),
   );
   const builder = Skia.ParagraphBuilder.Make(
     {
@@ -54,12 +30,15 @@ export async function layOutText(mark: TextMark): Promise<SkParagraph> {
     },
     fonts(),
   );
-  loaded.forEach(({ text, names, isEmoji }) => {
+  loaded.forEach(({ text, faces, names, isEmoji }) => {
+    const weight = mark.bold && !isEmoji ? FontWeight.Bold : FontWeight.Normal;
     builder.pushStyle({
       color: Skia.Color(mark.color),
       fontFamilies: isEmoji ? [...names, SYSTEM_EMOJI] : names,
       fontSize: mark.sizePt,
-      fontStyle: { weight: mark.bold && !isEmoji ? FontWeight.Bold : FontWeight.Normal },
+      fontStyle: { weight },
+      // Some fallbacks hold every weight in one file.
+      ...(names.length > faces.length && { fontVariations: [{ axis: 'wght', value: weight }] }),
       heightMultiplier: LINE_HEIGHT,
       halfLeading: true,
     });

@@ -5,6 +5,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { differenceOf } from '@/testing/painting';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 
+import { FACES } from '../faces';
 import { measureText, renderScene } from '../render';
 import { textMark } from '@/lib/canvas/sceneOf';
 import { boundsOf, exported, frameOf, stored } from './fixtures';
@@ -111,4 +112,21 @@ test('accents, Cyrillic and Korean have their own letters in every family, howev
 test('blank lines at the ends, odd line breaks and control characters change nothing', async () => {
   const [clean, pasted] = [await drawn('a\nb\nc'), await drawn(' \na\uFFFC\u2028b\u0007\vc\n')];
   expect(differenceOf(clean.data, pasted.data).largest).toBe(0);
+});
+
+test.each(['display', 'hand'])('%s has a bold file of its own', async (font) => {
+  const [bold, regular] = await Promise.all(
+    [true, false].map(async (bold) => boundsOf(await drawn('mini gala', { font, bold }), isInk)),
+  );
+  expect(bold.count).toBeGreaterThan(regular.count * 1.2);
+  expect(FACES[font].bold).toMatch(/700Bold/);
+});
+
+test('a line keeps its own direction under a right-to-left one', async () => {
+  const [underArabic, underLatin] = await Promise.all(
+    ['س', 'a'].map(async (name) =>
+      (await drawn(`${name}\n18 posts`)).data.subarray(205 * 1080 * 3),
+    ),
+  );
+  expect(differenceOf(underArabic, underLatin).largest).toBe(0);
 });
