@@ -46,3 +46,13 @@ test('the iPhone app links the iCloud module, which defines all that the app cal
   const called = caller.match(/(?<=>\('|\.addListener\('|=> index\.)\w+/g);
   expect(called.sort()).toEqual(defined.sort());
 });
+
+test.each([
+  ['features/deviceCheck/DeviceCheckSection.tsx', 'Check this device'],
+  ['features/deviceCheck/checkDevice.ts', 'Checking this device'],
+  ['features/deviceCheck/pictureChecks.ts', 'All eight import upright'],
+  ['lib/device/rehearseCrashes.ts', 'local:rehearsal:'],
+])('neither release bundle has %s', (file, mark) => {
+  expect(readFileSync(file, 'utf8')).toContain(mark);
+  expect(['ios', 'android'].filter((platform) => bundleOf(platform).includes(mark))).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { DeviceCheckSection } from '@/features/deviceCheck/DeviceCheckSection';
 import { UsageSwitch } from '@/features/privacy/UsageSwitch';
 import { useIsPro } from '@/features/pro/entitlement';
 import { ProSection } from '@/features/pro/ProSection';
@@ -44,6 +45,7 @@ export function SettingsScreen() {
           />
           <LinkRow href="/about" icon="shield-checkmark-outline" label="About and privacy" />
         </Section>
+        <DeviceCheckSection />
       </ScreenBody>
     </Screen>
   );

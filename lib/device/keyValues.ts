@@ -10,56 +10,66 @@ const KEYS_A_READ = 200;
 // Android writes a batch in one transaction. iOS doesn't, so there a batch is first stored whole
 // under this key, which stands for its keys until they have all been written.
 const JOURNAL = 'journal';
-let journal: Write[] = [];
 
 // iOS gives a longer text a file of its own, and deletes that before it stores a shorter one.
 const LONGEST_INLINE = 1024;
-const filedKeys = new Set<string>();
 const isFiled = (text: string | null) => text !== null && text.length > LONGEST_INLINE;
 
-const needsJournal = (writes: Write[]) =>
-  journal.length > 0 ||
-  writes.length > 1 ||
-  writes.some(([key, text]) => filedKeys.has(key) && !isFiled(text));
+export type NativeStore = Pick<
+  typeof AsyncStorage,
+  'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
+>;
 
-async function apply(writes: Write[]) {
-  const texts = writes.filter((write): write is [string, string] => write[1] !== null);
-  const removals = writes.filter(([, text]) => text === null).map(([key]) => key);
-  if (texts.length > 0) await AsyncStorage.multiSet(texts);
-  if (removals.length > 0) await AsyncStorage.multiRemove(removals);
-}
+export function createKeyValues(store: NativeStore): KeyValueStore {
+  let journal: Write[] = [];
+  const filedKeys = new Set<string>();
 
-async function applyThroughJournal(writes: Write[]) {
-  journal = [...new Map([...journal, ...writes])];
-  await AsyncStorage.setItem(JOURNAL, JSON.stringify(journal));
-  await apply(journal);
-  await AsyncStorage.removeItem(JOURNAL);
-  journal = [];
-}
+  const needsJournal = (writes: Write[]) =>
+    journal.length > 0 ||
+    writes.length > 1 ||
+    writes.some(([key, text]) => filedKeys.has(key) && !isFiled(text));
 
-export const keyValues: KeyValueStore = {
-  // Opening writes nothing, so that a plan opens on a full phone too.
-  async open() {
-    const stored = new Map<string, string>();
-    filedKeys.clear();
-    for (const keys of chunk(await AsyncStorage.getAllKeys(), KEYS_A_READ)) {
-      for (const [key, text] of await AsyncStorage.multiGet(keys)) {
-        stored.set(key, text ?? '');
-        if (isFiled(text)) filedKeys.add(key);
+  async function apply(writes: Write[]) {
+    const texts = writes.filter((write): write is [string, string] => write[1] !== null);
+    const removals = writes.filter(([, text]) => text === null).map(([key]) => key);
+    if (texts.length > 0) await store.multiSet(texts);
+    if (removals.length > 0) await store.multiRemove(removals);
+  }
+
+  async function applyThroughJournal(writes: Write[]) {
+    journal = [...new Map([...journal, ...writes])];
+    await store.multiSet([[JOURNAL, JSON.stringify(journal)]]);
+    await apply(journal);
+    await store.multiRemove([JOURNAL]);
+    journal = [];
+  }
+
+  return {
+    // Opening writes nothing, so that a plan opens on a full phone too.
+    async open() {
+      const stored = new Map<string, string>();
+      filedKeys.clear();
+      for (const keys of chunk(await store.getAllKeys(), KEYS_A_READ)) {
+        for (const [key, text] of await store.multiGet(keys)) {
+          stored.set(key, text ?? '');
+          if (isFiled(text)) filedKeys.add(key);
+        }
       }
-    }
-    journal = JSON.parse(stored.get(JOURNAL) || '[]') as Write[];
-    stored.delete(JOURNAL);
-    for (const [key, text] of journal) {
-      if (text === null) stored.delete(key);
-      else stored.set(key, text);
-    }
-    return stored;
-  },
-  async write(writes) {
-    if (Platform.OS !== 'ios') return apply(writes);
-    for (const [key, text] of [...journal, ...writes]) if (isFiled(text)) filedKeys.add(key);
-    await (needsJournal(writes) ? applyThroughJournal(writes) : apply(writes));
-    for (const [key, text] of writes) if (!isFiled(text)) filedKeys.delete(key);
-  },
-};
+      journal = JSON.parse(stored.get(JOURNAL) || '[]') as Write[];
+      stored.delete(JOURNAL);
+      for (const [key, text] of journal) {
+        if (text === null) stored.delete(key);
+        else stored.set(key, text);
+      }
+      return stored;
+    },
+    async write(writes) {
+      if (Platform.OS !== 'ios') return apply(writes);
+      for (const [key, text] of [...journal, ...writes]) if (isFiled(text)) filedKeys.add(key);
+      await (needsJournal(writes) ? applyThroughJournal(writes) : apply(writes));
+      for (const [key, text] of writes) if (!isFiled(text)) filedKeys.delete(key);
+    },
+  };
+}
+
+export const keyValues = createKeyValues(AsyncStorage);
