@@ -5,7 +5,7 @@ import path from 'node:path';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-const UNREAD = Platform.OS === 'ios' ? 'ERR_FAILED_TO_READ_IMAGE' : 'ERR_FAILED_TO_READ_FILE';
+const UNREAD = Platform.OS === 'ios' ? 'ERR_FAILED_TO_READ_IMAGE' : 'ERR_FAILED_TO_WRITE_FILE';
 
 /** Like the real picker, hands over copies in the cache folder. Takes `{ name, buffer }` files. */
 export function resultOf(files) {

@@ -11,6 +11,8 @@ import { withSystemScreen } from './appActivity';
 import type { PhotoAccess, PickedPhoto, Picker } from './pickedPhoto';
 
 const ANDROID_13 = 33;
+/** Android reports a photo that it can't open as a failure to write the copy. */
+const UNREAD = /^ERR_FAILED_TO_(READ_IMAGE|WRITE_FILE)/;
 
 function pickedFrom({ uri, fileName }: ImagePickerAsset): PickedPhoto {
   const file = new File(uri);
@@ -30,7 +32,7 @@ async function accessFrom(check: typeof getPermissionsAsync): Promise<PhotoAcces
 
 /** The picker fails the whole choice over one photo, in words meant for developers. */
 function explainUnread(cause: unknown): never {
-  if (!String(Object(cause).code).startsWith('ERR_FAILED_TO_READ_')) throw cause;
+  if (!UNREAD.test(Object(cause).code) || String(cause).includes('ENOSPC')) throw cause;
   throw new Error(
     'The picker couldn’t hand over a photo, so none was added. If your photos are in the cloud, check your connection and try again.',
     { cause },

@@ -25,7 +25,9 @@ jest.mock('@/features/privacy/LicencesScreen', () => {
           <Button label="Open" onPress={() => setOpen(true)} />
           {isOpen && (
             <Overlay label="Preview">
-              <Button label="Close" onPress={() => setOpen(false)} />
+              <Screen>
+                <Button label="Close" onPress={() => setOpen(false)} />
+              </Screen>
             </Overlay>
           )}
         </Screen>
