@@ -1,11 +1,13 @@
 import { Hono } from 'hono';
 
+import { wipeDeleted } from './database/wipeDeleted';
 import { desktopRoutes } from './desktop/desktopRoutes';
 import { phoneRoutes } from './desktop/phoneRoutes';
 import { deviceRoutes } from './devices';
 import { eventRoutes } from './events/eventRoutes';
 import { answerError, Refusal } from './http/refusal';
-import { staticFiles } from './http/staticFiles';
+import { wantsPage } from './http/refusalPage';
+import { pageHeaders, staticFiles } from './http/staticFiles';
 import { reportRoutes } from './report/reportRoutes';
 import type { Services } from './services';
 
@@ -14,7 +16,11 @@ export const createApp = (services: Services, builtDir: string) =>
     .use((context, next) => {
       context.header('Cache-Control', 'no-store');
       context.header('X-Content-Type-Options', 'nosniff');
-      return next();
+      return wantsPage(context) ? pageHeaders(context, next) : next();
+    })
+    .use(async (context, next) => {
+      await next();
+      if (context.req.method === 'DELETE' && context.res.ok) await wipeDeleted(services);
     })
     .get('/health', async (context) => {
       await services.db.selectFrom('locks').select('name').execute();

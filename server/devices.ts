@@ -10,10 +10,11 @@ import type { Services } from './services';
 
 const MAX_RECENT_INSTALLS = 20_000;
 
-export const deviceRoutes = ({ db, limits }: Services) =>
+export const deviceRoutes = ({ db, limits, quotas }: Services) =>
   new Hono().post('/devices', async (context) => {
     await limits.registrations.count(limits.callerOf(context));
     const { installId } = await readJson(context, registrationSchema);
+    await quotas.checkSmallWrite();
     const token = newToken();
     const added = await db
       .insertInto('installs')

@@ -16,7 +16,8 @@ Environment:
   DATABASE_URL     A postgres:// URL, to use PostgreSQL in place of SQLite
   REPORT_SECRET    Password of the usage report at /report, which is off without one
   TRUSTED_PROXIES  Number of reverse proxies in front of the server (default 0)
-  QUOTA_MB         Megabytes of images that one install may keep (default 1024)`;
+  QUOTA_MB         Megabytes that one install may keep (default 1024)
+  TOTAL_QUOTA_MB   Megabytes that all installs together may keep (default 10240)`;
 
 const wholeNumber = (message: string, min: number, max = Infinity) =>
   z.coerce.number(message).int(message).min(min, message).max(max, message);
@@ -32,6 +33,9 @@ const settingsSchema = z.object({
   reportSecret: z.string().min(12, 'REPORT_SECRET must have at least 12 characters.').optional(),
   trustedProxies: wholeNumber('TRUSTED_PROXIES must be a count, such as 1.', 0).default(0),
   quotaMegabytes: wholeNumber('QUOTA_MB must be a whole number above 0.', 1).default(1024),
+  totalQuotaMegabytes: wholeNumber('TOTAL_QUOTA_MB must be a whole number above 0.', 1).default(
+    10_240,
+  ),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -59,6 +63,7 @@ export function readSettings(args: string[], env: NodeJS.ProcessEnv): Settings |
     reportSecret: firstOf(env.REPORT_SECRET),
     trustedProxies: firstOf(env.TRUSTED_PROXIES),
     quotaMegabytes: firstOf(env.QUOTA_MB),
+    totalQuotaMegabytes: firstOf(env.TOTAL_QUOTA_MB),
   });
   if (error) throw new Error(error.issues[0]?.message);
   return data;

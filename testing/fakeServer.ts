@@ -7,6 +7,7 @@ import {
   CODE_LENGTH,
   CODE_LIFETIME_SECONDS,
   desktopUploadSchema,
+  distinctLabel,
   manifestSchema,
   MAX_PAIRINGS,
   MAX_UPLOAD_MEGABYTES,
@@ -76,18 +77,20 @@ export function createFakeServer() {
       return { code, expiresInSeconds: CODE_LIFETIME_SECONDS };
     },
     listPairings: (token) =>
-      pairingsOf(installOf(token)).map(({ id, deviceLabel, pairedAt }) => ({
+      pairingsOf(installOf(token)).map(({ id, deviceLabel, pairedAt, manifestTag }) => ({
         id,
         deviceLabel,
         pairedAt,
+        manifestTag,
       })),
     revokePairing(token, pairingId) {
       installOf(token);
       if (pairings.has(pairingId)) pairings.delete(ownPairing(token, pairingId).id);
     },
-    putManifest(token, pairingId, manifest) {
+    putManifest(token, pairingId, { tag, ...manifest }) {
       const pairing = ownPairing(token, pairingId);
       pairing.manifest = valid(manifestSchema, manifest);
+      pairing.manifestTag = tag;
       const listed = new Set(slidesIn(manifest));
       pairing.slides = new Map([...pairing.slides].filter(([sha256]) => listed.has(sha256)));
       return missingFrom(pairing);
@@ -103,8 +106,12 @@ export function createFakeServer() {
     listInbox: (token) => inboxOf(token).map(({ item }) => item),
     downloadInboxItem: (token, { id }) =>
       inboxOf(token).find(({ item }) => item.id === id)?.bytes ?? refuse('not_found'),
-    acknowledgeInboxItem(token, itemId) {
-      delete inboxOf(token).find(({ item }) => item.id === itemId)?.bytes;
+    acknowledgeInboxItem(token, itemId, outcome) {
+      const upload = inboxOf(token).find(({ item }) => item.id === itemId);
+      if (!upload) return;
+      delete upload.bytes;
+      const pairing = pairings.get(upload.item.pairingId);
+      pairing.outcomes = { ...pairing.outcomes, [itemId]: outcome };
     },
   };
 
@@ -121,7 +128,8 @@ export function createFakeServer() {
       codes.delete(installId);
       const [id, token] = [randomUUID(), randomUUID()];
       const shared = { manifest: { profiles: [] }, slides: new Map() };
-      pairings.set(id, { id, token, installId, deviceLabel, pairedAt: Date.now(), ...shared });
+      const named = { deviceLabel: distinctLabel(deviceLabel, pairingsOf(installId)) };
+      pairings.set(id, { id, token, installId, pairedAt: Date.now(), ...named, ...shared });
       return token;
     },
     async view(token) {
@@ -131,20 +139,23 @@ export function createFakeServer() {
         deviceLabel: pairing.deviceLabel,
         missing: missingFrom(pairing),
         waiting: waitingIn([pairing]).map(({ item }) => item),
+        outcomes: pairing.outcomes,
       };
     },
     slide: async (token, sha256) => sessionOf(token).slides.get(sha256) ?? refuse('not_found'),
     async upload(token, { bytes, ...details }) {
       const { id: pairingId, manifest } = sessionOf(token);
-      const { key, profileId, name } = valid(desktopUploadSchema, {
+      const { key, profileId, name, after } = valid(desktopUploadSchema, {
         key: randomUUID().replaceAll('-', ''),
         ...details,
       });
       if (!manifest.profiles.some(({ id }) => id === profileId)) refuse('not_shared');
       checkImage(bytes, 'photo');
-      if (uploads.some((sent) => sent.key === key && sent.item.pairingId === pairingId)) return;
-      const item = { id: randomUUID(), pairingId, profileId, name, size: bytes.length };
+      const earlier = uploads.find((sent) => sent.key === key && sent.item.pairingId === pairingId);
+      if (earlier) return earlier.item.id;
+      const item = { id: randomUUID(), pairingId, profileId, name, after, size: bytes.length };
       uploads.push({ key, item, bytes: Uint8Array.from(bytes) });
+      return item.id;
     },
     async signOut(token) {
       pairings.delete(sessionOf(token).id);

@@ -23,7 +23,8 @@ export function createHttpDesktop(baseUrl) {
     slide: async (token, sha256) =>
       new Uint8Array(await (await call('GET', `slides/${sha256}`, token)).arrayBuffer()),
     async upload(token, { key = newUploadKey(), bytes, ...query }) {
-      await call('PUT', `uploads/${key}?${new URLSearchParams(query)}`, token, bytes);
+      const path = `uploads/${key}?${new URLSearchParams(query)}`;
+      return (await call('PUT', path, token, bytes)).headers.get('Item-Id');
     },
     async signOut(token) {
       await call('DELETE', 'session', token);

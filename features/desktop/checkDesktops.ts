@@ -32,6 +32,7 @@ export async function checkDesktops() {
   runUploads();
   try {
     await refreshPairings();
+    runUploads();
     if (activePairings().length > 0) await takeDelivery();
     useCheckProblem.setState(null, true);
   } catch (error) {

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { entitlement, isPro } from '@/features/pro/entitlement';
 import { activePairings, revokePairing } from '@/lib/desktop/pairings';
-import { resumeUploads, startUploads } from '@/lib/desktop/uploadQueue';
+import { resumeUploads, runRemovals, runUploads, startUploads } from '@/lib/desktop/uploadQueue';
 import { onReturnToApp } from '@/lib/device/appActivity';
 import { onOnlineChange } from '@/lib/device/network';
 import { usePlanStore } from '@/lib/storage/planStore';
@@ -26,7 +26,10 @@ export function startDesktop() {
   revokeUnlessPro();
   let editTimer: ReturnType<typeof setTimeout> | undefined;
   const openTimer = setInterval(checkIfPaired, WHILE_OPEN_MS);
+  // Timers stop in the background, so what waits for one goes as the person leaves.
+  const leaving = AppState.addEventListener('change', runUploads);
   const stops = [
+    () => leaving.remove(),
     startUploads(),
     entitlement.subscribe(revokeUnlessPro),
     onOnlineChange(checkIfPaired),
@@ -36,6 +39,7 @@ export function startDesktop() {
     }),
     usePlanStore.subscribe(({ plan }, before) => {
       if (plan === before.plan) return;
+      runRemovals();
       clearTimeout(editTimer);
       editTimer = setTimeout(checkIfPaired, AFTER_EDIT_MS);
     }),

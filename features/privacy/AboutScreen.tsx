@@ -6,7 +6,7 @@ import { Screen, ScreenBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
 import { LinkRow } from '@/features/settings/LinkRow';
-import { PAIRING_IDLE_DAYS } from '@/protocol/desktop';
+import { PAIRING_IDLE_DAYS, PHONE_AWAY_DAYS } from '@/protocol/desktop';
 import { EVENT_RETENTION_DAYS } from '@/protocol/events';
 
 import { EventList } from './EventList';
@@ -47,9 +47,10 @@ export function AboutScreen() {
         <Section title="On our server: a paired desktop">
           <Typography>
             Only if you pair one: its name, and the handle, order and slide pictures of the profiles
-            that you share. Never a caption. They are deleted when you unshare or revoke, or after{' '}
-            {PAIRING_IDLE_DAYS} days without use. A photo from the desktop waits there until this
-            phone collects it.
+            that you share. Never a caption. They are deleted when you unshare or revoke. The
+            profiles also go if you don’t open this app for {PHONE_AWAY_DAYS} days, and a pairing
+            ends after {PAIRING_IDLE_DAYS} days without use. A photo from the desktop waits there,
+            without its location or camera data, until this phone collects it.
           </Typography>
         </Section>
         <Section title="Feed Planner">

@@ -8,11 +8,11 @@ import { type LogEntry, usageLog } from '@/lib/backend/usageLog';
 import { formatMoment } from '../settings/formatMoment';
 
 const OUTCOMES: Record<LogEntry['outcome'], string> = {
-  unanswered: 'No answer yet',
+  unanswered: 'Sent, not confirmed',
   delivered: 'Delivered',
-  refused: 'Refused, dropped',
-  failed: 'Failed, dropped',
-  stopped: 'Stopped by the switch',
+  refused: 'Refused by the server',
+  failed: 'No answer, may have arrived',
+  stopped: 'Stopped, may have arrived',
 };
 
 export function SentEvents() {

@@ -1,4 +1,11 @@
-import type { InboxItem, Manifest, Pairing, PairingCode, SlideAddress } from '@/protocol/desktop';
+import type {
+  InboxItem,
+  Manifest,
+  Outcome,
+  Pairing,
+  PairingCode,
+  SlideAddress,
+} from '@/protocol/desktop';
 import type { UsageEvent } from '@/protocol/events';
 
 import type { Bytes } from '../device/fileStore';
@@ -18,11 +25,14 @@ export interface Backend {
   /** Deletes the pairing with its slides and inbox. Safe to repeat. */
   revokePairing(token: string, pairingId: string, signal?: AbortSignal): Promise<void>;
 
-  /** Deletes the slides that it no longer lists, and gives the hashes still to be uploaded. */
+  /**
+   * Deletes the slides that it no longer lists, and gives the hashes still to be uploaded. The tag
+   * comes back in the list of pairings for as long as the server holds this manifest.
+   */
   putManifest(
     token: string,
     pairingId: string,
-    manifest: Manifest,
+    manifest: Manifest & { tag?: string },
     signal?: AbortSignal,
   ): Promise<string[]>;
   /** The manifest must list the slide first. Safe to repeat. */
@@ -33,7 +43,12 @@ export interface Backend {
   /** A photo can be large, so this gives up only after 15 s in which nothing arrives. */
   downloadInboxItem(token: string, item: InboxItem, signal?: AbortSignal): Promise<Bytes>;
   /** Deletes the item. Safe to repeat. */
-  acknowledgeInboxItem(token: string, itemId: string, signal?: AbortSignal): Promise<void>;
+  acknowledgeInboxItem(
+    token: string,
+    itemId: string,
+    outcome: Outcome,
+    signal?: AbortSignal,
+  ): Promise<void>;
 }
 
 type Failure = 'offline' | 'timeout' | 'aborted' | 'refused';

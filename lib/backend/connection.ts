@@ -35,8 +35,9 @@ const identify = singleFlight(async (server: Backend, signal?: AbortSignal) => {
   return identity;
 });
 
-export const refusalStatusOf = (error: unknown) =>
-  error instanceof BackendError ? error.status : undefined;
+/** Why our own server refused. A proxy's refusal, like any other failure, gives nothing. */
+export const refusalCodeOf = (error: unknown) =>
+  error instanceof BackendError ? error.code : undefined;
 
 /** The only way to the backend. It registers this install first, if that is still to be done. */
 export async function callBackend<Result>(
@@ -49,8 +50,7 @@ export async function callBackend<Result>(
   try {
     return await call({ backend, ...identity });
   } catch (error) {
-    // Only our server's own word counts: a proxy's 401 says nothing about the token.
-    const isUnknown = error instanceof BackendError && error.code === 'unauthorised';
+    const isUnknown = refusalCodeOf(error) === 'unauthorised';
     if (isUnknown && (await storedIdentity())?.token === identity.token) {
       await writeSecret(IDENTITY_KEY, '');
     }

@@ -6,18 +6,22 @@ import {
   pairingCodeSchema,
   pairingListSchema,
   remoteKeyOf,
+  shortHash,
+  slidesIn,
 } from '@/protocol/desktop';
 import { deviceSchema } from '@/protocol/device';
-import { refusalSchema } from '@/protocol/refusals';
+import { deniesAccess, OWN_CHALLENGE, refusalSchema } from '@/protocol/refusals';
 
 import type { Bytes } from '../device/fileStore';
 import { type Backend, BackendError, unreachable } from './backend';
+import { createPieceSender } from './inPieces';
 import { withTimeLimit } from './timeLimit';
 
 interface Call<Result> {
   token?: string;
   json?: object;
-  jpeg?: Bytes;
+  bytes?: Bytes;
+  headers?: Record<string, string>;
   signal: AbortSignal | undefined;
   read: (response: Response, extend: () => void) => Promise<Result>;
 }
@@ -46,9 +50,16 @@ const bytesOf = (size: number) => async (response: Response, extend: () => void)
   return bytes;
 };
 
+/** Only our server's refusal has a code, and only a code ends a pairing or the phone's identity. */
 async function refusalOf(response: Response) {
-  const { status } = response;
-  // A proxy in front of the server answers in its own words.
+  const { status, headers } = response;
+  if (deniesAccess(status) && headers.get('WWW-Authenticate') !== OWN_CHALLENGE) {
+    return new BackendError(
+      'refused',
+      'This network blocks the server, or wants a sign-in.',
+      status,
+    );
+  }
   const { data } = refusalSchema.safeParse(await response.json().catch(() => null));
   const message = data?.message ?? `The server answered with error ${status}.`;
   return new BackendError('refused', message, status, data?.error);
@@ -65,9 +76,9 @@ export function createHttpBackend(baseUrl: string): Backend {
           headers: {
             ...(call.token && { Authorization: `Bearer ${call.token}` }),
             ...(call.json && { 'Content-Type': 'application/json' }),
-            ...(call.jpeg && { 'Content-Type': 'image/jpeg' }),
+            ...call.headers,
           },
-          body: call.json ? JSON.stringify(call.json) : call.jpeg,
+          body: call.json ? JSON.stringify(call.json) : call.bytes,
           credentials: 'omit',
           signal,
         });
@@ -77,6 +88,14 @@ export function createHttpBackend(baseUrl: string): Backend {
         throw error instanceof BackendError ? error : unreachable();
       }
     });
+
+  const inPieces = createPieceSender();
+  const put = <Result>(path: string, body: Bytes, call: Call<Result>) =>
+    inPieces(
+      body,
+      (query, bytes) => send('PUT', path + query, { ...call, bytes, read: noContent }),
+      (query, bytes) => send('PUT', path + query, { ...call, bytes }),
+    );
 
   return {
     register: (installId, signal) =>
@@ -100,16 +119,29 @@ export function createHttpBackend(baseUrl: string): Backend {
     revokePairing: (token, pairingId, signal) =>
       send('DELETE', `/pairings/${pairingId}`, { token, signal, read: noContent }),
 
-    putManifest: (token, pairingId, json, signal) =>
-      send('PUT', `/pairings/${pairingId}/manifest`, {
+    async putManifest(token, pairingId, { tag, ...manifest }, signal) {
+      const json = new TextEncoder().encode(JSON.stringify(manifest));
+      const answer = await put(`/pairings/${pairingId}/manifest`, json, {
         token,
-        json,
+        headers: {
+          'Content-Type': 'application/json',
+          Prefer: 'return=minimal',
+          ...(tag && { 'Manifest-Tag': tag }),
+        },
         signal,
         read: parsed(missingSlidesSchema),
-      }).then(({ missing }) => missing),
+      });
+      const missing = new Set(answer.missing.map(shortHash));
+      return slidesIn(manifest).filter((sha256) => missing.has(shortHash(sha256)));
+    },
 
     uploadSlide: (token, slide, jpeg, signal) =>
-      send('PUT', `/media/${remoteKeyOf(slide)}`, { token, jpeg, signal, read: noContent }),
+      put(`/media/${remoteKeyOf(slide)}`, jpeg, {
+        token,
+        headers: { 'Content-Type': 'image/jpeg' },
+        signal,
+        read: noContent,
+      }),
 
     listInbox: (token, signal) =>
       send('GET', '/inbox', { token, signal, read: parsed(inboxSchema) }).then(
@@ -119,7 +151,11 @@ export function createHttpBackend(baseUrl: string): Backend {
     downloadInboxItem: (token, { id, size }, signal) =>
       send('GET', `/inbox/${id}`, { token, signal, read: bytesOf(size) }),
 
-    acknowledgeInboxItem: (token, itemId, signal) =>
-      send('DELETE', `/inbox/${itemId}`, { token, signal, read: noContent }),
+    acknowledgeInboxItem: (token, itemId, outcome, signal) =>
+      send('DELETE', `/inbox/${itemId}${outcome === 'discarded' ? '?outcome=discarded' : ''}`, {
+        token,
+        signal,
+        read: noContent,
+      }),
   };
 }

@@ -2,13 +2,7 @@ import { isOnline } from '@/lib/device/network';
 import { currentPlan } from '@/lib/storage/planStore';
 import { type EventName, eventNameSchema } from '@/protocol/events';
 
-import {
-  callBackend,
-  hasBackend,
-  refusalStatusOf,
-  type Session,
-  storedIdentity,
-} from './connection';
+import { callBackend, hasBackend, refusalCodeOf, type Session, storedIdentity } from './connection';
 import { logEvent, usageLog } from './usageLog';
 import { usageSetting } from './usageSetting';
 
@@ -30,7 +24,9 @@ async function send(name: EventName, timestamp: string, session: Session, signal
     await session.backend.sendEvent(session.token, event, signal);
     settle('delivered');
   } catch (error) {
-    const failure = refusalStatusOf(error) ? 'refused' : 'failed';
+    // After any other failure the server may have the event, and only its answer was lost.
+    const code = refusalCodeOf(error);
+    const failure = code && code !== 'server_error' ? 'refused' : 'failed';
     settle(signal.aborted ? 'stopped' : failure);
     throw error;
   }

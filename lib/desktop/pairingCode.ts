@@ -4,7 +4,8 @@ import { singleFlight } from '@/lib/backend/singleFlight';
 import { reportUsage } from '@/lib/backend/usageEvents';
 import { localRecord } from '@/lib/storage/localRecord';
 
-import { callForDesktop, reconcilePairings } from './pairings';
+import { callForDesktop, pairings, reconcilePairings } from './pairings';
+import { noteSentManifest, useSentManifests } from './sentManifests';
 
 /** The latest code, until a desktop is seen to have used it. */
 export const pairingCode = localRecord(
@@ -14,9 +15,15 @@ export const pairingCode = localRecord(
 );
 
 export const refreshPairings = singleFlight(async () => {
+  const [known, sent] = [pairings.get(), useSentManifests.getState()];
   const listed = await callForDesktop(({ backend, token }) => backend.listPairings(token));
+  for (const { id, manifestTag } of listed) {
+    // The server emptied it while the phone was away, or an abandoned call arrived late.
+    const isLatest = sent[id] === useSentManifests.getState()[id];
+    if (isLatest && sent[id] && sent[id].tag !== manifestTag) noteSentManifest(id, undefined);
+  }
   // Without a code of ours, a pairing is an old one that outlived a reinstall.
-  if (reconcilePairings(listed).length === 0 || !pairingCode.get()) return;
+  if (reconcilePairings(listed, known).length === 0 || !pairingCode.get()) return;
   void pairingCode.set(null);
   reportUsage('desktop_paired');
 });

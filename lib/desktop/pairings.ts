@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { callBackend, refusalStatusOf, type Session } from '@/lib/backend/connection';
+import { callBackend, refusalCodeOf, type Session } from '@/lib/backend/connection';
 import { localRecord } from '@/lib/storage/localRecord';
 import type { Pairing } from '@/protocol/desktop';
 
@@ -38,16 +38,20 @@ export const markRevoked = (pairingId: string) =>
 export const forgetPairing = (pairingId: string) =>
   pairings.set(pairings.get().filter(({ id }) => id !== pairingId));
 
-/** Takes the server's list as the truth, and returns the pairings that are new to this phone. */
-export function reconcilePairings(listed: Pairing[]) {
-  const isListed = (id: string) => listed.some((pairing) => pairing.id === id);
-  // What the phone shows as revoked must not live on at the server.
-  change(({ id, state }) =>
-    isListed(id) ? state === 'revoked' && { state: 'revoking' } : { state: 'revoked' },
-  );
+/**
+ * Takes the server's list as the truth, and returns the pairings that are new to this phone.
+ * `before` is what the phone knew when it asked, since a revoke may have overtaken the answer.
+ */
+export function reconcilePairings(listed: Pairing[], before: DesktopPairing[]) {
+  change(({ id }) => {
+    if (!listed.some((pairing) => pairing.id === id)) return { state: 'revoked' };
+    // It never ended, and may have photos waiting. The person thinks that it sees nothing.
+    const wasMistaken = before.some((known) => known.id === id && known.state === 'revoked');
+    return wasMistaken && { state: 'active', sharedProfileIds: [] };
+  });
   const added = listed
     .filter(({ id }) => !pairings.get().some((known) => known.id === id))
-    .map((pairing): DesktopPairing => ({ ...pairing, sharedProfileIds: [], state: 'active' }));
+    .map((pairing) => pairingSchema.parse({ ...pairing, sharedProfileIds: [], state: 'active' }));
   if (added.length > 0) void pairings.set([...pairings.get(), ...added]);
   return added;
 }
@@ -57,7 +61,7 @@ interface Scope {
   signal?: AbortSignal;
 }
 
-/** A 401 ends every pairing, and a 403 the one that the call was about. */
+/** Our server's 401 ends every pairing, and its 403 the one that the call was about. */
 export async function callForDesktop<Result>(
   call: (session: Session) => Promise<Result>,
   { pairingId, signal }: Scope = {},
@@ -65,9 +69,9 @@ export async function callForDesktop<Result>(
   try {
     return await callBackend(call, signal);
   } catch (error) {
-    const status = refusalStatusOf(error);
-    if (status === 401) change(() => ({ state: 'revoked' }));
-    if (status === 403 && pairingId) markRevoked(pairingId);
+    const code = refusalCodeOf(error);
+    if (code === 'unauthorised') change(() => ({ state: 'revoked' }));
+    if (code === 'forbidden' && pairingId) markRevoked(pairingId);
     throw error;
   }
 }

@@ -5,7 +5,7 @@ import type { Manifest } from '@/protocol/desktop';
 
 import type { DesktopPairing } from './pairings';
 
-const sharedProfiles = (plan: Plan, { sharedProfileIds }: DesktopPairing) =>
+export const sharedProfiles = (plan: Plan, { sharedProfileIds }: DesktopPairing) =>
   profilesOf(plan).filter(({ id }) => sharedProfileIds.includes(id));
 
 /** All that the server learns of a plan, field by field. */

@@ -96,7 +96,50 @@ async function desktop(db: Kysely<unknown>, types: ColumnTypes) {
     .execute();
 }
 
+async function bounds(db: Kysely<unknown>, types: ColumnTypes) {
+  for (const [table, name] of [
+    ['installs', 'revision'],
+    ['installs', 'stored_bytes'],
+    ['pairings', 'phone_seen_at'],
+  ] as const) {
+    await db.schema
+      .alterTable(table)
+      .addColumn(name, 'bigint', (column) => column.notNull().defaultTo(0))
+      .execute();
+  }
+  for (const [table, name, type] of [
+    ['pairings', 'manifest_tag', 'text'],
+    ['pairings', 'emptied_at', 'bigint'],
+    ['inbox', 'after_id', 'text'],
+    ['inbox', 'outcome', 'text'],
+  ] as const) {
+    await db.schema.alterTable(table).addColumn(name, type).execute();
+  }
+  await index(db, 'installs', ['stored_bytes']);
+  const padding = sql.lit(' '.repeat(4096));
+  await sql`update pairings set phone_seen_at = ${Date.now()},
+    device_label = ${padding} || device_label, manifest = ${padding} || manifest`.execute(db);
+  await sql`update installs set stored_bytes = (
+    select sum(256 + octet_length(device_label) + octet_length(manifest)
+      + (select coalesce(sum(256 + size), 0) from slides where pairing_id = pairings.id)
+      + (select coalesce(sum(256 + size + octet_length(name)), 0) from inbox
+          where pairing_id = pairings.id))
+    from pairings where install_id = installs.id
+  ) where id in (select install_id from pairings)`.execute(db);
+  await db.schema
+    .createTable('pieces')
+    .addColumn('pairing_id', 'text', ownedBy('pairings'))
+    .addColumn('upload', 'text', required)
+    .addColumn('start', 'integer', required)
+    .addColumn('size', 'integer', required)
+    .addColumn('bytes', types.bytes, required)
+    .addPrimaryKeyConstraint('pieces_key', ['pairing_id', 'start'])
+    .execute();
+  await sql`insert into locks (name) values ('quota')`.execute(db);
+}
+
 export const migrationsFor = (types: ColumnTypes): Record<string, Migration> => ({
   '001-usage-events': { up: usageEvents },
   '002-desktop': { up: (db) => desktop(db, types) },
+  '003-bounds': { up: (db) => bounds(db, types) },
 });

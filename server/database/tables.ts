@@ -1,8 +1,17 @@
 import type { Generated, Kysely } from 'kysely';
 
+import type { Outcome } from '@/protocol/desktop';
+
 /** Days are UTC dates such as `2027-01-31`. Times are milliseconds since 1970. */
 export interface Tables {
-  installs: { id: string; token_hash: string };
+  installs: {
+    id: string;
+    token_hash: string;
+    /** Counts the changes to its pairings. */
+    revision: Generated<number>;
+    /** What its pairings take up. */
+    stored_bytes: Generated<number>;
+  };
   locks: { name: string };
 
   events: { install_id: string; name: string; sent_at: string; day: string };
@@ -19,10 +28,16 @@ export interface Tables {
     device_label: string;
     paired_at: number;
     used_at: number;
+    phone_seen_at: number;
     manifest: string;
+    manifest_tag: string | null;
+    /** When the phone's absence emptied the manifest, until it sends another. */
+    emptied_at: number | null;
   };
   /** A row for each slide in the manifest. Its size is 0 until the phone uploads it. */
   slides: { pairing_id: string; sha256: string; size: number; bytes: Buffer | null };
+  /** The start of the one slide or manifest that a pairing is being sent in pieces. */
+  pieces: { pairing_id: string; upload: string; start: number; size: number; bytes: Buffer };
   /** A collected photo leaves an empty row, so that its key can't add it again. */
   inbox: {
     sequence: Generated<number>;
@@ -33,6 +48,8 @@ export interface Tables {
     name: string;
     size: number;
     bytes: Buffer | null;
+    after_id: string | null;
+    outcome: Outcome | null;
   };
 }
 

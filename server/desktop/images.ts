@@ -1,7 +1,10 @@
 import sharp from 'sharp';
 
+import { MAX_UPLOAD_MEGABYTES, MEGABYTE } from '@/protocol/desktop';
+
 import { Refusal } from '../http/refusal';
 
+export const MAX_IMAGE_SIZE = MAX_UPLOAD_MEGABYTES * MEGABYTE;
 const MAX_MEGAPIXELS = 250;
 const GIF_END = Buffer.from([0x00, 0x3b]);
 
@@ -11,7 +14,7 @@ export const PHOTO_FORMATS = {
   formats: ['jpeg', 'png', 'heif', 'webp', 'gif'],
   names: 'JPEG, PNG, HEIC, AVIF, WebP or GIF',
 };
-export type ImageFormats = typeof PHOTO_FORMATS;
+type ImageFormats = typeof PHOTO_FORMATS;
 
 /** Keeps strangers' files from every other decoder in the process, such as SVG's. */
 export function restrictDecoders() {
@@ -58,4 +61,10 @@ export async function checkImage(bytes: Buffer, { formats, names }: ImageFormats
   // Only the first frame of an animation is decoded.
   const lacksEnd = header.format === 'gif' && !bytes.subarray(-16).includes(GIF_END);
   if (!isWhole || lacksEnd) throw new Refusal('not_an_image', 'The file is cut off or damaged.');
+}
+
+/** The image as it may be stored. */
+export async function readImage(bytes: Buffer, formats: ImageFormats) {
+  await checkImage(bytes, formats);
+  return bytes;
 }

@@ -1,20 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
-
-import {
-  CODE_ALPHABET,
-  CODE_LENGTH,
-  CODE_LIFETIME_SECONDS,
-  type Manifest,
-  MAX_PAIRINGS,
-  type Pairing,
-  PAIRING_IDLE_DAYS,
-  type PairingCode,
-} from '@/protocol/desktop';
+import type { Pairing } from '@/protocol/desktop';
 
 import type { Database } from '../database/tables';
-import { DAY_MS } from '../days';
+import { takeLock } from '../database/takeLock';
 import { Refusal } from '../http/refusal';
-import { hashOf, newToken } from '../secrets';
+import { type Quotas, recountPairings } from '../quotas';
 
 /** A pairing, and the install that it belongs to. */
 export interface Session {
@@ -22,90 +11,23 @@ export interface Session {
   installId: string;
 }
 
-const NOTHING_SHARED: Manifest = { profiles: [] };
-const USE_NOTED_EVERY_MS = 60 * 60 * 1000;
+export const notPaired = () => new Refusal('unauthorised', 'This computer is not paired.');
 
 const notYourPairing = () =>
   new Refusal('forbidden', 'This pairing was revoked, has expired or is not this install’s.');
 
-const idleSince = () => Date.now() - PAIRING_IDLE_DAYS * DAY_MS;
-
-export const listPairings = (db: Database, installId: string): Promise<Pairing[]> =>
-  db
+export async function listPairings(db: Database, installId: string): Promise<Pairing[]> {
+  const rows = await db
     .selectFrom('pairings')
-    .select(['id', 'device_label as deviceLabel', 'paired_at as pairedAt'])
+    .select(['id', 'device_label as deviceLabel', 'paired_at as pairedAt', 'manifest_tag'])
     .where('install_id', '=', installId)
     .orderBy('paired_at')
     .execute();
-
-export async function createCode(db: Database, installId: string): Promise<PairingCode> {
-  if ((await listPairings(db, installId)).length >= MAX_PAIRINGS) {
-    throw new Refusal(
-      'too_many_pairings',
-      `${MAX_PAIRINGS} desktops are paired, which is the limit. Revoke one first.`,
-    );
-  }
-  const character = () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
-  const code = Array.from({ length: CODE_LENGTH }, character).join('');
-  await db.deleteFrom('pairing_codes').where('install_id', '=', installId).execute();
-  const stored = await db
-    .insertInto('pairing_codes')
-    .values({
-      install_id: installId,
-      code_hash: hashOf(code),
-      expires_at: Date.now() + CODE_LIFETIME_SECONDS * 1000,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('install_id')
-    .executeTakeFirst();
-  return stored ? { code, expiresInSeconds: CODE_LIFETIME_SECONDS } : createCode(db, installId);
-}
-
-/** Gives the desktop's token. Of two desktops with one code, only one can delete its row. */
-export const redeemCode = (db: Database, code: string, deviceLabel: string) =>
-  db.transaction().execute(async (transaction) => {
-    const redeemed = await transaction
-      .deleteFrom('pairing_codes')
-      .where('code_hash', '=', hashOf(code))
-      .where('expires_at', '>', Date.now())
-      .returning('install_id')
-      .executeTakeFirst();
-    if (!redeemed) {
-      throw new Refusal('wrong_code', 'This code is wrong, used or expired. Check your phone.');
-    }
-    const token = newToken();
-    await transaction
-      .insertInto('pairings')
-      .values({
-        id: randomUUID(),
-        install_id: redeemed.install_id,
-        token_hash: hashOf(token),
-        device_label: deviceLabel,
-        paired_at: Date.now(),
-        used_at: Date.now(),
-        manifest: JSON.stringify(NOTHING_SHARED),
-      })
-      .execute();
-    return token;
-  });
-
-/** The session that a desktop's token opens. Using it keeps it from expiring. */
-export async function sessionOf(db: Database, token: string): Promise<Session> {
-  const pairing = await db
-    .selectFrom('pairings')
-    .select(['id', 'install_id', 'used_at'])
-    .where('token_hash', '=', hashOf(token))
-    .where('used_at', '>', idleSince())
-    .executeTakeFirst();
-  if (!pairing) throw new Refusal('unauthorised', 'This computer is not paired.');
-  if (pairing.used_at < Date.now() - USE_NOTED_EVERY_MS) {
-    await db
-      .updateTable('pairings')
-      .set({ used_at: Date.now() })
-      .where('id', '=', pairing.id)
-      .execute();
-  }
-  return { pairingId: pairing.id, installId: pairing.install_id };
+  return rows.map(({ manifest_tag, ...row }) => ({
+    ...row,
+    deviceLabel: row.deviceLabel.trimStart(),
+    manifestTag: manifest_tag ?? undefined,
+  }));
 }
 
 const ownerOf = async (db: Database, pairingId: string) =>
@@ -116,29 +38,30 @@ export async function checkOwner(db: Database, { pairingId, installId }: Session
   if ((await ownerOf(db, pairingId)) !== installId) throw notYourPairing();
 }
 
-/** One install's changes take turns, so that no upload slips past its quota or a revocation. */
-const inTurn = <Result>(
+/**
+ * Every change to what an install's pairings hold goes through here. They take turns, so that no
+ * upload slips past a revocation. With `quotas`, a change that grows past them is taken back.
+ */
+export const inTurn = <Result>(
   db: Database,
   installId: string,
   change: (transaction: Database) => Promise<Result>,
+  quotas?: Quotas,
 ) =>
   db.transaction().execute(async (transaction) => {
-    await transaction
+    const before = await transaction
       .updateTable('installs')
-      .set({ id: installId })
+      .set((eb) => ({ revision: eb('revision', '+', 1) }))
       .where('id', '=', installId)
-      .execute();
-    return change(transaction);
-  });
-
-export const changePairing = <Result>(
-  db: Database,
-  session: Session,
-  change: (transaction: Database) => Promise<Result>,
-) =>
-  inTurn(db, session.installId, async (transaction) => {
-    await checkOwner(transaction, session);
-    return change(transaction);
+      .returning('stored_bytes')
+      .executeTakeFirstOrThrow();
+    const result = await change(transaction);
+    const hasGrown = (await recountPairings(transaction, installId)) > before.stored_bytes;
+    if (hasGrown && quotas) {
+      await takeLock(transaction, 'quota');
+      await quotas.check(transaction, installId);
+    }
+    return result;
   });
 
 /** Its slides and inbox go with it. */
@@ -148,8 +71,3 @@ export const revokePairing = (db: Database, { pairingId, installId }: Session) =
     if (owner && owner !== installId) throw notYourPairing();
     await transaction.deleteFrom('pairings').where('id', '=', pairingId).execute();
   });
-
-export async function expirePairings(db: Database) {
-  await db.deleteFrom('pairing_codes').where('expires_at', '<=', Date.now()).execute();
-  await db.deleteFrom('pairings').where('used_at', '<=', idleSince()).execute();
-}

@@ -1,16 +1,26 @@
 import { type Context, Hono } from 'hono';
 import { z } from 'zod';
 
-import { manifestSchema, MEGABYTE, remoteKeySchema } from '@/protocol/desktop';
+import {
+  manifestSchema,
+  MEGABYTE,
+  outcomeSchema,
+  remoteKeySchema,
+  shortHash,
+  tagSchema,
+} from '@/protocol/desktop';
 
+import { wipeDeleted } from '../database/wipeDeleted';
 import { phoneOnly } from '../devices';
-import { readJson, valid } from '../http/input';
+import { parseJson, valid } from '../http/input';
 import type { Services } from '../services';
-import { SLIDE_FORMATS } from './images';
+import { createCode } from './codes';
+import { MAX_IMAGE_SIZE, readImage, SLIDE_FORMATS } from './images';
 import { acknowledgeInboxItem, listInbox, readInboxItem } from './inbox';
-import { changePairing, checkOwner, createCode, listPairings, revokePairing } from './pairings';
-import { receiveImage } from './receiveImage';
-import { missingSlides, replaceManifest, sizeOfSlide, storeSlide } from './slides';
+import { listPairings, revokePairing } from './pairings';
+import { notePhoneCall } from './presence';
+import { receiveUpload } from './receiveUpload';
+import { missingSlides, replaceManifest, sizeOfShared, sizeOfSlide, storeSlide } from './slides';
 
 const MAX_MANIFEST_SIZE = 8 * MEGABYTE;
 
@@ -19,8 +29,10 @@ const idIn = (context: Context) => valid(idSchema, context.req.param('id'));
 
 /** The phone's side of the desktop dashboard. */
 export function phoneRoutes(services: Services) {
-  const { db } = services;
-  const phone = phoneOnly(services);
+  const { db, transfers } = services;
+  const registered = phoneOnly(services);
+  const phone: typeof registered = (context, next) =>
+    registered(context, () => notePhoneCall(services, context.var.installId).then(next));
 
   return new Hono()
     .post('/pairing-codes', phone, async (context) =>
@@ -33,35 +45,51 @@ export function phoneRoutes(services: Services) {
       await revokePairing(db, { pairingId: idIn(context), installId: context.var.installId });
       return context.body(null, 204);
     })
-    .put('/pairings/:id/manifest', phone, async (context) => {
-      const session = { pairingId: idIn(context), installId: context.var.installId };
-      await checkOwner(db, session);
-      const manifest = await readJson(context, manifestSchema, MAX_MANIFEST_SIZE);
-      await changePairing(db, session, (transaction) =>
-        replaceManifest(transaction, session.pairingId, manifest),
-      );
-      return context.json({ missing: await missingSlides(db, session.pairingId, manifest) });
+    .put('/pairings/:id/manifest', phone, (context) => {
+      const pairingId = idIn(context);
+      const tag = valid(tagSchema.optional(), context.req.header('Manifest-Tag'));
+      const isBrief = context.req.header('Prefer') === 'return=minimal';
+      return receiveUpload(context, services, {
+        session: { pairingId, installId: context.var.installId },
+        maxSize: MAX_MANIFEST_SIZE,
+        takesPieces: true,
+        growth: async (connection, size) => size - (await sizeOfShared(connection, pairingId)),
+        read: (body) => valid(manifestSchema, parseJson(new TextDecoder().decode(body))),
+        async store(connection, manifest) {
+          await replaceManifest(connection, pairingId, manifest, { manifest_tag: tag });
+          return missingSlides(connection, pairingId, manifest);
+        },
+        async answer(missing) {
+          await wipeDeleted(services);
+          return context.json({ missing: isBrief ? missing.map(shortHash) : missing });
+        },
+      });
     })
     .put('/media/:remoteKey', phone, (context) => {
       const { pairingId, sha256 } = valid(remoteKeySchema, context.req.param('remoteKey'));
-      return receiveImage(context, services, {
+      return receiveUpload(context, services, {
         session: { pairingId, installId: context.var.installId },
-        formats: SLIDE_FORMATS,
+        maxSize: MAX_IMAGE_SIZE,
+        takesPieces: true,
         growth: async (connection, size) =>
           size - (await sizeOfSlide(connection, pairingId, sha256)),
+        read: (body) => readImage(body, SLIDE_FORMATS),
         store: (connection, bytes) => storeSlide(connection, pairingId, sha256, bytes),
+        answer: () => context.body(null, 204),
       });
     })
     .get('/inbox', phone, async (context) =>
       context.json({ items: await listInbox(db, context.var.installId) }),
     )
-    .get('/inbox/:id', phone, async (context) =>
-      context.body(await readInboxItem(db, context.var.installId, idIn(context)), 200, {
-        'Content-Type': 'application/octet-stream',
-      }),
-    )
+    .get('/inbox/:id', phone, (context) => {
+      const { installId } = context.var;
+      return transfers.send(context, { installId, type: 'application/octet-stream' }, () =>
+        readInboxItem(db, installId, idIn(context)),
+      );
+    })
     .delete('/inbox/:id', phone, async (context) => {
-      await acknowledgeInboxItem(db, context.var.installId, idIn(context));
+      const outcome = valid(outcomeSchema.default('added'), context.req.query('outcome'));
+      await acknowledgeInboxItem(db, context.var.installId, idIn(context), outcome);
       return context.body(null, 204);
     });
 }

@@ -1,8 +1,13 @@
+import { sql } from 'kysely';
+
 import { type Manifest, slidesIn } from '@/protocol/desktop';
 
 import { inChunks } from '../database/inChunks';
-import type { Database } from '../database/tables';
+import { padBytes, padText, unpadBytes } from '../database/padding';
+import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
+import { notPaired } from './pairings';
+import { dropPieces } from './pieces';
 
 /** Whether each slide of the manifest has been uploaded. */
 async function slideStates(db: Database, pairingId: string) {
@@ -20,22 +25,45 @@ export async function missingSlides(db: Database, pairingId: string, manifest: M
 }
 
 export async function sharedWith(db: Database, pairingId: string) {
-  const { manifest, device_label } = await db
+  const { manifest, deviceLabel, emptiedAt } = await db
     .selectFrom('pairings')
-    .select(['manifest', 'device_label'])
+    .select(['manifest', 'device_label as deviceLabel', 'emptied_at as emptiedAt'])
     .where('id', '=', pairingId)
-    .executeTakeFirstOrThrow(() => new Refusal('unauthorised', 'This computer is not paired.'));
-  return { manifest: JSON.parse(manifest) as Manifest, deviceLabel: device_label };
+    .executeTakeFirstOrThrow(notPaired);
+  return {
+    manifest: JSON.parse(manifest) as Manifest,
+    deviceLabel: deviceLabel.trimStart(),
+    emptiedAt,
+  };
 }
 
-export async function replaceManifest(db: Database, pairingId: string, manifest: Manifest) {
+/** The bytes of a manifest and its slides, which the next manifest may free. */
+export async function sizeOfShared(db: Database, pairingId: string) {
+  const slides = sql`select coalesce(sum(size), 0) from slides where pairing_id = pairings.id`;
+  const { size } = await db
+    .selectFrom('pairings')
+    .select(sql<number>`octet_length(manifest) + (${slides})`.as('size'))
+    .where('id', '=', pairingId)
+    .executeTakeFirstOrThrow();
+  return size;
+}
+
+export async function replaceManifest(
+  db: Database,
+  pairingId: string,
+  manifest: Manifest,
+  origin: Partial<Pick<Tables['pairings'], 'manifest_tag' | 'emptied_at'>>,
+) {
   const before = await slideStates(db, pairingId);
   const listed = new Set(slidesIn(manifest));
+  const { manifest_tag = null, emptied_at = null } = origin;
   await db
     .updateTable('pairings')
-    .set({ manifest: JSON.stringify(manifest) })
+    .set({ manifest: padText(JSON.stringify(manifest)), manifest_tag, emptied_at })
     .where('id', '=', pairingId)
     .execute();
+  // They may be of a slide that is no longer listed.
+  await dropPieces(db, pairingId);
   await inChunks(
     [...before.keys()].filter((sha256) => !listed.has(sha256)),
     (gone) =>
@@ -68,13 +96,13 @@ export async function sizeOfSlide(db: Database, pairingId: string, sha256: strin
 export const storeSlide = (db: Database, pairingId: string, sha256: string, bytes: Buffer) =>
   db
     .updateTable('slides')
-    .set({ bytes, size: bytes.length })
+    .set(padBytes(bytes))
     .where('pairing_id', '=', pairingId)
     .where('sha256', '=', sha256)
     .execute();
 
 export async function readSlide(db: Database, pairingId: string, sha256: string) {
-  const slide = await slideRow(db, pairingId, sha256).select('bytes').executeTakeFirst();
+  const slide = await slideRow(db, pairingId, sha256).select(['size', 'bytes']).executeTakeFirst();
   if (!slide?.bytes) throw new Refusal('not_found', 'The phone has not shared this slide.');
-  return new Uint8Array(slide.bytes);
+  return unpadBytes({ size: slide.size, bytes: slide.bytes });
 }

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { UsageEvent } from '@/protocol/events';
 
 import type { Database } from '../database/tables';
+import { takeLock } from '../database/takeLock';
 import { daysAgo } from '../days';
 import { addEvents, eraseEventsOf, expireEvents } from './eventTables';
 
@@ -22,11 +23,7 @@ export function createEventLog(db: Database) {
       .then(() =>
         db.transaction().execute(async (transaction) => {
           // Instances that share a database take turns too, or they could deadlock on the totals.
-          await transaction
-            .updateTable('locks')
-            .set({ name: 'events' })
-            .where('name', '=', 'events')
-            .execute();
+          await takeLock(transaction, 'events');
           await write(transaction);
         }),
       );

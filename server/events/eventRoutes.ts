@@ -14,6 +14,7 @@ export const eventRoutes = (services: Services) =>
       if (event.installId !== context.var.installId) {
         throw new Refusal('forbidden', 'This installId is not the one that the token belongs to.');
       }
+      await services.quotas.checkSmallWrite(event.installId);
       await services.eventLog.add(event);
       return context.body(null, 204);
     })

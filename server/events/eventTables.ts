@@ -81,15 +81,25 @@ export async function addEvents(db: Database, events: UsageEvent[], day: string)
     .execute();
 }
 
+/** Narrows a search for an install's events, whose index starts with the day. */
+const activeDaysOf = (db: Database, installId: string) =>
+  db.selectFrom('active_days').select('day').where('install_id', '=', installId);
+
+export async function countEventsOf(db: Database, installId: string) {
+  const { count } = await db
+    .selectFrom('events')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('day', 'in', activeDaysOf(db, installId))
+    .where('install_id', '=', installId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Leaves the totals as if these events had never been sent. */
 export async function eraseEventsOf(db: Database, installId: string) {
   const events = await db
     .deleteFrom('events')
-    .where(
-      'day',
-      'in',
-      db.selectFrom('active_days').select('day').where('install_id', '=', installId),
-    )
+    .where('day', 'in', activeDaysOf(db, installId))
     .where('install_id', '=', installId)
     .returning(['day', 'name'])
     .execute();

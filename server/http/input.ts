@@ -19,29 +19,32 @@ export function valid<Value>(schema: z.ZodType<Value>, input: unknown) {
 
 export const declaredSize = (context: Context) => Number(context.req.header('Content-Length') ?? 0);
 
-/** Refuses a body that is too large, before reading it if it declares its size. */
-export async function limitBody(context: Context, maxSize: number) {
-  const refuse = () => {
-    const limit = maxSize < MEGABYTE ? `${maxSize / KILOBYTE} KB` : `${maxSize / MEGABYTE} MB`;
-    throw new Refusal('too_large', `This is larger than the limit of ${limit}.`);
-  };
-  if (declaredSize(context) > maxSize) refuse();
-  // Hono's limiter turns every body into a web stream, which costs more than storing an event.
-  if (context.req.header('Transfer-Encoding')) {
-    await bodyLimit({ maxSize, onError: refuse })(context, async () => {});
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Refusal('invalid', 'The body is not JSON.');
   }
 }
 
-export async function readJson<Value>(
-  context: Context,
-  schema: z.ZodType<Value>,
-  maxSize = KILOBYTE,
-) {
-  await limitBody(context, maxSize);
-  const json: unknown = await context.req.json().catch(() => {
-    throw new Refusal('invalid', 'The body is not JSON.');
-  });
-  return valid(schema, json);
+function tooLarge(maxSize: number) {
+  const limit = maxSize < MEGABYTE ? `${maxSize / KILOBYTE} KB` : `${maxSize / MEGABYTE} MB`;
+  return new Refusal('too_large', `This is larger than the limit of ${limit}.`);
+}
+
+export function checkSize(size: number, maxSize: number) {
+  if (size > maxSize) throw tooLarge(maxSize);
+}
+
+/** For small bodies. A large one goes through `transfers`. */
+export async function readJson<Value>(context: Context, schema: z.ZodType<Value>) {
+  checkSize(declaredSize(context), KILOBYTE);
+  // Hono's limiter turns every body into a web stream, which costs more than storing an event.
+  if (context.req.header('Transfer-Encoding')) {
+    const onError = () => Promise.reject(tooLarge(KILOBYTE));
+    await bodyLimit({ maxSize: KILOBYTE, onError })(context, async () => {});
+  }
+  return valid(schema, parseJson(await context.req.text()));
 }
 
 export const bearerToken = (context: Context) =>

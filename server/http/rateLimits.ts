@@ -6,6 +6,7 @@ import type { Context } from 'hono';
 import { expandIPv6 } from 'hono/utils/ipaddr';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
+import { createGuessPace } from './guessPace';
 import { Refusal } from './refusal';
 
 function limit(what: string, points: number, minutes: number) {
@@ -45,8 +46,7 @@ export function createRateLimits(trustedProxies: number) {
     registrations: limit('new installs from this network', 1000, 10),
     events: limit('events', 600, 1),
     calls: limit('requests', 6000, 1),
-    wrongCodes: limit('wrong codes', 20, 10),
-    wrongCodesAnywhere: limit('wrong codes on this server', 1000, 10),
+    paceGuess: createGuessPace(),
     wrongSecrets: limit('wrong passwords', 20, 10),
 
     /** Stands for the caller's address, which is kept nowhere, not even in memory. */

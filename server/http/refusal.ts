@@ -1,7 +1,8 @@
 import type { Context } from 'hono';
-import { HTTPException } from 'hono/http-exception';
 
-import { REFUSAL_STATUS, type RefusalCode } from '@/protocol/refusals';
+import { deniesAccess, OWN_CHALLENGE, REFUSAL_STATUS, type RefusalCode } from '@/protocol/refusals';
+
+import { refusalPage, wantsPage } from './refusalPage';
 
 export class Refusal extends Error {
   constructor(
@@ -13,11 +14,17 @@ export class Refusal extends Error {
   }
 }
 
-export function answerError(error: Error, context: Context): Response {
-  if (error instanceof HTTPException) return error.getResponse();
+export function answerError(error: Error, context: Context): Response | Promise<Response> {
   if (error instanceof Refusal) {
-    const { code, message, headers } = error;
-    return context.json({ error: code, message }, REFUSAL_STATUS[code], headers);
+    const { code, message } = error;
+    const status = REFUSAL_STATUS[code];
+    const headers = {
+      ...(deniesAccess(status) && { 'WWW-Authenticate': OWN_CHALLENGE }),
+      ...error.headers,
+    };
+    return wantsPage(context)
+      ? context.html(refusalPage(status, message), status, headers)
+      : context.json({ error: code, message }, status, headers);
   }
   // Only the stack: a database error's other fields quote the values of the row.
   if (!context.req.raw.signal.aborted) console.error(error.stack);

@@ -64,7 +64,8 @@ a {
   text-decoration: none;
 }
 :is(a, button):active,
-button:disabled {
+button:disabled,
+[aria-disabled='true'] {
   opacity: 0.6;
 }
 

@@ -34,9 +34,7 @@
   background: var(--stone);
 }
 
-#pairing,
-#nothing-shared,
-#confirm-disconnect {
+.panel {
   width: min(100%, 440px);
   margin: 8vh auto 0;
   padding: clamp(20px, 5vw, 36px);
@@ -45,7 +43,7 @@
   background: var(--surface);
   color: inherit;
 }
-:is(#pairing, #nothing-shared) h2,
+.panel h2,
 #handle,
 #add-photos strong {
   font-size: 1.375rem;
@@ -79,7 +77,7 @@
 #code-error:not(:empty) {
   margin-top: 8px;
 }
-#pair {
+.panel > .button {
   width: 100%;
   margin-top: 28px;
 }

@@ -20,7 +20,7 @@
       <noscript>This page needs JavaScript.</noscript>
       <p id="notice" role="status"></p>
 
-      <form id="pairing" hidden novalidate>
+      <form id="pairing" class="panel" hidden novalidate>
         <h2>Pair with your phone</h2>
         <p class="lead">In the app, open Settings, then Desktop dashboard.</p>
         <label for="code">Pairing code</label>
@@ -37,7 +37,15 @@
         <button id="pair" class="button">Pair</button>
       </form>
 
-      <section id="nothing-shared" hidden>
+      <section id="phone-away" class="panel" hidden>
+        <h2>Open the app on your phone</h2>
+        <p class="lead">
+          It hasn’t been in touch for a week, so the server deleted your profiles and their
+          pictures. They come back when you open it.
+        </p>
+      </section>
+
+      <section id="nothing-shared" class="panel" hidden>
         <h2>Paired. Now choose a profile.</h2>
         <p class="lead">Share one on your phone, under Desktop dashboard, and it appears here.</p>
       </section>
@@ -57,6 +65,10 @@
             <p class="note">Open the app, and these become planned posts.</p>
             <ul id="waiting-files" class="files"></ul>
           </section>
+          <section id="collected" hidden>
+            <h2>Sent</h2>
+            <ul id="collected-files" class="files"></ul>
+          </section>
         </div>
         <section aria-labelledby="handle">
           <div class="profile">
@@ -74,9 +86,14 @@
         <button class="link">Close</button>
       </form>
       <div id="slides" role="group" aria-label="Slides" tabindex="0" autofocus></div>
+      <div class="steps">
+        <button id="previous" class="button quiet">Previous</button>
+        <p id="viewer-place" class="note" aria-live="polite"></p>
+        <button id="next" class="button quiet">Next</button>
+      </div>
     </dialog>
 
-    <dialog id="confirm-disconnect" aria-labelledby="confirm-title">
+    <dialog id="confirm-disconnect" class="panel" aria-labelledby="confirm-title">
       <h2 id="confirm-title">Disconnect this computer?</h2>
       <p class="lead">Its pictures leave the server, with any that your phone hasn’t collected.</p>
       <form method="dialog">

@@ -19,24 +19,18 @@ export const dailyTotals = (db: Database, afterDay = ''): Promise<Tables['daily_
     .orderBy('name')
     .execute();
 
-/** Each step counts the installs that took it and every step before it. */
-export async function funnel(db: Database): Promise<Figure[]> {
-  const paths = await db
-    .selectFrom(
-      db
-        .selectFrom('milestones')
-        .select(({ fn }) => fn.sum<number>('step').as('steps'))
-        .groupBy('install_id')
-        .as('paths'),
-    )
-    .select(({ fn }) => ['steps', fn.countAll<number>().as('installs')])
-    .groupBy('steps')
+/** Each step counts the installs that took it in these days, whichever others they skipped. */
+export async function funnel(db: Database, dayCount: number): Promise<Figure[]> {
+  const counts = await db
+    .selectFrom('milestones')
+    .select(({ fn }) => ['step', fn.countAll<number>().as('installs')])
+    .where('day', '>', daysAgo(dayCount))
+    .groupBy('step')
     .execute();
-  return FUNNEL.map(({ step, label }) => {
-    const needed = step * 2 - 1;
-    const reached = paths.filter(({ steps }) => (steps & needed) === needed);
-    return { label, value: reached.reduce((sum, { installs }) => sum + installs, 0) };
-  });
+  return FUNNEL.map(({ step, label }) => ({
+    label,
+    value: counts.find((count) => count.step === step)?.installs ?? 0,
+  }));
 }
 
 export async function figuresOf(db: Database, dayCount: number) {
@@ -61,7 +55,7 @@ export async function figuresOf(db: Database, dayCount: number) {
     postTypes: byArgument('post_created'),
     slideCounts: byArgument('carousel_sliced'),
     layouts: byArgument('grid_post_created'),
-    funnel: await funnel(db),
+    funnel: await funnel(db, dayCount),
   };
 }
 

@@ -74,7 +74,7 @@ export function reportPage(figures: Figures) {
             columnChart(activeInstalls, [...days.slice(0, 1), ...days.slice(-1)]),
             'wide',
           )}
-          ${card('From open to pairing', `Installs, last ${EVENT_RETENTION_DAYS} days`, barChart(funnel))}
+          ${card('From open to pairing', `Installs that took each step, last ${Math.min(dayCount, EVENT_RETENTION_DAYS)} days`, barChart(funnel))}
           ${card('Posts by type', period, barChart(postTypes, POST_TYPES))}
           ${card(
             'Slides in a sliced carousel',
@@ -87,7 +87,9 @@ export function reportPage(figures: Figures) {
           ${card('Grid post layouts', period, barChart(layouts, LAYOUTS))}
           <p class="downloads wide">
             <a class="button" href="/report/daily.csv">Daily totals (CSV)</a>
-            <a class="button quiet" href="/report/funnel.csv">Open to pairing (CSV)</a>
+            <a class="button quiet" href="/report/funnel.csv?days=${dayCount}"
+              >Open to pairing (CSV)</a
+            >
           </p>
         </main>
       </body>

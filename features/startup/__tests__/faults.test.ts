@@ -9,7 +9,7 @@ import { frameKind } from '@/features/frame/frameKind';
 import { importPosts } from '@/features/import/importPosts';
 import { deleteProfileForGood } from '@/features/profiles/profileActions';
 import { collectInbox, useStuckItems } from '@/lib/desktop/inbox';
-import { nextJob } from '@/lib/desktop/jobs';
+import { nextUpload } from '@/lib/desktop/jobs';
 import { callForDesktop, pairings, setShared } from '@/lib/desktop/pairings';
 import { files } from '@/lib/device/files';
 import { FOLDERS } from '@/lib/device/fileStore';
@@ -110,7 +110,7 @@ const OPERATIONS = {
   async 'taking a photo from a desktop'() {
     const { id, token } = await pairDesktop();
     setShared(id, 'two', true);
-    await callForDesktop(nextJob(pairings.get().at(-1)).run);
+    await callForDesktop(nextUpload(pairings.get().at(-1)).run);
     await fake.desktop.upload(token, {
       profileId: 'two',
       name: 'a.jpg',

@@ -14,7 +14,7 @@ import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 import { loadStored } from '@/testing/storedPlan';
 
 import { collectInbox, discardItem, useStuckItems } from '../inbox';
-import { nextJob } from '../jobs';
+import { nextUpload } from '../jobs';
 import { callForDesktop, pairings, revokePairing, setShared } from '../pairings';
 
 const collect = () => collectInbox(jest.fn());
@@ -31,7 +31,7 @@ beforeEach(async () => {
   await loadStored(storedPlan(profiles, [postRecord('a', 'shared'), postRecord('b', 'shared')]));
   desktop = await pairDesktop();
   setShared(desktop.id, 'shared', true);
-  await callForDesktop(nextJob(pairings.get()[0]).run);
+  await callForDesktop(nextUpload(pairings.get()[0]).run);
   await upload('Red.PNG', await flatPicture('#f00', 90, 120).png().toBuffer());
   [itemId] = await waiting();
 });

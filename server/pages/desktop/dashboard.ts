@@ -3,6 +3,10 @@ import type { DesktopView, SharedProfile } from '@/protocol/desktop';
 import { byId, countOf, element, setChildren } from './dom';
 import { showGrid } from './grid';
 import { setMissingSlides } from './pictures';
+import { showSentPhotos } from './sentPhotos';
+
+/** For this tab only, so that two tabs can show two profiles. */
+const CHOICE_KEY = 'feed-planner-desktop-profile';
 
 const chips = new Map<string, HTMLElement>();
 let chosenId: string | undefined;
@@ -17,7 +21,7 @@ function chipFor({ id, handle }: SharedProfile, view: DesktopView) {
     textContent: handle,
     ariaCurrent: String(id === chosenId),
     onclick() {
-      chosenId = id;
+      sessionStorage.setItem(CHOICE_KEY, id);
       showDashboard(view);
     },
   });
@@ -31,20 +35,21 @@ function summaryOf({ posts }: SharedProfile) {
 
 /** Without a view, it takes every trace of the last one off the page. */
 export function showDashboard(view?: DesktopView) {
-  const profile = view?.profiles.find(({ id }) => id === chosenId) ?? view?.profiles[0];
-  const waiting = view?.waiting.filter(({ profileId }) => profileId === profile?.id) ?? [];
+  const lastId = sessionStorage.getItem(CHOICE_KEY);
+  const profile = view?.profiles.find(({ id }) => id === lastId) ?? view?.profiles[0];
   chosenId = profile?.id;
+  if (chosenId) sessionStorage.setItem(CHOICE_KEY, chosenId);
 
   byId('session').hidden = !view;
-  byId('nothing-shared').hidden = !view || Boolean(profile);
+  byId('nothing-shared').hidden = !view || Boolean(profile ?? view.isPhoneAway);
+  byId('phone-away').hidden = !view?.isPhoneAway;
   byId('dashboard').hidden = !profile;
-  byId('waiting').hidden = waiting.length === 0;
 
   byId('paired-as').textContent = view ? `Paired as ${view.deviceLabel}` : '';
   byId('handle').textContent = profile?.handle ?? '';
   byId('post-count').textContent = profile ? summaryOf(profile) : '';
   byId('add-hint').textContent = profile ? `Drop or pick them for ${profile.handle}` : '';
-  byId('waiting-files').replaceChildren(...waiting.map(({ name }) => element('li', {}, name)));
+  showSentPhotos(view);
   setChildren(byId('profiles'), view?.profiles.map((each) => chipFor(each, view)) ?? []);
   setMissingSlides(view?.missing ?? []);
   showGrid(profile?.posts ?? []);

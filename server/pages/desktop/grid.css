@@ -75,7 +75,7 @@
 }
 #viewer[open] {
   display: grid;
-  grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
+  grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
 }
 #viewer form {
   display: flex;
@@ -83,12 +83,23 @@
   justify-content: space-between;
   padding: 20px;
 }
+.steps {
+  display: grid;
+  grid-template-columns: 110px minmax(0, 220px) 110px;
+  place-content: center;
+  align-items: center;
+  gap: 8px;
+  padding: 12px 12px 20px;
+  text-align: center;
+}
 /* Slides touch, so that a panorama shows whole. */
 #slides {
+  --height: calc(100dvh - 220px);
+  --width: max(280px, (100vw - 40px) / min(var(--count), 3));
   display: flex;
   align-items: center;
   justify-content: safe center;
-  padding: 0 20px 40px;
+  padding: 0 20px;
   outline-offset: -2px;
   overflow-x: auto;
 }
@@ -104,11 +115,20 @@
   color: var(--secondary);
   font-size: 0.8125rem;
 }
+#slides [aria-current='true']::after {
+  color: var(--ink);
+  font-weight: 600;
+  text-decoration: underline 2px;
+  text-underline-offset: 4px;
+}
+#slides .picture:only-child::after {
+  content: none;
+}
 #slides .picture:not(:has(img)) {
-  width: 30vw;
+  width: min(var(--width), var(--height) * 0.8);
   aspect-ratio: 4 / 5;
 }
 #slides img {
-  max-height: calc(100dvh - 170px);
-  max-width: max(280px, (100vw - 40px) / min(var(--count), 3));
+  max-height: var(--height);
+  max-width: var(--width);
 }

@@ -1,32 +1,13 @@
 import type { SharedPost } from '@/protocol/desktop';
 
-import { byId, countOf, element, setChildren } from './dom';
+import { byId, element, setChildren } from './dom';
 import { loadPictures, withPicture } from './pictures';
-
-const viewer = byId<HTMLDialogElement>('viewer');
-
-const describe = ({ status, slides }: SharedPost) =>
-  `${status === 'planned' ? 'Planned' : 'Posted'} · ${countOf(slides.length, 'slide')}`;
-
-function openPost(post: SharedPost) {
-  const strip = byId('slides');
-  byId('viewer-title').textContent = describe(post);
-  strip.style.setProperty('--count', String(post.slides.length));
-  strip.replaceChildren(
-    ...post.slides.map((slide, index) =>
-      withPicture(element('div', {}), slide, `Slide ${index + 1}`),
-    ),
-  );
-  viewer.dataset.post = post.id;
-  viewer.showModal();
-  strip.scrollLeft = 0;
-  loadPictures();
-}
+import { describe, openPost, setViewerPosts } from './viewer';
 
 function tileFor(post: SharedPost) {
   const tile = element('button', {
     className: `tile ${post.status}`,
-    onclick: () => openPost(post),
+    onclick: () => openPost(post.id),
   });
   tile.dataset.post = post.id;
   if (post.slides.length > 1) {
@@ -48,9 +29,6 @@ export function showGrid(posts: SharedPost[]) {
     }),
   );
   setChildren(byId('grid'), [...tiles.values()]);
-  if (!posts.some(({ id }) => id === viewer.dataset.post)) {
-    viewer.close();
-    byId('slides').replaceChildren();
-  }
+  setViewerPosts(posts);
   loadPictures();
 }

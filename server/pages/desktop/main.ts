@@ -1,7 +1,10 @@
+import type { DesktopView } from '@/protocol/desktop';
+
 import { type CallError, disconnect, fetchView, forgetPairing, isPaired } from './api';
 import { chosenProfileId, showDashboard } from './dashboard';
 import { byId } from './dom';
 import { onPaired, showPairingForm } from './pairingForm';
+import { loadPictures } from './pictures';
 import { dropUploads, uploadPhotos } from './uploads';
 
 const REFRESH_EVERY_MS = 2000;
@@ -10,18 +13,26 @@ function say(notice: string) {
   if (byId('notice').textContent !== notice) byId('notice').textContent = notice;
 }
 
+let shown: DesktopView | undefined;
+
+function show(view?: DesktopView) {
+  if (view && view === shown) return loadPictures();
+  shown = view;
+  showDashboard(view);
+}
+
 async function showLatest() {
   showPairingForm(!isPaired());
   if (!isPaired()) {
     dropUploads();
-    return showDashboard();
+    return show();
   }
   try {
-    showDashboard(await fetchView());
+    show(await fetchView());
     say('');
   } catch (error) {
-    const { status, message } = error as CallError;
-    if (status !== 401) return say(`${message} Still trying…`);
+    const { endsPairing, message } = error as CallError;
+    if (!endsPairing) return say(`${message} Still trying…`);
     forgetPairing();
     say('This pairing was revoked or has expired. Enter a new code to pair again.');
     await showLatest();

@@ -2,6 +2,7 @@ import { type DesktopUpload, MAX_UPLOAD_MEGABYTES, MEGABYTE } from '@/protocol/d
 
 import { CallError, sendPhoto } from './api';
 import { byId, element } from './dom';
+import { rememberPhotos } from './sentPhotos';
 
 /** The file itself is at fault, so trying again can't help. */
 const NOT_AN_IMAGE = 415;
@@ -24,16 +25,24 @@ async function contentsOf(file: File) {
   return new Blob([bytes]);
 }
 
+interface Photo {
+  file: File;
+  upload: DesktopUpload;
+  row: HTMLElement;
+  /** Set once the server has it. */
+  itemId?: string;
+}
+
 /** A retry keeps its key, so a photo whose answer was lost isn't added twice. */
-function enqueue(file: File, upload: DesktopUpload, row: HTMLElement, onSent: () => unknown) {
+function enqueue(photo: Photo, drop: Photo[], onSent: () => unknown) {
+  const { file, upload, row } = photo;
   const progress = element('progress', { value: 0, ariaLabel: `Sending ${file.name}` });
   const action = (label: string, onclick: () => void) =>
     element('button', { className: 'link', ariaLabel: `${label} ${file.name}`, onclick }, label);
 
   function showFailure({ status, message }: CallError) {
     row.replaceChildren(file.name, element('p', { className: 'error' }, message));
-    if (status !== NOT_AN_IMAGE)
-      row.append(action('Retry', () => enqueue(file, upload, row, onSent)));
+    if (status !== NOT_AN_IMAGE) row.append(action('Retry', () => enqueue(photo, drop, onSent)));
     row.append(action('Dismiss', () => row.remove()));
   }
 
@@ -41,19 +50,24 @@ function enqueue(file: File, upload: DesktopUpload, row: HTMLElement, onSent: ()
   queue = queue
     .then(async () => {
       if (!row.isConnected) return;
-      await sendPhoto(upload, await contentsOf(file), (share) => (progress.value = share));
+      const after = drop.slice(0, drop.indexOf(photo)).findLast(({ itemId }) => itemId)?.itemId;
+      const showShare = (share: number) => (progress.value = share);
+      photo.itemId = await sendPhoto({ ...upload, after }, await contentsOf(file), showShare);
+      rememberPhotos([{ id: photo.itemId, name: upload.name }]);
       await onSent();
       row.remove();
     })
     .catch(showFailure);
 }
 
-/** Sends the files one at a time, in their order. */
+/** Sends the files one at a time. Each names the one before it, so the grid gets their order. */
 export function uploadPhotos(files: File[], profileId: string, onSent: () => unknown) {
-  for (const file of files) {
-    const row = byId('uploads').appendChild(element('li', {}));
-    enqueue(file, { key: newKey(), profileId, name: file.name.trim() || 'Photo' }, row, onSent);
-  }
+  const drop = files.map((file) => ({
+    file,
+    upload: { key: newKey(), profileId, name: file.name.trim() || 'Photo' },
+    row: byId('uploads').appendChild(element('li', {})),
+  }));
+  for (const photo of drop) enqueue(photo, drop, onSent);
 }
 
 export const dropUploads = () => byId('uploads').replaceChildren();
