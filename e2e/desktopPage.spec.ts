@@ -31,6 +31,11 @@ async function pairedPhone(page, server, label) {
       backend.uploadSlide(token, { pairingId, sha256 }, await jpegOf('red')),
     inbox: async () =>
       (await backend.listInbox(token)).map(({ profileId, name }) => `${profileId}/${name}`),
+    async collect(...outcomes) {
+      const items = await backend.listInbox(token);
+      for (const { id } of items) await backend.acknowledgeInboxItem(token, id, outcomes.shift());
+      return items;
+    },
     pairings: () => backend.listPairings(token),
     revoke: () => backend.revokePairing(token, pairingId),
   };
@@ -67,9 +72,18 @@ test('the desktop shows the phone’s grid, follows it, and goes blank when revo
 
   await desktopTiles(page).first().click();
   await expect(page.getByAltText('Slide 3')).toHaveJSProperty('naturalWidth', 40);
+  await expect(page.getByRole('button', { name: 'Previous' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Next' }).click({ clickCount: 3 });
+  await expect(page.getByText('Post 2 of 2')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByText('Post 1 of 2 · slide 3 of 3')).toBeVisible();
   await page.keyboard.press('Escape');
-  await page.reload();
+
+  await page.route('**/desktop/session', (route) => route.fulfill({ status: 401 }), { times: 1 });
+  await expect(page.getByText('Still trying')).toBeVisible();
+  await page.waitForResponse((response) => response.status() === 304);
   await page.getByRole('button', { name: MARKUP, exact: true }).click();
+  await page.reload();
   await expect(page.getByRole('heading', { name: MARKUP })).toBeVisible();
   expect(await order()).toEqual(['two-0']);
   await expect
@@ -127,6 +141,12 @@ test('picked and dropped photos arrive once, and bad files are refused by name',
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /^Retry/ })).toHaveCount(0);
   expect(await phone.inbox()).toEqual([`two/${good.name}`, 'two/dropped.png']);
+  await phone.collect('added', 'discarded');
+  await expect(page.locator('#collected li')).toHaveText([/JPG.*Arrived/, /png.*Discarded/]);
+
+  await uploadFromDesktop(page, [good, file('empty.jpg', Buffer.alloc(0)), png]);
+  const [first, second] = await phone.collect();
+  expect([first.after, second.after]).toEqual([undefined, first.id]);
 
   await page.getByRole('button', { name: 'Disconnect' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Disconnect' }).click();

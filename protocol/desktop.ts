@@ -105,7 +105,7 @@ export const remoteKeySchema = z
   .pipe(z.tuple([z.uuid(), sha256]))
   .transform(([pairingId, hash]): SlideAddress => ({ pairingId, sha256: hash }));
 
-/** A photo from a desktop, byte for byte as it was picked there. */
+/** A photo from a desktop, in the format that it was picked in. */
 const inboxItemSchema = z.object({
   id: z.uuid(),
   pairingId: z.uuid(),

@@ -1,5 +1,5 @@
 // Steps that work on the fake and the real backend alike: `{ backend, desktop }`.
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { flatPicture } from './pictures';
 
@@ -8,12 +8,22 @@ export const hashNamed = (name) => createHash('sha256').update(name).digest('hex
 export const jpegOf = async (colour) =>
   new Uint8Array(await flatPicture(colour, 40, 50).jpeg().toBuffer());
 
+/** Has about this many bytes, none of which is metadata. */
+export async function jpegOfSize(size) {
+  const jpeg = await jpegOf('red');
+  const filler = Buffer.from(randomBytes(size / 2).toString('hex'));
+  return Buffer.concat([jpeg.subarray(0, -2), filler, jpeg.subarray(-2)]);
+}
+
 /** A profile with a planned post for each list of slide hashes. */
 export const sharedProfile = (id, ...slideLists) => ({
   id,
   handle: `${id}.feed`,
   posts: slideLists.map((slides, index) => ({ id: `${id}-${index}`, status: 'planned', slides })),
 });
+
+export const profileOfSize = (id, postCount) =>
+  sharedProfile(id, ...Array.from({ length: postCount }, (_, index) => [hashNamed(id + index)]));
 
 export async function newPhone({ backend }) {
   const installId = randomUUID();

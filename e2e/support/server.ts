@@ -16,6 +16,7 @@ export async function startServer(env = {}) {
   return {
     url: /http:\S+/.exec(greeting)[0],
     dataDir,
+    pid: child.pid,
     async stop() {
       child.kill();
       await once(child, 'exit');

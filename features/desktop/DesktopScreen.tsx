@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldError } from '@/components/Field';
 import { Header } from '@/components/Header';
@@ -9,6 +10,7 @@ import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
 import { BuyProButton } from '@/features/pro/BuyProButton';
 import { useIsPro } from '@/features/pro/entitlement';
+import { restorePro, useIsStoreBusy } from '@/features/pro/purchases';
 import { hasBackend } from '@/lib/backend/connection';
 import { pairings } from '@/lib/desktop/pairings';
 
@@ -57,6 +59,12 @@ const Locked = () => (
     message="In beta: see your grid on a big screen, and add photos straight from your computer."
   >
     <BuyProButton />
+    <Button
+      kind="quiet"
+      label="Restore purchase"
+      disabled={useIsStoreBusy()}
+      onPress={restorePro}
+    />
   </EmptyState>
 );
 

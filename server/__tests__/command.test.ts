@@ -56,6 +56,7 @@ test('the defaults are loopback and SQLite, and a flag wins over its variable', 
     dataDir: 'data',
     trustedProxies: 0,
     quotaMegabytes: 1024,
+    totalQuotaMegabytes: 10_240,
   });
   expect(readSettings(['-p', '0', '--data=here'], { PORT: '9', DATA_DIR: 'there' })).toMatchObject({
     port: 0,

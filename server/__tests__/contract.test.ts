@@ -111,9 +111,12 @@ describe.each(['the fake', ...DATABASES])('the backend on %s', (kind) => {
     await refusal(desktop.pair(late), 404, 'wrong_code');
   });
 
-  test('pairings are limited in number', async () => {
+  test('pairings are limited in number, and no two have one name', async () => {
     for (let count = 0; count < MAX_PAIRINGS; count++) await desktop.pair(await newCode());
     await refusal(newCode(), 409, 'too_many_pairings');
+    const labels = (await backend.listPairings(token)).map(({ deviceLabel }) => deviceLabel);
+    expect(new Set(labels).size).toBe(MAX_PAIRINGS);
+    expect(labels).toContain('Studio iMac 2');
   });
 
   test('the desktop sees the manifest’s order, and each slide once it is uploaded', async () => {
@@ -158,19 +161,27 @@ describe.each(['the fake', ...DATABASES])('the backend on %s', (kind) => {
 
   test('desktop photos wait in order until they are acknowledged', async () => {
     const { pairingId, desktopToken } = await newPairing(subject, phone, sharedProfile('p'));
-    await desktop.upload(desktopToken, { profileId: 'p', name: '海 & 50%.JPG', bytes: red });
-    await desktop.upload(desktopToken, { profileId: 'p', name: 'two', bytes: blue });
+    const after = await desktop.upload(desktopToken, {
+      profileId: 'p',
+      name: '海 & 50%.JPG',
+      bytes: red,
+    });
+    await desktop.upload(desktopToken, { profileId: 'p', name: 'two', after, bytes: blue });
 
     const [first, second] = await backend.listInbox(token);
     expect(first).toMatchObject({ pairingId, profileId: 'p', name: '海 & 50%.JPG' });
+    expect(second.after).toBe(first.id);
     expect(await backend.downloadInboxItem(token, second)).toEqual(blue);
     expect(await backend.listInbox(token)).toEqual([first, second]);
 
-    await backend.acknowledgeInboxItem(token, first.id);
-    await backend.acknowledgeInboxItem(token, first.id);
+    await backend.acknowledgeInboxItem(token, first.id, 'discarded');
+    await backend.acknowledgeInboxItem(token, first.id, 'added');
     await refusal(backend.downloadInboxItem(token, first), 404, 'not_found');
     expect(await backend.listInbox(token)).toEqual([second]);
-    expect((await desktop.view(desktopToken)).waiting).toEqual([second]);
+    expect(await desktop.view(desktopToken)).toMatchObject({
+      waiting: [second],
+      outcomes: { [first.id]: 'discarded' },
+    });
   });
 
   test('a photo sent again arrives once, even after it was collected', async () => {

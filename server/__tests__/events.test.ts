@@ -109,8 +109,9 @@ describe.each(DATABASES)('the report on %s', (kind) => {
     expect(counted(figures.layouts)).toBe('2h,1');
     expect([figures.opens, (await figuresOf(server.db, 2)).opens]).toEqual([5, 4]);
 
+    expect(figures.funnel[2].value).toBe(figures.purchases);
     expect(await read('/report/funnel.csv')).toBe(
-      'step,installs\nOpened the app,4\nMade a post,2\nBought Pro,1\nPaired a desktop,1\n',
+      'step,installs\nOpened the app,4\nMade a post,2\nBought Pro,2\nPaired a desktop,1\n',
     );
     expect(await read('/report/daily.csv')).toContain(
       `day,name,total\n${daysAgo(2)},active_installs,1\n${daysAgo(2)},app_open,1\n`,
@@ -118,6 +119,10 @@ describe.each(DATABASES)('the report on %s', (kind) => {
     const page = await read('/report');
     expect(page).toContain(`title="${daysAgo(0)}: 4"`);
     expect(page + (await read('/report/daily.csv'))).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}/);
+
+    moveClock(7 * DAY_MS);
+    const later = await figuresOf(server.db, 7);
+    expect([later.purchases, counted(later.funnel)]).toEqual([0, '']);
   });
 
   test('deleted usage data leaves the report as it was before', async () => {

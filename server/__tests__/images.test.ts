@@ -2,9 +2,9 @@ import sharp from 'sharp';
 
 import { patternPicture } from '@/testing/pictures';
 
-import { checkImage, PHOTO_FORMATS } from '../desktop/images';
+import { PHOTO_FORMATS, readImage } from '../desktop/images';
 
-const check = (bytes) => checkImage(bytes, PHOTO_FORMATS);
+const check = (bytes) => readImage(bytes, PHOTO_FORMATS);
 const encoded = (format, options) => patternPicture(200, 150).toFormat(format, options).toBuffer();
 
 /** sharp can't write HEIC. It shares AVIF's container, and only the container is read. */

@@ -78,3 +78,15 @@ test('the API’s answers are never cached', async () => {
     expect((await server.request('GET', route)).headers.get('Cache-Control')).toBe('no-store');
   }
 });
+
+test.each([
+  ['/inbox', 401],
+  ['/desktop/session', 401],
+  ['/report', 404],
+  ['/gone.txt', 404],
+])('%s opened in a browser is a page', async (route, status) => {
+  const response = await server.request('GET', route, { headers: { Accept: 'text/html,*/*' } });
+  expect(response.status).toBe(status);
+  expect(await response.text()).toMatch(/^<!doctype html>.*can’t be shown/s);
+  expect(response.headers.get('Content-Security-Policy')).toContain("default-src 'self'");
+});
