@@ -129,11 +129,12 @@ async function bounds(db: Kysely<unknown>, types: ColumnTypes) {
   await db.schema
     .createTable('pieces')
     .addColumn('pairing_id', 'text', ownedBy('pairings'))
+    .addColumn('target', 'text', required)
     .addColumn('upload', 'text', required)
     .addColumn('start', 'integer', required)
     .addColumn('size', 'integer', required)
     .addColumn('bytes', types.bytes, required)
-    .addPrimaryKeyConstraint('pieces_key', ['pairing_id', 'start'])
+    .addPrimaryKeyConstraint('pieces_key', ['pairing_id', 'target', 'start'])
     .execute();
   await sql`insert into locks (name) values ('quota')`.execute(db);
 }

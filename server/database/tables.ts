@@ -36,8 +36,15 @@ export interface Tables {
   };
   /** A row for each slide in the manifest. Its size is 0 until the phone uploads it. */
   slides: { pairing_id: string; sha256: string; size: number; bytes: Buffer | null };
-  /** The start of the one slide or manifest that a pairing is being sent in pieces. */
-  pieces: { pairing_id: string; upload: string; start: number; size: number; bytes: Buffer };
+  /** The start of a body that is being sent in pieces. Its target is a slide's hash, or `manifest`. */
+  pieces: {
+    pairing_id: string;
+    target: string;
+    upload: string;
+    start: number;
+    size: number;
+    bytes: Buffer;
+  };
   /** A collected photo leaves an empty row, so that its key can't add it again. */
   inbox: {
     sequence: Generated<number>;

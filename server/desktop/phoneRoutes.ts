@@ -18,6 +18,7 @@ import { createCode } from './codes';
 import { MAX_IMAGE_SIZE, readImage, SLIDE_FORMATS } from './images';
 import { acknowledgeInboxItem, listInbox, readInboxItem } from './inbox';
 import { listPairings, revokePairing } from './pairings';
+import { MANIFEST_TARGET } from './pieces';
 import { notePhoneCall } from './presence';
 import { receiveUpload } from './receiveUpload';
 import { missingSlides, replaceManifest, sizeOfShared, sizeOfSlide, storeSlide } from './slides';
@@ -52,7 +53,7 @@ export function phoneRoutes(services: Services) {
       return receiveUpload(context, services, {
         session: { pairingId, installId: context.var.installId },
         maxSize: MAX_MANIFEST_SIZE,
-        takesPieces: true,
+        target: MANIFEST_TARGET,
         growth: async (connection, size) => size - (await sizeOfShared(connection, pairingId)),
         read: (body) => valid(manifestSchema, parseJson(new TextDecoder().decode(body))),
         async store(connection, manifest) {
@@ -70,7 +71,7 @@ export function phoneRoutes(services: Services) {
       return receiveUpload(context, services, {
         session: { pairingId, installId: context.var.installId },
         maxSize: MAX_IMAGE_SIZE,
-        takesPieces: true,
+        target: sha256,
         growth: async (connection, size) =>
           size - (await sizeOfSlide(connection, pairingId, sha256)),
         read: (body) => readImage(body, SLIDE_FORMATS),

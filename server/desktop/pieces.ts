@@ -5,21 +5,30 @@ import { padBytes, unpadBytes } from '../database/padding';
 import type { Database } from '../database/tables';
 import { Refusal } from '../http/refusal';
 
-export const dropPieces = (db: Database, pairingId: string) =>
-  db.deleteFrom('pieces').where('pairing_id', '=', pairingId).execute();
+export const MANIFEST_TARGET = 'manifest';
 
 /** Keeps a piece for later. For the last one it gives the whole body instead. */
-export async function addPiece(db: Database, pairingId: string, piece: Piece, bytes: Buffer) {
+export async function addPiece(
+  db: Database,
+  key: { pairing_id: string; target: string },
+  piece: Piece,
+  bytes: Buffer,
+) {
   const { upload, start, total } = piece;
   const end = start + bytes.length;
   if (end > total) throw new Refusal('invalid', 'This piece ends past the total.');
   if (end < total && bytes.length < MIN_PIECE_SIZE) {
     throw new Refusal('invalid', `Only the last piece may be under ${MIN_PIECE_SIZE} bytes.`);
   }
-  if (start === 0) await dropPieces(db, pairingId);
+  const dropPieces = () =>
+    db
+      .deleteFrom('pieces')
+      .where((row) => row.and(key))
+      .execute();
+  if (start === 0) await dropPieces();
   const earlier = db
     .selectFrom('pieces')
-    .where('pairing_id', '=', pairingId)
+    .where((row) => row.and(key))
     .where('upload', '=', upload)
     .where('start', '<', start);
   const { held } = await earlier
@@ -30,12 +39,12 @@ export async function addPiece(db: Database, pairingId: string, piece: Piece, by
   if (end < total) {
     await db
       .insertInto('pieces')
-      .values({ pairing_id: pairingId, upload, start, ...padBytes(bytes) })
+      .values({ ...key, upload, start, ...padBytes(bytes) })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     return undefined;
   }
   const rows = await earlier.select(['size', 'bytes']).orderBy('start').execute();
-  await dropPieces(db, pairingId);
+  await dropPieces();
   return Buffer.concat([...rows.map(unpadBytes), bytes]);
 }

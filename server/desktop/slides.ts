@@ -7,7 +7,6 @@ import { padBytes, padText, unpadBytes } from '../database/padding';
 import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { notPaired } from './pairings';
-import { dropPieces } from './pieces';
 
 /** Whether each slide of the manifest has been uploaded. */
 async function slideStates(db: Database, pairingId: string) {
@@ -62,8 +61,8 @@ export async function replaceManifest(
     .set({ manifest: padText(JSON.stringify(manifest)), manifest_tag, emptied_at })
     .where('id', '=', pairingId)
     .execute();
-  // They may be of a slide that is no longer listed.
-  await dropPieces(db, pairingId);
+  // Pieces may be of a slide that is no longer listed.
+  await db.deleteFrom('pieces').where('pairing_id', '=', pairingId).execute();
   await inChunks(
     [...before.keys()].filter((sha256) => !listed.has(sha256)),
     (gone) =>
