@@ -58,6 +58,7 @@ input {
 }
 button {
   cursor: pointer;
+  user-select: none;
 }
 a {
   color: inherit;

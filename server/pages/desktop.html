@@ -40,8 +40,8 @@
       <section id="phone-away" class="panel" hidden>
         <h2>Open the app on your phone</h2>
         <p class="lead">
-          It hasn’t been in touch for a week, so the server deleted your profiles and their
-          pictures. They come back when you open it.
+          It hasn’t been in touch for a week, so the server deleted its copy of what you shared.
+          Your plan is safe, and comes back here when you open the app.
         </p>
       </section>
 

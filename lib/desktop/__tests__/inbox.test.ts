@@ -3,10 +3,9 @@ import { callsTo, fake, pairDesktop } from '@/testing/connectedApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { deletePosts } from '@/lib/plan/postEdits';
-import { deleteProfile } from '@/lib/plan/profileEdits';
 import { coverOf, gridOf } from '@/lib/plan/queries';
 import { readMedia } from '@/lib/media/mediaFiles';
-import { commit, commitWithoutUndo, currentPlan, loadPlan } from '@/lib/storage/planStore';
+import { commit, currentPlan, loadPlan } from '@/lib/storage/planStore';
 import { switchProfile } from '@/lib/storage/activeProfile';
 import { undo } from '@/lib/storage/undo';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
