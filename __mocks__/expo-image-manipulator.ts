@@ -3,9 +3,16 @@ const nativeImage = () => require('@/testing/nativeImage').NativeImage;
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
+/** A file is decoded at full size, and a failure doesn't tell a lack of memory from damage. */
+async function loadWhole(picture) {
+  const { width, height } = await picture.metadata();
+  if (require('@/testing/nativeImage').hasRoomFor(width * height)) return picture;
+  throw new Error('Could not load the image: Loading bitmap failed');
+}
+
 export const ImageManipulator = {
   manipulate(source) {
-    const steps = [];
+    const steps = typeof source === 'string' ? [loadWhole] : [];
     const then = (step) => {
       steps.push(step);
       return context;

@@ -67,7 +67,7 @@ export const IN_THE_APP = {
   'react-native-safe-area-context': 'Keeps clear of the system’s bars',
   'react-native-screens': 'Native screens for the router',
   'react-native-web': 'The phone’s views in a browser',
-  'react-native-worklets': 'Runs gestures on the interface’s thread',
+  'react-native-worklets': 'Runs gestures, drawing and encoding off the JavaScript thread',
   zod: 'Validates records and requests',
   zustand: 'App state',
 };

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Button } from './Button';
 import { DialogCard } from './DialogCard';
 import { showError } from './dialogs';
+import { withScreenAwake } from './keepAwake';
 import { ProgressBar } from './ProgressBar';
 
 interface Running {
@@ -35,7 +36,7 @@ export async function runJob<Result>(
 
   useRunning.setState({ title, fraction: 0, cancel }, true);
   try {
-    const result = await work({ signal, onProgress });
+    const result = await withScreenAwake(() => work({ signal, onProgress }));
     return signal.aborted ? undefined : result;
   } catch (error) {
     if (!signal.aborted) void showError(error);

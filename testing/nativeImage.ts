@@ -2,10 +2,21 @@
 // theirs it is upright and without camera data, and keeps its colour space unconverted.
 import { randomUUID } from 'node:crypto';
 
+import { sumBy } from 'es-toolkit';
 import { File, Paths } from 'expo-file-system';
 import sharp from 'sharp';
 
 export const unreleasedImages = new Set();
+
+/** How many bytes of bitmaps the phone has room for. */
+export const bitmapMemory = { limit: Infinity };
+
+/** Whether so many more pixels fit beside the images that are held. */
+export const hasRoomFor = (pixels) =>
+  4 * (pixels + sumBy([...unreleasedImages], ({ width, height }) => width * height)) <=
+  bitmapMemory.limit;
+
+export const OUT_OF_MEMORY = 'java.lang.OutOfMemoryError(Failed to allocate)';
 
 export class NativeImage {
   constructor({ data, info }) {

@@ -1,5 +1,6 @@
 import { describeError, tell } from '@/components/dialogs';
 import { countOf } from '@/components/wording';
+import { withScreenAwake } from '@/components/keepAwake';
 import { UnreadablePhotoError } from '@/lib/photo/header';
 import { importPhoto } from '@/lib/photo/importPhoto';
 import type { PickedPhoto } from '@/lib/photo/picked';
@@ -40,7 +41,7 @@ export async function importInOrder(
   const rest = new AbortController();
   const stop = AbortSignal.any([signal, rest.signal]);
   const imports = startImports(photos, stop);
-  const settled = Promise.allSettled(imports);
+  const settled = withScreenAwake(() => Promise.allSettled(imports));
   const errors: unknown[] = [];
   let taken = 0;
 

@@ -9,6 +9,7 @@ import {
   Query,
 } from 'expo-media-library';
 
+import { opened } from './fileBytes';
 import type { AllowedPhoto } from './pickedPhoto';
 
 export async function listAllowedPhotos(): Promise<AllowedPhoto[]> {
@@ -19,7 +20,7 @@ export async function listAllowedPhotos(): Promise<AllowedPhoto[]> {
   return assets.map(({ id, filename }) => ({
     uri: id,
     name: filename ?? 'Photo',
-    open: async () => new File(await new Asset(id).getUri()),
+    open: async () => opened(new File(await new Asset(id).getUri())),
   }));
 }
 

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { newId } from './crypto';
+import { bytesIn } from './fileBytes';
 import type { FileStore, Folder } from './fileStore';
 
 // Thumbnails can be made again, so the system may clear them and backups skip them.
@@ -26,7 +27,10 @@ export const files: FileStore = {
       existing(folder, partialName)?.delete();
     }
   },
-  read: async (folder, name) => existing(folder, name)?.bytes() ?? null,
+  async read(folder, name) {
+    const file = existing(folder, name);
+    return file && bytesIn(file);
+  },
   uri: async (folder, name) => existing(folder, name)?.uri ?? null,
   async list(folder) {
     const directory = directoryOf(folder);

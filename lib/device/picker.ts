@@ -8,6 +8,7 @@ import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library
 import { Platform } from 'react-native';
 
 import { withSystemScreen } from './appActivity';
+import { opened } from './fileBytes';
 import type { PhotoAccess, PickedPhoto, Picker } from './pickedPhoto';
 
 const ANDROID_13 = 33;
@@ -18,7 +19,7 @@ function pickedFrom({ uri, fileName }: ImagePickerAsset): PickedPhoto {
   const file = new File(uri);
   return {
     name: fileName ?? file.name,
-    open: async () => file,
+    open: async () => opened(file),
     discard: () => file.exists && file.delete(),
   };
 }

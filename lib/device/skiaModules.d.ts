@@ -11,3 +11,6 @@ declare module '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas' {
 declare module '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb' {
   export * from '@shopify/react-native-skia/lib/typescript/src/web/LoadSkiaWeb';
 }
+declare module '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface' {
+  export * from '@shopify/react-native-skia/lib/typescript/src/skia/web/JsiSkSurface';
+}

@@ -1,5 +1,5 @@
 // Skia's slow calls, on threads of their own. What to draw is only recorded here, which is quick,
-// so the painter is ordinary code and these two functions are the only worklets.
+// so the painter is ordinary code and not a worklet.
 import type { ImageFormat, SkCanvas, SkImage, SkPicture } from '@shopify/react-native-skia';
 import { once } from 'es-toolkit';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
@@ -11,6 +11,12 @@ import { present, withDisposal } from './skiaObjects';
 // With one for each, a slide is drawn while the last is encoded.
 const drawing = once(() => createWorkletRuntime({ name: 'drawing' }));
 const encoding = once(() => createWorkletRuntime({ name: 'encoding' }));
+
+/** Runs a worklet on the drawing thread, after whatever was sent there before. */
+export const offThread = <Args extends unknown[], Result>(
+  worklet: (...args: Args) => Result,
+  ...args: Args
+) => runOnRuntimeAsync(drawing(), worklet, ...args);
 
 function play(canvas: SkCanvas, picture: SkPicture) {
   'worklet';
@@ -29,7 +35,7 @@ export async function drawOn(canvas: SkCanvas, draw: (canvas: SkCanvas) => void)
     draw(recorder.beginRecording());
     return recorder.finishRecordingAsPicture();
   });
-  await runOnRuntimeAsync(drawing(), play, canvas, picture).finally(() => picture.dispose());
+  await offThread(play, canvas, picture).finally(() => picture.dispose());
 }
 
 /** The image must be in main memory, and outlive the call. */

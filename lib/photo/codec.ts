@@ -8,6 +8,8 @@ import type { Bytes } from '@/lib/device/fileStore';
 export interface PhotoHeader extends Size {
   type?: string;
   animated?: boolean;
+  /** As in EXIF. */
+  orientation?: number;
 }
 
 export interface EncodedPhoto extends PhotoHeader {
@@ -29,6 +31,9 @@ export interface ImportedPhoto extends Size, Previews {
   /** The upright size before scaling. */
   source: Size;
 }
+
+/** A sound file that there is no room to decode. The message reads on from the photo's name. */
+export class PhotoMemoryError extends Error {}
 
 export interface PhotoCodec {
   /** How many photos are worth decoding at once. */

@@ -59,12 +59,12 @@ export async function readPhotoFile({ name, open }: PickedPhoto) {
   if (fault instanceof CutOffError && !isRaw) throw refusal('is cut off.');
   if (!header || !anatomy) throw undecodable;
 
-  const { type = '', width, height, animated } = header;
+  const { type = '', width, height, animated, orientation } = header;
   const megapixels = Math.ceil((width * height) / 1e6);
   if (megapixels > MAX_PHOTO_MEGAPIXELS) {
     throw refusal(`has ${megapixels} megapixels. The limit is ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
   }
   const readable = anatomy.needsMending ? anatomy.bare() : bytes;
-  const photo: EncodedPhoto = { bytes: readable, type, width, height, animated };
+  const photo: EncodedPhoto = { bytes: readable, type, width, height, animated, orientation };
   return { photo, asPicked: bytes, undecodable };
 }

@@ -1,7 +1,6 @@
 // The system's decoders read, turn and shrink a photo off the main thread. Skia then settles its
 // colours and encodes it, which leaves no metadata behind.
 import { FilterMode, ImageFormat, MipmapMode, type SkImage } from '@shopify/react-native-skia';
-import { SaveFormat } from 'expo-image-manipulator';
 
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
 import { rectOf, type Size } from '@/lib/canvas/geometry';
@@ -11,6 +10,7 @@ import {
   importSizeOf,
   PHOTO_QUALITY,
   type PhotoCodec,
+  PhotoMemoryError,
   type Previews,
   SAMPLE_SIZE,
   THUMBNAIL_QUALITY,
@@ -19,18 +19,27 @@ import {
 import { withImage } from '@/lib/device/skiaObjects';
 import { paintImage } from '@/lib/device/skiaSurface';
 import { encodeOffThread } from '@/lib/device/skiaThread';
+import { inDecoder } from './decoderRoom';
 import { rgbaOf } from './rgba';
-import { decodeSrgb } from './srgb';
-import { takeBytes } from './systemImage';
+import { decodeMedia, decodeSrgb } from './srgb';
+import { takeBytes } from '@/lib/device/systemImage';
 import { loadUpright } from './uprightImage';
 import { withTemporaryFile } from '@/lib/device/temporaryFile';
 
+/** As picked, and as it is mended or kept. */
+const FILE_COPIES = 2;
+
+function asUndecodable(error: unknown) {
+  if (error instanceof PhotoMemoryError) throw error;
+  return null;
+}
+
 /** A file that Skia can read, or null if the system can't decode this one. */
 async function decodeUpright(uri: string, file: EncodedPhoto) {
-  const upright = await loadUpright(uri, file, IMPORT_LONG_EDGE).catch(() => null);
+  const upright = await loadUpright(uri, file, IMPORT_LONG_EDGE, FILE_COPIES).catch(asUndecodable);
   if (!upright) return null;
   const isOpaque = file.type === 'jpg' || file.type === 'heic';
-  const bytes = await takeBytes(upright.image, isOpaque ? SaveFormat.JPEG : SaveFormat.PNG);
+  const bytes = await takeBytes(upright.image, isOpaque ? 'JPEG' : 'PNG');
   return { bytes, source: upright.source };
 }
 
@@ -53,11 +62,11 @@ function previewsOf(image: SkImage): Promise<Previews> {
 }
 
 export const photoCodec: PhotoCodec = {
-  // The system decodes the next photo while Skia encodes this one.
-  lanes: 2,
+  // One photo may take the whole memory budget.
+  lanes: 1,
   async convert(file) {
     const upright = await withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
-      decodeUpright(uri, file),
+      inDecoder(decodeUpright, uri, file),
     );
     if (!upright) return null;
     const shrinking = withImage(decodeSrgb(upright.bytes), (decoded) =>
@@ -70,5 +79,5 @@ export const photoCodec: PhotoCodec = {
       ...(await previewsOf(photo)),
     }));
   },
-  preview: (bytes) => withImage(decodeSrgb(bytes), previewsOf),
+  preview: (bytes) => withImage(decodeMedia(bytes), previewsOf),
 };

@@ -1,15 +1,20 @@
-import { SaveFormat } from 'expo-image-manipulator';
+import { attempt } from 'es-toolkit';
 import { imageMeta } from 'image-meta';
 
-import { longEdgeOf, rectOf, type Size } from '@/lib/canvas/geometry';
-import { bytesOf, DAMAGED_PHOTO, uriOf, type PhotoSource } from './photoSource';
+import { longEdgeOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
+import { bytesOf, DAMAGED_PHOTO, UNOPENED_PHOTO, uriOf, type PhotoSource } from './photoSource';
 import type { PhotoFile } from '@/lib/canvas/scene';
 import type { Media, Original } from '@/lib/canvas/composition';
 
-import { decodeSrgb } from './srgb';
-import { cropOf, takeBytes } from './systemImage';
+import { cropOf, type SystemImage, takeBytes } from '@/lib/device/systemImage';
+
+import { PhotoMemoryError } from './codec';
+import { inDecoder, isWaiting, keepWaiting, letGo } from './decoderRoom';
+import { decodeMedia, decodeSrgb } from './srgb';
 import { loadUpright } from './uprightImage';
 
+/** Patches that are prepared while an earlier one is drawn. The system makes one at a time. */
+export const LOOK_AHEAD = 1;
 /** Pixels past a patch's edge that the painter's filter reads. Without them a seam would show. */
 const FILTER_REACH = 3;
 
@@ -17,7 +22,7 @@ const FILTER_REACH = 3;
 async function openMedia(media: Media, drawn: Size): Promise<PhotoSource> {
   const bytes = await bytesOf(media);
   return {
-    patch: async () => ({ image: await decodeSrgb(bytes), covers: rectOf(drawn) }),
+    patch: async () => ({ image: await decodeMedia(bytes), covers: rectOf(drawn) }),
     close() {},
   };
 }
@@ -30,35 +35,52 @@ function spanUnder(start: number, length: number, drawnLength: number, decodedLe
   return { from, length: to - from, drawnFrom: from / scale, drawnLength: (to - from) / scale };
 }
 
+async function decodeOriginal(original: Original, drawn: Size) {
+  const [bytes, uri] = await Promise.all([bytesOf(original), uriOf(original)]);
+  const [, header] = attempt(() => imageMeta(bytes));
+  if (!header?.type) throw new Error(DAMAGED_PHOTO);
+  try {
+    const photo = { ...header, type: header.type, bytes };
+    const { image, keptBytes } = await loadUpright(uri, photo, longEdgeOf(drawn), 1);
+    keepWaiting(image, keptBytes);
+    return image;
+  } catch (cause) {
+    throw new Error(
+      cause instanceof PhotoMemoryError ? `A photo ${cause.message}` : UNOPENED_PHOTO,
+      { cause },
+    );
+  }
+}
+
 /**
- * The system decodes an original once, no larger than it is drawn. Skia has no HEIC decoder and
- * converts colours on the GPU, so it gets one slide's worth at a time, without loss.
+ * The system decodes an original once, at about its drawn size. Skia has no HEIC decoder, and no room
+ * for a second copy, so it gets one slide's worth at a time, without loss.
  */
 async function openOriginal(original: Original, drawn: Size): Promise<PhotoSource> {
-  const bytes = await bytesOf(original);
-  const { image: decoded } = await loadUpright(
-    await uriOf(original),
-    { ...imageMeta(bytes), bytes },
-    longEdgeOf(drawn),
-  ).catch((cause: unknown) => {
-    throw new Error(DAMAGED_PHOTO, { cause });
-  });
+  let decoded: SystemImage | undefined;
+
+  async function cut(region: Rect) {
+    if (!decoded || !isWaiting(decoded)) decoded = await decodeOriginal(original, drawn);
+    const across = spanUnder(region.x, region.width, drawn.width, decoded.width);
+    const down = spanUnder(region.y, region.height, drawn.height, decoded.height);
+    const crop = { x: across.from, y: down.from, width: across.length, height: down.length };
+    return {
+      png: await takeBytes(await cropOf(decoded, crop), 'PNG'),
+      covers: {
+        x: across.drawnFrom,
+        y: down.drawnFrom,
+        width: across.drawnLength,
+        height: down.drawnLength,
+      },
+    };
+  }
+
   return {
     async patch(region) {
-      const across = spanUnder(region.x, region.width, drawn.width, decoded.width);
-      const down = spanUnder(region.y, region.height, drawn.height, decoded.height);
-      const crop = { x: across.from, y: down.from, width: across.length, height: down.length };
-      return {
-        image: await decodeSrgb(await takeBytes(await cropOf(decoded, crop), SaveFormat.PNG)),
-        covers: {
-          x: across.drawnFrom,
-          y: down.drawnFrom,
-          width: across.drawnLength,
-          height: down.drawnLength,
-        },
-      };
+      const { png, covers } = await inDecoder(cut, region);
+      return { image: await decodeSrgb(png), covers };
     },
-    close: () => decoded.release(),
+    close: () => decoded && letGo(decoded),
   };
 }
 

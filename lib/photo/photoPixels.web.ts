@@ -8,6 +8,10 @@ import { decodeBitmap } from './browser/decodeBitmap';
 import { resampleInWorker } from './browser/photoWorkers';
 import { cuttingFor, halveTowards } from './browser/resampleBitmap';
 import { AlphaType, Skia } from '@/lib/device/skia';
+import { present } from '@/lib/device/skiaObjects';
+
+/** Patches that workers prepare while an earlier one is drawn. */
+export const LOOK_AHEAD = 3;
 
 export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSource> {
   const decoded = await decodeBitmap(await bytesOf(file)).catch((cause: unknown) => {
@@ -22,8 +26,7 @@ export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSour
         Skia.Data.fromBytes(rgba),
         region.width * 4,
       );
-      if (!image) throw new Error(DAMAGED_PHOTO);
-      return { image, covers: region };
+      return { image: present(image), covers: region };
     },
     close: () => bitmap.close(),
   };

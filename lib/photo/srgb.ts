@@ -1,17 +1,18 @@
 // On phones, Skia's surfaces in main memory have no colour space, so a profile is ignored and a
 // Display P3 photo comes out dull. But a recording that is used as a shader is first drawn on an
 // sRGB surface of Skia's own, which converts from any profile without the GPU.
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { ImageInfo, SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { isEqual, range } from 'es-toolkit';
 
 import type { Size } from '@/lib/canvas/geometry';
 import type { Bytes } from '@/lib/device/fileStore';
-import { BlendMode, FilterMode, Skia, TileMode } from '@/lib/device/skia';
-import { type Keep, withDisposal } from '@/lib/device/skiaObjects';
+import { AlphaType, BlendMode, FilterMode, Skia, TileMode } from '@/lib/device/skia';
+import { type Keep, present, withDisposal } from '@/lib/device/skiaObjects';
 import { buildImage } from '@/lib/device/skiaSurface';
-import { drawOn } from '@/lib/device/skiaThread';
+import { drawOn, offThread } from '@/lib/device/skiaThread';
 
-import { hasOwnColorSpace } from './colorProfile';
+import { conversionFor } from './color/conversion';
+import { type Conversion, convertToSrgb } from './color/convertToSrgb';
 import { DAMAGED_PHOTO, UNOPENED_PHOTO } from './photoSource';
 import { rgbaLayout } from './rgba';
 
@@ -53,18 +54,33 @@ function isUndrawn(canvas: SkCanvas, y: number) {
   return !pixel || isEqual([...pixel], UNDRAWN.premultiplied);
 }
 
-/**
- * Decodes a JPEG or PNG into sRGB numbers, on white. One that is sRGB and opaque already keeps its
- * exact pixels. The caller disposes of the image.
- */
-export async function decodeSrgb(bytes: Bytes): Promise<SkImage> {
+function convertedPixels(canvas: SkCanvas, layout: ImageInfo, conversion: Conversion) {
+  'worklet';
+  const rgba = canvas.readPixels(0, 0, layout) as Bytes | null;
+  if (rgba) convertToSrgb(rgba, conversion);
+  return rgba;
+}
+
+/** Skia would clip an HDR picture's highlights, so its numbers take our own, slower conversion. */
+async function toneMap(canvas: SkCanvas, size: Size, conversion: Conversion) {
+  const layout = { ...rgbaLayout(size), alphaType: AlphaType.Unpremul };
+  const rgba = present(await offThread(convertedPixels, canvas, layout, conversion));
+  await drawOn(canvas, (on) =>
+    withDisposal((keep) => {
+      const data = keep(Skia.Data.fromBytes(rgba));
+      copyBand(on, keep(Skia.Image.MakeImage(layout, data, size.width * 4)), 0, size);
+    }),
+  );
+}
+
+async function decodeOnWhite(bytes: Bytes, conversion: Conversion | null) {
   const image = withDisposal((keep) =>
     Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))),
   );
   if (!image) throw new Error(DAMAGED_PHOTO);
   const [width, height] = [image.width(), image.height()];
   const rows = Math.floor(BAND_PIXELS / width);
-  const drawBand = hasOwnColorSpace(bytes) ? convertBand : copyBand;
+  const drawBand = conversion && !conversion.hdr ? convertBand : copyBand;
 
   return buildImage({ width, height }, async (canvas) => {
     const tops = range(0, height, rows);
@@ -76,6 +92,16 @@ export async function decodeSrgb(bytes: Bytes): Promise<SkImage> {
       }
     });
     if (tops.some((top) => isUndrawn(canvas, top))) throw new Error(UNOPENED_PHOTO);
+    if (conversion?.hdr) await toneMap(canvas, { width, height }, conversion);
     await drawOn(canvas, (on) => on.drawColor(Skia.Color('white'), BlendMode.DstOver));
   }).finally(() => image.dispose());
 }
+
+/**
+ * Decodes a JPEG or PNG into sRGB numbers, on white. One that is sRGB and opaque already keeps its
+ * exact pixels. The caller disposes of the image.
+ */
+export const decodeSrgb = (bytes: Bytes) => decodeOnWhite(bytes, conversionFor(bytes));
+
+/** As decodeSrgb, for stored media, which are known to be sRGB. */
+export const decodeMedia = (bytes: Bytes) => decodeOnWhite(bytes, null);

@@ -6,14 +6,13 @@ import type { Rect } from '@/lib/canvas/geometry';
 import type { Scene, Spread, TextMark } from '@/lib/canvas/scene';
 import type { Bytes } from '@/lib/device/fileStore';
 import { Skia } from '@/lib/device/skia';
-import { buildImage } from '@/lib/device/skiaSurface';
 import { drawOn } from '@/lib/device/skiaThread';
 import { encodeImage } from '@/lib/photo/pictureEncoder';
 import { rgbaOf } from '@/lib/photo/rgba';
 
 import { inkBoxOf, paintColor, paintPhoto, paintWords } from './paint';
 import { type Cut, patchQueue } from './patchQueue';
-import { type Page, placeMark } from './placeMark';
+import { type Page, paintPage, placeMark } from './placeMark';
 import { boxOf, regionShown } from './reach';
 import { layOutText } from './text';
 import { undrawableIn } from './typefaces';
@@ -108,9 +107,7 @@ export async function paintSpread({ scene, windows }: Spread, output: Output, to
   try {
     for (const { window, cuts } of slides) {
       await saves.at(-MOST_UNSAVED);
-      const image = await buildImage(window, (canvas) =>
-        paintWindow({ canvas, scene, window }, cuts),
-      );
+      const image = await paintPage(scene, window, (page) => paintWindow(page, cuts));
       if (!isWanted) return image.dispose();
       save(bytesFrom(image, output), window);
     }

@@ -1,12 +1,9 @@
-import { openPhoto } from '@/lib/photo/photoPixels';
+import { LOOK_AHEAD, openPhoto } from '@/lib/photo/photoPixels';
 
 import { rectOf, type Rect } from '@/lib/canvas/geometry';
 import { drawnSize, type PhotoSource, type Patch } from '@/lib/photo/photoSource';
 import type { PhotoMark } from '@/lib/canvas/scene';
 import { blurredCopy } from './smallCopy';
-
-/** Patches that are prepared, off this thread, while an earlier one is being drawn. */
-const LOOK_AHEAD = 3;
 
 /** The part of a photo that shows in one window. */
 export interface Cut {

@@ -6,7 +6,8 @@ import { isEqual } from 'es-toolkit';
 import { SLIDE_WIDTH, TALLEST_POST } from '@/constants/instagram';
 import { overlapOf, type Rect, rectOf } from '@/lib/canvas/geometry';
 import type { Mark, Scene } from '@/lib/canvas/scene';
-import { paintImage } from '@/lib/device/skiaSurface';
+import { layeringSurface } from '@/lib/device/skiaLayering';
+import { buildImage, paintImage } from '@/lib/device/skiaSurface';
 import { drawOn } from '@/lib/device/skiaThread';
 
 import { isCurved } from './outline';
@@ -29,6 +30,21 @@ function hasSoftEdges(mark: Mark) {
   return mark.kind === 'photo' ? !isUpright(mark) : Boolean(mark.blur);
 }
 
+function needsSheets(mark: Mark, scene: Scene, window: Rect) {
+  const isLoneSlide = scene.width <= SLIDE_WIDTH && isEqual(window, rectOf(scene));
+  return !isLoneSlide && hasSoftEdges(mark);
+}
+
+/** The caller disposes of the image. */
+export function paintPage(scene: Scene, window: Rect, fill: (page: Page) => Promise<void>) {
+  const isLayered = scene.marks.some((mark) => needsSheets(mark, scene, window));
+  return buildImage(
+    window,
+    (canvas) => fill({ canvas, scene, window }),
+    isLayered ? layeringSurface : undefined,
+  );
+}
+
 const seenThrough = (area: Rect, draw: Draw) => (canvas: SkCanvas) => {
   canvas.translate(-area.x, -area.y);
   draw(canvas);
@@ -42,14 +58,12 @@ export async function placeMark(
   draw: Draw,
 ) {
   if (!showsIn(window, mark, box)) return;
-  const whole = rectOf(scene);
-  const isLoneSlide = scene.width <= SLIDE_WIDTH && isEqual(window, whole);
-  if (isLoneSlide || !hasSoftEdges(mark)) return drawOn(canvas, seenThrough(window, draw));
+  if (!needsSheets(mark, scene, window)) return drawOn(canvas, seenThrough(window, draw));
 
-  for (const area of piecesOf(overlapOf(reachOf(mark, box), whole), SHEET_EDGE)) {
+  for (const area of piecesOf(overlapOf(reachOf(mark, box), rectOf(scene)), SHEET_EDGE)) {
     const shared = overlapOf(area, window);
     if (!hasArea(shared) || !showsIn(shared, mark, box)) continue;
-    const sheet = await paintImage(area, seenThrough(area, draw));
+    const sheet = await paintImage(area, seenThrough(area, draw), layeringSurface);
     const lay = seenThrough(window, (page) => page.drawImage(sheet, area.x, area.y));
     await drawOn(canvas, lay).finally(() => sheet.dispose());
   }
