@@ -9,6 +9,7 @@ export const TALLEST_POST = 3 / 4;
 export const TILE_ASPECT = 3 / 4;
 
 export const GRID_COLUMNS = 3;
+export const MAX_PINS = 3;
 export const MAX_SLIDES = 20;
 export const MAX_CAPTION_LENGTH = 2200;
 export const MAX_HASHTAGS = 5;

@@ -1,5 +1,7 @@
 const light = {
   page: '#FFFCF5',
+  /** Behind the Grid, where a tinted page would tint the photos. */
+  neutral: '#FFFFFF',
   /** Settings, forms, sheets and dialogs. */
   surface: '#FFFFFF',
   field: '#F7F7F7',
@@ -29,6 +31,7 @@ export type Palette = typeof light;
 const dark: Palette = {
   ...light,
   page: '#171615',
+  neutral: '#121212',
   surface: '#1F1E1D',
   field: '#2B2A28',
   stone: '#2F2D2A',

@@ -1,6 +1,6 @@
 import { flatPicture, pixelsOf } from '../testing/pictures';
 import { downloadsFrom, tileOrder, tiles } from './support/actions';
-import { dragTile, expectOrder, storedOrder, tile } from './support/grid';
+import { chooseFromMenu, dragTile, expectOrder, storedOrder, tile } from './support/grid';
 import { openWithPosts } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -14,7 +14,7 @@ test('a layout shows on the grid, and changes nothing until it is kept', async (
   const shades = async () =>
     (await tileOrder(page)).map((id) => (id < 'p2' ? 'light' : 'dark')).join(' ');
   const tryCheckerboard = async () => {
-    await page.getByTestId('try-layout').tap();
+    await chooseFromMenu(page, 'try-layout');
     await page.getByRole('radio', { name: 'Checkerboard' }).tap();
     await expect.poll(shades).toBe('dark light dark light dark');
   };
@@ -38,7 +38,7 @@ test('a layout shows on the grid, and changes nothing until it is kept', async (
 
 test('selected posts are dragged together, then combined into a carousel', async ({ page }) => {
   await openWithPosts(page, { planned: 6, posted: 2 });
-  await page.getByTestId('select-posts').tap();
+  await chooseFromMenu(page, 'select-posts');
   await tile(page, 'p3').tap();
   await tile(page, 'p5').tap();
   await dragTile(page, 'p5', 'p1');

@@ -4,6 +4,7 @@ import { button } from './support/editors';
 import { storedEvents } from './support/storedEvents';
 import { expect, test } from './support/test';
 import { recordTraffic } from './support/traffic';
+import { chooseFromMenu } from './support/grid';
 
 async function createPost(page) {
   const count = await tiles(page).count();
@@ -54,7 +55,7 @@ test('with the switch on, exactly the expected bodies arrive, are shown, and can
   await addFirstProfile(page);
   await createPost(page);
   await page.getByTestId('grid-undo').tap();
-  await page.getByTestId('grid-redo').tap();
+  await chooseFromMenu(page, 'grid-redo');
   await page.getByTestId('tab-settings').tap();
   await page.getByRole('button', { name: /^Usage events/ }).tap();
   await expect(page.getByText('Delivered')).toHaveCount(2);

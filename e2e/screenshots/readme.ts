@@ -7,6 +7,7 @@ import { button, openEditor, saveEditor } from '../support/editors';
 import { expect, test } from '../support/test';
 import { centreOf, touchScreen } from '../support/touch';
 import { landscape } from './scenery';
+import { chooseFromMenu, menuRow } from '../support/grid';
 
 const STATUS_BAR = 24;
 const SCREEN = { width: 780, height: 1688 + STATUS_BAR };
@@ -55,7 +56,7 @@ test('the README’s screenshots', async ({ page }) => {
   }
 
   await addFirstProfile(page, 'demo.feed');
-  await pickWith(page.getByTestId('add-posted'), await photos(20, 6));
+  await pickWith(await menuRow(page, 'add-posted'), await photos(20, 6));
   await button(page, 'Picked order').tap();
   await imported(6);
   await pickWith(page.getByTestId('add-photos'), await photos(0, 5));
@@ -94,7 +95,7 @@ test('the README’s screenshots', async ({ page }) => {
   const dragging = await screen();
   await touch.up();
 
-  await page.getByTestId('try-layout').tap();
+  await chooseFromMenu(page, 'try-layout');
   await page.getByRole('radio', { name: 'Checkerboard' }).tap();
   const layout = await screen();
   await button(page, 'Keep').tap();

@@ -6,6 +6,18 @@ import { centreOf, touchScreen } from './touch';
 
 export const tile = (page, id) => page.getByTestId(`tile-${id}`);
 
+/** Opens the Grid's menu, and returns one of its rows. */
+export async function menuRow(page, testId) {
+  await page.getByTestId('grid-menu').tap();
+  return page.getByRole('dialog').getByTestId(testId);
+}
+
+export async function chooseFromMenu(page, testId) {
+  const row = await menuRow(page, testId);
+  await row.tap();
+  await row.waitFor({ state: 'detached' });
+}
+
 export const storedOrder = async (page, profileId = 'demo.feed') =>
   (await storedPosts(page, profileId)).map(({ id }) => id);
 

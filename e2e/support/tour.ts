@@ -6,6 +6,7 @@ import { asFile, flatPicture } from '../../testing/pictures';
 import { pickWith, tileOrder, tiles } from './actions';
 import { openDesktop, pairDesktop } from './desktop';
 import { button, openEditor, saveEditor } from './editors';
+import { chooseFromMenu } from './grid';
 
 /** What the tour types and picks. None of it may reach a request. */
 export const MARKERS = {
@@ -58,13 +59,15 @@ export const TOUR = [
     await expect(tiles(page)).toHaveCount(3);
     await expect(page.getByTestId('import-progress')).toBeHidden();
   }),
+  stop('Grid tools', '(tabs)/index', 'try-layout', (page) => tap(page, 'grid-menu')),
   stop('Try a layout', '(tabs)/index', /^Keep$/, async (page) => {
-    await tap(page, 'try-layout');
+    await closeSheet(page);
+    await chooseFromMenu(page, 'try-layout');
     await page.getByRole('radio', { name: 'Checkerboard' }).tap();
   }),
   stop('Selection', '(tabs)/index', /^Swap$/, async (page) => {
     await button(page, 'Cancel').tap();
-    await tap(page, 'select-posts');
+    await chooseFromMenu(page, 'select-posts');
     for (const index of [0, 1]) await tiles(page).nth(index).tap();
   }),
   stop('Preview', '(tabs)/index', 'preview-header', async (page) => {

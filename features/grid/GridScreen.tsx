@@ -11,9 +11,9 @@ import type { Profile } from '@/lib/plan/records';
 import { useActiveProfile } from '@/lib/storage/activeProfile';
 
 import { DragHint } from './bars/DragHint';
-import { MainHeader } from './bars/MainHeader';
+import { GridMenu } from './bars/GridMenu';
+import { AddButton, MainHeader } from './bars/MainHeader';
 import { NextUp } from './bars/NextUp';
-import { ColourToggle, PlanTools } from './bars/PlanTools';
 import { openPost } from './gridActions';
 import { EmptyGrid, NothingPosted } from './Invitations';
 import { LayoutChoices } from './layouts/LayoutChoices';
@@ -23,20 +23,26 @@ import { PreviewTools } from './preview/PreviewTools';
 import { ProfileHeader } from './preview/ProfileHeader';
 import { savePreview } from './preview/savePreview';
 import { Scrubber } from './preview/Scrubber';
-import { SelectionActions } from './select/SelectionActions';
+import { SelectAll, SelectionActions } from './select/SelectionActions';
 import { SelectionHeader } from './select/SelectionHeader';
+import { SelectionMenu } from './select/SelectionMenu';
 import { revealTile } from './tiles/reveal';
 import { TileArea } from './tiles/TileArea';
-import { useGrid } from './useGrid';
+import { useFeed } from './useFeed';
 
 export function GridScreen() {
   const profile = useActiveProfile();
-  return <Screen isTab>{profile && <ProfileGrid profile={profile} />}</Screen>;
+  return (
+    <Screen isTab background="neutral">
+      {profile && <ProfileGrid profile={profile} />}
+    </Screen>
+  );
 }
 
 function ProfileGrid({ profile }: { profile: Profile }) {
   const isFocused = useIsFocused();
-  const grid = useGrid(profile.id, isFocused);
+  const feed = useFeed(profile.id, isFocused);
+  const grid = feed.tiles;
   const [mode, setMode] = useState<Mode>(PLAN);
   const [showsColours, setShowsColours] = useState(false);
   const [chosenDark, setDark] = useState<boolean>();
@@ -47,7 +53,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   const { name } = mode;
   const isPreview = name === 'preview';
   const planned = plannedCountOf(grid);
-  const next = grid[planned - 1];
+  const next = feed.queue[0];
   const posts = useMemo(() => postsShownIn(mode, grid), [mode, grid]);
   const selection = mode.name === 'select' ? grid.filter(({ id }) => mode.ids.has(id)) : [];
   const look = useMemo(
@@ -78,16 +84,11 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   return (
     <>
       {mode.name === 'select' ? (
-        <SelectionHeader
-          grid={grid}
-          ids={selection.map(({ id }) => id)}
-          onSelect={(ids) => setMode({ name: 'select', ids: new Set(ids) })}
-          onDone={backToPlan}
-        />
+        <SelectionHeader count={selection.length} onDone={backToPlan}>
+          <SelectionMenu posts={selection} onMode={setMode} />
+        </SelectionHeader>
       ) : mode.name === 'layout' ? (
-        <LayoutHeader trial={mode.trial} onDone={backToPlan}>
-          <ColourToggle {...colours} />
-        </LayoutHeader>
+        <LayoutHeader trial={mode.trial} onDone={backToPlan} {...colours} />
       ) : (
         <MainHeader
           isPreview={isPreview}
@@ -100,7 +101,10 @@ function ProfileGrid({ profile }: { profile: Profile }) {
               onSave={() => savePreview(profile, posts, colors)}
             />
           ) : (
-            grid.length > 0 && <PlanTools canLayOut={planned > 1} onMode={enter} {...colours} />
+            <>
+              <GridMenu feed={feed} onMode={enter} {...colours} />
+              <AddButton />
+            </>
           )}
         </MainHeader>
       )}
@@ -137,9 +141,15 @@ function ProfileGrid({ profile }: { profile: Profile }) {
           onChange={(published) => setMode({ name: 'preview', hidden: planned - published })}
         />
       )}
-      {name === 'select' && (
-        <SelectionActions profileId={profile.id} posts={selection} onDone={backToPlan} />
-      )}
+      {name === 'select' &&
+        (selection.length > 0 ? (
+          <SelectionActions posts={selection} onDone={backToPlan} />
+        ) : (
+          <SelectAll
+            tiles={grid}
+            onSelect={(ids) => setMode({ name: 'select', ids: new Set(ids) })}
+          />
+        ))}
       {mode.name === 'layout' && (
         <LayoutChoices
           grid={grid}

@@ -17,11 +17,11 @@ import { revealTile } from './tiles/reveal';
 export const TO_TOP = -Infinity;
 
 /** The ways to move tiles without dragging. */
-export const MOVES = [
-  { label: 'To top', spoken: 'Move to the top', icon: 'arrow-up', steps: TO_TOP },
-  { label: 'Earlier', spoken: 'Move earlier', icon: 'arrow-back', steps: -1 },
-  { label: 'Later', spoken: 'Move later', icon: 'arrow-forward', steps: 1 },
-] as const;
+export const MOVES = {
+  top: { spoken: 'Move to the top', steps: TO_TOP },
+  up: { label: 'Up', spoken: 'Move up', icon: 'arrow-up', steps: -1 },
+  down: { label: 'Down', spoken: 'Move down', icon: 'arrow-down', steps: 1 },
+} as const;
 
 export const openPost = (id: string) => router.navigate({ pathname: '/post', params: { id } });
 
@@ -55,7 +55,7 @@ export const sendToProfile = (ids: string[], { id, handle }: Profile) =>
 
 export function undoAndSay() {
   const label = undo();
-  if (label) notify(`Undone: ${label}`);
+  if (label) notify(`Undone: ${label}`, { label: 'Redo', onPress: redoAndSay });
 }
 
 export function redoAndSay() {

@@ -67,7 +67,7 @@ const useStyles = themed((colors) =>
       flexDirection: 'row',
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colors.rule,
-      backgroundColor: colors.page,
+      backgroundColor: colors.neutral,
     },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
   }),

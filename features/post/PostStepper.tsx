@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { gridOf } from '@/lib/plan/queries';
+import { feedOf } from '@/lib/plan/feed';
 import type { Post } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
@@ -14,7 +14,8 @@ const STEPS: { by: number; label: string; icon: IconName; testID: string }[] = [
 
 /** Goes through the posts in the grid's order. Back still leads straight to the Grid. */
 export function PostStepper({ post }: { post: Post }) {
-  const grid = usePlan((plan) => gridOf(plan, post.profileId));
+  const feed = usePlan((plan) => feedOf(plan, post.profileId));
+  const grid = feed.tiles.includes(post) ? feed.tiles : feed.aside.flat();
   const index = grid.findIndex(({ id }) => id === post.id);
   return STEPS.map(({ by, ...button }) => {
     const id = grid[index + by]?.id;

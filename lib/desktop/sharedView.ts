@@ -1,6 +1,7 @@
 import type { Media } from '@/lib/canvas/composition';
+import { feedOf } from '@/lib/plan/feed';
 import type { Plan } from '@/lib/plan/plan';
-import { gridOf, profilesOf, slidesOf } from '@/lib/plan/queries';
+import { profilesOf, slidesOf } from '@/lib/plan/queries';
 import type { Manifest } from '@/protocol/desktop';
 
 import type { DesktopPairing } from './pairings';
@@ -13,7 +14,7 @@ export const manifestOf = (plan: Plan, pairing: DesktopPairing): Manifest => ({
   profiles: sharedProfiles(plan, pairing).map(({ id, handle }) => ({
     id,
     handle,
-    posts: gridOf(plan, id).map((post) => ({
+    posts: feedOf(plan, id).tiles.map((post) => ({
       id: post.id,
       status: post.status,
       slides: slidesOf(post).map(({ sha256 }) => sha256),
@@ -23,7 +24,7 @@ export const manifestOf = (plan: Plan, pairing: DesktopPairing): Manifest => ({
 
 /** Each shared slide once, those of planned posts first. */
 export function sharedSlides(plan: Plan, pairing: DesktopPairing): Media[] {
-  const posts = sharedProfiles(plan, pairing).flatMap(({ id }) => gridOf(plan, id));
+  const posts = sharedProfiles(plan, pairing).flatMap(({ id }) => feedOf(plan, id).tiles);
   const slides = (['planned', 'posted'] as const)
     .flatMap((section) => posts.filter(({ status }) => status === section))
     .flatMap(slidesOf);

@@ -7,7 +7,7 @@ import type { Plan } from './plan';
 import type { Post, PostStatus, Profile } from './records';
 
 /** Keeps one result for each table; tables never change, so it can't go stale. */
-function cachedBy<Table extends object, Result>(compute: (table: Table) => Result) {
+export function cachedBy<Table extends object, Result>(compute: (table: Table) => Result) {
   const results = new WeakMap<Table, Result>();
   return (table: Table) => {
     if (!results.has(table)) results.set(table, compute(table));

@@ -30,8 +30,13 @@ const order = (profileId = 'demo') =>
 const tile = (id) => screen.getByTestId(`tile-${id}`);
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
+async function choose(name) {
+  await act(async () => fireEvent.press(screen.getByTestId('grid-menu')));
+  await press(name);
+}
+
 async function select(ids) {
-  await press('Select posts');
+  await choose('Select posts');
   for (const id of ids) await act(async () => fireEvent.press(tile(id)));
 }
 
@@ -101,27 +106,27 @@ test('a screen reader moves a tile, and undo and redo say what they did', async 
   const move = (id, actionName) =>
     act(async () => fireEvent(tile(id), 'accessibilityAction', { nativeEvent: { actionName } }));
   expect(tile('c').props.accessibilityActions).toHaveLength(3);
-  await move('c', 'Move later');
+  await move('c', 'Move down');
   expect(screen.getByText(/as far as it goes/)).toBeOnTheScreen();
   await move('c', 'Move to the top');
-  await move('a', 'Move later');
+  await move('a', 'Move down');
   expect(order()).toBe('cbaD');
-  await move('a', 'Move earlier');
+  await move('a', 'Move up');
   expect(screen.getByText('Moved to position 2')).toBeOnTheScreen();
 
   await press('Undo move');
   expect(order()).toBe('cbaD');
   expect(screen.getByText('Undone: move')).toBeOnTheScreen();
-  await press('Redo move');
+  await choose('Redo move');
   expect(order()).toBe('cabD');
 });
 
 test('a selection moves together, swaps, and changes section or profile', async () => {
   await launch('abcdEF');
   await select('bd');
-  await press('Move to the top');
+  await choose('Move to the top');
   expect(order()).toBe('bdacEF');
-  await press('Move later');
+  await press('Move down');
   expect(order()).toBe('abdcEF');
   await press('Swap');
   expect(order()).toBe('adbcEF');
@@ -135,14 +140,14 @@ test('a selection moves together, swaps, and changes section or profile', async 
   expect(order()).toBe('dbcfAE');
 
   await select('dE');
-  await press('Move to another profile');
+  await choose('Move to another profile');
   await press('@other');
   expect([order(), order('other')]).toEqual(['bcfA', 'dE']);
 });
 
 test('a whole section is selected at once, and kept if it is too long to combine', async () => {
   await launch('abcdefghijklmnopqrstuVW');
-  await press('Select posts');
+  await choose('Select posts');
   await press('All planned');
   await press('Combine into a carousel');
   expect(screen.getByText(/up to 20 slides, and this would make 21/)).toBeOnTheScreen();
@@ -158,7 +163,7 @@ test('Android’s back button leaves each mode, and keeps no tried layout', asyn
     () => select('a'),
     () => act(async () => fireEvent.press(screen.getByTestId('preview-toggle'))),
     async () => {
-      await press('Try a layout');
+      await choose('Try a layout');
       await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Shuffle' })));
     },
   ];

@@ -17,4 +17,4 @@ export function ModeTitle({ children }: { children: string }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1, paddingLeft: 10 } });
+const styles = StyleSheet.create({ title: { flex: 1, paddingLeft: 8 } });

@@ -24,12 +24,6 @@ export function Tool({ icon, label, color = 'ink', style, ...rest }: ToolProps) 
   );
 }
 
-/** A quiet tool above the tiles. They spread out, and fill a row of their own under large text. */
-export const HeaderTool = (props: ToolProps) => (
-  <Tool color="secondary" style={styles.inHeader} {...props} />
-);
-
 const styles = StyleSheet.create({
   tool: { flexGrow: 1, flexBasis: 0, alignItems: 'center', justifyContent: 'center', gap: 1 },
-  inHeader: { flexBasis: 'auto', maxWidth: 76, paddingVertical: 3 },
 });

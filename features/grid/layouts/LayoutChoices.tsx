@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { usePalette } from '@/components/theme';
+import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
 import type { Post } from '@/lib/plan/records';
 
@@ -18,6 +19,13 @@ const CHOICES: { layout?: LayoutName; label: string; spoken: string; icon: IconN
   { layout: 'flow', label: 'Flow', spoken: 'Colour flow', icon: 'color-filter-outline' },
   { layout: 'shuffle', label: 'Shuffle', spoken: 'Shuffle', icon: 'shuffle-outline' },
 ];
+
+const EXPLANATIONS = {
+  checkerboard: 'Light and dark photos take turns.',
+  rows: 'Each row shares a colour.',
+  flow: 'Colour drifts down into what is posted.',
+  shuffle: 'Tap again for another order.',
+};
 
 interface Props {
   grid: readonly Post[];
@@ -42,26 +50,32 @@ export function LayoutChoices({ grid, chosen, onTrial }: Props) {
   }
 
   return (
-    <Bar place="foot" role="radiogroup" aria-label="Layout" style={styles.bar}>
-      {CHOICES.map(({ layout, label, spoken, icon }) => (
-        <Tool
-          key={label}
-          role="radio"
-          aria-checked={layout === chosen}
-          aria-label={spoken}
-          icon={layout && layout === working ? 'hourglass-outline' : icon}
-          label={label}
-          color={layout === chosen ? 'onChosen' : 'ink'}
-          style={[styles.choice, layout === chosen && { backgroundColor: colors.chosen }]}
-          repeatable={layout === 'shuffle'}
-          onPress={() => choose(layout)}
-        />
-      ))}
+    <Bar place="foot" style={styles.bar}>
+      <Typography aria-live="polite" variant="note" color="secondary" centered>
+        {chosen ? EXPLANATIONS[chosen] : 'Nothing changes until you keep it.'}
+      </Typography>
+      <View role="radiogroup" aria-label="Layout" style={styles.choices}>
+        {CHOICES.map(({ layout, label, spoken, icon }) => (
+          <Tool
+            key={label}
+            role="radio"
+            aria-checked={layout === chosen}
+            aria-label={spoken}
+            icon={layout && layout === working ? 'hourglass-outline' : icon}
+            label={label}
+            color={layout === chosen ? 'onChosen' : 'ink'}
+            style={[styles.choice, layout === chosen && { backgroundColor: colors.chosen }]}
+            repeatable={layout === 'shuffle'}
+            onPress={() => choose(layout)}
+          />
+        ))}
+      </View>
     </Bar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: 8, paddingVertical: 6 },
-  choice: { alignSelf: 'stretch', borderRadius: RADIUS },
+  bar: { flexDirection: 'column', alignItems: 'stretch', gap: 6, paddingHorizontal: 8 },
+  choices: { flexDirection: 'row' },
+  choice: { minHeight: 50, borderRadius: RADIUS },
 });

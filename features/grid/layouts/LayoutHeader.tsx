@@ -1,51 +1,41 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Typography } from '@/components/Typography';
+import { IconButton } from '@/components/IconButton';
 
 import { Bar } from '../bars/Bar';
 import { ModeTitle } from '../bars/ModeTitle';
 import { keepLayout } from '../gridActions';
 import type { Trial } from '../mode';
 
-const EXPLANATIONS = {
-  checkerboard: 'Light and dark photos take turns.',
-  rows: 'Each row shares a colour.',
-  flow: 'Colour drifts down into what is posted.',
-  shuffle: 'Tap again for another order.',
-};
-
 interface Props {
   trial: Trial | undefined;
+  showsColours: boolean;
+  onColours: (showsColours: boolean) => void;
   onDone: () => void;
-  /** The colour view's switch. */
-  children: ReactNode;
 }
 
-export function LayoutHeader({ trial, onDone, children }: Props) {
+export function LayoutHeader({ trial, showsColours, onColours, onDone }: Props) {
   function keep() {
     if (trial) void keepLayout(trial.ids);
     onDone();
   }
   return (
-    <>
-      <Bar place="title">
-        <ModeTitle>Layouts</ModeTitle>
-        <Button compact kind="quiet" label="Cancel" onPress={onDone} />
-        <Button compact label="Keep" disabled={!trial} style={styles.keep} onPress={keep} />
-      </Bar>
-      <Bar place="tools">
-        <Typography aria-live="polite" variant="note" color="secondary" style={styles.explanation}>
-          {trial ? EXPLANATIONS[trial.layout] : 'Nothing changes until you keep it.'}
-        </Typography>
-        {children}
-      </Bar>
-    </>
+    <Bar place="title">
+      <ModeTitle>Layouts</ModeTitle>
+      <IconButton
+        role="switch"
+        aria-checked={showsColours}
+        icon={showsColours ? 'color-palette' : 'color-palette-outline'}
+        color={showsColours ? 'accent' : 'ink'}
+        label="Colour view"
+        testID="colour-view"
+        onPress={() => onColours(!showsColours)}
+      />
+      <Button compact kind="quiet" label="Cancel" onPress={onDone} />
+      <Button compact label="Keep" disabled={!trial} style={styles.keep} onPress={keep} />
+    </Bar>
   );
 }
 
-const styles = StyleSheet.create({
-  keep: { marginRight: 6 },
-  explanation: { flex: 8, paddingLeft: 10 },
-});
+const styles = StyleSheet.create({ keep: { marginRight: 6 } });

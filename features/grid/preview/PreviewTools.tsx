@@ -1,4 +1,4 @@
-import { HeaderTool } from '../bars/Tool';
+import { IconButton } from '@/components/IconButton';
 
 interface Props {
   isDark: boolean;
@@ -9,18 +9,16 @@ interface Props {
 export function PreviewTools({ isDark, onDark, onSave }: Props) {
   return (
     <>
-      <HeaderTool
+      <IconButton
         role="switch"
         aria-checked={isDark}
         icon={isDark ? 'moon' : 'moon-outline'}
-        label="Dark"
-        aria-label="Dark profile"
+        label="Dark profile"
         onPress={() => onDark(!isDark)}
       />
-      <HeaderTool
+      <IconButton
         icon="download-outline"
-        label="Save"
-        aria-label="Save the preview as an image"
+        label="Save the preview as an image"
         testID="save-preview"
         onPress={onSave}
       />

@@ -1,32 +1,39 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { countOf } from '@/components/wording';
+import { Button } from '@/components/Button';
 import { deleteWithUndo } from '@/features/post/postActions';
+import { bannerOf, idsOf } from '@/lib/plan/blocks';
 import { requireRoom } from '@/lib/plan/postEdits';
-import { profilesOf, slidesOf } from '@/lib/plan/queries';
+import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
-import { usePlan } from '@/lib/storage/planStore';
 
 import { Bar } from '../bars/Bar';
 import { Tool } from '../bars/Tool';
-import { markPosts, sendToProfile, swap } from '../gridActions';
+import { markPosts, movePosts, MOVES, swap } from '../gridActions';
 import { idsIn } from '../mode';
 
-interface Props {
-  profileId: string;
-  /** In grid order. */
-  posts: Post[];
-  onDone: () => void;
+/** Offers whole sections, until something is selected. */
+export function SelectAll(props: { tiles: readonly Post[]; onSelect: (ids: string[]) => void }) {
+  return (
+    <Bar place="foot" style={styles.sections}>
+      {(['planned', 'posted'] as const).map((status) => (
+        <Button
+          key={status}
+          compact
+          kind="quiet"
+          label={`All ${status}`}
+          disabled={idsIn(props.tiles, status).length === 0}
+          onPress={() => props.onSelect(idsIn(props.tiles, status))}
+        />
+      ))}
+    </Bar>
+  );
 }
 
-export function SelectionActions({ profileId, posts, onDone }: Props) {
-  const others = usePlan(profilesOf).filter(({ id }) => id !== profileId);
-  const [isChoosingProfile, setChoosingProfile] = useState(false);
-  const ids = posts.map(({ id }) => id);
+/** What is done to a selection most. The rest is in `SelectionMenu`. */
+export function SelectionActions({ posts, onDone }: { posts: Post[]; onDone: () => void }) {
+  const ids = idsOf(posts);
   const [planned, posted] = [idsIn(posts, 'planned'), idsIn(posts, 'posted')];
   const isMixed = planned.length > 0 && posted.length > 0;
   const [one = '', other = ''] = ids;
@@ -44,6 +51,16 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
 
   return (
     <Bar place="foot" style={styles.bar}>
+      {[MOVES.up, MOVES.down].map(({ label, spoken, icon, steps }) => (
+        <Tool
+          key={label}
+          icon={icon}
+          label={label}
+          aria-label={spoken}
+          repeatable
+          onPress={() => movePosts(ids, steps)}
+        />
+      ))}
       {!isMixed && (
         <Tool
           icon="swap-horizontal"
@@ -56,15 +73,14 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
         icon="copy-outline"
         label="Combine"
         aria-label="Combine into a carousel"
-        disabled={ids.length < 2}
+        disabled={ids.length < 2 || posts.some(bannerOf)}
         onPress={thenDone(combine)}
       />
-      {(isMixed || posted.length === 0) && (
+      {planned.length > 0 && (
         <Tool
           icon="checkmark-done"
           label="Posted"
           aria-label="Mark posted"
-          disabled={planned.length === 0}
           onPress={thenDone(() => markPosts(planned, 'posted'))}
         />
       )}
@@ -76,40 +92,17 @@ export function SelectionActions({ profileId, posts, onDone }: Props) {
           onPress={thenDone(() => markPosts(posted, 'planned'))}
         />
       )}
-      {others.length > 0 && (
-        <Tool
-          icon="people-outline"
-          label="Profile"
-          aria-label="Move to another profile"
-          disabled={ids.length === 0}
-          onPress={() => setChoosingProfile(true)}
-        />
-      )}
       <Tool
         color="danger"
         icon="trash-outline"
         label="Delete"
-        disabled={ids.length === 0}
         onPress={thenDone(() => deleteWithUndo(ids))}
       />
-      <Sheet
-        title={`Move ${countOf(ids.length, 'post')} to`}
-        isOpen={isChoosingProfile}
-        onClose={() => setChoosingProfile(false)}
-      >
-        {others.map((profile) => (
-          <Row
-            key={profile.id}
-            label={`@${profile.handle}`}
-            detail={profile.displayName}
-            onPress={thenDone(() => sendToProfile(ids, profile))}
-          />
-        ))}
-      </Sheet>
     </Bar>
   );
 }
 
 const styles = StyleSheet.create({
+  sections: { justifyContent: 'space-evenly' },
   bar: { paddingHorizontal: 4 },
 });

@@ -24,7 +24,7 @@ interface Props {
 }
 
 const SPOKEN_CAPTION_LENGTH = 80;
-const ACTIONS = MOVES.map(({ spoken }) => ({ name: spoken, label: spoken }));
+const ACTIONS = Object.values(MOVES).map(({ spoken }) => ({ name: spoken, label: spoken }));
 
 function describe(post: Post, position: number, isNext: boolean) {
   const slides = slidesOf(post).length;
@@ -43,7 +43,7 @@ export const Tile = memo(function Tile(props: Props) {
   const styles = useStyles();
 
   function act({ nativeEvent }: AccessibilityActionEvent) {
-    const move = MOVES.find(({ spoken }) => spoken === nativeEvent.actionName);
+    const move = Object.values(MOVES).find(({ spoken }) => spoken === nativeEvent.actionName);
     if (move) movePosts([post.id], move.steps);
   }
 

@@ -66,7 +66,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     face: { flex: 1, pointerEvents: 'none' },
     picture: { flex: 1 },
-    veil: { position: 'absolute', inset: 0, opacity: 0.45, backgroundColor: colors.page },
+    veil: { position: 'absolute', inset: 0, opacity: 0.2, backgroundColor: colors.neutral },
     dot: {
       position: 'absolute',
       top: 8,

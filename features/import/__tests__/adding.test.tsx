@@ -46,6 +46,7 @@ function holdPhotos() {
 async function pick(photos, testID = 'add-photos') {
   await launchApp(plan);
   willPick(photos);
+  if (testID !== 'add-photos') fireEvent.press(screen.getByTestId('grid-menu'));
   fireEvent.press(screen.getByTestId(testID));
 }
 

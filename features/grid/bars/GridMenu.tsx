@@ -1,0 +1,50 @@
+import { addPostedPhotos } from '@/features/import/addPhotos';
+import type { Feed } from '@/lib/plan/feed';
+
+import type { Mode } from '../mode';
+import { RedoRow } from './History';
+import { Menu, MenuRow } from './Menu';
+
+interface Props {
+  feed: Feed;
+  showsColours: boolean;
+  onColours: (showsColours: boolean) => void;
+  onMode: (mode: Mode) => void;
+}
+
+/** The Grid's rarer tools, a row each. */
+export function GridMenu({ feed, showsColours, onColours, onMode }: Props) {
+  const isEmpty = feed.tiles.length === 0;
+  return (
+    <Menu title="Grid tools">
+      <RedoRow />
+      <MenuRow
+        icon="checkmark-circle-outline"
+        label="Select posts"
+        testID="select-posts"
+        disabled={isEmpty}
+        onPress={() => onMode({ name: 'select', ids: new Set() })}
+      />
+      <MenuRow
+        icon="color-wand-outline"
+        label="Try a layout"
+        testID="try-layout"
+        disabled={feed.planned.length < 2}
+        onPress={() => onMode({ name: 'layout' })}
+      />
+      <MenuRow
+        icon="color-palette-outline"
+        label={showsColours ? 'Show photos' : 'Show colours'}
+        testID="colour-view"
+        disabled={isEmpty}
+        onPress={() => onColours(!showsColours)}
+      />
+      <MenuRow
+        icon="duplicate-outline"
+        label="Add posted photos"
+        testID="add-posted"
+        onPress={addPostedPhotos}
+      />
+    </Menu>
+  );
+}

@@ -1,0 +1,39 @@
+// A block is what moves as one: a post by itself, or the tiles of a banner in reading order.
+import { sortBy } from 'es-toolkit';
+
+import type { Post } from './records';
+
+/** Its first post speaks for it, so a merge that leaves the others at odds can't pull it apart. */
+export type Block = readonly [Post, ...Post[]];
+
+type Cut = { id: string; index: number; composition: { layout: string } };
+
+/** Which banner a post is a tile of, and which tile. */
+export function bannerOf({ parts }: Pick<Post, 'parts'>) {
+  const { cutFrom } = parts[0] as { cutFrom?: Cut };
+  return cutFrom?.composition.layout === 'banner' ? cutFrom : undefined;
+}
+
+const inReadingOrder = (tiles: Post[]) =>
+  sortBy(tiles, [(tile) => bannerOf(tile)?.index, 'id']) as [Post, ...Post[]];
+
+/** Each block stands where its first post does. */
+export function blocksOf(posts: readonly Post[]): Block[] {
+  const banners = new Map<string, Post[]>();
+  for (const post of posts) {
+    const id = bannerOf(post)?.id;
+    if (id) banners.set(id, inReadingOrder([...(banners.get(id) ?? []), post]));
+  }
+  return posts.flatMap((post): Block[] => {
+    const [first = post, ...rest] = banners.get(bannerOf(post)?.id ?? '') ?? [];
+    return first === post ? [[first, ...rest]] : [];
+  });
+}
+
+export const idsOf = (posts: readonly Post[]) => posts.map(({ id }) => id);
+
+/** The blocks that hold any of the posts. */
+export function blocksWith(blocks: readonly Block[], ids: Iterable<string>) {
+  const wanted = new Set(ids);
+  return blocks.filter((block) => block.some(({ id }) => wanted.has(id)));
+}
