@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -87,3 +87,7 @@ export async function everythingIn(db) {
   );
   return JSON.stringify(rows);
 }
+
+/** All of a folder's files, end to end. */
+export const bytesIn = (folder) =>
+  Buffer.concat(readdirSync(folder).map((name) => readFileSync(path.join(folder, name))));

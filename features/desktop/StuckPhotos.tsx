@@ -7,6 +7,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { notify } from '@/components/Toast';
 import { addStuckItem, discardItem, useStuckItems } from '@/lib/desktop/inbox';
+import { pairings } from '@/lib/desktop/pairings';
 import { profilesOf } from '@/lib/plan/queries';
 import { currentPlan, usePlan } from '@/lib/storage/planStore';
 import type { InboxItem } from '@/protocol/desktop';
@@ -71,7 +72,11 @@ function StuckPhoto({ item, error }: { item: InboxItem; error: unknown }) {
 }
 
 export function StuckPhotos() {
-  const stuck = useStuckItems();
+  const paired = pairings.useValue();
+  // A pairing's photos end with it.
+  const stuck = useStuckItems().filter(({ item }) =>
+    paired.some(({ id, state }) => id === item.pairingId && state === 'active'),
+  );
   if (stuck.length === 0) return null;
   return (
     <Section title="Not added">

@@ -1,7 +1,4 @@
 // What the server must not keep.
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import fc from 'fast-check';
 import sharp from 'sharp';
 
@@ -15,7 +12,7 @@ import {
   sharedProfile,
 } from '@/testing/backendSteps';
 import { patternPicture } from '@/testing/pictures';
-import { DATABASES, everythingIn, moveClock, serverForSuite } from '@/testing/servers';
+import { bytesIn, DATABASES, everythingIn, moveClock, serverForSuite } from '@/testing/servers';
 
 import { DAY_MS } from '../days';
 
@@ -72,8 +69,7 @@ describe.each(DATABASES)('on %s', (kind) => {
 
 describe('SQLite’s files', () => {
   const server = serverForSuite('SQLite');
-  const files = ({ DATA_DIR } = server.env) =>
-    Buffer.concat(readdirSync(DATA_DIR).map((name) => readFileSync(path.join(DATA_DIR, name))));
+  const files = () => bytesIn(server.env.DATA_DIR);
 
   test.each(['jpeg', 'png', 'webp', 'avif'])(
     'never get the location of a %s photo',

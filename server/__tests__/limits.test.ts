@@ -163,6 +163,7 @@ describe.each(DATABASES)('a full server on %s', (kind) => {
     await addEvents(server.db, Array(3000).fill(installs[0].event('app_open')), daysAgo(0));
     moveClock(11_000);
     await expect(newPhone(server)).rejects.toMatchObject(full);
+    await expect(newPairing(server, installs[0])).rejects.toMatchObject(full);
     for (const { token, pairingId } of installs)
       await server.backend.revokePairing(token, pairingId);
     moveClock(11_000);

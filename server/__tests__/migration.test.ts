@@ -1,9 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { pick } from 'es-toolkit';
+import { sql } from 'kysely';
 import pg from 'pg';
 
 import { hashNamed, jpegOf, sharedProfile } from '@/testing/backendSteps';
-import { DATABASES, newDatabase, serveFrom } from '@/testing/servers';
+import { bytesIn, DATABASES, newDatabase, serveFrom } from '@/testing/servers';
 
 import { migrationsFor } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
@@ -18,7 +19,16 @@ jest.mock('../database/migrations', () => ({
 
 const [installId, pairingId, itemId] = [1, 2, 3].map(() => crypto.randomUUID());
 const [HELD, MISSING] = ['held', 'missing'].map(hashNamed);
+const STRAY = 'revoked.feed';
 const profiles = [sharedProfile('p', [HELD, MISSING])];
+
+/** What SQLite leaves of a row that it moved, in a file that was never rebuilt. */
+async function leaveStrayCopy(db) {
+  await sql`pragma secure_delete = off`.execute(db);
+  await db.insertInto('daily_totals').values({ day: '', name: STRAY, total: 0 }).execute();
+  await db.deleteFrom('daily_totals').where('name', '=', STRAY).execute();
+  await sql`pragma user_version = 0`.execute(db);
+}
 
 async function fillAsReleased(place, bytes) {
   const all = migrationsFor.getMockImplementation();
@@ -48,6 +58,7 @@ async function fillAsReleased(place, bytes) {
   for (const [table, values] of Object.entries(rows))
     await db.insertInto(table).values(values).execute();
   await addEvents(db, [{ installId, name: 'app_open', timestamp: 'noon' }], daysAgo(0));
+  if (!place.databaseUrl) await leaveStrayCopy(db);
   await db.destroy();
 }
 
@@ -74,6 +85,7 @@ test.each(DATABASES)(
     const place = { dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL };
     const bytes = await jpegOf('red');
     await fillAsReleased(place, Buffer.from(bytes));
+    expect(bytesIn(env.DATA_DIR).includes(STRAY)).toBe(kind === 'SQLite');
 
     let cuts = 0;
     for (let db; !db; await db?.destroy()) {
@@ -85,6 +97,7 @@ test.each(DATABASES)(
 
     const server = await serveFrom(env);
     try {
+      expect(bytesIn(env.DATA_DIR).includes(STRAY)).toBe(false);
       const item = { id: itemId, pairingId, profileId: 'p', name: '海.jpg', size: bytes.length };
       expect(await server.desktop.view('desktop')).toEqual({
         deviceLabel: 'Studio',

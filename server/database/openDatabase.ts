@@ -6,6 +6,7 @@ import { Kysely, Migrator, PostgresDialect, SqliteAdapter, SqliteDialect } from 
 import pg from 'pg';
 
 import { migrationsFor } from './migrations';
+import { scrubOnce } from './scrubOnce';
 import type { Database, Tables } from './tables';
 
 /** SQLite can roll back a change of schema, so a crash never leaves half a migration. */
@@ -50,10 +51,13 @@ export async function openDatabase(place: {
     : sqlite(place.dataDir);
   const db = new Kysely<Tables>({ dialect });
   const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
+  try {
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error) throw error;
+    if (!place.databaseUrl) await scrubOnce(db);
+    return db;
+  } catch (error) {
     await db.destroy();
     throw error;
   }
-  return db;
 }

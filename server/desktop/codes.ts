@@ -14,6 +14,7 @@ import { padText } from '../database/padding';
 import type { Database } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { hashOf, newToken } from '../secrets';
+import type { Services } from '../services';
 import { inTurn, listPairings } from './pairings';
 
 export async function createCode(db: Database, installId: string): Promise<PairingCode> {
@@ -43,7 +44,7 @@ const wrongCode = () =>
   new Refusal('wrong_code', 'This code is wrong, used or expired. Check your phone.');
 
 /** Gives the desktop's token. Of two desktops with one code, only one can delete its row. */
-export async function redeemCode(db: Database, code: string, deviceLabel: string) {
+export async function redeemCode({ db, quotas }: Services, code: string, deviceLabel: string) {
   const { install_id } = await db
     .deleteFrom('pairing_codes')
     .where('code_hash', '=', hashOf(code))
@@ -51,7 +52,7 @@ export async function redeemCode(db: Database, code: string, deviceLabel: string
     .returning('install_id')
     .executeTakeFirstOrThrow(wrongCode);
   const token = newToken();
-  await inTurn(db, install_id, async (transaction) =>
+  const addPairing = async (transaction: Database) =>
     transaction
       .insertInto('pairings')
       .values({
@@ -66,8 +67,8 @@ export async function redeemCode(db: Database, code: string, deviceLabel: string
         phone_seen_at: Date.now(),
         manifest: padText(JSON.stringify(NOTHING_SHARED)),
       })
-      .execute(),
-  );
+      .execute();
+  await inTurn(db, install_id, addPairing, quotas);
   return token;
 }
 

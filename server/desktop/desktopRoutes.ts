@@ -45,7 +45,7 @@ export function desktopRoutes(services: Services) {
     .post('/session', async (context) => {
       const { code, deviceLabel } = await readJson(context, redemptionSchema);
       const token = await limits.paceGuess(limits.callerOf(context), () =>
-        redeemCode(db, code, deviceLabel),
+        redeemCode(services, code, deviceLabel),
       );
       return context.json({ token }, 201);
     })
