@@ -48,7 +48,7 @@ test('emoji, symbols and other scripts are drawn, from fonts fetched when needed
       '東京の夜 ✧･ﾟ',
       'สวัสดี नमस्ते',
       '𝓼𝓾𝓷 𝐒𝐀𝐋𝐄 ✦ ✿ ⓐ',
-      '✈ ✔ ☺ 🏖',
+      '✈ ✔ ☺ 🏖 1\u20e3',
     ]),
     framedPost('cuneiform', media, ['Ur 𒀭']),
   ];

@@ -1,9 +1,10 @@
 import type { SkTypeface, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
+import { readFace } from '@/lib/device/fontFile';
 import { Skia } from '@/lib/device/skia';
 
 import type { TextRun } from './textRuns';
-import { fallbacks, readFace } from './typefaces';
+import { fallbacks } from './typefaces';
 
 interface Family {
   name: string;

@@ -16,7 +16,7 @@ export interface TextRun {
  * that are listed stay type, in the text's colour, unless U+FE0F follows.
  */
 const EMOJI_RUN =
-  /((?:(?:\p{Emoji}\uFE0F|\p{Emoji_Modifier_Base}\p{Emoji_Modifier}|(?![#*\d©®‼⁉™↔-↪⏏Ⓜ▪-◼☀♠-♦⚠➡⬅-⬇🅰-🅿])\p{Emoji}(?!\uFE0E))(?:\u200D\p{Emoji}|[\uFE0F\u20E3\u{E0020}-\u{E007F}])*)+)/u;
+  /((?:(?:\p{Emoji}[\uFE0F\u20E3]|\p{Emoji_Modifier_Base}\p{Emoji_Modifier}|(?![#*\d©®‼⁉™↔-↪⏏Ⓜ▪-◼☀♠-♦⚠➡⬅-⬇🅰-🅿])\p{Emoji}(?!\uFE0E))(?:\u200D\p{Emoji}|[\uFE0F\u20E3\u{E0020}-\u{E007F}])*)+)/u;
 const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 /** Pasted and dictated text holds odd line breaks, and characters that would draw as boxes. */

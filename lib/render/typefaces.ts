@@ -1,6 +1,4 @@
 import type { SkParagraph } from '@shopify/react-native-skia';
-import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
 
 import type { Fallback } from './faces';
 
@@ -8,9 +6,3 @@ import type { Fallback } from './faces';
 export const emojiFaces: number[] = [];
 export const fallbacks: Fallback[] = [];
 export const undrawableIn = (_paragraph: SkParagraph): string[] => [];
-
-/** Reads a font that ships inside the app. */
-export async function readFace(face: number) {
-  const { localUri, uri } = await Asset.fromModule(face).downloadAsync();
-  return new File(localUri ?? uri).bytes();
-}

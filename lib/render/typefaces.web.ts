@@ -9,10 +9,3 @@ export const undrawableIn = (paragraph: SkParagraph) =>
     .unresolvedCodepoints()
     .map((point) => String.fromCodePoint(point))
     .filter((character) => !/[\s\p{Default_Ignorable_Code_Point}]/u.test(character));
-
-/** In the web build, a required font is its address on the app's own server. */
-export async function readFace(face: number) {
-  const response = await fetch(String(face)).catch(() => undefined);
-  if (!response?.ok) throw new Error('A font didn’t load. Check your connection and try again.');
-  return new Uint8Array(await response.arrayBuffer());
-}
