@@ -1,6 +1,8 @@
 // The desktop page and the owner's report, with the API standing in for the phone.
 import AxeBuilder from '@axe-core/playwright';
 
+import { openDatabase } from '@/server/database/openDatabase';
+import { DAY_MS } from '@/server/days';
 import { hashNamed, jpegOf, newPhone, sharedProfile } from '@/testing/backendSteps';
 import { asFile, flatPicture, patternPicture } from '@/testing/pictures';
 import { clientsOf } from '@/testing/servers';
@@ -35,6 +37,12 @@ async function pairedPhone(page, server, label) {
       const items = await backend.listInbox(token);
       for (const { id } of items) await backend.acknowledgeInboxItem(token, id, outcomes.shift());
       return items;
+    },
+    async stayAway(days) {
+      const db = await openDatabase(server);
+      const phone_seen_at = Date.now() - days * DAY_MS;
+      await db.updateTable('pairings').set({ phone_seen_at }).where('id', '=', pairingId).execute();
+      await db.destroy();
     },
     pairings: () => backend.listPairings(token),
     revoke: () => backend.revokePairing(token, pairingId),
@@ -91,6 +99,11 @@ test('the desktop shows the phone’s grid, follows it, and goes blank when revo
     .toEqual(['loaded', 'loaded']);
 
   await desktopTiles(page).click();
+  await phone.stayAway(7);
+  await expect(page.getByText('Open the app on your phone')).toBeVisible();
+  await expect(page.locator('img')).toHaveCount(0);
+  await phone.share(first);
+  await desktopTiles(page).first().click();
   await phone.revoke();
   await expect(page.getByText('revoked or has expired')).toBeVisible();
   await expect(page.getByLabel('Pairing code')).toBeVisible();

@@ -14,15 +14,16 @@ import { runUploads } from '@/lib/desktop/uploadQueue';
 export const useCheckProblem = create<string | null>(() => null);
 
 const takeDelivery = singleFlight(async () => {
-  const counts = new Map<string, number>();
+  const counts = new Map<string | undefined, number>();
   await collectInbox((handle) => {
-    if (handle === undefined) {
-      const onPress = () => router.navigate('/desktop-dashboard');
-      return notify('A photo from your desktop wasn’t added', { label: 'See why', onPress });
-    }
     const count = (counts.get(handle) ?? 0) + 1;
     counts.set(handle, count);
-    notify(`${countOf(count, 'photo')} from your desktop added to ${handle}`);
+    const photos = `${countOf(count, 'photo')} from your desktop`;
+    if (handle === undefined) {
+      const onPress = () => router.navigate('/desktop-dashboard');
+      return notify(`${photos} not added`, { label: 'See why', onPress });
+    }
+    notify(`${photos} added to ${handle}`);
     runUploads();
   });
 });
