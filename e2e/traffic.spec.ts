@@ -4,6 +4,8 @@ import { expect, test } from './support/test';
 import { MARKERS, TOUR } from './support/tour';
 import { recordTraffic } from './support/traffic';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the tour has a stop on every route', () => {
   const routes = readdirSync('app', { recursive: true })
     .map((file) => /^(.*)\.tsx$/.exec(file.replaceAll('\\', '/'))?.[1])

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { buildServiceWorker } from './build-service-worker.mjs';
 import { root, run } from './run.mjs';
 
 const FOLDERS = [
@@ -20,6 +21,7 @@ const FILES = [
   'index.ts',
   'babel.config.js',
   'metro.config.js',
+  'scripts/build-service-worker.mjs',
   'scripts/minify.cjs',
   'package-lock.json',
 ];
@@ -44,6 +46,7 @@ const isFresh =
 
 if (!isFresh) {
   run('expo export --platform web --output-dir dist/web');
+  await buildServiceWorker(fingerprint);
   writeFileSync(stamp, fingerprint);
 }
 

@@ -21,6 +21,7 @@ import { RootStack } from '@/features/navigation/RootStack';
 
 import { StorageNotices } from './StorageNotices';
 import { useLaunch } from './useLaunch';
+import { useOfflineCopy } from './useOfflineCopy';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -28,6 +29,7 @@ export function AppRoot() {
   const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const { launch, isTakenOver, retry } = useLaunch();
   const isWaiting = launch.state === 'loading' || !(areFontsLoaded || fontError);
+  useOfflineCopy(!isWaiting);
 
   useEffect(() => {
     if (!isWaiting) SplashScreen.hide();
