@@ -1,21 +1,11 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_MS, squareAround, useFirstTap } from './doubleTaps';
+import { squareAround, useShieldedTap } from './doubleTaps';
 
 /** Covers the spot of a tap while a second one may follow. Mounted once, above everything. */
 export function TapShield() {
-  const tap = useFirstTap();
-  const [expired, setExpired] = useState(tap);
-  const isRaised = tap !== null && tap !== expired;
-
-  useEffect(() => {
-    if (!isRaised) return;
-    const timer = setTimeout(() => setExpired(tap), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isRaised, tap]);
-
-  if (!isRaised) return null;
+  const tap = useShieldedTap();
+  if (!tap) return null;
   return (
     <View style={styles.app}>
       <View testID="tap-shield" style={[styles.shield, squareAround(tap)]} />

@@ -1,11 +1,11 @@
 import { mapValues } from 'es-toolkit';
 import { useLayoutEffect } from 'react';
 
-import { DOUBLE_TAP_MS, squareAround, useFirstTap } from './doubleTaps';
+import { squareAround, useShieldedTap } from './doubleTaps';
 
 /** Covers the spot of a tap while a second one may follow. It lies in the body, as dialogs do. */
 export function TapShield() {
-  const tap = useFirstTap();
+  const tap = useShieldedTap();
 
   useLayoutEffect(() => {
     if (!tap) return;
@@ -18,11 +18,7 @@ export function TapShield() {
       shield.addEventListener(type, (event) => event.preventDefault(), { passive: false });
     }
     document.body.append(shield);
-    const timer = setTimeout(() => shield.remove(), DOUBLE_TAP_MS);
-    return () => {
-      clearTimeout(timer);
-      shield.remove();
-    };
+    return () => shield.remove();
   }, [tap]);
 
   return null;

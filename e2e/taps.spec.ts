@@ -29,6 +29,16 @@ for (const pointer of ['touch', 'mouse']) {
       await expect(tiles(page)).toHaveCount(10);
     });
 
+    await test.step('a tile stays selected', async () => {
+      await byId('select-posts').tap();
+      await twice(tile(page, 'p0'));
+      await expect(tile(page, 'p0')).toBeChecked();
+      await tile(page, 'p1').tap();
+      await tile(page, 'p1').tap();
+      await expect(tile(page, 'p1')).not.toBeChecked();
+      await button(page, 'Done').tap();
+    });
+
     await test.step('a tab stays chosen', async () => {
       await twice(byId('preview-toggle'));
       await expect(byId('preview-header')).toBeVisible();

@@ -52,6 +52,7 @@ export const Tile = memo(function Tile(props: Props) {
       testID={`tile-${post.id}`}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
+      holdable={isSelected !== undefined}
       aria-label={describe(post, position, isNext)}
       accessibilityActions={canMove ? ACTIONS : undefined}
       onAccessibilityAction={act}
