@@ -41,6 +41,8 @@ test('selected posts are dragged together, then combined into a carousel', async
   await chooseFromMenu(page, 'select-posts');
   await tile(page, 'p3').tap();
   await tile(page, 'p5').tap();
+  await dragTile(page, 'p5', 'p5');
+  await expectOrder(page, ['p0', 'p1', 'p2', 'p3', 'p4', 'p5']);
   await dragTile(page, 'p5', 'p1');
   await expectOrder(page, ['p0', 'p3', 'p5', 'p1', 'p2', 'p4', 'p6', 'p7']);
 
@@ -50,6 +52,15 @@ test('selected posts are dragged together, then combined into a carousel', async
   await expect(page.getByTestId('carousel-badge')).toHaveCount(1);
   await page.getByTestId('grid-undo').tap();
   await expectOrder(page, ['p0', 'p3', 'p5', 'p1', 'p2', 'p4', 'p6', 'p7']);
+});
+
+test('undo scrolls to a change that is off screen', async ({ page }) => {
+  await openWithPosts(page, { planned: 90 });
+  await dragTile(page, 'p0', 'p1');
+  await page.getByTestId('grid').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await expect(tile(page, 'p89')).toBeInViewport();
+  await page.getByTestId('grid-undo').tap();
+  await expect(tile(page, 'p0')).toBeInViewport();
 });
 
 test('publishing the next post saves it, copies its caption and moves no tile', async ({

@@ -101,6 +101,19 @@ test('selected tiles are dragged together, and only within their section', async
   expect(order()).toBe('bdaceFG');
 });
 
+test('holding one of several selected tiles and letting go in place changes nothing', async () => {
+  await launch('abcdeF');
+  await select('ace');
+  for (const slot of [0, 2, 4]) {
+    await carry(slot, slot);
+    await letGo();
+  }
+  expect([order(), usePlanStore.getState().past]).toEqual(['abcdeF', []]);
+  await carry(2, 1);
+  await letGo();
+  expect(order()).toBe('bacedF');
+});
+
 test('a screen reader moves a tile, and undo and redo say what they did', async () => {
   await launch('abcD');
   const move = (id, actionName) =>

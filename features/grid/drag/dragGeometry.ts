@@ -20,14 +20,20 @@ const EDGE_SPEED = 900;
 /** A tile lifted near an edge scrolls nothing until it is moved this far towards it. */
 const INTENT = 12;
 
-/** The slot under the middle of the lifted tile, kept inside its section. */
-export function hoveredSlot({ size, span, top, grip }: DragFrame, finger: Point, scroll: number) {
+/** The slot under the middle of the lifted tile. */
+export function slotUnder({ size, top, grip }: DragFrame, finger: Point, scroll: number) {
   'worklet';
   const middle = {
     x: finger.x - grip.x + size.width / 2,
     y: finger.y - grip.y + size.height / 2 + scroll - top,
   };
-  return within(slotAt(middle, size), span.first, span.last);
+  return slotAt(middle, size);
+}
+
+/** That slot, kept inside the tile's section. */
+export function hoveredSlot(frame: DragFrame, finger: Point, scroll: number) {
+  'worklet';
+  return within(slotUnder(frame, finger, scroll), frame.span.first, frame.span.last);
 }
 
 /** The list's offset after `seconds`. Deeper into an edge is faster; the section's end stops it. */

@@ -7,7 +7,7 @@ import type { Post } from '@/lib/plan/records';
 import { commit, usePlanStore } from '@/lib/storage/planStore';
 
 import { cornerOf, type Point, slotAt, type SlotSize } from '../tiles/slots';
-import { type DragFrame, hoveredSlot } from './dragGeometry';
+import { type DragFrame, hoveredSlot, slotUnder } from './dragGeometry';
 import { GLIDE } from './glide';
 
 /** The lifted copy outstays its landing, so that the tile beneath has its picture by then. */
@@ -21,6 +21,8 @@ export interface Lift {
   /** The list shown until the drop, whatever arrives meanwhile. It leaves out the companions. */
   posts: readonly Post[];
   from: number;
+  /** The slot that it was lifted from, which is later than `from` if companions stood before it. */
+  home: number;
   frame: DragFrame;
   /** Where the copy comes to rest, once it is let go. */
   landing?: Point;
@@ -81,6 +83,7 @@ export function liftTile({ posts: all, selected, ...view }: Grid, finger: Point,
     ids: all.filter(travels).map(({ id }) => id),
     posts,
     from: posts.indexOf(post),
+    home: index,
     frame: {
       ...view,
       span: { first: posts.findIndex(inSection), last: posts.findLastIndex(inSection) },
@@ -94,9 +97,10 @@ export function liftTile({ posts: all, selected, ...view }: Grid, finger: Point,
 export function dropTile(finger: Point, scroll: number, isReleased: boolean) {
   const lift = heldLift();
   if (!lift) return;
-  const { post, ids, posts, from, frame } = lift;
-  const to = isReleased ? hoveredSlot(frame, finger, scroll) : from;
-  if (to !== from) {
+  const { post, ids, posts, from, home, frame } = lift;
+  const isMoved = isReleased && slotUnder(frame, finger, scroll) !== home;
+  const to = isMoved ? hoveredSlot(frame, finger, scroll) : home;
+  if (isMoved) {
     const next = posts[to < from ? to : to + 1];
     void commit('move', (plan) => moveBefore(plan, post.profileId, ids, next?.id));
   }
