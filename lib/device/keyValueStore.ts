@@ -4,6 +4,6 @@ export type Write = [key: string, text: string | null];
 export interface KeyValueStore {
   /** `onTakenOver` is called if another window opens the same store; writing stops then. */
   open(onTakenOver: () => void): Promise<Map<string, string>>;
-  /** Stores all of the texts or none, even if the app is killed. Removals follow them. */
+  /** Makes all of the writes or none, even if the app is killed. */
   write(writes: Write[]): Promise<void>;
 }

@@ -36,6 +36,15 @@ export function createKeyValues(store: NativeStore): KeyValueStore {
     if (removals.length > 0) await store.multiRemove(removals);
   }
 
+  /** Android removes keys in a transaction of their own, so the batch first marks them with this. */
+  const REMOVED = 'removed';
+
+  async function applyInTransaction(writes: Write[]) {
+    const removals = writes.filter(([, text]) => text === null);
+    if (removals.length === writes.length) return apply(removals);
+    await apply([...writes.map(([key, text]): Write => [key, text ?? REMOVED]), ...removals]);
+  }
+
   async function applyThroughJournal(writes: Write[]) {
     journal = [...new Map([...journal, ...writes])];
     await store.multiSet([[JOURNAL, JSON.stringify(journal)]]);
@@ -51,7 +60,7 @@ export function createKeyValues(store: NativeStore): KeyValueStore {
       filedKeys.clear();
       for (const keys of chunk(await store.getAllKeys(), KEYS_A_READ)) {
         for (const [key, text] of await store.multiGet(keys)) {
-          stored.set(key, text ?? '');
+          if (text !== REMOVED) stored.set(key, text ?? '');
           if (isFiled(text)) filedKeys.add(key);
         }
       }
@@ -64,7 +73,7 @@ export function createKeyValues(store: NativeStore): KeyValueStore {
       return stored;
     },
     async write(writes) {
-      if (Platform.OS !== 'ios') return apply(writes);
+      if (Platform.OS !== 'ios') return applyInTransaction(writes);
       for (const [key, text] of [...journal, ...writes]) if (isFiled(text)) filedKeys.add(key);
       await (needsJournal(writes) ? applyThroughJournal(writes) : apply(writes));
       for (const [key, text] of writes) if (!isFiled(text)) filedKeys.delete(key);

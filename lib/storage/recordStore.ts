@@ -29,7 +29,7 @@ export async function loadRecords(upgrade: (texts: ReadonlyMap<string, string>) 
   unsaved.clear();
   useStorageHealth.setState({ saveError: null, setAside: [] });
   // On a full phone the upgrade stays in memory, and goes with the next write.
-  if (Number(stored.get(FORMAT_KEY)) < FORMAT) void saveRecords(upgrade(stored));
+  if (stored.get(FORMAT_KEY) === '1') void saveRecords(upgrade(stored));
 }
 
 export const areRecordsLoaded = () => texts !== null;

@@ -2,7 +2,7 @@
 import type { Write } from '@/lib/device/keyValueStore';
 import { type Entry, entryOf, keyOf, kindNamed, splitKey, travels } from '@/lib/plan/kinds';
 import type { Post } from '@/lib/plan/records';
-import { isTombstone, isVersion } from '@/lib/plan/versions';
+import { isTombstone, isVersion, latestStampOf } from '@/lib/plan/versions';
 
 /** A carried record is wrapped, to tell it from one that was damaged here. */
 export function writeOf(entry: Entry): Write {
@@ -27,6 +27,6 @@ export function parseEntry(key: string, json: unknown): Entry {
 export function skimEntry(key: string, json: unknown): Entry {
   const { kind, id } = splitKey(key);
   const post = Object(json) as Post;
-  const isPost = kind === 'post' && post.id === id && Number.isFinite(post.updatedAt);
+  const isPost = kind === 'post' && post.id === id && Number.isFinite(latestStampOf(post));
   return isPost ? { kind, id, value: post } : parseEntry(key, json);
 }

@@ -17,7 +17,7 @@ import { updatePost } from '@/lib/plan/postEdits';
 import { gridOf, profilesOf, slidesOf, typeOf } from '@/lib/plan/queries';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
 import { commit, currentPlan, loadPlan } from '@/lib/storage/planStore';
-import { flushRecords, useStorageHealth } from '@/lib/storage/recordStore';
+import { flushRecords, recordTexts, useStorageHealth } from '@/lib/storage/recordStore';
 import { startUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine } from '@/lib/sync/engine';
 import { entryAt } from '@/lib/plan/plan';
@@ -98,6 +98,7 @@ test('it opens whole wherever its upgrade is stopped, and on a phone that stays 
       await loadPlan();
       await flushRecords();
       expectWhole(currentPlan());
+      expect([...recordTexts().keys()].filter((key) => /^order:|plan-1-/.test(key))).toEqual([]);
       expect(useStorageHealth.getState().setAside).toEqual([]);
     }
   }
