@@ -2,7 +2,7 @@
 import { isEqual } from 'es-toolkit';
 
 import { keyOf, type Kind } from './kinds';
-import { type Change, type Plan, put, remove } from './plan';
+import { type Change, isCarried, type Plan, put, remove } from './plan';
 import { profileNamed } from './queries';
 import { fieldsOf, type Live } from './versions';
 
@@ -54,6 +54,7 @@ function fits(plan: Plan, { id, profileId, handle }: Live) {
 }
 
 function takeBack(plan: Plan, { kind, id, from, to }: Transition, profileId: string): Change[] {
+  if (isCarried(plan, kind, id)) return [];
   const now: Live | undefined = plan[kind].get(id);
   const write = (value: Live) => (fits(plan, value) ? [put(kind, value)] : []);
   // The kept copy has whatever another phone added since.

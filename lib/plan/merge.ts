@@ -1,5 +1,5 @@
 // Takes records from another phone or a backup into the plan. Whatever loses is kept.
-import { isEqual, maxBy, partition } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 
 import { type Entry, entryOf, keyOf, splitKey } from './kinds';
 import { entryAt, type Plan, withEntries } from './plan';
@@ -7,7 +7,15 @@ import { keepDeparted, keptEntry, keptPost } from './recentlyDeleted';
 import { type Post, WORK_FIELDS } from './records';
 import { foldNamesakes, inUseUntil, settleStrays } from './repairs';
 import { nextStamp } from './stamp';
-import { follows, isLive, isTombstone, joinVersions, stampOfField, type Version } from './versions';
+import {
+  follows,
+  isLive,
+  isTombstone,
+  joinVersions,
+  runOf,
+  stampOfField,
+  type Version,
+} from './versions';
 
 /** A record's key, and the versions of it that have come. */
 export type Arrival = [key: string, versions: Version[]];
@@ -18,9 +26,8 @@ const overwrittenIn = (plan: Plan, versions: Post[], joined: Post, keptAt: numbe
     versions.flatMap((post) => {
       if (!post[field] || isEqual(post[field], joined[field])) return [];
       if (versions.some((other) => follows(other, post, field))) return [];
-      // One for each writer, so that a caption's later words replace its earlier ones.
-      const [writer] = maxBy(Object.entries(post.edits?.[field] ?? {}), ([, at]) => at) ?? [];
-      const id = [post.id, field, writer].join('/');
+      // One for each run, so that a caption's later words replace its earlier ones.
+      const id = [post.id, field, runOf(post, field)].join('/');
       const known = plan.kept.get(id);
       if (known && stampOfField(known.post, field) >= stampOfField(post, field)) return [];
       return keptEntry({ id, post, field, profile: plan.profile.get(post.profileId), keptAt });

@@ -73,6 +73,10 @@ export function entryAt(plan: Plan, key: string) {
   return value ? ({ kind, id, value } as Entry) : plan.unshown.get(key);
 }
 
+/** Whether a record has become one that only a newer release can read. Nothing may write over it. */
+export const isCarried = (plan: Plan, kind: Kind, id: string) =>
+  plan.unshown.get(keyOf({ kind, id }))?.kind === 'carried';
+
 /** Records and tables are replaced rather than changed, so identity tells which ones differ. */
 function changedIn<Value>(before: Table<Value>, after: Table<Value>) {
   const changed: Value[] = [];

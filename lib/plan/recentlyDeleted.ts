@@ -2,7 +2,7 @@
 import { KEPT_DAYS } from '@/constants/limits';
 
 import { type Entry, keyOf, splitKey } from './kinds';
-import { type Change, type Plan, put, remove } from './plan';
+import { type Change, isCarried, type Plan, put, remove } from './plan';
 import { requireProfileRoom } from './profileEdits';
 import { profileNamed } from './queries';
 import type { Kept, Post, Profile } from './records';
@@ -44,6 +44,12 @@ export const otherVersionsOf = (table: Plan['kept'], postId: string) =>
     .filter(({ post, field }) => field && post.id === postId)
     .sort((a, b) => b.keptAt - a.keptAt);
 
+/** The fullest copy that this phone has of a post that was deleted. */
+export const lastCopyOf = (plan: Plan, id: string) =>
+  plan.unshown.has(keyOf({ kind: 'post', id }))
+    ? (plan.kept.get(id) ?? otherVersionsOf(plan.kept, id)[0])
+    : undefined;
+
 /** The post's own profile, or one with its handle, or its own brought back, or else `fallbackId`. */
 function homeFor(plan: Plan, { post, profile }: Kept, fallbackId: string): [string, ...Change[]] {
   const living =
@@ -58,12 +64,15 @@ export function restoreKept(plan: Plan, id: string, fallbackProfileId: string): 
   const kept = plan.kept.get(id);
   if (!kept) return [];
   const { field, post } = kept;
+  if (isCarried(plan, 'post', post.id) || isCarried(plan, 'profile', post.profileId)) {
+    throw new Error('A newer version of Feed Planner changed this post. Update the app to see it.');
+  }
   const work = field && { [field]: post[field] };
   const spent = field ? [remove('kept', id)] : [];
   const living = plan.post.get(post.id);
   if (living) return [put('post', { ...living, ...work }), ...spent];
 
-  const whole = plan.kept.get(post.id) ?? kept;
+  const whole = lastCopyOf(plan, post.id) ?? kept;
   const [profileId, ...revived] = homeFor(plan, whole, fallbackProfileId);
   return [put('post', { ...whole.post, ...work, profileId }), ...revived, ...spent];
 }

@@ -5,7 +5,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 import { type Entry, keyOf } from './kinds';
 import { belongingsOf, type Plan } from './plan';
 import type { Post, Profile } from './records';
-import { isTombstone, LEAST_LATER, withRepair } from './versions';
+import { isTombstone, latestStampOf, LEAST_LATER, withRepair } from './versions';
 
 /** Work on a post counts as work on its profile, so only a later deletion takes the profile. */
 export function inUseUntil(profile: Profile, posts: Post[]): Profile {
@@ -38,16 +38,20 @@ function lastHeirOf(plan: Plan, id: string, passed: string[] = []): string | und
   return heir && !passed.includes(id) ? lastHeirOf(plan, heir, [...passed, id]) : undefined;
 }
 
-/** What still belongs to a profile that is gone passes to its heir, or is deleted with it. */
-export const settleStrays = (plan: Plan): Entry[] =>
-  [...plan.unshown.values()]
-    .filter(({ kind }) => kind === 'profile')
-    .flatMap((gone) => {
-      const heir = lastHeirOf(plan, gone.id);
-      return belongingsOf(plan, gone.id).map(({ kind, id, value: stray }) => {
-        const value = heir
-          ? withRepair(stray, 'profileId', heir)
-          : { deletedAt: stray.updatedAt + LEAST_LATER };
-        return { kind, id, value } as Entry;
-      });
+/**
+ * What still belongs to a profile that is gone passes to its heir, or is deleted with it. A post that
+ * is later than the deletion waits unseen: its profile may be coming back, in a file that is late.
+ */
+export const settleStrays = (plan: Plan, hasWaited = (_key: string) => false): Entry[] =>
+  [...plan.unshown.values()].flatMap((gone) => {
+    if (gone.kind !== 'profile') return [];
+    const heir = lastHeirOf(plan, gone.id);
+    return belongingsOf(plan, gone.id).flatMap(({ kind, id, value: stray }) => {
+      const isLater = kind === 'post' && stray.updatedAt >= latestStampOf(gone.value);
+      if (!heir && isLater && !hasWaited(keyOf({ kind, id }))) return [];
+      const value = heir
+        ? withRepair(stray, 'profileId', heir)
+        : { deletedAt: stray.updatedAt + LEAST_LATER };
+      return { kind, id, value } as Entry;
     });
+  });

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { Entry } from './kinds';
 import type { Change, Plan } from './plan';
-import { keepDeparted } from './recentlyDeleted';
+import { keepDeparted, lastCopyOf } from './recentlyDeleted';
 import { WORK_FIELDS } from './records';
 import { fieldsOf, type Lineage, type Live } from './versions';
 
@@ -45,14 +45,18 @@ export const nextStamp = (plan: Plan, now: number) =>
 
 export function stamp(plan: Plan, changes: Change[], { now, writer }: Author): Entry[] {
   const time = nextStamp(plan, now);
-  const entries = changes.flatMap(({ kind, id, value: wanted }) => {
+  function versionAfter({ kind, id, value: wanted }: Change) {
     const before = plan[kind].get(id);
-    const value = !wanted
-      ? before && { deletedAt: time }
-      : before
-        ? edited(before, asStored(wanted), time, writer)
-        : { ...asStored(wanted), updatedAt: time };
-    return value ? [{ kind, id, value } as Entry] : [];
+    if (!wanted) return before && { deletedAt: time };
+    if (before) return edited(before, asStored(wanted), time, writer);
+    // A post that returns changed, such as into another profile, claims those changes.
+    const old = kind === 'post' ? lastCopyOf(plan, id)?.post : undefined;
+    const returned = old && edited(old, asStored(wanted), time, writer);
+    return { ...(returned ?? asStored(wanted)), updatedAt: time };
+  }
+  const entries = changes.flatMap((change) => {
+    const value = versionAfter(change);
+    return value ? [{ ...change, value } as Entry] : [];
   });
   // Deleting a profile is confirmed, and for good.
   const isForGood = changes.some(({ kind, value }) => kind === 'profile' && !value);

@@ -96,6 +96,12 @@ export function follows(later: Live, earlier: Live, field: string) {
   return covers(later, earlier) && !covers(earlier, later);
 }
 
+/** Names the run of edits that wrote a field: one writer's, since it last took in another's. */
+export function runOf({ edits }: Live, field: string) {
+  const [last, before] = Object.entries(edits?.[field] ?? {}).sort(([, a], [, b]) => b - a);
+  return [last?.[0], before?.[1]].join('/');
+}
+
 /** Short, and different for any two versions of which one has taken in the other. */
 export function tagOf(version: Version) {
   if (isTombstone(version)) return `${version.deletedAt} gone ${version.heir ?? ''}`;

@@ -99,6 +99,7 @@ export function openCloudIndex({ notes, now }: Phone) {
       const small = needed.filter((name) => keysIn(name).length < SMALL_FILE_RECORDS);
       return {
         spent,
+        isSettled: (key: string) => holders.has(key),
         /** Writing what these still hold into a new file leaves them spent. */
         untidy: [
           ...needed.filter((name) => keysIn(name).some(isReplacedIn(name))),

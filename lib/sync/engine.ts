@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { CloudFolder } from '@/lib/device/cloudTypes';
 import { type Entry, FORMAT, keyOf } from '@/lib/plan/kinds';
 import { emptyPlan, entryAt, type Plan, travellingEntries } from '@/lib/plan/plan';
-import { inUseUntil } from '@/lib/plan/repairs';
+import { keepDeparted } from '@/lib/plan/recentlyDeleted';
+import { inUseUntil, settleStrays } from '@/lib/plan/repairs';
 import { isTombstone } from '@/lib/plan/versions';
 
 import { openCloudIndex } from './cloudIndex';
@@ -84,7 +85,13 @@ export function createSyncEngine(phone: Phone) {
 
   /** Clears out old versions, with what was deleted, and gathers small files into large ones. */
   async function tidy(folder: CloudFolder) {
-    const { spent, untidy } = index.review(phone.plan());
+    const { spent, untidy, isSettled } = index.review(phone.plan());
+    if (settleStrays(phone.plan(), isSettled).length > 0) {
+      await phone.merge((plan) => {
+        const strays = settleStrays(plan, isSettled);
+        return [...strays, ...keepDeparted(plan, strays, phone.now())];
+      });
+    }
     await publish(folder, untidy);
     await transferEach(spent, (name) => folder.remove('plans', name));
     index.forget(spent);

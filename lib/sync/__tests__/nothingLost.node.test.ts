@@ -28,6 +28,7 @@ import {
 const later = () => (clock.now += 1000);
 const meet = () => syncInTurn(first, second, first);
 const idsOn = (phone) => phone.grids()[0][1];
+const backupOf = ({ plan }) => travellingEntries(plan).map((entry) => [keyOf(entry), entry.value]);
 const offeredOn = ({ plan }, id) =>
   otherVersionsOf(plan.kept, id).map(({ post, field }) => post[field]);
 
@@ -91,6 +92,17 @@ test('of two captions the newer wins, and the other is offered and can be had ba
   expect([offeredOn(first, 'a'), offeredOn(second, 'a')]).toEqual([[], []]);
 });
 
+test('a caption that loses a second time doesn’t push out the one that lost first', async () => {
+  for (const caption of ['Long and careful', 'Another try']) {
+    type(second, 'a', caption);
+    later();
+    type(first, 'a', `Beats “${caption}”`);
+    await meet();
+    later();
+  }
+  expect(offeredOn(second, 'a')).toEqual(['Another try', 'Long and careful']);
+});
+
 test('a caption that was seen and then rewritten is not offered, even by way of a third phone', async () => {
   const third = phoneNamed('third');
   for (const phone of [first, second, third]) {
@@ -116,6 +128,35 @@ test('work in a profile that was then deleted elsewhere is in Recently deleted',
     [['demo', ['new', 'b']]],
     'Written here',
   ]);
+});
+
+test('a post that is restored into a new profile with its old handle stays there', async () => {
+  const third = phoneNamed('third');
+  await third.sync();
+  first.edit((plan) => deleteProfile(plan, 'demo'));
+  await meet();
+  second.addProfile('again', 'demo');
+  second.edit((plan) => restoreKept(plan, 'b'));
+  await passDays(3, second, third);
+  expect([second.grids(), third.grids()]).toEqual(Array(2).fill([['demo', ['b']]]));
+});
+
+test('restored posts that arrive ahead of their profile wait for it', async () => {
+  const ids = Array.from({ length: 900 }, (_, index) => `post${index}`);
+  first.addPosts('demo', ids);
+  const backup = backupOf(first);
+  first.edit((plan) => deleteProfile(plan, 'demo'));
+  await meet();
+  first.plan = withEntries(first.plan, mergeBackup(first.plan, backup, later()));
+  await first.sync();
+
+  const lacksProfile = (bytes) => (Buffer.from(bytes).includes('"profile:demo"') ? null : bytes);
+  await second.engine.sync({
+    ...cloud,
+    read: (...file) => cloud.read(...file).then(lacksProfile),
+  });
+  await meet();
+  expect([first, second].map((phone) => idsOn(phone).length)).toEqual([903, 903]);
 });
 
 test('what a clock that is a year fast overwrites or deletes can be had back', async () => {
@@ -160,6 +201,17 @@ test('a newer release’s fields, records and pictures outlast this one’s edit
   ]);
 });
 
+test('neither Restore nor Undo overwrites a post that only a newer release can read', async () => {
+  const stamps = { updatedAt: later() + 1, edits: { status: { newer: clock.now + 1 } } };
+  const archived = { ...first.plan.post.get('a'), status: 'archived', ...stamps };
+  first.edit(() => deletePosts(['a']));
+  writePlanFile(cloud, 2, { 'post:a': archived });
+  await first.sync();
+  expect(() => first.edit((plan) => restoreKept(plan, 'a', 'demo'))).toThrow('Update the app');
+  first.undo();
+  expect(first.plan.unshown.get('post:a').value).toEqual(archived);
+});
+
 test('a record of no known shape costs its neighbours nothing, and stays in the cloud', async () => {
   cloud.files.media.set(pictureNameOf('d'), new TextEncoder().encode('d'));
   writePlanFile(cloud, 2, { 'post:d': postRecord('d', 'demo'), 'post:e': ['unheard of'] });
@@ -194,7 +246,7 @@ test('a phone on format 1 loses nothing beside an upgraded one, and its edits ar
 });
 
 test('a backup brings back what was deleted, keeps later work, and adds nothing twice', () => {
-  const backup = travellingEntries(first.plan).map((entry) => [keyOf(entry), entry.value]);
+  const backup = backupOf(first);
   type(first, 'a', 'Since the backup');
   first.edit(() => deletePosts(['b']));
   first.plan = withEntries(first.plan, mergeBackup(first.plan, backup, clock.now));
