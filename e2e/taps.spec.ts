@@ -30,7 +30,7 @@ for (const pointer of ['touch', 'mouse']) {
     });
 
     await test.step('a tile stays selected', async () => {
-      await byId('select-posts').tap();
+      await chooseFromMenu(page, 'select-posts');
       await twice(tile(page, 'p0'));
       await expect(tile(page, 'p0')).toBeChecked();
       await tile(page, 'p1').tap();
@@ -132,7 +132,7 @@ test('a toast takes room from the scrolling part, and moves no control', async (
 
   await button(page, 'Back').tap();
   await expectRoomFor(() => chooseFromMenu(page, 'grid-redo'), 'grid', [
-    'tile-p0',
+    'add-photos',
     'publish-next',
     'tab-grid',
   ]);
