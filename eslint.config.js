@@ -29,6 +29,7 @@ const DEVICE_MODULES = [
   'expo-image-picker',
   'expo-media-library',
   'expo-secure-store',
+  'expo-sharing',
   'idb-keyval',
   'react-native-cloud-storage',
 ];

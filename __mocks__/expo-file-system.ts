@@ -67,6 +67,8 @@ class FileHandle {
 }
 
 export class File extends Entry {
+  static pickFileAsync = jest.fn(async () => ({ result: null, canceled: true }));
+
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
@@ -98,6 +100,9 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  get size() {
+    return this.list().reduce((sum, { size }) => sum + size, 0);
+  }
   create({ idempotent = false, intermediates = false } = {}) {
     if (this.exists && idempotent) return;
     fs.mkdirSync(this.path, { recursive: intermediates });

@@ -13,8 +13,8 @@ export function Dialog() {
       message={question.message}
       onDismiss={() => question.answer()}
     >
-      {question.choices.map(({ label, kind }, index) => (
-        <Button key={label} label={label} kind={kind} onPress={() => question.answer(index)} />
+      {question.choices.map(({ label, kind, testID }, index) => (
+        <Button key={label} {...{ label, kind, testID }} onPress={() => question.answer(index)} />
       ))}
     </DialogCard>
   );

@@ -4,6 +4,7 @@ interface Choice<Value> {
   label: string;
   value: Value;
   kind?: 'primary' | 'secondary' | 'danger' | 'quiet';
+  testID?: string;
 }
 
 interface Question<Value> {

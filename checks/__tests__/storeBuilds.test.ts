@@ -1,5 +1,5 @@
 // Reads the phone bundles that `npm test` exports into dist/phone before it runs jest.
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 const SANDBOX_MARK = 'sandbox-store:history';
@@ -28,6 +28,18 @@ test.each(['ios', 'android'])(
     ]);
   },
 );
+
+const HERMES_BUILD = { darwin: 'osx-bin', linux: process.arch === 'x64' && 'linux64-bin' }[
+  process.platform
+];
+
+// The bundles are exported as text, since Hermes has no compiler for Linux on Arm.
+(HERMES_BUILD ? test : test.skip).each(['ios', 'android'])('Hermes compiles for %s', (platform) => {
+  const compiler = `node_modules/hermes-compiler/hermesc/${HERMES_BUILD}/hermesc`;
+  const flags = ['-w', '-O0', '-emit-binary', '-out', '/dev/null', '-'];
+  const { status, stderr } = spawnSync(compiler, flags, { input: bundleOf(platform) });
+  expect([status, String(stderr)]).toEqual([0, '']);
+});
 
 test.each([
   ['ios', false],

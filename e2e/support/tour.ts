@@ -144,7 +144,17 @@ export const TOUR = [
     await back(page);
     await tap(page, 'tab-settings');
   }),
-  stop('Usage events', 'usage-events', 'sent-event', (page) => tapRow(page, /^Usage events/)),
+  stop('Recently deleted', 'recently-deleted', /stay on this device/, (page) =>
+    tap(page, 'recently-deleted'),
+  ),
+  stop('Storage', 'storage', /^[\d.]+ [KM]B$/, async (page) => {
+    await back(page);
+    await tap(page, 'storage');
+  }),
+  stop('Usage events', 'usage-events', 'sent-event', async (page) => {
+    await back(page);
+    await tapRow(page, /^Usage events/);
+  }),
   stop('About and privacy', 'about', /No ads\. No tracking/, async (page) => {
     await back(page);
     await tapRow(page, /^About and privacy/);

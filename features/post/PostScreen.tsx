@@ -15,6 +15,7 @@ import type { Post } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { NoteField } from './NoteField';
+import { OtherVersionNotices } from './OtherVersion';
 import { PostActionRow } from './PostActionRow';
 import { PostByline } from './PostByline';
 import { PostMenu } from './PostMenu';
@@ -59,6 +60,7 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
           <PostByline post={post} />
           <PostSlides id={post.id} parts={post.parts} />
           <PostActionRow post={post} />
+          <OtherVersionNotices post={post} />
           <CaptionEditor post={post} />
           <NoteField post={post} />
           <PostMenu post={post} onDelete={onDelete} />

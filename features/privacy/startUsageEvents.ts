@@ -26,13 +26,21 @@ async function askBeforeSending() {
   reportOpen();
 }
 
+let wasFirstScreenRead = false;
+
+/** For a control under the usage switch that brings an older plan, as Restore does. */
+export function noteFirstScreenRead() {
+  wasFirstScreenRead = true;
+}
+
 function reportOpenAfterFirstScreen() {
+  wasFirstScreenRead = false;
   const launchedAt = Date.now();
   const stop = usePlanStore.subscribe(({ plan }) => {
     const [profile] = profilesOf(plan);
     if (!profile) return;
     stop();
-    if (profile.createdAt >= launchedAt) reportOpen();
+    if (wasFirstScreenRead || profile.createdAt >= launchedAt) reportOpen();
     else if (hasBackend && usageSetting.get()) void askBeforeSending();
   });
   return stop;

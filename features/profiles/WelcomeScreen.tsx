@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Typography } from '@/components/Typography';
 import { PAGE_PADDING } from '@/constants/theme';
+import { WaysBack } from '@/features/backup/WaysBack';
 import { SlicedPanorama } from '@/features/create/illustrations';
 import { UsageDisclosure } from '@/features/privacy/UsageDisclosure';
 
@@ -28,6 +29,7 @@ export function WelcomeScreen() {
         <ProfileForm action="Start planning" onSave={createProfile}>
           <UsageDisclosure />
         </ProfileForm>
+        <WaysBack />
       </ScreenBody>
     </Screen>
   );

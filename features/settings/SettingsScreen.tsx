@@ -5,15 +5,19 @@ import { Icon } from '@/components/Icon';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { DeviceCheckSection } from '@/features/deviceCheck/DeviceCheckSection';
+import { countOf } from '@/components/wording';
+import { BackupSection } from '@/features/backup/BackupSection';
 import { UsageSwitch } from '@/features/privacy/UsageSwitch';
 import { useIsPro } from '@/features/pro/entitlement';
 import { ProSection } from '@/features/pro/ProSection';
 import { SyncSection } from '@/features/sync/SyncSection';
+import { usePlan } from '@/lib/storage/planStore';
 
 import { LinkRow } from './LinkRow';
 
 export function SettingsScreen() {
   const isPro = useIsPro();
+  const keptCount = usePlan((plan) => plan.kept.size);
   return (
     <Screen isTab background="surface">
       <Header title="Settings" onBack={null} />
@@ -31,6 +35,23 @@ export function SettingsScreen() {
           </LinkRow>
         </Section>
         <SyncSection />
+        <BackupSection />
+        <Section title="On this device">
+          <LinkRow
+            href="/recently-deleted"
+            testID="recently-deleted"
+            icon="trash-outline"
+            label="Recently deleted"
+            detail={keptCount > 0 ? countOf(keptCount, 'item') : undefined}
+          />
+          <LinkRow
+            href="/storage"
+            testID="storage"
+            icon="pie-chart-outline"
+            label="Storage"
+            detail="See what takes up space, and free some"
+          />
+        </Section>
         <Section title="Privacy">
           <UsageSwitch
             testID="usage-toggle"

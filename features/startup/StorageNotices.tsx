@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -27,13 +28,31 @@ export function StorageNotices() {
   if (!saveError) return null;
   return (
     <SafeAreaView role="alert" edges={['top']} style={styles.banner}>
-      <Row danger label="Changes not saved" detail={describeError(saveError)}>
-        <Button compact kind="secondary" label="Try again" onPress={flushRecords} />
-      </Row>
+      <Row danger label="Changes not saved" detail={describeError(saveError)} />
+      <View style={styles.actions}>
+        <Button
+          compact
+          kind="secondary"
+          label="Free space"
+          style={styles.action}
+          onPress={() => router.navigate('/storage')}
+        />
+        <Button
+          compact
+          kind="secondary"
+          label="Try again"
+          style={styles.action}
+          onPress={flushRecords}
+        />
+      </View>
     </SafeAreaView>
   );
 }
 
 const useStyles = themed((colors) =>
-  StyleSheet.create({ banner: { paddingHorizontal: PAGE_PADDING, backgroundColor: colors.field } }),
+  StyleSheet.create({
+    banner: { paddingHorizontal: PAGE_PADDING, backgroundColor: colors.field },
+    actions: { flexDirection: 'row', gap: 8, paddingBottom: 8 },
+    action: { flex: 1 },
+  }),
 );

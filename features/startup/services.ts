@@ -1,3 +1,4 @@
+import { startBackupCleanUp } from '@/features/backup/saveBackup';
 import { startDesktop } from '@/features/desktop/startDesktop';
 import { startDraftCleanUp } from '@/features/editor/storedDrafts';
 import { startImportRecovery } from '@/features/import/startImportRecovery';
@@ -14,6 +15,7 @@ export function startServices() {
     startDesktop,
     startImportRecovery,
     startDraftCleanUp,
+    startBackupCleanUp,
   ].map((start) => start());
   return () => stops.forEach((stop) => stop());
 }

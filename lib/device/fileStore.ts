@@ -11,5 +11,7 @@ export interface FileStore {
   /** An address that an image view can show, or null if the file is missing. Never store it. */
   uri(folder: Folder, name: string): Promise<string | null>;
   list(folder: Folder): Promise<string[]>;
+  /** The bytes that each file takes, by name. */
+  sizes(folder: Folder): Promise<Map<string, number>>;
   remove(folder: Folder, names: string[]): Promise<void>;
 }

@@ -4,6 +4,7 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { newId } from './crypto';
 import { bytesIn } from './fileBytes';
 import type { FileStore, Folder } from './fileStore';
+import { giveWay } from './giveWay';
 
 // Thumbnails can be made again, so the system may clear them and backups skip them.
 const directoryOf = (folder: Folder) =>
@@ -36,6 +37,15 @@ export const files: FileStore = {
     const directory = directoryOf(folder);
     // Directory.list() would block the screen while it makes a native object for every file.
     return directory.exists ? readDirectoryAsync(directory.uri) : [];
+  },
+  async sizes(folder) {
+    const directory = directoryOf(folder);
+    const sizes = new Map<string, number>();
+    for (const name of await files.list(folder)) {
+      sizes.set(name, new File(directory, name).size);
+      await giveWay();
+    }
+    return sizes;
   },
   async remove(folder, names) {
     for (const name of names) existing(folder, name)?.delete();

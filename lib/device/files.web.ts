@@ -1,4 +1,4 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
 
 import type { FileStore } from './fileStore';
 
@@ -25,6 +25,14 @@ export const files: FileStore = {
     (await keys<string>(store))
       .filter((key) => key.startsWith(`${folder}/`))
       .map((key) => key.slice(folder.length + 1)),
+  async sizes(folder) {
+    const names = await files.list(folder);
+    const blobs = await getMany<Blob>(
+      names.map((name) => `${folder}/${name}`),
+      store,
+    );
+    return new Map(names.map((name, index) => [name, blobs[index]?.size ?? 0]));
+  },
   async remove(folder, names) {
     const removed = names.map((name) => `${folder}/${name}`);
     await delMany(removed, store);

@@ -1,4 +1,5 @@
 // Expo's browser picker fails a whole selection for one odd file, and loads every file up front.
+import { chooseFiles } from './browserFiles';
 import type { PickedPhoto, Picker } from './pickedPhoto';
 
 const pickedFrom = (file: File): PickedPhoto => ({
@@ -12,22 +13,7 @@ const pickedFrom = (file: File): PickedPhoto => ({
 export const picker: Picker = {
   requestAccess: async () => 'all',
   currentAccess: async () => 'all',
-  pick: (limit) =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: 'image/*,.heic,.heif',
-        multiple: limit !== 1,
-        hidden: true,
-      });
-      function finish() {
-        input.remove();
-        resolve(Array.from(input.files ?? [], pickedFrom));
-      }
-      input.addEventListener('change', finish);
-      input.addEventListener('cancel', finish);
-      document.body.append(input);
-      input.click();
-    }),
+  pick: async (limit) =>
+    (await chooseFiles({ accept: 'image/*,.heic,.heif', multiple: limit !== 1 })).map(pickedFrom),
   recover: async () => [],
 };

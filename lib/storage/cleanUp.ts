@@ -19,7 +19,8 @@ export const listStoredFiles = () =>
   Promise.all(FOLDERS.map(async (folder) => ({ folder, names: await files.list(folder) })));
 type Listing = Awaited<ReturnType<typeof listStoredFiles>>;
 
-async function deleteNow(listing: Listing, mayGo: (hash: string) => boolean) {
+/** As `deleteUnused`, for files that the stored plan can do without. It works on a full phone. */
+export async function deleteNow(listing: Listing, mayGo: (hash: string) => boolean) {
   if (useStorageHealth.getState().isTakenOver) return;
   const inUse = hashesInUse();
   const isUnused = (name: string) => !inUse.has(hashOfFile(name)) && mayGo(hashOfFile(name));

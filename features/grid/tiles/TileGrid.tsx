@@ -7,6 +7,7 @@ import {
   useImperativeHandle,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -79,7 +80,8 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   useEffect(() => abandonLift, []);
   useTileKeys(area, posts, canMove);
 
-  useReveal(posts, (index) => {
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  useReveal(posts, isLaidOut, (index) => {
     if (held) return;
     const { top, windowHeight } = measure();
     const y = top + cornerOf(index, size).y;
@@ -136,6 +138,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
             maintainVisibleContentPosition={FREE_POSITION}
             // A browser's scroll bar would take width from the tiles.
             showsVerticalScrollIndicator={Platform.OS !== 'web'}
+            onLoad={() => setIsLaidOut(true)}
             ListHeaderComponent={header}
             ListFooterComponent={end}
           />

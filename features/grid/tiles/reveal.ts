@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { create } from 'zustand';
 
@@ -11,17 +12,27 @@ export const revealTile = (id: string | undefined) => useRequest.setState({ id }
 
 useLastUndone.subscribe(({ postId }) => revealTile(postId));
 
-/** Calls `show` for each such request, and when a post is added at the top. */
-export function useReveal(posts: readonly Post[], show: (index: number) => void) {
+/** Outside the hook, so that a request can wait for a grid that isn't there yet. */
+let served = useRequest.getState();
+
+/** Calls `show` for each such request, and when a post is added at the top, once the grid is in view. */
+export function useReveal(
+  posts: readonly Post[],
+  isLaidOut: boolean,
+  show: (index: number) => void,
+) {
   const request = useRequest();
-  const served = useRef({ request, posts });
+  const isInView = useIsFocused() && isLaidOut;
+  const shown = useRef(posts);
 
   const serve = useEffectEvent(() => {
-    const before = served.current;
-    served.current = { request, posts };
-    const isNewOnTop = posts.length > before.posts.length && posts[0]?.id !== before.posts[0]?.id;
-    const index = request === before.request ? -1 : posts.findIndex(({ id }) => id === request.id);
+    const isNewOnTop = posts.length > shown.current.length && posts[0]?.id !== shown.current[0]?.id;
+    const index = request === served ? -1 : posts.findIndex(({ id }) => id === request.id);
+    shown.current = posts;
+    served = request;
     if (index >= 0 || isNewOnTop) show(Math.max(index, 0));
   });
-  useEffect(() => serve(), [request, posts]);
+  useEffect(() => {
+    if (isInView) serve();
+  }, [request, posts, isInView]);
 }

@@ -1,0 +1,138 @@
+import { unzipSync } from 'fflate';
+import sharp from 'sharp';
+
+import { cameraJpeg } from '../testing/photoFiles';
+import { asFile, patternPicture } from '../testing/pictures';
+import { mediaOf } from '../testing/plans';
+import { addFirstProfile, downloadsFrom, pickWith, tileOrder, tiles } from './support/actions';
+import { phone } from './support/browser';
+import { button, openEditor, saveEditor } from './support/editors';
+import { openWithPosts, storedFiles, storedPosts } from './support/storage';
+import { expect, test } from './support/test';
+
+const photo = (width, height) => asFile(`${width}.jpg`, patternPicture(width, height));
+const taken = async (width, height) => ({
+  name: 'taken.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await cameraJpeg(1, width, height),
+});
+
+const GPS_TAG = Buffer.from([0x25, 0x88]);
+const hasLocation = async (bytes) => !!(await sharp(bytes).metadata()).exif?.includes(GPS_TAG);
+
+/** What to do in each editor before saving. */
+const EDITORS = {
+  async slicer(page) {
+    await pickWith(page.getByTestId('choose-photo'), await taken(2600, 1080));
+    await page.getByTestId('slide-count').fill('3');
+  },
+  async 'grid-post'(page) {
+    await page.getByTestId('layout-2h').tap();
+    await pickWith(page.getByTestId('fill-cells'), [await photo(700, 900), await photo(800, 600)]);
+  },
+  frame: async (page) => pickWith(page.getByTestId('choose-photo'), await photo(900, 600)),
+};
+
+async function makeEveryType(page) {
+  await addFirstProfile(page);
+  await pickWith(page.getByTestId('add-photos'), await taken(600, 800));
+  await expect(tiles(page)).toHaveCount(1);
+  for (const [name, fill] of Object.entries(EDITORS)) {
+    await openEditor(page, name);
+    await fill(page);
+    await saveEditor(page);
+  }
+  for (const [index, id] of (await tileOrder(page)).entries()) {
+    await page.getByTestId(`tile-${id}`).tap();
+    await page.getByTestId('caption-input').fill(`Été ${index} 🌊\n#film`);
+    if (index === 1) await page.getByTestId('toggle-posted').tap();
+    await button(page, 'Back').tap();
+  }
+}
+
+/** Each post in the Grid's order, with its caption and the files that it saves. */
+async function postsSeen(page) {
+  const stored = await storedPosts(page);
+  await expect(tiles(page)).toHaveCount(stored.length);
+  const seen = [];
+  for (const id of await tileOrder(page)) {
+    const count = stored
+      .find((post) => post.id === id)
+      .parts.flatMap(({ slides }) => slides).length;
+    await page.getByTestId(`tile-${id}`).tap();
+    const saved = await downloadsFrom(page.getByTestId('save-slides'), count);
+    const caption = await page.getByTestId('caption-input').inputValue();
+    seen.push({ id, caption, slides: saved.map(({ buffer }) => mediaOf(buffer).sha256) });
+    await button(page, 'Back').tap();
+  }
+  return seen;
+}
+
+async function restore(page, file) {
+  await pickWith(page.getByTestId('backup-restore'), { ...file, mimeType: 'application/zip' });
+  await page.getByTestId('restore-confirm').tap();
+}
+
+test('a backup of every type of post restores in a fresh browser', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  test.slow();
+  await makeEveryType(page);
+  const before = await postsSeen(page);
+  await page.getByTestId('tab-settings').tap();
+  const [backup] = await downloadsFrom(page.getByTestId('backup-save'), 1);
+
+  const pictures = Object.entries(unzipSync(backup.buffer)).filter(([name]) => !/json$/.test(name));
+  expect(pictures.map(([name]) => name)).toContainEqual(expect.stringMatching(/^originals\//));
+  for (const [name, bytes] of pictures) {
+    expect(await hasLocation(bytes), name).toBe(false);
+  }
+  expect(await hasLocation(await cameraJpeg(1))).toBe(true);
+
+  const fresh = await browser.newPage({ ...phone, baseURL });
+  await fresh.goto('/');
+  await restore(fresh, backup);
+  await expect(fresh.getByText(`Restored ${before.length} posts.`)).toBeVisible();
+  await fresh.reload();
+  expect(await postsSeen(fresh)).toEqual(before);
+  expect(await storedPosts(fresh)).toEqual(await storedPosts(page));
+
+  // A panorama is cut from its original again, to the same slides.
+  const panorama = before.find(({ slides }) => slides.length === 3);
+  await fresh.getByTestId(`tile-${panorama.id}`).tap();
+  await fresh.getByTestId('edit-post').tap();
+  await expect(fresh.getByTestId('slide-count')).toHaveValue('3');
+  await saveEditor(fresh);
+  expect(await postsSeen(fresh)).toEqual(before);
+
+  await fresh.getByTestId('tab-settings').tap();
+  await restore(fresh, backup);
+  await expect(fresh.getByText('You already have everything in this backup.')).toBeVisible();
+  await fresh.close();
+});
+
+test('a deleted post returns to its place after a restart, or frees its space', async ({
+  page,
+}) => {
+  await openWithPosts(page, { planned: 4 });
+  for (const id of ['p1', 'p2']) {
+    await page.getByTestId(`tile-${id}`).tap();
+    await page.getByTestId('delete-post').tap();
+    await expect(page.getByTestId(`tile-${id}`)).toBeHidden();
+  }
+  await expect.poll(async () => (await storedPosts(page)).length).toBe(2);
+  await page.goto('/settings');
+  await page.getByTestId('recently-deleted').tap();
+  const filesOf = async () =>
+    Object.keys(await storedFiles(page)).filter((name) => /^media/.test(name));
+  const act = (id, name) => page.getByTestId(`kept-${id}`).getByRole('button', { name }).tap();
+
+  await act('p2', /^Delete now/);
+  await button(page, 'Delete for good').tap();
+  await expect.poll(filesOf).toHaveLength(3);
+  await act('p1', /^Restore/);
+  await button(page, 'Show').tap();
+  await expect.poll(() => tileOrder(page)).toEqual(['p0', 'p1', 'p3']);
+});

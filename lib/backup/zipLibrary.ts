@@ -1,0 +1,3 @@
+import * as library from '@zip.js/zip.js';
+
+export const loadZipLibrary = async () => library;
