@@ -1,8 +1,13 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { type Palette, palettes } from '@/constants/theme';
 
-const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const currentScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** In a browser, React Native's own hook misses a change that comes while its screen is covered. */
+export const useScheme = create<keyof typeof palettes>(currentScheme);
+Appearance.addChangeListener(() => useScheme.setState(currentScheme(), true));
 
 export const usePalette = () => palettes[useScheme()];
 

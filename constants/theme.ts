@@ -23,6 +23,8 @@ const light = {
   /** The fill of a chosen chip or option: the opposite of the page. */
   chosen: '#3E3C3C',
   onChosen: '#FFFFFF',
+  /** Under white words on a photo. */
+  overPhoto: 'rgba(0, 0, 0, 0.56)',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 

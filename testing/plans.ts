@@ -32,6 +32,14 @@ export const postRecord = (id, profileId, { media = mediaOf(id), ...fields } = {
   ...fields,
 });
 
+/** The tiles `<id>0`, `<id>1`, … of a banner, in reading order. */
+export const bannerRecords = (id, profileId, rows = 1, fields = {}) =>
+  Array.from({ length: 3 * rows }, (_, index) => {
+    const post = postRecord(`${id}${index}`, profileId, fields);
+    const cutFrom = { id, index, composition: { layout: 'banner', ratio: '3:4', rows } };
+    return { ...post, parts: [{ ...post.parts[0], cutFrom }] };
+  });
+
 /** Profiles and posts as the app stores them, each profile's posts in the order given. */
 export function storedPlan(profiles, posts) {
   const places = generateNKeysBetween(null, null, posts.length);

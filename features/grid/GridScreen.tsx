@@ -1,24 +1,26 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { Screen } from '@/components/Screen';
+import { useScheme } from '@/components/theme';
 import { ToastRoom } from '@/components/Toast';
 import { useDismiss } from '@/components/useDismiss';
 import { profileColors } from '@/constants/profileColors';
 import { ImportProgress } from '@/features/import/ImportProgress';
 import type { Profile } from '@/lib/plan/records';
-import { useActiveProfile } from '@/lib/storage/activeProfile';
+import { onProfileSwitch, useActiveProfile } from '@/lib/storage/activeProfile';
 
 import { DragHint } from './bars/DragHint';
 import { GridMenu } from './bars/GridMenu';
 import { AddButton, MainHeader } from './bars/MainHeader';
-import { NextUp } from './bars/NextUp';
+import { PlanFoot } from './bars/PlanFoot';
+import { ShearNotice } from './bars/ShearNotice';
+import { Board } from './drag/Board';
 import { openPost } from './gridActions';
 import { EmptyGrid, NothingPosted } from './Invitations';
 import { LayoutChoices } from './layouts/LayoutChoices';
 import { LayoutHeader } from './layouts/LayoutHeader';
-import { type Mode, PLAN, plannedCountOf, postsShownIn, toggled } from './mode';
+import { feedShownIn, type Mode, PLAN, toggled } from './mode';
 import { PreviewTools } from './preview/PreviewTools';
 import { ProfileHeader } from './preview/ProfileHeader';
 import { savePreview } from './preview/savePreview';
@@ -28,6 +30,7 @@ import { SelectionHeader } from './select/SelectionHeader';
 import { SelectionMenu } from './select/SelectionMenu';
 import { revealTile } from './tiles/reveal';
 import { TileArea } from './tiles/TileArea';
+import { SetAsideTarget } from './tray/SetAsideTarget';
 import { useFeed } from './useFeed';
 
 export function GridScreen() {
@@ -46,19 +49,19 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   const [mode, setMode] = useState<Mode>(PLAN);
   const [showsColours, setShowsColours] = useState(false);
   const [chosenDark, setDark] = useState<boolean>();
-  const isPhoneDark = useColorScheme() === 'dark';
+  const isPhoneDark = useScheme() === 'dark';
   const isDark = chosenDark ?? isPhoneDark;
   const colors = profileColors[isDark ? 'dark' : 'light'];
 
   const { name } = mode;
   const isPreview = name === 'preview';
-  const planned = plannedCountOf(grid);
-  const next = feed.queue[0];
-  const posts = useMemo(() => postsShownIn(mode, grid), [mode, grid]);
+  const planned = feed.queue.length;
+  const shown = useMemo(() => feedShownIn(mode, feed), [mode, feed]);
   const selection = mode.name === 'select' ? grid.filter(({ id }) => mode.ids.has(id)) : [];
   const look = useMemo(
     () => ({
       showsStatus: name === 'plan' || name === 'select',
+      showsLocks: name !== 'preview',
       showsColours: showsColours && name !== 'preview',
     }),
     [name, showsColours],
@@ -71,6 +74,15 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   }
   const backToPlan = () => setMode(PLAN);
   useDismiss(isFocused && name !== 'plan', backToPlan);
+
+  // A step of the preview belongs to one profile's plan.
+  useEffect(
+    () =>
+      onProfileSwitch(() =>
+        setMode((now) => (now.name === 'preview' ? { name: 'preview' } : PLAN)),
+      ),
+    [],
+  );
 
   const pressTile = useCallback(
     (id: string) => {
@@ -92,13 +104,13 @@ function ProfileGrid({ profile }: { profile: Profile }) {
       ) : (
         <MainHeader
           isPreview={isPreview}
-          onPreview={(isOn) => enter(isOn ? { name: 'preview', hidden: 0 } : PLAN)}
+          onPreview={(isOn) => enter(isOn ? { name: 'preview' } : PLAN)}
         >
           {isPreview ? (
             <PreviewTools
               isDark={isDark}
               onDark={setDark}
-              onSave={() => savePreview(profile, posts, colors)}
+              onSave={() => savePreview(profile, shown.tiles, colors)}
             />
           ) : (
             <>
@@ -109,54 +121,61 @@ function ProfileGrid({ profile }: { profile: Profile }) {
         </MainHeader>
       )}
 
-      {grid.length === 0 && !isPreview ? (
-        <EmptyGrid />
-      ) : (
-        <TileArea
-          key={profile.id}
-          posts={posts}
-          look={look}
-          nextId={look.showsStatus ? next?.id : undefined}
-          selected={mode.name === 'select' ? mode.ids : undefined}
-          canMove={name !== 'layout'}
-          onPressTile={pressTile}
-          background={isPreview ? colors.page : undefined}
-          header={
-            isPreview ? (
-              <ProfileHeader profile={profile} postCount={posts.length} colors={colors} />
-            ) : undefined
-          }
-          footer={name === 'plan' && planned === grid.length ? <NothingPosted /> : undefined}
-        />
-      )}
-
-      <ToastRoom />
-      <DragHint postCount={grid.length} isHidden={name !== 'plan'} />
-      <ImportProgress />
-      {name === 'plan' && next && <NextUp post={next} />}
-      {isPreview && planned > 0 && (
-        <Scrubber
-          planned={planned}
-          published={plannedCountOf(posts)}
-          onChange={(published) => setMode({ name: 'preview', hidden: planned - published })}
-        />
-      )}
-      {name === 'select' &&
-        (selection.length > 0 ? (
-          <SelectionActions posts={selection} onDone={backToPlan} />
+      <Board>
+        {grid.length + feed.aside.length === 0 && !isPreview ? (
+          <EmptyGrid />
         ) : (
-          <SelectAll
-            tiles={grid}
-            onSelect={(ids) => setMode({ name: 'select', ids: new Set(ids) })}
+          <TileArea
+            key={profile.id}
+            feed={shown}
+            look={look}
+            nextId={look.showsStatus ? feed.queue[0]?.id : undefined}
+            selected={mode.name === 'select' ? mode.ids : undefined}
+            canMove={name !== 'layout'}
+            onPressTile={pressTile}
+            background={isPreview ? colors.page : undefined}
+            header={
+              isPreview ? (
+                <ProfileHeader profile={profile} postCount={shown.tiles.length} colors={colors} />
+              ) : undefined
+            }
+            footer={name === 'plan' && planned === grid.length ? <NothingPosted /> : undefined}
           />
-        ))}
-      {mode.name === 'layout' && (
-        <LayoutChoices
-          grid={grid}
-          chosen={mode.trial?.layout}
-          onTrial={(trial) => setMode({ name: 'layout', trial })}
-        />
-      )}
+        )}
+
+        <ToastRoom />
+        <DragHint postCount={grid.length} isHidden={name !== 'plan'} />
+        <ImportProgress />
+        {(name === 'plan' || name === 'select') && <ShearNotice feed={feed} />}
+        {name === 'plan' && <PlanFoot feed={feed} />}
+        {isPreview && planned > 0 && (
+          <Scrubber
+            planned={planned}
+            published={shown.queue.length}
+            onChange={(published) =>
+              setMode({ name: 'preview', published: published < planned ? published : undefined })
+            }
+          />
+        )}
+        {name === 'select' &&
+          (selection.length > 0 ? (
+            <SelectionActions feed={feed} posts={selection} onDone={backToPlan} />
+          ) : (
+            <SelectAll
+              feed={feed}
+              onSelect={(ids) => setMode({ name: 'select', ids: new Set(ids) })}
+            />
+          ))}
+        {name === 'select' && <SetAsideTarget />}
+        {mode.name === 'layout' && (
+          <LayoutChoices
+            feed={feed}
+            shown={shown}
+            chosen={mode.trial?.layout}
+            onTrial={(trial) => setMode({ name: 'layout', trial })}
+          />
+        )}
+      </Board>
     </>
   );
 }

@@ -4,15 +4,17 @@ import { router } from 'expo-router';
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
 import { commitWithUndo } from '@/features/post/commitWithUndo';
+import { idsOf } from '@/lib/plan/blocks';
+import { feedOf } from '@/lib/plan/feed';
 import { arrangePosts, moveBy, swapPosts } from '@/lib/plan/orderEdits';
 import { moveToProfile, setStatus } from '@/lib/plan/postEdits';
-import { gridOf } from '@/lib/plan/queries';
 import type { PostStatus, Profile } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { commit, currentPlan } from '@/lib/storage/planStore';
 import { redo, undo } from '@/lib/storage/undo';
 
 import { revealTile } from './tiles/reveal';
+import { whyStopped } from './whyStopped';
 
 export const TO_TOP = -Infinity;
 
@@ -25,18 +27,19 @@ export const MOVES = {
 
 export const openPost = (id: string) => router.navigate({ pathname: '/post', params: { id } });
 
+const activeFeed = () => feedOf(currentPlan(), activeProfile().id);
+
 export function movePosts(ids: string[], steps: number) {
-  const profileId = activeProfile().id;
-  const before = currentPlan();
-  void commit('move', (plan) => moveBy(plan, profileId, ids, steps));
-  if (currentPlan() === before) return notify('That is as far as it goes in its section');
-  const index = gridOf(currentPlan(), profileId).findIndex(({ id }) => id === ids[0]);
-  revealTile(ids[0]);
-  notify(`Moved to position ${index + 1}`);
+  const [id = ''] = ids;
+  const before = activeFeed();
+  void commit('move', (plan) => moveBy(plan, activeProfile().id, ids, steps));
+  if (activeFeed() === before) return notify(whyStopped(before, id, steps));
+  revealTile(id);
+  notify(`Moved to position ${idsOf(activeFeed().tiles).indexOf(id) + 1}`);
 }
 
-export const swap = (one: string, other: string) =>
-  commit('swap', (plan) => swapPosts(plan, activeProfile().id, one, other));
+export const swap = (ids: string[]) =>
+  commit('swap', (plan) => swapPosts(plan, activeProfile().id, ids));
 
 export const keepLayout = (ids: string[]) =>
   commit('layout', (plan) => arrangePosts(plan, activeProfile().id, ids));

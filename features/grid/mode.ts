@@ -1,5 +1,9 @@
+import { idsOf } from '@/lib/plan/blocks';
+import { type Feed, feedOf, layOutFeed, withWholeBanners } from '@/lib/plan/feed';
 import { inOrderOf } from '@/lib/plan/orderEdits';
 import type { Post, PostStatus } from '@/lib/plan/records';
+import { activeProfile } from '@/lib/storage/activeProfile';
+import { currentPlan } from '@/lib/storage/planStore';
 
 import type { LayoutName } from './layouts/tryLayout';
 
@@ -12,34 +16,30 @@ export interface Trial {
 /** What the Grid is being used for. None of it is stored. */
 export type Mode =
   | { name: 'plan' }
-  /** `hidden` planned posts, from the top, are not yet on the profile. */
-  | { name: 'preview'; hidden: number }
+  /** How many of the planned posts are shown as published. All of them, if it is left out. */
+  | { name: 'preview'; published?: number }
   | { name: 'select'; ids: ReadonlySet<string> }
   | { name: 'layout'; trial?: Trial };
 
 export const PLAN: Mode = { name: 'plan' };
 
-export function plannedCountOf(grid: readonly Post[]) {
-  const firstPosted = grid.findIndex((post) => post.status === 'posted');
-  return firstPosted < 0 ? grid.length : firstPosted;
-}
-
 export const idsIn = (posts: readonly Post[], section: PostStatus) =>
   posts.filter(({ status }) => status === section).map(({ id }) => id);
 
-export function postsShownIn(mode: Mode, grid: readonly Post[]): readonly Post[] {
-  const planned = plannedCountOf(grid);
-  if (mode.name === 'preview' && mode.hidden > 0) return grid.slice(Math.min(mode.hidden, planned));
-  if (mode.name !== 'layout' || !mode.trial) return grid;
-  return [
-    ...inOrderOf(mode.trial.ids, grid.slice(0, planned), ({ id }) => id),
-    ...grid.slice(planned),
-  ];
+export function feedShownIn(mode: Mode, feed: Feed): Feed {
+  if (mode.name === 'preview' && mode.published !== undefined) {
+    const later = new Set(feed.queue.slice(mode.published));
+    return layOutFeed(feed.tiles.filter((post) => !later.has(post)));
+  }
+  if (mode.name !== 'layout' || !mode.trial) return feed;
+  const { pinned, planned, underway, posted } = feed;
+  return layOutFeed([pinned, inOrderOf(mode.trial.ids, planned), underway, posted].flat(2));
 }
 
+/** Selects a tile or lets it go, with the rest of its banner. */
 export function toggled(mode: Mode, id: string): Mode {
   if (mode.name !== 'select') return mode;
-  const ids = new Set(mode.ids);
-  if (!ids.delete(id)) ids.add(id);
-  return { ...mode, ids };
+  const block = idsOf(withWholeBanners(feedOf(currentPlan(), activeProfile().id), [id]));
+  const others = [...mode.ids].filter((other) => !block.includes(other));
+  return { ...mode, ids: new Set(mode.ids.has(id) ? others : [...others, ...block]) };
 }

@@ -4,9 +4,11 @@ import { Row } from '@/components/Row';
 import { countOf } from '@/components/wording';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
 import { piecesOf } from '@/lib/plan/carouselEdits';
+import { bannerOf } from '@/lib/plan/blocks';
 import type { Post } from '@/lib/plan/records';
 
 import { ChangeType } from './ChangeType';
+import { MarkRows } from './MarkRows';
 import { deleteWithUndo, duplicatePost, splitWithUndo } from './postActions';
 
 /** The actions that are used now and then, a row each. `thenLeave` shows the result on the Grid. */
@@ -30,16 +32,17 @@ export function PostMenu({ post, onDelete }: { post: Post; onDelete: () => void 
           onPress={thenLeave(() => splitWithUndo(post))}
         />
       )}
+      <MarkRows profileId={post.profileId} ids={[post.id]} as={Row} />
       <Row
         icon="duplicate-outline"
-        label="Duplicate"
+        label={bannerOf(post) ? 'Duplicate the banner' : 'Duplicate'}
         testID="duplicate-post"
         onPress={thenLeave(() => duplicatePost(post))}
       />
       <Row
         danger
         icon="trash-outline"
-        label="Delete"
+        label={bannerOf(post) ? 'Delete the banner' : 'Delete'}
         testID="delete-post"
         onPress={thenLeave(() => {
           onDelete();

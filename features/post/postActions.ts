@@ -10,11 +10,13 @@ import { copyText } from '@/lib/device/clipboard';
 import { newId } from '@/lib/device/crypto';
 import { slideFile } from '@/lib/render/render';
 import { piecesOf, splitPost } from '@/lib/plan/carouselEdits';
+import { idsOf, inBanner } from '@/lib/plan/blocks';
+import { feedOf, withWholeBanners } from '@/lib/plan/feed';
 import { addPosts, deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post, PostStatus } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
-import { commit } from '@/lib/storage/planStore';
+import { commit, currentPlan } from '@/lib/storage/planStore';
 
 import { commitWithUndo } from './commitWithUndo';
 
@@ -86,19 +88,31 @@ export const changeStatus = ({ id, profileId }: Post, status: PostStatus) =>
 export const writeNote = (id: string, note: string, run?: string) =>
   commit('edit note', (plan) => updatePost(plan, id, { scheduledNote: note || undefined }), run);
 
-export const duplicatePost = ({ profileId, parts, caption, scheduledNote }: Post) =>
-  commitWithUndo('duplicate', 'Copy added at the top', (plan) =>
-    addPosts(plan, [newPost({ profileId, parts, caption, scheduledNote })]),
+/** A banner's tile is copied and deleted with the rest of it. */
+function wholePosts(ids: readonly string[]) {
+  const plan = currentPlan();
+  const profileId = plan.post.get(ids[0] ?? '')?.profileId ?? '';
+  return withWholeBanners(feedOf(plan, profileId), ids);
+}
+
+export function duplicatePost(post: Post) {
+  const bannerId = newId();
+  const copies = wholePosts([post.id]).map(({ profileId, parts, caption, scheduledNote }) =>
+    newPost({ profileId, parts: inBanner(parts, bannerId), caption, scheduledNote }),
   );
+  return commitWithUndo('duplicate', 'Copy added at the top', (plan) => addPosts(plan, copies));
+}
 
 export const splitWithUndo = (post: Post) =>
   commitWithUndo('split carousel', `Split into ${countOf(piecesOf(post).length, 'post')}`, (plan) =>
     splitPost(plan, post.id, newId, Date.now()),
   );
 
-export const deleteWithUndo = (ids: readonly string[]) =>
-  commitWithUndo(
+export function deleteWithUndo(ids: readonly string[]) {
+  const all = idsOf(wholePosts(ids));
+  return commitWithUndo(
     'delete',
-    ids.length === 1 ? 'Post deleted' : `${countOf(ids.length, 'post')} deleted`,
-    () => deletePosts(ids),
+    all.length === 1 ? 'Post deleted' : `${countOf(all.length, 'post')} deleted`,
+    () => deletePosts(all),
   );
+}

@@ -14,6 +14,13 @@ export function bannerOf({ parts }: Pick<Post, 'parts'>) {
   return cutFrom?.composition.layout === 'banner' ? cutFrom : undefined;
 }
 
+/** A banner tile's parts, for the same tile of another banner. Any other post's stay as they are. */
+export function inBanner(parts: Post['parts'], id: string): Post['parts'] {
+  const [first, ...rest] = parts;
+  const cut = bannerOf({ parts });
+  return cut ? [Object.assign({}, first, { cutFrom: { ...cut, id } }), ...rest] : parts;
+}
+
 const inReadingOrder = (tiles: Post[]) =>
   sortBy(tiles, [(tile) => bannerOf(tile)?.index, 'id']) as [Post, ...Post[]];
 

@@ -22,6 +22,8 @@ export interface Feed extends Record<Section | 'aside', readonly Block[]> {
 const progressOf = (block: Block) =>
   block.every(({ status }) => status === block[0].status) ? block[0].status : 'underway';
 
+const isAside = (block: Block) => block[0].isAside && progressOf(block) === 'planned';
+
 /** Two phones can pin more than a profile holds, and then the latest pins count. */
 function pinsAmong(blocks: Block[]) {
   const pins: Block[] = [];
@@ -35,7 +37,7 @@ function pinsAmong(blocks: Block[]) {
 /** Takes one profile's posts in the order of their places. */
 export function layOutFeed(posts: readonly Post[]): Feed {
   const blocks = blocksOf(posts);
-  const shown = blocks.filter(([first]) => !first.isAside);
+  const shown = blocks.filter((block) => !isAside(block));
   const pinned = pinsAmong(shown);
   const at = (progress: Section) => shown.filter((block) => progressOf(block) === progress);
   const unpinned = (section: Section) => at(section).filter((block) => !pinned.includes(block));
@@ -47,7 +49,7 @@ export function layOutFeed(posts: readonly Post[]): Feed {
   };
   return {
     ...sections,
-    aside: blocks.filter(([first]) => first.isAside),
+    aside: blocks.filter(isAside),
     tiles: SECTIONS.flatMap((section) => sections[section].flat()),
     queue: [...at('planned'), ...at('underway')]
       .flat()
@@ -66,7 +68,8 @@ export const blocksIn = (feed: Feed) => [...SECTIONS, 'aside' as const].flatMap(
 export const withWholeBanners = (feed: Feed, ids: Iterable<string>) =>
   blocksWith(blocksIn(feed), ids).flat();
 
-export const isPinned = (feed: Feed, id: string) => blocksWith(feed.pinned, [id]).length > 0;
+export const sectionHolding = (feed: Feed, id: string) =>
+  SECTIONS.find((section) => blocksWith(feed[section], [id]).length > 0);
 
 /** The highest banner that doesn't start a row, and how many more posts above it would mend that. */
 export function shearIn(feed: Feed) {

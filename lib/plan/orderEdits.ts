@@ -1,29 +1,57 @@
-// Edits that only reorder. No tile leaves its section, and if none would move nothing is written.
-import { placeInOrder } from './places';
-import type { Change, Plan } from './plan';
-import { sectionOf } from './queries';
-import type { Post } from './records';
+// Edits that only reorder. A banner moves as one, no tile leaves its section, and if none would move
+// nothing is written.
+import { clamp, partition } from 'es-toolkit';
 
-/** Without `movingIds`, every post that ends in another slot counts as moved. */
-const reorder = (
+import { type Block, blocksWith, idsOf } from './blocks';
+import { feedOf } from './feed';
+import { byPlace, placeInOrder } from './places';
+import { type Change, type Plan, put } from './plan';
+
+/** Whether a merge has left a banner's places out of order, or another post's among them. */
+function isScattered(block: Block, index: number, section: readonly Block[]) {
+  const run = [...block, ...(section[index + 1]?.slice(0, 1) ?? [])];
+  return block.length > 1 && [...run].sort(byPlace).some((post, at) => post !== run[at]);
+}
+
+function placeBlocks(section: readonly Block[], wanted: readonly Block[], moving: Block[]) {
+  const ids = new Set(idsOf([...moving, ...section.filter(isScattered)].flat()));
+  return placeInOrder(wanted.flat(), ({ id }) => ids.has(id));
+}
+
+/** Pins blocks in their order, above every pin that they replace. */
+export function pinInOrder(blocks: readonly Block[], now = 0) {
+  const latest = Math.max(now, ...blocks.map(([first]) => first.pinnedAt ?? 0));
+  return blocks.flatMap((block, index) =>
+    block.map((post) => put('post', { ...post, pinnedAt: latest + blocks.length - index })),
+  );
+}
+
+/** Without `movingIds`, every block that ends in another turn counts as moved. */
+function reorder(
   plan: Plan,
   profileId: string,
-  arrange: (section: readonly Post[]) => readonly Post[],
+  arrange: (section: readonly Block[]) => readonly Block[],
   movingIds?: readonly string[],
-): Change[] =>
-  (['planned', 'posted'] as const).flatMap((status) => {
-    const section = sectionOf(plan, profileId, status);
+): Change[] {
+  const feed = feedOf(plan, profileId);
+  return [feed.pinned, feed.planned, feed.posted].flatMap((section) => {
     const wanted = arrange(section);
-    const shifted = wanted.filter((post, index) => post !== section[index]);
-    const moving = new Set(movingIds ?? shifted.map(({ id }) => id));
-    return shifted.length > 0 ? placeInOrder(wanted, ({ id }) => moving.has(id)) : [];
+    const shifted = wanted.filter((block, index) => block !== section[index]);
+    if (shifted.length === 0) return [];
+    if (section === feed.pinned) return pinInOrder(wanted);
+    return placeBlocks(section, wanted, movingIds ? blocksWith(section, movingIds) : shifted);
   });
+}
 
-function gather(section: readonly Post[], ids: readonly string[], at: (rest: Post[]) => number) {
-  const moving = new Set(ids);
-  const rest = section.filter(({ id }) => !moving.has(id));
-  rest.splice(at(rest), 0, ...section.filter(({ id }) => moving.has(id)));
-  return rest;
+function splitOff(section: readonly Block[], ids: readonly string[]) {
+  const moving = new Set(blocksWith(section, ids));
+  return partition(section, (block) => moving.has(block));
+}
+
+function insertBefore(rest: readonly Block[], moving: Block[], beforeId: string | undefined) {
+  const found = rest.findIndex((block) => block.some(({ id }) => id === beforeId));
+  const at = found < 0 ? rest.length : found;
+  return [...rest.slice(0, at), ...moving, ...rest.slice(at)];
 }
 
 /** Puts posts together before another, or at the end of their section if it isn't there. */
@@ -33,38 +61,55 @@ export function moveBefore(
   ids: readonly string[],
   beforeId: string | undefined,
 ) {
-  function slotIn(rest: Post[]) {
-    const slot = rest.findIndex(({ id }) => id === beforeId);
-    return slot < 0 ? rest.length : slot;
+  function arrange(section: readonly Block[]) {
+    const [moving, rest] = splitOff(section, ids);
+    return insertBefore(rest, moving, beforeId);
   }
-  return reorder(plan, profileId, (section) => gather(section, ids, slotIn), ids);
-}
-
-/** Puts posts together, `steps` places from the first of them. Negative steps lead to the top. */
-export function moveBy(plan: Plan, profileId: string, ids: readonly string[], steps: number) {
-  const moving = new Set(ids);
-  const arrange = (section: readonly Post[]) =>
-    gather(section, ids, () => Math.max(0, section.findIndex(({ id }) => moving.has(id)) + steps));
   return reorder(plan, profileId, arrange, ids);
 }
 
-export const swapPosts = (plan: Plan, profileId: string, oneId: string, otherId: string) =>
+/** As `moveBefore`, for posts that come out of the tray. */
+export function putBackBefore(
+  plan: Plan,
+  profileId: string,
+  ids: readonly string[],
+  beforeId: string | undefined,
+) {
+  const { aside, planned } = feedOf(plan, profileId);
+  const back = blocksWith(aside, ids).map(([first, ...rest]): Block => [
+    { ...first, isAside: undefined },
+    ...rest.map((post) => ({ ...post, isAside: undefined })),
+  ]);
+  return placeBlocks(planned, insertBefore(planned, back, beforeId), back);
+}
+
+/** Moves each post past so many neighbours, or as far as it can. Negative steps lead to the top. */
+export function moveBy(plan: Plan, profileId: string, ids: readonly string[], steps: number) {
+  function arrange(section: readonly Block[]) {
+    const [moving, wanted] = splitOff(section, ids);
+    const room = wanted.length;
+    moving.forEach((block, rank) => {
+      wanted.splice(clamp(section.indexOf(block) + steps, rank, room + rank), 0, block);
+    });
+    return wanted;
+  }
+  return reorder(plan, profileId, arrange, ids);
+}
+
+/** Exchanges the two blocks of a section that hold the posts. */
+export const swapPosts = (plan: Plan, profileId: string, ids: readonly string[]) =>
   reorder(plan, profileId, (section) => {
-    const [one, other] = section.filter(({ id }) => id === oneId || id === otherId);
+    const [one, other] = blocksWith(section, ids);
     if (!one || !other) return section;
-    return section.map((post) => (post === one ? other : post === other ? one : post));
+    return section.map((block) => (block === one ? other : block === other ? one : block));
   });
 
-/** Values in the order of `ids`. Those that it doesn't list stay on top, as they were. */
-export function inOrderOf<Value>(
-  ids: readonly string[],
-  values: readonly Value[],
-  idOf: (value: Value) => string,
-) {
+/** Blocks in the order of `ids`. Those that it doesn't list stay on top, as they were. */
+export function inOrderOf(ids: readonly string[], blocks: readonly Block[]) {
   const ranks = new Map(ids.map((id, index) => [id, index]));
-  const rankOf = (value: Value) => ranks.get(idOf(value)) ?? -1;
-  return [...values].sort((a, b) => rankOf(a) - rankOf(b));
+  const rankOf = ([first]: Block) => ranks.get(first.id) ?? -1;
+  return [...blocks].sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 export const arrangePosts = (plan: Plan, profileId: string, ids: readonly string[]) =>
-  reorder(plan, profileId, (section) => inOrderOf(ids, section, ({ id }) => id));
+  reorder(plan, profileId, (section) => inOrderOf(ids, section));

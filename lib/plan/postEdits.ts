@@ -1,6 +1,7 @@
 // An edit reads a plan and returns changes. It throws, in words for the person, to refuse.
 import { MAX_SLIDES } from '@/constants/instagram';
 
+import { blocksOf, blocksWith } from './blocks';
 import { placeOnTopAt } from './placeKeys';
 import { type NewPost, placeInOrder } from './places';
 import { type Change, type Plan, put, remove } from './plan';
@@ -49,7 +50,10 @@ export function updatePost(plan: Plan, id: string, fields: Partial<Editable>): C
 export const deletePosts = (ids: readonly string[]): Change[] =>
   ids.map((id) => remove('post', id));
 
-/** Posts land where the two sections meet, so posting in order moves no tile. */
+/**
+ * Posts land where the two sections meet, so posting in order moves no tile. A banner is posted from
+ * its last tile to its first, so a tile takes along those whose turn it has passed.
+ */
 export function setStatus(
   plan: Plan,
   profileId: string,
@@ -57,9 +61,15 @@ export function setStatus(
   status: PostStatus,
 ): Change[] {
   const chosen = new Set(ids);
-  const moving = gridOf(plan, profileId)
-    .filter((post) => chosen.has(post.id) && post.status !== status)
-    .map((post) => ({ ...post, status }));
+  const isChosen = ({ id }: Post) => chosen.has(id);
+  const moving = blocksWith(blocksOf(gridOf(plan, profileId)), ids)
+    .flatMap((block) =>
+      status === 'posted'
+        ? block.slice(block.findIndex(isChosen))
+        : block.slice(0, block.findLastIndex(isChosen) + 1),
+    )
+    .filter((post) => post.status !== status)
+    .map((post) => ({ ...post, status, isAside: undefined }));
   const section = sectionOf(plan, profileId, status);
   const wanted = status === 'posted' ? [...moving, ...section] : [...section, ...moving];
   const moved = new Set<NewPost>(moving);
@@ -72,6 +82,6 @@ export function moveToProfile(plan: Plan, ids: readonly string[], profileId: str
     .filter((post) => post.profileId !== profileId);
   return addPosts(
     plan,
-    moving.map((post) => ({ ...post, profileId })),
+    moving.map((post) => ({ ...post, profileId, pinnedAt: undefined })),
   );
 }

@@ -1,16 +1,19 @@
 import { colord, extend } from 'colord';
 import labPlugin from 'colord/plugins/lab';
+import { range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { arrange, shuffled } from '../layouts/arrangements';
+import { arrange } from '../layouts/arrangements';
 
 extend([labPlugin]);
 
 const shade = (color) => ({ ...colord(color).toLab(), lightness: colord(color).toLab().l });
 const byte = fc.integer({ min: 0, max: 255 });
 const anyShade = fc.record({ r: byte, g: byte, b: byte }).map(shade);
+const orderOf = (name, planned, posted) =>
+  arrange(name, [...planned, ...posted], range(planned.length)).slice(0, planned.length);
 const arranged = (name, planned, posted = []) =>
-  arrange(name, planned, posted).map((index) => planned[index]);
+  orderOf(name, planned, posted).map((index) => planned[index]);
 
 const distance = (one, other) => Math.hypot(one.l - other.l, one.a - other.a, one.b - other.b);
 const sameRow = (one, other) => Math.floor(one / 3) === Math.floor(other / 3);
@@ -33,7 +36,7 @@ describe.each(Object.keys(MEASURES))('%s', (name) => {
   test('is a permutation of the planned posts', () => {
     fc.assert(
       fc.property(fc.array(anyShade), fc.array(anyShade, { maxLength: 3 }), (planned, posted) => {
-        const order = arrange(name, planned, posted);
+        const order = orderOf(name, planned, posted);
         expect(order.sort((a, b) => a - b)).toEqual(planned.map((_, index) => index));
       }),
       { seed: 1, numRuns: 40 },
@@ -51,7 +54,14 @@ describe.each(Object.keys(MEASURES))('%s', (name) => {
     let state = 1;
     const random = () => (state = (state * 16807) % 2147483647) / 2147483647;
     for (let run = 0; run < 10; run++)
-      expect(ours).toBeLessThan(measure(shuffled(planned, random)));
+      expect(ours).toBeLessThan(
+        measure(
+          sortBy(
+            planned.map((each) => [random(), each]),
+            [0],
+          ).map(([, each]) => each),
+        ),
+      );
   });
 });
 
@@ -61,6 +71,13 @@ test('the checkerboard carries on from the posted row', () => {
   const planned = [W, W, W, K, K, K];
   expect(arranged('checkerboard', planned, [W, K, W])).toEqual([W, K, W, K, W, K]);
   expect(arranged('checkerboard', planned, [K, W, K])).toEqual([K, W, K, W, K, W]);
+});
+
+test('the checkerboard goes around tiles that stay', () => {
+  const shades = [K, K, K, W, W, W, W, K];
+  const order = arrange('checkerboard', shades, [1, 2, 4, 5, 6, 7]);
+  expect(order.map((index) => shades[index])).toEqual([K, W, K, W, K, W, K, W]);
+  expect([order[0], order[3]]).toEqual([0, 3]);
 });
 
 test('matching rows complete the row that the posted tiles begin', () => {

@@ -1,60 +1,13 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addPosts, updatePost } from '@/lib/plan/postEdits';
-import { gridOf } from '@/lib/plan/queries';
-import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
-import { launchApp } from '@/testing/app';
-import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+import { commit, usePlanStore } from '@/lib/storage/planStore';
+import { postRecord } from '@/testing/plans';
 
 import { Glider } from '../drag/Glider';
-import { useLift } from '../drag/lift';
-
-/** Capital letters are posted. */
-const launch = (ids) =>
-  launchApp(
-    storedPlan(
-      [profileRecord('demo'), profileRecord('other', { sortIndex: 1 })],
-      [...ids].map((id) => postRecord(id, 'demo', { status: id < 'a' ? 'posted' : 'planned' })),
-    ),
-  );
-
-/** The order of a profile. A capital now means posted, whatever the id is. */
-const order = (profileId = 'demo') =>
-  gridOf(currentPlan(), profileId)
-    .map(({ id, status }) => (status === 'posted' ? id.toUpperCase() : id.toLowerCase()))
-    .join('');
-
-const tile = (id) => screen.getByTestId(`tile-${id}`);
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
-async function choose(name) {
-  await act(async () => fireEvent.press(screen.getByTestId('grid-menu')));
-  await press(name);
-}
-
-async function select(ids) {
-  await choose('Select posts');
-  for (const id of ids) await act(async () => fireEvent.press(tile(id)));
-}
-
-// The test renderer's window is 750 wide.
-const middleOf = (slot) => ({ x: (slot % 3) * 250 + 125, y: Math.floor(slot / 3) * 333 + 166 });
-const gesture = (handler, ...args) =>
-  act(async () => getByGestureTestId('drag').handlers[handler](...args));
-
-async function carry(from, to) {
-  await gesture('onBegin', middleOf(from));
-  await gesture('onStart');
-  await waitFor(() => expect(useLift.getState()).not.toBeNull());
-  await gesture('onUpdate', middleOf(to));
-}
-async function letGo(isReleased = true) {
-  await gesture('onEnd', {}, isReleased);
-  await waitFor(() => expect(useLift.getState()).toBeNull());
-}
+import { carry, choose, launch, letGo, order, press, select, tile } from './gridSteps';
 
 test('a drag holds sync off, and survives a post arriving meanwhile', async () => {
   await launch('abcD');
@@ -90,6 +43,7 @@ test('an interrupted drag, or one that goes nowhere, changes nothing', async () 
   await letGo(false);
   await carry(2, 3);
   await letGo();
+  expect(screen.getByText('Planned posts stay above posted ones')).toBeOnTheScreen();
   expect(usePlanStore.getState()).toMatchObject({ past: [], isDragging: false });
 });
 
@@ -120,7 +74,7 @@ test('a screen reader moves a tile, and undo and redo say what they did', async 
     act(async () => fireEvent(tile(id), 'accessibilityAction', { nativeEvent: { actionName } }));
   expect(tile('c').props.accessibilityActions).toHaveLength(3);
   await move('c', 'Move down');
-  expect(screen.getByText(/as far as it goes/)).toBeOnTheScreen();
+  expect(screen.getByText('Planned posts stay above posted ones')).toBeOnTheScreen();
   await move('c', 'Move to the top');
   await move('a', 'Move down');
   expect(order()).toBe('cbaD');

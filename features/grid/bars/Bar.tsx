@@ -3,6 +3,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themed } from '@/components/theme';
 import { CONTROL_HEIGHT } from '@/constants/theme';
 
+export const FOOT_HEIGHT = 64;
+
 interface Props extends ViewProps {
   /** The title row keeps its height in every mode, so the tiles never jump. */
   place: 'title' | 'foot';
@@ -18,8 +20,8 @@ const useStyles = themed((colors) =>
     bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
     title: { minHeight: CONTROL_HEIGHT },
     foot: {
-      minHeight: 64,
-      paddingVertical: 8,
+      minHeight: FOOT_HEIGHT,
+      paddingVertical: 7,
       paddingHorizontal: 16,
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colors.rule,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,7 +13,7 @@ import { openPost } from '../gridActions';
 import { Bar } from './Bar';
 
 /** The last planned tile is the next to publish. */
-export function NextUp({ post }: { post: Post }) {
+export function NextUp({ post, children }: { post: Post; children?: ReactNode }) {
   const detail = post.scheduledNote?.trim() || post.caption.trim() || 'No caption yet';
   return (
     <Bar place="foot" style={styles.bar}>
@@ -39,6 +40,7 @@ export function NextUp({ post }: { post: Post }) {
           </Typography>
         </View>
       </Tappable>
+      {children}
       <Button
         compact
         kind="secondary"
@@ -53,7 +55,7 @@ export function NextUp({ post }: { post: Post }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 12 },
+  bar: { gap: 8 },
   post: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   cover: { width: 36, height: 48, borderRadius: 6, overflow: 'hidden' },
   fill: { flex: 1 },

@@ -36,8 +36,8 @@ interface Props {
 export function GlidingCell({ ref, index, children }: Props) {
   const { posts, total, size } = use(CellContext) as Cells;
   const id = posts[index]?.id;
-  const slot = useHover((hover) => (hover ? slotAfterMove(index, hover.from, hover.to) : index));
-  const isLifted = useLift((lift) => lift !== null && lift.post.id === id);
+  const slot = useHover((hover) => (hover ? slotAfterMove(index, hover) : index));
+  const isLifted = useLift((lift) => !!lift?.block.some((post) => post.id === id));
   const wasReordered = useWasReordered(id, slot, total);
   const isStill = useReducedMotion();
   return (

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { usePalette } from '@/components/theme';
+import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
-import type { Post } from '@/lib/plan/records';
+import type { Feed } from '@/lib/plan/feed';
 
 import { Bar } from '../bars/Bar';
 import { Tool } from '../bars/Tool';
@@ -28,12 +29,14 @@ const EXPLANATIONS = {
 };
 
 interface Props {
-  grid: readonly Post[];
+  feed: Feed;
+  /** The feed in the order that is being tried. */
+  shown: Feed;
   chosen: LayoutName | undefined;
   onTrial: (trial: Trial | undefined) => void;
 }
 
-export function LayoutChoices({ grid, chosen, onTrial }: Props) {
+export function LayoutChoices({ feed, shown, chosen, onTrial }: Props) {
   const colors = usePalette();
   const [working, setWorking] = useState<LayoutName>();
   // Reading many colours takes a while, and only the latest choice may land.
@@ -43,10 +46,11 @@ export function LayoutChoices({ grid, chosen, onTrial }: Props) {
   async function choose(layout: LayoutName | undefined) {
     const turn = ++latest.current;
     setWorking(layout);
-    const trial = layout && { layout, ids: await layOut(layout, grid) };
+    const ids = layout && (await layOut(layout, feed, shown));
     if (turn !== latest.current) return;
     setWorking(undefined);
-    onTrial(trial);
+    if (layout && !ids) notify('Locks and banners leave too few tiles to move');
+    else onTrial(layout && ids && { layout, ids });
   }
 
   return (

@@ -13,8 +13,8 @@ interface Rule {
   /** The slots that a slot is compared with. They may lie outside the grid. */
   neighbours: (slot: number) => number[];
   cost: (one: Shade, other: Shade) => number;
-  /** Rough orders, as indexes of the shades, to start from. */
-  starts: (shades: Shade[]) => number[][];
+  /** Rough orders to start from: an index of the shades for each of the slots. */
+  starts: (shades: Shade[], slots: number[]) => number[][];
 }
 
 // These bound the work, so that a thousand planned posts still answer at once.
@@ -47,11 +47,14 @@ const sortedBy = (shades: Shade[], key: (shade: Shade) => number) =>
 const bothWays = (order: number[]) => [order, [...order].reverse()];
 
 /** With an odd number of columns, alternating along the rows alternates down the columns too. */
-const alternating = (shades: Shade[]) =>
-  bothWays(sortedBy(shades, (shade) => shade.lightness)).map((sorted) => {
-    const half = Math.ceil(sorted.length / 2);
-    return sorted.map((_, slot) => sorted[(slot >> 1) + (slot % 2) * half] as number);
+function alternating(shades: Shade[], slots: number[]) {
+  const evenFirst = slots.map((_, at) => at).sort((a, b) => (slots[a]! % 2) - (slots[b]! % 2));
+  return bothWays(sortedBy(shades, (shade) => shade.lightness)).map((sorted) => {
+    const order: number[] = [];
+    evenFirst.forEach((at, rank) => (order[at] = sorted[rank] as number));
+    return order;
   });
+}
 
 /** The colour wheel cut open at several hues, and the run from dark to light. */
 const gradients = (shades: Shade[]) =>
@@ -83,19 +86,18 @@ const RULES = {
 
 export type Arrangement = keyof typeof RULES;
 
-/** Indexes of `planned` in their new order. `posted` are the tiles beneath, which stay put. */
-export function arrange(arrangement: Arrangement, planned: Shade[], posted: Shade[]): number[] {
+/** For each slot of the grid, the index of the shade that comes there. Only the `free` ones change. */
+export function arrange(arrangement: Arrangement, shades: Shade[], free: number[]): number[] {
   const rule: Rule = RULES[arrangement];
-  const count = planned.length;
-  const shades = [...planned, ...posted];
-  const neighbours = planned.map((_, slot) => rule.neighbours(slot).filter((at) => shades[at]));
+  const count = free.length;
+  const isFree = new Set(free);
+  const neighbours = shades.map((_, slot) => rule.neighbours(slot).filter((at) => shades[at]));
 
-  /** The posted slots lie past the end of `order`, and hold their own shades. */
-  function costAt(order: number[], slot: number, plannedShare = 1) {
-    const shade = shades[order[slot] as number] as Shade;
+  function costAt(order: number[], slot: number, freeShare = 1) {
+    const shadeAt = (at: number) => shades[order[at] as number] as Shade;
     let sum = 0;
     for (const at of neighbours[slot] as number[]) {
-      sum += rule.cost(shade, shades[order[at] ?? at] as Shade) * (at < count ? plannedShare : 1);
+      sum += rule.cost(shadeAt(slot), shadeAt(at)) * (isFree.has(at) ? freeShare : 1);
     }
     return sum;
   }
@@ -115,31 +117,33 @@ export function arrange(arrangement: Arrangement, planned: Shade[], posted: Shad
       improved = false;
       for (let one = 0; one < count; one++) {
         for (let other = one + 1; other < Math.min(count, one + 1 + reach); other++) {
-          improved = trySwap(order, one, other) || improved;
+          improved = trySwap(order, free[one]!, free[other]!) || improved;
         }
       }
     }
     return order;
   }
 
-  // Each pair of planned tiles is met from both ends, so each end pays half.
+  // Each pair of free tiles is met from both ends, so each end pays half.
   const bestFirst = (orders: number[][]) =>
     orders
       .map((order) => ({
         order,
-        cost: order.reduce((sum, _, at) => sum + costAt(order, at, 0.5), 0),
+        cost: free.reduce((sum, at) => sum + costAt(order, at, 0.5), 0),
       }))
       .sort((one, other) => one.cost - other.cost)
       .map(({ order }) => order);
 
-  const starts = bestFirst(rule.starts(planned)).slice(0, Math.ceil(POLISHED_TILES / count));
+  const rough = rule
+    .starts(
+      free.map((slot) => shades[slot] as Shade),
+      free,
+    )
+    .map((start) => {
+      const order = shades.map((_, slot) => slot);
+      start.forEach((index, rank) => (order[free[rank]!] = free[index]!));
+      return order;
+    });
+  const starts = bestFirst(rough).slice(0, Math.ceil(POLISHED_TILES / count));
   return bestFirst(starts.map(polish))[0] ?? [];
-}
-
-export function shuffled<Item>(items: readonly Item[], random = Math.random) {
-  const result = [...items];
-  for (let last = result.length - 1; last > 0; last--) {
-    swap(result, last, Math.floor(random() * (last + 1)));
-  }
-  return result;
 }

@@ -3,10 +3,13 @@ import labPlugin from 'colord/plugins/lab';
 
 import { GRID_COLUMNS } from '@/constants/instagram';
 import { toneOf } from '@/lib/photo/tone';
+import { idsOf } from '@/lib/plan/blocks';
+import type { Feed } from '@/lib/plan/feed';
 import { coverOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
-import { type Arrangement, arrange, type Shade, shuffled } from './arrangements';
+import { type Arrangement, arrange, type Shade } from './arrangements';
+import { shuffleFeed } from './shuffle';
 
 extend([labPlugin]);
 
@@ -23,12 +26,20 @@ async function shadesOf(posts: readonly Post[]): Promise<Shade[]> {
   });
 }
 
-/** The planned posts' ids in the order of a layout. Nothing is changed. */
-export async function layOut(layout: LayoutName, grid: readonly Post[]) {
-  const planned = grid.filter((post) => post.status === 'planned');
-  const ids = planned.map(({ id }) => id);
-  if (layout === 'shuffle') return shuffled(ids);
-  const beneath = grid.slice(planned.length, planned.length + GRID_COLUMNS);
-  const shades = await Promise.all([shadesOf(planned), shadesOf(beneath)]);
-  return arrange(layout, ...shades).map((index) => ids[index] as string);
+/** Colour says nothing of where a banner belongs, so it stays, as a locked tile does. */
+async function arrangeByColour(arrangement: Arrangement, { tiles, pinned, planned }: Feed) {
+  const loose = new Set(planned.flatMap((block) => (block[0].isLocked || block[1] ? [] : block)));
+  const first = pinned.flat().length;
+  const end = first + planned.flat().length;
+  const posts = tiles.slice(0, end + GRID_COLUMNS);
+  const free = posts.flatMap((post, slot) => (loose.has(post) ? slot : []));
+  if (free.length < 2) return undefined;
+  const order = arrange(arrangement, await shadesOf(posts), free);
+  return idsOf(order.slice(first, end).map((index) => posts[index] as Post));
 }
+
+/** The planned posts' ids in the order of a layout, if enough are free to move. Nothing is changed. */
+export const layOut = async (layout: LayoutName, feed: Feed, shown: Feed) =>
+  layout === 'shuffle'
+    ? shuffleFeed(feed, idsOf(shown.planned.flat()))
+    : arrangeByColour(layout, feed);

@@ -20,6 +20,7 @@ export function Scrubber({ planned, published, onChange }: Props) {
       <IconButton
         icon="chevron-back"
         label="One post back"
+        repeatable
         disabled={published === 0}
         onPress={() => onChange(published - 1)}
       />
@@ -40,6 +41,7 @@ export function Scrubber({ planned, published, onChange }: Props) {
       <IconButton
         icon="chevron-forward"
         label="One post forward"
+        repeatable
         disabled={published === planned}
         onPress={() => onChange(published + 1)}
       />

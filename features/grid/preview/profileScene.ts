@@ -9,8 +9,6 @@ import { centred, WHITE } from '@/lib/canvas/composition';
 import { coverOf, typeOf } from '@/lib/plan/queries';
 import type { Post, Profile } from '@/lib/plan/records';
 
-import { plannedCountOf } from '../mode';
-
 const GAP = 3;
 const TOP_BAR_HEIGHT = 336;
 const WORDS_X = 328;
@@ -23,9 +21,13 @@ const MAX_ROWS = 32;
 export const initialOf = ({ handle }: Profile) =>
   (/[a-z0-9]/i.exec(handle)?.[0] ?? '@').toUpperCase();
 
+/** How many slots it takes to show every planned post. */
+export const planDepthOf = (posts: readonly Post[]) =>
+  posts.findLastIndex(({ status }) => status === 'planned') + 1;
+
 /** The planned posts and a few posted rows beneath them, as far as one picture holds. */
 export function picturedPosts(posts: readonly Post[]) {
-  const rows = Math.ceil(plannedCountOf(posts) / GRID_COLUMNS) + POSTED_ROWS;
+  const rows = Math.ceil(planDepthOf(posts) / GRID_COLUMNS) + POSTED_ROWS;
   return posts.slice(0, Math.min(rows, MAX_ROWS) * GRID_COLUMNS);
 }
 

@@ -6,8 +6,7 @@ import { saveToPhotos } from '@/features/photos/saveToPhotos';
 import { renderScene } from '@/lib/render/render';
 import type { Post, Profile } from '@/lib/plan/records';
 
-import { plannedCountOf } from '../mode';
-import { picturedPosts, profileScene } from './profileScene';
+import { picturedPosts, planDepthOf, profileScene } from './profileScene';
 
 const agreesToPart = (count: number, planned: number) =>
   askToConfirm({
@@ -18,7 +17,7 @@ const agreesToPart = (count: number, planned: number) =>
 
 export async function savePreview(profile: Profile, posts: readonly Post[], colors: ProfileColors) {
   const count = picturedPosts(posts).length;
-  const planned = plannedCountOf(posts);
+  const planned = planDepthOf(posts);
   if (count < planned && !(await agreesToPart(count, planned))) return;
   const bytes = await runJob('Drawing the preview', (job) =>
     renderScene(profileScene(profile, posts, colors), 'jpg', job),

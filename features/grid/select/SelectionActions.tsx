@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { deleteWithUndo } from '@/features/post/postActions';
-import { bannerOf, idsOf } from '@/lib/plan/blocks';
+import { bannerOf, blocksWith, idsOf } from '@/lib/plan/blocks';
+import { type Feed, withWholeBanners } from '@/lib/plan/feed';
 import { requireRoom } from '@/lib/plan/postEdits';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
@@ -14,7 +15,7 @@ import { markPosts, movePosts, MOVES, swap } from '../gridActions';
 import { idsIn } from '../mode';
 
 /** Offers whole sections, until something is selected. */
-export function SelectAll(props: { tiles: readonly Post[]; onSelect: (ids: string[]) => void }) {
+export function SelectAll({ feed, onSelect }: { feed: Feed; onSelect: (ids: string[]) => void }) {
   return (
     <Bar place="foot" style={styles.sections}>
       {(['planned', 'posted'] as const).map((status) => (
@@ -23,20 +24,30 @@ export function SelectAll(props: { tiles: readonly Post[]; onSelect: (ids: strin
           compact
           kind="quiet"
           label={`All ${status}`}
-          disabled={idsIn(props.tiles, status).length === 0}
-          onPress={() => props.onSelect(idsIn(props.tiles, status))}
+          disabled={idsIn(feed.tiles, status).length === 0}
+          onPress={() => onSelect(idsOf(withWholeBanners(feed, idsIn(feed.tiles, status))))}
         />
       ))}
     </Bar>
   );
 }
 
+interface Props {
+  feed: Feed;
+  /** In grid order. */
+  posts: Post[];
+  onDone: () => void;
+}
+
 /** What is done to a selection most. The rest is in `SelectionMenu`. */
-export function SelectionActions({ posts, onDone }: { posts: Post[]; onDone: () => void }) {
+export function SelectionActions({ feed, posts, onDone }: Props) {
   const ids = idsOf(posts);
   const [planned, posted] = [idsIn(posts, 'planned'), idsIn(posts, 'posted')];
   const isMixed = planned.length > 0 && posted.length > 0;
-  const [one = '', other = ''] = ids;
+  const canSwap = [feed.pinned, feed.planned, feed.posted].some((section) => {
+    const blocks = blocksWith(section, ids);
+    return blocks.length === 2 && blocks.flat().length === ids.length;
+  });
 
   const thenDone = (act: () => unknown) => () => {
     const result = act();
@@ -65,8 +76,8 @@ export function SelectionActions({ posts, onDone }: { posts: Post[]; onDone: () 
         <Tool
           icon="swap-horizontal"
           label="Swap"
-          disabled={ids.length !== 2}
-          onPress={thenDone(() => swap(one, other))}
+          disabled={!canSwap}
+          onPress={thenDone(() => swap(ids))}
         />
       )}
       <Tool

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { countOf } from '@/components/wording';
+import { MarkRows } from '@/features/post/MarkRows';
 import { idsOf } from '@/lib/plan/blocks';
 import { profilesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
@@ -24,7 +25,8 @@ export function SelectionMenu({ posts, onMode }: Props) {
   const others = usePlan(profilesOf).filter(({ id }) => id !== posts[0]?.profileId);
   const [isChoosingProfile, setChoosingProfile] = useState(false);
   const ids = idsOf(posts);
-  if (posts.length === 0) return null;
+  const [first] = posts;
+  if (!first) return null;
 
   const thenDone = (act: () => unknown) => () => {
     const result = act();
@@ -41,6 +43,7 @@ export function SelectionMenu({ posts, onMode }: Props) {
           label={MOVES.top.spoken}
           onPress={() => movePosts(ids, MOVES.top.steps)}
         />
+        <MarkRows profileId={first.profileId} ids={ids} as={MenuRow} onDone={() => onMode(PLAN)} />
         {others.length > 0 && (
           <MenuRow
             icon="people-outline"

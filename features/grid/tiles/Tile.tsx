@@ -4,11 +4,11 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
-import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { useLift } from '../drag/lift';
 import { movePosts, MOVES } from '../gridActions';
+import { describeTile } from './describeTile';
 import { TILE_GAP } from './slots';
 import { TileFace, type TileLook } from './TileFace';
 
@@ -17,29 +17,17 @@ interface Props {
   position: number;
   look: TileLook;
   isNext: boolean;
+  isPinned: boolean;
   /** Undefined unless tiles are being selected. */
   isSelected: boolean | undefined;
   canMove: boolean;
   onPress: (id: string) => void;
 }
 
-const SPOKEN_CAPTION_LENGTH = 80;
 const ACTIONS = Object.values(MOVES).map(({ spoken }) => ({ name: spoken, label: spoken }));
 
-function describe(post: Post, position: number, isNext: boolean) {
-  const slides = slidesOf(post).length;
-  return [
-    `Post ${position}`,
-    isNext ? 'next up' : post.status,
-    slides > 1 && `carousel of ${slides}`,
-    post.caption.slice(0, SPOKEN_CAPTION_LENGTH),
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
 export const Tile = memo(function Tile(props: Props) {
-  const { post, position, look, isNext, isSelected, canMove, onPress } = props;
+  const { post, position, look, isNext, isPinned, isSelected, canMove, onPress } = props;
   const styles = useStyles();
 
   function act({ nativeEvent }: AccessibilityActionEvent) {
@@ -53,7 +41,7 @@ export const Tile = memo(function Tile(props: Props) {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       holdable={isSelected !== undefined}
-      aria-label={describe(post, position, isNext)}
+      aria-label={describeTile(post, position, isNext, isPinned)}
       accessibilityActions={canMove ? ACTIONS : undefined}
       onAccessibilityAction={act}
       // A scroll that starts on a tile shouldn't dim it.
@@ -62,7 +50,7 @@ export const Tile = memo(function Tile(props: Props) {
       // A mouse's drop is also a click.
       onPress={() => useLift.getState() ?? onPress(post.id)}
     >
-      <TileFace post={post} look={look} isNext={isNext} />
+      <TileFace post={post} look={look} isNext={isNext} isPinned={isPinned} />
       {isSelected && <View style={styles.outline} />}
       {isSelected !== undefined && (
         <View style={[styles.tick, isSelected && styles.ticked]}>

@@ -1,28 +1,26 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, type ComponentProps, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Activity, type ComponentProps } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { useBoard } from '../drag/Board';
 import { TileGrid } from './TileGrid';
 
-interface Props extends Omit<ComponentProps<typeof TileGrid>, 'width'> {
+interface Props extends ComponentProps<typeof TileGrid> {
   background?: string;
 }
 
-/** Measures the room for the tiles, which is the window's width except in a wide browser. */
 export function TileArea({ background, ...grid }: Props) {
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const { size } = useBoard();
   // A browser gives a covered screen no size, and the list would find room in it for every tile.
   const isPaused = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View
-      style={[styles.area, { backgroundColor: background }]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <View style={[styles.area, { backgroundColor: background }]}>
       <Activity mode={isPaused ? 'hidden' : 'visible'}>
-        <TileGrid key={Math.round(width)} width={width} {...grid} />
+        <TileGrid key={Math.round(size.width)} {...grid} />
       </Activity>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ area: { flex: 1 } });
+// A lifted tile passes over the bars that follow.
+const styles = StyleSheet.create({ area: { flex: 1, zIndex: 1 } });

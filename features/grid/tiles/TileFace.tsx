@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { themed } from '@/components/theme';
+import { TileBadge } from '@/components/TileBadge';
 import { Typography } from '@/components/Typography';
 import { MediaImage } from '@/features/media/MediaImage';
 import { toneOf } from '@/lib/photo/tone';
 import type { Media } from '@/lib/canvas/composition';
-import { coverOf, typeOf } from '@/lib/plan/queries';
+import { badgeOf } from '@/lib/plan/badges';
+import { coverOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 export interface TileLook {
   /** The planned dot, and the dimming of what is posted. */
   showsStatus: boolean;
+  showsLocks: boolean;
   showsColours: boolean;
 }
 
@@ -31,12 +34,14 @@ interface Props {
   post: Post;
   look: TileLook;
   isNext?: boolean;
+  isPinned?: boolean;
 }
 
 /** What a tile shows: the middle of its first slide, and its marks. */
-export function TileFace({ post, look, isNext }: Props) {
+export function TileFace({ post, look, isNext, isPinned = false }: Props) {
   const styles = useStyles();
   const cover = coverOf(post);
+  const badge = badgeOf(post, isPinned);
   const status = look.showsStatus ? post.status : undefined;
   return (
     <View style={styles.face}>
@@ -53,9 +58,10 @@ export function TileFace({ post, look, isNext }: Props) {
         </View>
       )}
       {status === 'planned' && <View testID="planned-dot" style={styles.dot} />}
-      {typeOf(post) === 'carousel' && (
-        <View testID="carousel-badge" style={styles.badge}>
-          <Icon name="copy" size={13} color="onCharcoal" />
+      {badge && <TileBadge badge={badge} />}
+      {look.showsLocks && post.isLocked && post.status === 'planned' && (
+        <View testID="lock-mark" style={styles.lock}>
+          <Icon name="lock-closed" size={11} color="onCharcoal" />
         </View>
       )}
     </View>
@@ -69,32 +75,35 @@ const useStyles = themed((colors) =>
     veil: { position: 'absolute', inset: 0, opacity: 0.2, backgroundColor: colors.neutral },
     dot: {
       position: 'absolute',
-      top: 8,
-      left: 8,
-      width: 11,
-      height: 11,
-      borderRadius: 6,
-      borderWidth: 1.5,
+      top: 10,
+      left: 10,
+      width: 8,
+      height: 8,
+      borderRadius: 4,
+      borderWidth: 1,
       borderColor: colors.onCharcoal,
       backgroundColor: colors.coral,
     },
     next: {
       position: 'absolute',
-      top: 3.5,
+      top: 4,
       left: 4,
       paddingVertical: 2,
       paddingLeft: 19,
       paddingRight: 8,
-      borderRadius: 12,
-      backgroundColor: colors.charcoal,
+      borderRadius: 10,
+      backgroundColor: colors.overPhoto,
     },
-    badge: {
+    lock: {
       position: 'absolute',
-      top: 5,
-      right: 5,
-      padding: 4,
-      borderRadius: 7,
-      backgroundColor: colors.scrim,
+      top: 26,
+      left: 4,
+      width: 20,
+      height: 20,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 10,
+      backgroundColor: colors.overPhoto,
     },
   }),
 );

@@ -16,23 +16,25 @@ import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-re
 import { ToastSpacer } from '@/components/Toast';
 import { useHoldStill } from '@/components/useHoldStill';
 import { GRID_COLUMNS } from '@/constants/instagram';
+import type { Feed } from '@/lib/plan/feed';
 import type { Post } from '@/lib/plan/records';
 
+import { useBoard } from '../drag/Board';
 import { CellContext, GlidingCell } from '../drag/GlidingCell';
-import { abandonLift, isHolding, liftTile, useLift } from '../drag/lift';
+import { abandonLift, isHolding, useLift } from '../drag/lift';
 import { LiftedTile } from '../drag/LiftedTile';
+import { loadFromGrid } from '../drag/load';
 import { useDragGesture } from '../drag/useDragGesture';
 import { ListScroller } from './ListScroller';
 import { useReveal } from './reveal';
-import { cornerOf, type Point, slotSizeFor, TILE_GAP, within } from './slots';
+import { cornerOf, slotSizeFor, TILE_GAP, within } from './slots';
 import { Tile } from './Tile';
-import { TileFace, type TileLook } from './TileFace';
+import type { TileLook } from './TileFace';
 import { useTileKeys } from './useTileKeys';
 import { useListData } from './useListData';
 
 interface Props {
-  posts: readonly Post[];
-  width: number;
+  feed: Feed;
   look: TileLook;
   nextId?: string;
   /** Given only while selecting. */
@@ -50,8 +52,14 @@ const FREE_POSITION = { disabled: true };
 const idOf = (post: Post | undefined, index: number) => post?.id ?? String(index);
 
 /** The recycling list of tiles, and the drag that reorders it. */
-export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
+export function TileGrid({ feed, header, footer, ...tiles }: Props) {
   const { look, nextId, selected, canMove, onPressTile } = tiles;
+  const {
+    size: { width },
+    grid,
+    tray,
+  } = useBoard();
+  const posts = feed.tiles;
   const size = useMemo(() => slotSizeFor(width), [width]);
   const area = useHoldStill(isHolding);
   const list = useRef<FlashListRef<Post>>(null);
@@ -61,27 +69,28 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
   const scroll = useSharedValue(0);
   useScrollOffset(scroller, scroll);
 
-  const measure = useCallback(
-    () => ({
-      top: list.current?.getFirstItemOffset() ?? 0,
-      windowHeight: list.current?.getWindowSize().height ?? 0,
-    }),
-    [],
-  );
-
-  const onLift = useCallback(
-    (finger: Point, offset: number) =>
-      liftTile({ posts, selected, size, ...measure() }, finger, offset),
-    [posts, selected, size, measure],
-  );
-  const { gesture, finger } = useDragGesture({ isEnabled: canMove, scroll, onLift });
+  const measure = () => ({
+    top: list.current?.getFirstItemOffset() ?? 0,
+    windowHeight: list.current?.getWindowSize().height ?? 0,
+  });
+  useImperativeHandle(grid, () => () => ({
+    ...{ feed, selected, size, ...measure() },
+    scroll: scroll.get(),
+    tray: tray.current ?? undefined,
+  }));
+  const gesture = useDragGesture({
+    testID: 'drag',
+    isEnabled: canMove,
+    top: 0,
+    pickUp: loadFromGrid,
+  });
   const lift = useLift();
   const held = lift && !lift.landing ? lift : undefined;
   useEffect(() => abandonLift, []);
   useTileKeys(area, posts, canMove);
 
   const [isLaidOut, setIsLaidOut] = useState(false);
-  useReveal(posts, isLaidOut, (index) => {
+  useReveal(feed, isLaidOut, (index) => {
     if (held) return;
     const { top, windowHeight } = measure();
     const y = top + cornerOf(index, size).y;
@@ -92,7 +101,8 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
 
   const shown = held?.posts ?? posts;
   const data = useListData(shown);
-  const total = held ? held.posts.length + held.ids.length - 1 : posts.length;
+  const total = held ? held.posts.length + held.ids.length - held.block.length : posts.length;
+  const pinCount = (held?.feed ?? feed).pinned.flat().length;
   const cells = useMemo(() => ({ posts: shown, total, size }), [shown, total, size]);
   const end = useMemo(
     () => (
@@ -111,12 +121,13 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
         position={index + 1}
         look={look}
         isNext={item.id === nextId}
+        isPinned={index < pinCount}
         isSelected={selected?.has(item.id)}
         canMove={canMove}
         onPress={onPressTile}
       />
     ),
-    [look, nextId, selected, canMove, onPressTile],
+    [look, nextId, pinCount, selected, canMove, onPressTile],
   );
 
   return (
@@ -143,11 +154,7 @@ export function TileGrid({ posts, width, header, footer, ...tiles }: Props) {
             ListFooterComponent={end}
           />
         </CellContext>
-        {lift && (
-          <LiftedTile key={lift.serial} {...{ lift, finger, scroll, scroller }}>
-            <TileFace post={lift.post} look={{ ...look, showsStatus: false }} />
-          </LiftedTile>
-        )}
+        {lift && <LiftedTile key={lift.serial} {...{ lift, look, scroll, scroller }} />}
       </View>
     </GestureDetector>
   );
@@ -157,7 +164,6 @@ const styles = StyleSheet.create({
   area: {
     flex: 1,
     marginRight: -TILE_GAP,
-    overflow: 'hidden',
     // A right-to-left phone would mirror the tiles' places, but not their movement.
     ...Platform.select({ native: { direction: 'ltr' } }),
   },

@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { create } from 'zustand';
 
-import type { Post } from '@/lib/plan/records';
+import { idsOf } from '@/lib/plan/blocks';
+import type { Feed } from '@/lib/plan/feed';
 import { useLastUndone } from '@/lib/storage/undo';
 
 const useRequest = create<{ id?: string }>(() => ({}));
@@ -12,27 +13,31 @@ export const revealTile = (id: string | undefined) => useRequest.setState({ id }
 
 useLastUndone.subscribe(({ postId }) => revealTile(postId));
 
+/** The post that was just added at the top of a section. Those that follow it move nothing. */
+function newcomerIn(feed: Feed, before: Feed) {
+  if (feed.tiles.length <= before.tiles.length) return undefined;
+  const known = new Set(idsOf(before.tiles));
+  const tops = [feed.pinned, feed.planned, feed.posted].flatMap(([top]) => top?.[0].id ?? []);
+  return tops.find((id) => !known.has(id));
+}
+
 /** Outside the hook, so that a request can wait for a grid that isn't there yet. */
 let served = useRequest.getState();
 
-/** Calls `show` for each such request, and when a post is added at the top, once the grid is in view. */
-export function useReveal(
-  posts: readonly Post[],
-  isLaidOut: boolean,
-  show: (index: number) => void,
-) {
+/** Calls `show` for each such request, and for added posts, once the grid is in view. */
+export function useReveal(feed: Feed, isLaidOut: boolean, show: (index: number) => void) {
   const request = useRequest();
   const isInView = useIsFocused() && isLaidOut;
-  const shown = useRef(posts);
+  const shown = useRef(feed);
 
   const serve = useEffectEvent(() => {
-    const isNewOnTop = posts.length > shown.current.length && posts[0]?.id !== shown.current[0]?.id;
-    const index = request === served ? -1 : posts.findIndex(({ id }) => id === request.id);
-    shown.current = posts;
+    const id = (request !== served && request.id) || newcomerIn(feed, shown.current);
+    const index = id ? idsOf(feed.tiles).indexOf(id) : -1;
+    shown.current = feed;
     served = request;
-    if (index >= 0 || isNewOnTop) show(Math.max(index, 0));
+    if (index >= 0) show(index);
   });
   useEffect(() => {
     if (isInView) serve();
-  }, [request, posts, isInView]);
+  }, [request, feed, isInView]);
 }

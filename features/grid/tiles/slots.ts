@@ -12,7 +12,7 @@ export interface SlotSize {
   height: number;
 }
 
-/** The indexes of a section's first and last tiles. */
+/** The first and last of some slots. */
 export interface Span {
   first: number;
   last: number;
@@ -45,11 +45,16 @@ export function slotAt({ x, y }: Point, size: SlotSize) {
   return Math.floor(y / size.height) * GRID_COLUMNS + column;
 }
 
-/** Where the tile at `index` stands while the one from `from` hovers over `to`. */
-export function slotAfterMove(index: number, from: number, to: number) {
-  'worklet';
-  if (index === from) return to;
-  if (index > from && index <= to) return index - 1;
-  if (index < from && index >= to) return index + 1;
-  return index;
+/** A move of `count` tiles in a row, named by the slots of the first. */
+export interface Move {
+  from: number;
+  to: number;
+  count: number;
+}
+
+/** Where the tile at `index` stands after a move. */
+export function slotAfterMove(index: number, { from, to, count }: Move) {
+  if (index >= from && index < from + count) return index + to - from;
+  const closedUp = index < from ? index : index - count;
+  return closedUp < to ? closedUp : closedUp + count;
 }
