@@ -1,4 +1,4 @@
-import { openWithPosts, storedRecords } from './support/storage';
+import { openWithPosts, storedRecords, storedRows } from './support/storage';
 import { expect, test } from './support/test';
 
 test('two tabs take turns with the plan, and neither overwrites the other', async ({
@@ -62,6 +62,27 @@ test('a full storage is shown, and the edit is stored once there is room', async
   await page.getByRole('button', { name: 'Try again' }).tap();
   await expect(page.getByText('Changes not saved')).toBeHidden();
   expect((await storedRecords(page))['post:p0'].caption).toBe('Kept');
+});
+
+test('a large plan is packed, and keeps the edits and removals that follow', async ({ page }) => {
+  const rowCount = async () => (await storedRows(page)).length;
+  await openWithPosts(page, { planned: 600 });
+  await expect.poll(rowCount).toBeLessThan(20);
+  const before = await storedRecords(page);
+  expect(Object.keys(before).filter((key) => key.startsWith('post:'))).toHaveLength(600);
+
+  await page.getByTestId('tile-p0').tap();
+  await page.getByTestId('delete-post').tap();
+  await page.goto('/');
+  const isLoose = async (key) => new Map(await storedRows(page)).has(key);
+  await expect.poll(() => isLoose('kept:p0')).toBe(false);
+  expect(await storedRecords(page)).toHaveProperty(['kept:p0']);
+
+  await page.goto('/recently-deleted');
+  await page.getByRole('button', { name: /^Restore/ }).tap();
+  await page.goto('/');
+  await expect(page.getByTestId('tile-p0')).toBeVisible();
+  expect(await storedRecords(page)).not.toHaveProperty(['kept:p0']);
 });
 
 test('a link opened before there is a profile leads to the welcome screen', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { unpacked } from '../../lib/device/browser/packedRows';
 import { flatPicture } from '../../testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '../../testing/plans';
 
@@ -22,15 +23,17 @@ const exchange = (page, name, entries) =>
       const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()].map(settled));
       await done;
       database.close();
-      return keys.map((key, index) => [key, values[index].size ?? values[index]]);
+      return keys.map((key, index) => [key, values[index]?.size ?? values[index]]);
     },
     [name, entries],
   );
 
+export const storedRows = (page) => exchange(page, 'records', []);
+
 /** Every stored record, parsed, by key. */
 export const storedRecords = async (page) =>
   Object.fromEntries(
-    (await exchange(page, 'records', [])).map(([key, text]) => [key, JSON.parse(text)]),
+    [...unpacked(await storedRows(page))].map(([key, text]) => [key, JSON.parse(text)]),
   );
 
 /** The stored posts of a profile, or of the only one, in grid order. */

@@ -6,4 +6,6 @@ export interface KeyValueStore {
   open(onTakenOver: () => void): Promise<Map<string, string>>;
   /** Makes all of the writes or none, even if the app is killed. */
   write(writes: Write[]): Promise<void>;
+  /** Rearranges what is stored so that it opens faster. */
+  compact?(): Promise<void>;
 }

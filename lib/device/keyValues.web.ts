@@ -1,7 +1,8 @@
 // IndexedDB rather than AsyncStorage's localStorage, which holds only 5 MB and has no transactions.
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 import { createStore, get, promisifyRequest } from 'idb-keyval';
 
+import { isPack, packed, type Row, unpacked } from './browser/packedRows';
 import type { KeyValueStore } from './keyValueStore';
 
 const store = createStore('feed-planner-records', 'records');
@@ -37,13 +38,31 @@ async function takeOver(onTakenOver: () => void) {
 /** The page unpacks one batch while the browser reads the next. */
 const KEYS_A_READ = 100;
 
-async function readAll(records: IDBObjectStore) {
+async function readRows(records: IDBObjectStore) {
   const keys = (await promisifyRequest(records.getAllKeys())) as string[];
   const reads = chunk(keys, KEYS_A_READ).map((batch) =>
-    promisifyRequest<string[]>(records.getAll(IDBKeyRange.bound(batch[0], batch.at(-1)))),
+    promisifyRequest<Row[1][]>(records.getAll(IDBKeyRange.bound(batch[0], batch.at(-1)))),
   );
-  const texts = (await Promise.all(reads)).flat();
-  return new Map(texts.map((text, index) => [keys[index] as string, text]));
+  const values = (await Promise.all(reads)).flat();
+  return values.map((value, index): Row => [keys[index] as string, value]);
+}
+
+/** Fewer rows than this are read in a few milliseconds. */
+const ROWS_WORTH_PACKING = 500;
+let mayHavePacks = false;
+
+/** Makes all of the changes or none. */
+function change(records: IDBObjectStore, makeChanges: () => void) {
+  if (isTakenOver) throw new Error('The plan is open in another tab.');
+  try {
+    makeChanges();
+  } catch (error) {
+    records.transaction.abort();
+    throw error;
+  }
+  // Without this, a reload straight after an edit could abandon the transaction.
+  records.transaction.commit();
+  return promisifyRequest(records.transaction);
 }
 
 let taking: Promise<void> | undefined;
@@ -52,22 +71,35 @@ export const keyValues: KeyValueStore = {
   async open(onTakenOver) {
     // Once, or a second try at loading would take the plan from this very tab.
     await (taking ??= takeOver(onTakenOver));
-    return store('readonly', readAll);
+    const rows = await store('readonly', readRows);
+    mayHavePacks = rows.some(([key]) => isPack(key));
+    return unpacked(rows);
   },
   write: (writes) =>
-    store('readwrite', (records) => {
-      if (isTakenOver) throw new Error('The plan is open in another tab.');
-      try {
+    store('readwrite', (records) =>
+      change(records, () => {
         for (const [key, text] of writes) {
-          if (text === null) records.delete(key);
+          if (text === null && !mayHavePacks) records.delete(key);
           else records.put(text, key);
         }
-      } catch (error) {
-        records.transaction.abort();
-        throw error;
+      }),
+    ),
+  async compact() {
+    // A write that is asked for meanwhile is made afterwards, and may find its key in a pack.
+    mayHavePacks = true;
+    await store('readwrite', async (records) => {
+      const keys = (await promisifyRequest(records.getAllKeys())) as string[];
+      const [packs, loose] = partition(keys, isPack);
+      // Once there are packs, any row but the format's may hide a text that was deleted.
+      if (loose.length <= (packs.length > 0 ? 1 : ROWS_WORTH_PACKING)) {
+        mayHavePacks = packs.length > 0;
+        return;
       }
-      // Without this, a reload straight after an edit could abandon the transaction.
-      records.transaction.commit();
-      return promisifyRequest(records.transaction);
-    }),
+      const rows = packed(unpacked(await readRows(records)));
+      await change(records, () => {
+        records.clear();
+        for (const [key, value] of rows) records.put(value, key);
+      });
+    });
+  },
 };

@@ -59,6 +59,11 @@ async function flush() {
 /** Resolves to whether everything so far is stored. What failed goes with the next write. */
 export const flushRecords = () => (queue = queue.then(flush));
 
+/** Waits until an upgrade is stored, so that an older release stops. A failure only slows a launch. */
+export async function compactRecords() {
+  if (await flushRecords()) await keyValues.compact?.().catch(() => undefined);
+}
+
 export function saveRecords(writes: Write[]) {
   const current = loaded();
   const format: Write[] =

@@ -9,6 +9,7 @@ import { deleteUnused, listStoredFiles } from './cleanUp';
 import { countStoresBegun } from '@/lib/media/mediaFiles';
 import { cleanOldOriginals } from './oldOriginals';
 import { afterDrag, checkPosts, commitWithoutUndo, currentPlan } from './planStore';
+import { compactRecords } from './recordStore';
 
 const POSTS_A_SLICE = 100;
 /** Long enough for the first tiles to appear. */
@@ -31,6 +32,7 @@ async function keepUp() {
   const storesBefore = countStoresBegun();
   await checkAllPosts();
   void commitWithoutUndo((plan) => forgetKept(plan, (kept) => daysLeft(kept, Date.now()) <= 0));
+  await compactRecords();
   // A picture being stored has no post yet, so strays are then left for the next launch.
   const isQuiet = () => countStoresBegun() === storesBefore;
   // Strays only take up room, so a failure to delete them is not worth reporting.
