@@ -27,11 +27,13 @@ const DEVICE_MODULES = [
   'expo-iap',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-localization',
   'expo-media-library',
   'expo-secure-store',
   'expo-sharing',
   'idb-keyval',
   'react-native-cloud-storage',
+  'react-native-notify-kit',
 ];
 
 module.exports = defineConfig([

@@ -1,2 +1,3 @@
 import '@/features/startup/configureZod';
+import '@/lib/device/notifier';
 import 'expo-router/entry';

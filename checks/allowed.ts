@@ -3,8 +3,11 @@
 export const ANDROID_PERMISSIONS = {
   'android.permission.ACCESS_NETWORK_STATE': 'Uploads wait while the phone is offline',
   'android.permission.INTERNET': 'Cloud sync, the desktop dashboard and usage events',
+  'android.permission.POST_NOTIFICATIONS': 'Reminders, asked for when they are turned on',
   'android.permission.READ_EXTERNAL_STORAGE up to API 32': 'Picking photos before Android 13',
+  'android.permission.RECEIVE_BOOT_COMPLETED': 'Setting reminders again after a restart',
   'android.permission.VIBRATE': 'The feel of a lifted tile',
+  'android.permission.WAKE_LOCK': 'Android’s job scheduler, which the reminders’ library runs on',
   'android.permission.WRITE_EXTERNAL_STORAGE up to API 32': 'Saving slides before Android 13',
   'com.android.vending.BILLING': 'Buying Pro',
 };

@@ -14,6 +14,9 @@ export const MARKERS = {
   name: 'markedname',
   caption: 'markedcaption',
   keyword: 'markedkeyword',
+  comment: 'markedcomment',
+  snippet: 'markedsnippet',
+  date: '2099-12-24',
   text: 'markedtext',
   file: 'markedfile',
 };
@@ -85,13 +88,35 @@ export const TOUR = [
     await button(page, 'Cancel').tap();
     await tap(page, 'profile-add');
   }),
-  stop('Post', 'post', 'caption-input', async (page) => {
+  stop('Rhythm', 'rhythm', /3 posts planned, until/, async (page) => {
     await closeSheet(page);
+    await chooseFromMenu(page, 'open-rhythm');
+    await tap(page, 'weekday-3');
+  }),
+  stop('Coming up', 'coming-up', /Needs a caption/, async (page) => {
+    await tap(page, 'rhythm-save');
+    await chooseFromMenu(page, 'open-coming-up');
+  }),
+  stop('Post', 'post', 'caption-input', async (page) => {
+    await back(page);
     await tap(page, `tile-${(await tileOrder(page))[0]}`);
     await page.getByTestId('caption-input').fill(MARKERS.caption);
     await page.getByTestId('caption-input').blur();
   }),
+  stop('Fixed date', 'post', 'date-save', async (page) => {
+    await tap(page, 'post-date');
+    await page.getByTestId('date-input').fill(MARKERS.date);
+  }),
+  stop('Snippets', 'post', 'snippet-0', async (page) => {
+    await tap(page, 'date-save');
+    await tap(page, 'add-comment');
+    await page.getByTestId('comment-input').fill(MARKERS.comment);
+    await tap(page, 'comment-snippets');
+    await page.getByTestId('snippet-input').fill(MARKERS.snippet);
+    await tap(page, 'snippet-save');
+  }),
   stop('Caption ideas', 'post', 'idea-4', async (page) => {
+    await closeSheet(page);
     await tap(page, 'caption-ideas');
     await page.getByTestId('keywords-input').fill(MARKERS.keyword);
     await tap(page, 'generate-ideas');

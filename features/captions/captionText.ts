@@ -24,6 +24,6 @@ export function reviewCaption(caption: string) {
   };
 }
 
-/** Adds an idea on a line of its own, after everything that is already written. */
-export const withIdea = (caption: string, idea: string) =>
-  caption === '' || caption.endsWith('\n') ? caption + idea : `${caption}\n${idea}`;
+/** Adds words on a line of its own, after everything that is already written. */
+export const withLine = (caption: string, line: string) =>
+  caption === '' || caption.endsWith('\n') ? caption + line : `${caption}\n${line}`;

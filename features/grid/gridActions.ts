@@ -46,7 +46,7 @@ export const keepLayout = (ids: string[]) =>
 
 export const markPosts = (ids: string[], status: PostStatus) =>
   commitWithUndo(`mark ${status}`, `${countOf(ids.length, 'post')} marked ${status}`, (plan) =>
-    setStatus(plan, activeProfile().id, ids, status),
+    setStatus(plan, activeProfile().id, ids, status, Date.now()),
   );
 
 export const sendToProfile = (ids: string[], { id, handle }: Profile) =>

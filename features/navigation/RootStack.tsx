@@ -2,11 +2,14 @@ import { Stack } from 'expo-router';
 
 import { Layer } from '@/components/Layer';
 import { usePalette } from '@/components/theme';
+import { useReminderTaps } from '@/features/reminders/useReminderTaps';
 import { usePlan } from '@/lib/storage/planStore';
 
 const PLAN_ROUTES = [
   '(tabs)',
   'post',
+  'rhythm',
+  'coming-up',
   'slicer',
   'grid-post',
   'frame',
@@ -21,6 +24,7 @@ const PLAN_ROUTES = [
 export function RootStack() {
   const hasProfile = usePlan((plan) => plan.profile.size > 0);
   const contentStyle = { backgroundColor: usePalette().page };
+  useReminderTaps();
   return (
     <Layer level="screens">
       <Stack screenOptions={{ headerShown: false, contentStyle }}>

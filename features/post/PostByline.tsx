@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { themed } from '@/components/theme';
@@ -5,8 +6,8 @@ import { Typography } from '@/components/Typography';
 import type { Post } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
-/** Whose post it is, as a feed says above the picture. */
-export function PostByline({ post }: { post: Post }) {
+/** Whose post it is, as a feed says above the picture. `children` go under the handle. */
+export function PostByline({ post, children }: { post: Post; children?: ReactNode }) {
   const styles = useStyles();
   const handle = usePlan((plan) => plan.profile.get(post.profileId)?.handle ?? '');
   return (
@@ -16,16 +17,19 @@ export function PostByline({ post }: { post: Post }) {
           {/[a-z0-9]/i.exec(handle)?.[0].toUpperCase()}
         </Typography>
       </View>
-      <Typography variant="label" color="ink" numberOfLines={1} style={styles.handle}>
-        {handle}
-      </Typography>
+      <View style={styles.handle}>
+        <Typography variant="label" color="ink" numberOfLines={1}>
+          {handle}
+        </Typography>
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    byline: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: -8 },
+    byline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     avatar: {
       width: 32,
       height: 32,

@@ -7,13 +7,15 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { ToastSpacer } from '@/components/Toast';
-import { CaptionEditor } from '@/features/captions/CaptionEditor';
+import { FirstComment } from '@/features/captions/FirstComment';
+import { WordsEditor } from '@/features/captions/WordsEditor';
 import { Controls } from '@/features/editor/Controls';
 import { useIsKeyboardUp } from '@/features/editor/useIsKeyboardUp';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
 import type { Post } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
+import { DatedByline } from './DatedByline';
 import { NoteField } from './NoteField';
 import { OtherVersionNotices } from './OtherVersion';
 import { PostActionRow } from './PostActionRow';
@@ -57,11 +59,16 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
       {/* Each post starts at its top and its first slide, with undo steps of its own. */}
       <View key={post.id} testID="post-page" style={styles.page}>
         <Controls>
-          <PostByline post={post} />
+          {post.status === 'planned' && !post.isAside ? (
+            <DatedByline post={post} />
+          ) : (
+            <PostByline post={post} />
+          )}
           <PostSlides id={post.id} parts={post.parts} />
           <PostActionRow post={post} />
           <OtherVersionNotices post={post} />
-          <CaptionEditor post={post} />
+          <WordsEditor post={post} field="caption" />
+          <FirstComment post={post} />
           <NoteField post={post} />
           <PostMenu post={post} onDelete={onDelete} />
           <ToastSpacer />

@@ -1,12 +1,9 @@
 import dayjs from 'dayjs';
 
-import { ask } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
-import { reviewCaption } from '@/features/captions/captionText';
 import { saveToPhotos } from '@/features/photos/saveToPhotos';
-import { copyText } from '@/lib/device/clipboard';
 import { newId } from '@/lib/device/crypto';
 import { slideFile } from '@/lib/render/render';
 import { piecesOf, splitPost } from '@/lib/plan/carouselEdits';
@@ -21,7 +18,7 @@ import { commit, currentPlan } from '@/lib/storage/planStore';
 import { commitWithUndo } from './commitWithUndo';
 
 /** Every file is made before the first is added, so a missing photo adds nothing to the library. */
-async function addSlidesToPhotos(post: Post) {
+export async function addSlidesToPhotos(post: Post) {
   const slides = slidesOf(post);
   const stem = `feed-planner-${dayjs().format('YYYYMMDD-HHmmss')}`;
   // Not the job's result: a Cancel that comes too late to stop the last slide stops nothing.
@@ -42,7 +39,7 @@ async function addSlidesToPhotos(post: Post) {
   return isSaved;
 }
 
-function savedWords(post: Post) {
+export function savedWords(post: Post) {
   const { length } = slidesOf(post);
   return length === 1 ? 'Saved to Photos' : `${length} slides saved to Photos`;
 }
@@ -54,35 +51,9 @@ export async function saveSlides(post: Post) {
   return isSaved;
 }
 
-/** Resolves to what the person should know about the caption. */
-async function copyForPosting(caption: string) {
-  if (caption.trim() === '') return 'This post has no caption.';
-  const { problem, hint } = reviewCaption(caption);
-  return copyText(caption).then(
-    () => ['The caption is copied.', problem, hint].filter(Boolean).join(' '),
-    () => 'The caption couldn’t be copied. Open the post to copy it.',
-  );
-}
-
-/** Readies a post for the person to publish. The app itself never posts. */
-export async function publishPost(post: Post) {
-  // A browser lets the clipboard be written only straight after a tap.
-  const copied = copyForPosting(post.caption);
-  if (!(await addSlidesToPhotos(post))) return;
-  const isPosted = await ask({
-    title: savedWords(post),
-    message: `${await copied} Post it in Instagram, then mark it here.`,
-    choices: [
-      { label: 'Mark posted', value: true },
-      { label: 'Not yet', value: false, kind: 'quiet' },
-    ],
-  });
-  if (isPosted) await changeStatus(post, 'posted');
-}
-
 export const changeStatus = ({ id, profileId }: Post, status: PostStatus) =>
   commitWithUndo(`mark ${status}`, `Marked ${status}`, (plan) =>
-    setStatus(plan, profileId, [id], status),
+    setStatus(plan, profileId, [id], status, Date.now()),
   );
 
 export const writeNote = (id: string, note: string, run?: string) =>
@@ -97,8 +68,15 @@ function wholePosts(ids: readonly string[]) {
 
 export function duplicatePost(post: Post) {
   const bannerId = newId();
-  const copies = wholePosts([post.id]).map(({ profileId, parts, caption, scheduledNote }) =>
-    newPost({ profileId, parts: inBanner(parts, bannerId), caption, scheduledNote }),
+  const copies = wholePosts([post.id]).map(
+    ({ profileId, parts, caption, firstComment, scheduledNote }) =>
+      newPost({
+        profileId,
+        parts: inBanner(parts, bannerId),
+        caption,
+        firstComment,
+        scheduledNote,
+      }),
   );
   return commitWithUndo('duplicate', 'Copy added at the top', (plan) => addPosts(plan, copies));
 }

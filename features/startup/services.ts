@@ -2,8 +2,10 @@ import { startBackupCleanUp } from '@/features/backup/saveBackup';
 import { startDesktop } from '@/features/desktop/startDesktop';
 import { startDraftCleanUp } from '@/features/editor/storedDrafts';
 import { startImportRecovery } from '@/features/import/startImportRecovery';
+import { startPostingRecovery } from '@/features/post/getReady';
 import { startUsageEvents } from '@/features/privacy/startUsageEvents';
 import { startPro } from '@/features/pro/startPro';
+import { startReminders } from '@/features/reminders/startReminders';
 import { startSync } from '@/features/sync/startSync';
 
 /** Starts what runs behind the screens once the plan has loaded, and returns how to stop it. */
@@ -13,6 +15,8 @@ export function startServices() {
     startPro,
     startSync,
     startDesktop,
+    startReminders,
+    startPostingRecovery,
     startImportRecovery,
     startDraftCleanUp,
     startBackupCleanUp,

@@ -6,7 +6,7 @@ import { placeOnTopAt } from './placeKeys';
 import { type NewPost, placeInOrder } from './places';
 import { type Change, type Plan, put, remove } from './plan';
 import { gridOf, sectionOf, slidesOf } from './queries';
-import type { Post, PostStatus } from './records';
+import type { PostStatus } from './records';
 
 export type { NewPost };
 
@@ -59,6 +59,7 @@ export function setStatus(
   profileId: string,
   ids: readonly string[],
   status: PostStatus,
+  now: number,
 ): Change[] {
   const chosen = new Set(ids);
   const isChosen = ({ id }: Post) => chosen.has(id);
@@ -69,7 +70,12 @@ export function setStatus(
         : block.slice(0, block.findLastIndex(isChosen) + 1),
     )
     .filter((post) => post.status !== status)
-    .map((post) => ({ ...post, status, isAside: undefined }));
+    .map((post) => ({
+      ...post,
+      status,
+      isAside: undefined,
+      postedAt: status === 'posted' ? now : undefined,
+    }));
   const section = sectionOf(plan, profileId, status);
   const wanted = status === 'posted' ? [...moving, ...section] : [...section, ...moving];
   const moved = new Set<NewPost>(moving);

@@ -20,6 +20,7 @@ export const profileSchema = liveSchema.extend({
   createdAt: z.int(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+export type Rhythm = NonNullable<Profile['rhythm']>;
 
 const inProfile = liveSchema.extend({ profileId: z.string(), createdAt: z.int() });
 
@@ -32,6 +33,8 @@ export const postSchema = inProfile.extend({
   scheduledNote: z.string().optional(),
   /** A day that the profile's rhythm flows around. */
   fixedDate: z.iso.date().optional(),
+  /** When it was marked posted, which uses up that day of the rhythm. */
+  postedAt: z.int().optional(),
   /** The latest pin shows first. */
   pinnedAt: z.int().optional(),
   /** Keeps its slot when a layout is tried. */

@@ -1,4 +1,4 @@
-import { reviewCaption, withIdea } from '../captionText';
+import { reviewCaption, withLine } from '../captionText';
 import { BANK, createIdeaWriter, fillTemplate } from '../ideas';
 import { readKeywords } from '../keywords';
 
@@ -88,7 +88,7 @@ test('a caption is counted by characters, and flagged only past the limits', () 
 });
 
 test('an idea is added without changing what is written', () => {
-  expect(withIdea('', 'Idea.')).toBe('Idea.');
-  expect(withIdea('Mine ', 'Idea.')).toBe('Mine \nIdea.');
-  expect(withIdea('Mine\n\n', 'Idea.')).toBe('Mine\n\nIdea.');
+  expect(withLine('', 'Idea.')).toBe('Idea.');
+  expect(withLine('Mine ', 'Idea.')).toBe('Mine \nIdea.');
+  expect(withLine('Mine\n\n', 'Idea.')).toBe('Mine\n\nIdea.');
 });

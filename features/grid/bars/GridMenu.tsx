@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { addPostedPhotos } from '@/features/import/addPhotos';
 import type { Feed } from '@/lib/plan/feed';
 
@@ -38,6 +40,18 @@ export function GridMenu({ feed, showsColours, onColours, onMode }: Props) {
         testID="colour-view"
         disabled={isEmpty}
         onPress={() => onColours(!showsColours)}
+      />
+      <MenuRow
+        icon="repeat-outline"
+        label="Rhythm"
+        testID="open-rhythm"
+        onPress={() => router.navigate('/rhythm')}
+      />
+      <MenuRow
+        icon="calendar-outline"
+        label="Coming up"
+        testID="open-coming-up"
+        onPress={() => router.navigate('/coming-up')}
       />
       <MenuRow
         icon="duplicate-outline"

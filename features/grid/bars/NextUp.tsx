@@ -4,31 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
-import { MediaImage } from '@/features/media/MediaImage';
-import { publishPost } from '@/features/post/postActions';
-import { coverOf } from '@/lib/plan/queries';
+import { Cover } from '@/features/media/Cover';
+import { getReady } from '@/features/post/getReady';
+import { dueInWords } from '@/features/schedule/dateWords';
+import { useToday } from '@/features/schedule/useToday';
+import { isPlaceholder } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
+import { turnOf } from '@/lib/plan/schedule';
+import { usePlan } from '@/lib/storage/planStore';
 
 import { openPost } from '../gridActions';
 import { Bar } from './Bar';
 
 /** The last planned tile is the next to publish. */
 export function NextUp({ post, children }: { post: Post; children?: ReactNode }) {
+  const today = useToday();
+  const due = usePlan((plan) => {
+    const turn = turnOf(plan, post, today);
+    return turn && dueInWords(turn, today);
+  });
   const detail = post.scheduledNote?.trim() || post.caption.trim() || 'No caption yet';
   return (
     <Bar place="foot" style={styles.bar}>
       <Tappable testID="next-up" style={styles.post} onPress={() => openPost(post.id)}>
-        <View aria-hidden style={styles.cover}>
-          <MediaImage
-            media={coverOf(post)}
-            size="thumbnail"
-            contentFit="cover"
-            style={styles.fill}
-          />
-        </View>
+        <Cover post={post} width={36} />
         <View style={styles.fill}>
           <Typography variant="label" color="ink" maxFontSizeMultiplier={1.4}>
-            Next up
+            {due ?? 'Next up'}
           </Typography>
           <Typography
             variant="note"
@@ -44,11 +46,15 @@ export function NextUp({ post, children }: { post: Post; children?: ReactNode })
       <Button
         compact
         kind="secondary"
-        label="Get ready"
-        accessibilityHint="Saves its slides and copies its caption"
         testID="publish-next"
         style={styles.action}
-        onPress={() => publishPost(post)}
+        {...(isPlaceholder(post)
+          ? { label: 'Add its photo', onPress: () => openPost(post.id) }
+          : {
+              label: 'Get ready',
+              accessibilityHint: 'Saves its slides and copies its caption',
+              onPress: () => getReady(post),
+            })}
       />
     </Bar>
   );
@@ -57,7 +63,6 @@ export function NextUp({ post, children }: { post: Post; children?: ReactNode })
 const styles = StyleSheet.create({
   bar: { gap: 8 },
   post: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  cover: { width: 36, height: 48, borderRadius: 6, overflow: 'hidden' },
   fill: { flex: 1 },
   action: { maxWidth: '52%' },
 });

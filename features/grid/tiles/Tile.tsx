@@ -4,6 +4,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
+import { usePlannedDate } from '@/features/schedule/PlannedDate';
 import type { Post } from '@/lib/plan/records';
 
 import { useLift } from '../drag/lift';
@@ -29,6 +30,7 @@ const ACTIONS = Object.values(MOVES).map(({ spoken }) => ({ name: spoken, label:
 export const Tile = memo(function Tile(props: Props) {
   const { post, position, look, isNext, isPinned, isSelected, canMove, onPress } = props;
   const styles = useStyles();
+  const date = usePlannedDate(post);
 
   function act({ nativeEvent }: AccessibilityActionEvent) {
     const move = Object.values(MOVES).find(({ spoken }) => spoken === nativeEvent.actionName);
@@ -41,7 +43,7 @@ export const Tile = memo(function Tile(props: Props) {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       holdable={isSelected !== undefined}
-      aria-label={describeTile(post, position, isNext, isPinned)}
+      aria-label={describeTile(post, position, isNext, isPinned, date)}
       accessibilityActions={canMove ? ACTIONS : undefined}
       onAccessibilityAction={act}
       // A scroll that starts on a tile shouldn't dim it.
@@ -50,7 +52,13 @@ export const Tile = memo(function Tile(props: Props) {
       // A mouse's drop is also a click.
       onPress={() => useLift.getState() ?? onPress(post.id)}
     >
-      <TileFace post={post} look={look} isNext={isNext} isPinned={isPinned} />
+      <TileFace
+        post={post}
+        look={look}
+        isNext={isNext}
+        isPinned={isPinned}
+        date={isSelected === undefined ? date : undefined}
+      />
       {isSelected && <View style={styles.outline} />}
       {isSelected !== undefined && (
         <View style={[styles.tick, isSelected && styles.ticked]}>

@@ -6,6 +6,7 @@ import { themed } from '@/components/theme';
 import { TileBadge } from '@/components/TileBadge';
 import { Typography } from '@/components/Typography';
 import { MediaImage } from '@/features/media/MediaImage';
+import { PlannedDate } from '@/features/schedule/PlannedDate';
 import { toneOf } from '@/lib/photo/tone';
 import type { Media } from '@/lib/canvas/composition';
 import { badgeOf } from '@/lib/plan/badges';
@@ -35,10 +36,11 @@ interface Props {
   look: TileLook;
   isNext?: boolean;
   isPinned?: boolean;
+  date?: string;
 }
 
 /** What a tile shows: the middle of its first slide, and its marks. */
-export function TileFace({ post, look, isNext, isPinned = false }: Props) {
+export function TileFace({ post, look, isNext, isPinned = false, date }: Props) {
   const styles = useStyles();
   const cover = coverOf(post);
   const badge = badgeOf(post, isPinned);
@@ -58,6 +60,7 @@ export function TileFace({ post, look, isNext, isPinned = false }: Props) {
         </View>
       )}
       {status === 'planned' && <View testID="planned-dot" style={styles.dot} />}
+      {!!status && !!date && <PlannedDate date={date} isFixed={!!post.fixedDate} />}
       {badge && <TileBadge badge={badge} />}
       {look.showsLocks && post.isLocked && post.status === 'planned' && (
         <View testID="lock-mark" style={styles.lock}>
