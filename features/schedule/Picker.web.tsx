@@ -1,6 +1,4 @@
-import { useColorScheme } from 'react-native';
-
-import { usePalette } from '@/components/theme';
+import { usePalette, useScheme } from '@/components/theme';
 import { fontFaces, RADIUS, TOUCH_TARGET } from '@/constants/theme';
 
 import type { PickerProps } from './pickerProps';
@@ -21,7 +19,7 @@ export function Picker({ label, mode, value, onChange }: PickerProps) {
         padding: '0 14px',
         font: `16px ${fontFaces.regular}`,
         color: colors.text,
-        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+        colorScheme: useScheme(),
         background: colors.field,
         border: `1px solid ${colors.rule}`,
         borderRadius: RADIUS,

@@ -49,7 +49,7 @@ const useStyles = themed((colors) =>
       paddingVertical: 2,
       paddingHorizontal: 7,
       borderRadius: 10,
-      backgroundColor: colors.charcoal,
+      backgroundColor: colors.overPhoto,
     },
     words: { flexShrink: 1 },
   }),

@@ -6,7 +6,7 @@ import { placeOnTopAt } from './placeKeys';
 import { type NewPost, placeInOrder } from './places';
 import { type Change, type Plan, put, remove } from './plan';
 import { gridOf, sectionOf, slidesOf } from './queries';
-import type { PostStatus } from './records';
+import type { Post, PostStatus } from './records';
 
 export type { NewPost };
 

@@ -16,10 +16,17 @@ export function describeContent(post: Post) {
   ].filter(Boolean);
 }
 
-export const describeTile = (post: Post, position: number, isNext: boolean, isPinned: boolean) =>
+export const describeTile = (
+  post: Post,
+  position: number,
+  isNext: boolean,
+  isPinned: boolean,
+  date?: string,
+) =>
   [
     `Post ${position}`,
     isNext ? 'next up' : post.status,
+    date,
     isPinned && 'pinned',
     post.isLocked && post.status === 'planned' && 'locked',
     ...describeContent(post),
