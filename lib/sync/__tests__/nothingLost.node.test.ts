@@ -5,7 +5,7 @@ import { keyOf } from '@/lib/plan/kinds';
 import { mergeBackup } from '@/lib/plan/merge';
 import { arrangePosts, moveBy } from '@/lib/plan/orderEdits';
 import { travellingEntries, withEntries } from '@/lib/plan/plan';
-import { deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
+import { deletePosts, moveToProfile, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
 import { gridOf, slidesOf } from '@/lib/plan/queries';
 import { otherVersionsOf, restoreKept } from '@/lib/plan/recentlyDeleted';
@@ -157,6 +157,26 @@ test('restored posts that arrive ahead of their profile wait for it', async () =
   });
   await meet();
   expect([first, second].map((phone) => idsOn(phone).length)).toEqual([903, 903]);
+});
+
+test('a post whose profile never comes back ends in Recently deleted', async () => {
+  first.addProfile('film');
+  first.edit((plan) => moveToProfile(plan, ['a'], 'film'));
+  await first.sync();
+  first.edit((plan) => deleteProfile(plan, 'film'));
+  later();
+  type(second, 'a', 'Later than all that');
+  await passDays(3, first, second);
+  expect(second.plan.post.has('a')).toBe(false);
+  expect(second.plan.kept.get('a').post.caption).toBe('Later than all that');
+});
+
+test('the phone that deleted a post keeps it with the caption that it had not seen', async () => {
+  type(second, 'a', 'Unseen');
+  later();
+  first.edit(() => deletePosts(['a']));
+  await syncInTurn(second, first);
+  expect(first.plan.kept.get('a').post.caption).toBe('Unseen');
 });
 
 test('what a clock that is a year fast overwrites or deletes can be had back', async () => {
