@@ -33,7 +33,7 @@ export const isLive = (value: Version): value is Live => !isTombstone(value);
 export const fieldsOf = (a: object, b: object = {}) =>
   union(Object.keys(a), Object.keys(b)).filter((key) => !Object.hasOwn(liveSchema.shape, key));
 
-const latestOf = (lineage: Lineage = { none: 0 }) => Math.max(...Object.values(lineage));
+const latestOf = (lineage?: Lineage) => (lineage ? Math.max(...Object.values(lineage)) : 0);
 
 export const stampOfField = ({ edits }: Live, field: string) => latestOf(edits?.[field]);
 

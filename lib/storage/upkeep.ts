@@ -1,8 +1,9 @@
 // Work that grows with the whole plan, done in slices after launch so that the Grid needn't wait.
-import { chunk } from 'es-toolkit';
+import { chunk, difference, uniq } from 'es-toolkit';
 
 import { gridOf } from '@/lib/plan/queries';
 import { daysLeft, forgetKept } from '@/lib/plan/recentlyDeleted';
+import type { Post } from '@/lib/plan/records';
 
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
@@ -21,9 +22,13 @@ const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms)).
 async function checkAllPosts() {
   const plan = currentPlan();
   const shown = plan.profile.size > 0 ? gridOf(plan, activeProfile().id) : [];
-  const ids = new Set([...shown, ...plan.post.values()].map(({ id }) => id));
-  for (const [index, slice] of chunk([...ids], POSTS_A_SLICE).entries()) {
-    if (index > 0) await pause(index === 1 ? FIRST_PAUSE_MS : 0);
+  const idsOf = (posts: readonly Post[]) => posts.map(({ id }) => id);
+  const top = idsOf(shown.slice(0, POSTS_A_SLICE));
+  checkPosts(top);
+  if (plan.post.size > POSTS_A_SLICE) await pause(FIRST_PAUSE_MS);
+  const rest = difference(uniq(idsOf([...shown, ...plan.post.values()])), top);
+  for (const [index, slice] of chunk(rest, POSTS_A_SLICE).entries()) {
+    if (index > 0) await pause(0);
     checkPosts(slice);
   }
 }

@@ -134,7 +134,7 @@ test('a post that is restored into a new profile with its old handle stays there
   const third = phoneNamed('third');
   await third.sync();
   first.edit((plan) => deleteProfile(plan, 'demo'));
-  await meet();
+  await syncInTurn(first, second, third);
   second.addProfile('again', 'demo');
   second.edit((plan) => restoreKept(plan, 'b'));
   await passDays(3, second, third);
