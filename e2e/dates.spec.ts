@@ -35,8 +35,9 @@ test('dates follow a drag, a fixed date and a missed day, and leave as a calenda
   await expect(page.getByTestId('date-save')).toBeDisabled();
   await page.getByTestId('date-input').fill('2027-03-11');
   await page.getByTestId('date-save').tap();
-  await button(page, 'Move it').tap();
+  await expect(page.getByTestId('move-to-date')).toBeVisible();
   await button(page, 'Back').tap();
+  await button(page, 'Move it').tap();
   await expectOrder(page, ['p2', 'p1', 'p0']);
   await expectDates({ p0: 'Mon, Mar 8', p1: 'Thu, Mar 11', p2: 'Mon, Mar 15' });
 

@@ -10,6 +10,7 @@ import { ImportProgress } from '@/features/import/ImportProgress';
 import type { Profile } from '@/lib/plan/records';
 import { onProfileSwitch, useActiveProfile } from '@/lib/storage/activeProfile';
 
+import { DateNotice } from './bars/DateNotice';
 import { DragHint } from './bars/DragHint';
 import { GridMenu } from './bars/GridMenu';
 import { AddButton, MainHeader } from './bars/MainHeader';
@@ -147,6 +148,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
         <DragHint postCount={grid.length} isHidden={name !== 'plan'} />
         <ImportProgress />
         {(name === 'plan' || name === 'select') && <ShearNotice feed={feed} />}
+        {name === 'plan' && <DateNotice profileId={profile.id} />}
         {name === 'plan' && <PlanFoot feed={feed} />}
         {isPreview && planned > 0 && (
           <Scrubber

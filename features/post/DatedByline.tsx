@@ -13,12 +13,12 @@ import type { Day } from '@/lib/plan/days';
 import { isPlaceholder } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 import { checkPlaces, turnOf } from '@/lib/plan/schedule';
-import { fixDate, moveToDates } from '@/lib/plan/scheduleEdits';
+import { fixDate } from '@/lib/plan/scheduleEdits';
 import { commit, usePlan } from '@/lib/storage/planStore';
 
-import { commitWithUndo } from './commitWithUndo';
 import { getReady } from './getReady';
 import { PostByline } from './PostByline';
+import { putInDateOrder } from './putInDateOrder';
 
 /** A planned post's byline, which says when it is due. A tap fixes its date. */
 export function DatedByline({ post }: { post: Post }) {
@@ -33,11 +33,6 @@ export function DatedByline({ post }: { post: Post }) {
     setIsOpen(false);
     return commit(day ? 'fix date' : 'remove date', (now) => fixDate(now, post, day));
   }
-
-  const move = () =>
-    commitWithUndo('move to date', 'The grid is in date order', (now) =>
-      moveToDates(now, post.profileId, today),
-    );
 
   return (
     <View style={styles.top}>
@@ -76,7 +71,7 @@ export function DatedByline({ post }: { post: Post }) {
             kind="secondary"
             label={others > 0 ? 'Move them' : 'Move it'}
             testID="move-to-date"
-            onPress={move}
+            onPress={() => putInDateOrder(post.profileId)}
           />
         </View>
       )}

@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 
 import { onReturnToApp } from '@/lib/device/appActivity';
 import { readDateHabits } from '@/lib/device/locale';
-import { addDays, type Day, daysBetween } from '@/lib/plan/days';
+import { addDays, type Day, daysBetween, weekdayAfter } from '@/lib/plan/days';
 import type { Turn } from '@/lib/plan/schedule';
 
 const STYLES = {
@@ -43,7 +43,7 @@ export function dueInWords({ day, time }: Pick<Turn, 'day' | 'time'>, today: Day
 export function weekdaysInOrder() {
   const { firstWeekday } = readDateHabits();
   return Array.from({ length: 7 }, (_, index) => {
-    const weekday = ((firstWeekday + index - 1) % 7) + 1;
+    const weekday = weekdayAfter(firstWeekday, index);
     const day = addDays(A_SUNDAY, weekday);
     return { weekday, name: write('weekday', day), fullName: write('fullWeekday', day) };
   });

@@ -27,6 +27,7 @@ export function combinePosts(plan: Plan, ids: readonly string[], carousel: NewPo
     ...highest,
     ...carousel,
     edits: undefined,
+    fixedDate: posts.map(({ fixedDate }) => fixedDate).sort()[0],
     caption: joined('caption', '\n\n'),
     firstComment: joined('firstComment', '\n\n') || undefined,
     scheduledNote: joined('scheduledNote', ' · ') || undefined,

@@ -19,5 +19,7 @@ export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(
 /** Monday is 1, and Sunday 7. */
 export const weekdayOf = (day: Day) => new Date(day).getUTCDay() || 7;
 
+export const weekdayAfter = (weekday: number, days: number) => ((weekday + days - 1) % 7) + 1;
+
 export const startOfWeek = (day: Day, firstWeekday: number) =>
   addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));

@@ -2,7 +2,7 @@
 import { difference, sortBy } from 'es-toolkit';
 
 import { bannerOf, type Block } from './blocks';
-import { addDays, type Day, dayAt, weekdayOf } from './days';
+import { addDays, type Day, instantOf, weekdayAfter, weekdayOf } from './days';
 import { type Feed, feedOf } from './feed';
 import type { Plan } from './plan';
 import { cachedBy, profilesOf } from './queries';
@@ -35,8 +35,10 @@ const fixedDayOf = (posts: Block) => posts.find(({ fixedDate }) => fixedDate)?.f
 
 function* freeDays(weekdays: readonly number[], from: Day, taken: ReadonlySet<Day | undefined>) {
   if (weekdays.length === 0) return;
-  for (let day = from; ; day = addDays(day, 1)) {
-    if (weekdays.includes(weekdayOf(day)) && !taken.has(day)) yield day;
+  const first = weekdayOf(from);
+  for (let ahead = 0; ; ahead++) {
+    const day = weekdays.includes(weekdayAfter(first, ahead)) && addDays(from, ahead);
+    if (day && !taken.has(day)) yield day;
   }
 }
 
@@ -48,17 +50,15 @@ export function scheduleFor(feed: Feed, rhythm: Rhythm | undefined, today: Day) 
   const { weekdays = [], time = USUAL_TIME } = rhythm ?? {};
   const blocks = blocksInTurn(feed);
   const underway = new Set(feed.underway.flat());
+  const tomorrow = addDays(today, 1);
+  const [start, end] = [instantOf(today, '00:00'), instantOf(tomorrow, '00:00')];
   const isTodayDone = feed.tiles.some(
-    ({ status, postedAt }) => status === 'posted' && postedAt && dayAt(postedAt) === today,
+    ({ status, postedAt = 0 }) => status === 'posted' && postedAt >= start && postedAt < end,
   );
   // A banner that is partly posted is finished today, and uses up no later day.
   const ownDayOf = (posts: Block) =>
     fixedDayOf(posts) ?? (rhythm && underway.has(posts[0]) ? today : undefined);
-  const days = freeDays(
-    weekdays,
-    addDays(today, isTodayDone ? 1 : 0),
-    new Set(blocks.map(ownDayOf)),
-  );
+  const days = freeDays(weekdays, isTodayDone ? tomorrow : today, new Set(blocks.map(ownDayOf)));
   return blocks.flatMap((posts): Turn[] => {
     const day = ownDayOf(posts) ?? days.next().value;
     const post = posts.at(-1) ?? posts[0];

@@ -2,6 +2,8 @@ import { put, withEntries } from '@/lib/plan/plan';
 import { deletePosts, moveToProfile, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { arrangePosts } from '@/lib/plan/orderEdits';
 import { deleteProfile, standInProfile } from '@/lib/plan/profileEdits';
+import { setRhythm } from '@/lib/plan/scheduleEdits';
+import { saveSnippet } from '@/lib/plan/snippets';
 import { DAY, memoryPhone, syncInTurn } from '@/testing/syncPhones';
 
 import { captionOn, clock, cloud, first, passDays, phoneNamed, second, type } from './twoPhones';
@@ -37,6 +39,24 @@ describe('conflicts', () => {
       expect(fourth.plan.post.get('a')).toMatchObject({ caption: 'Golden hour', ...made });
     },
   );
+
+  test('a rhythm and a snippet from one phone join a fixed date and a comment from another', async () => {
+    const rhythm = { weekdays: [2, 5], time: '07:30' };
+    const words = { fixedDate: '2027-02-14', firstComment: '#film' };
+    first.edit((plan) => setRhythm(plan, 'demo', rhythm));
+    first.edit((plan) =>
+      saveSnippet(plan, { id: 's', profileId: 'demo', text: 'x', createdAt: 1 }),
+    );
+    second.edit((plan) => updatePost(plan, 'a', words));
+    await syncInTurn(first, second, first);
+    for (const { plan } of [first, second]) {
+      expect([plan.profile.get('demo'), plan.post.get('a'), plan.snippet.get('s')]).toMatchObject([
+        { rhythm },
+        words,
+        { text: 'x' },
+      ]);
+    }
+  });
 
   test('of two captions the later wins, whatever else was changed after the earlier', async () => {
     type(first, 'a', 'Earlier');
