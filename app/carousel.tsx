@@ -1,2 +1,2 @@
-export { CarouselScreen as default } from '@/features/carousel/CarouselScreen';
+export { EditorScreen as default } from '@/features/editor/EditorScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -1,2 +1,2 @@
-export { CropScreen as default } from '@/features/crop/CropScreen';
+export { EditorScreen as default } from '@/features/editor/EditorScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -1,2 +1,2 @@
-export { FrameScreen as default } from '@/features/frame/FrameScreen';
+export { EditorScreen as default } from '@/features/editor/EditorScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

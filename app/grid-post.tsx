@@ -1,2 +1,2 @@
-export { GridPostScreen as default } from '@/features/collage/GridPostScreen';
+export { EditorScreen as default } from '@/features/editor/EditorScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

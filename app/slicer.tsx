@@ -1,2 +1,2 @@
-export { SlicerScreen as default } from '@/features/slicer/SlicerScreen';
+export { EditorScreen as default } from '@/features/editor/EditorScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -12,9 +12,11 @@ interface ChipProps extends TappableProps {
   icon?: IconName;
   /** Leave it out for a chip that acts rather than chooses. */
   chosen?: boolean;
+  /** Sets the label in another font. */
+  fontFamily?: string;
 }
 
-export function Chip({ label, icon, chosen, style, ...rest }: ChipProps) {
+export function Chip({ label, icon, chosen, fontFamily, style, ...rest }: ChipProps) {
   const styles = useStyles();
   const ink = chosen ? 'onChosen' : 'text';
   return (
@@ -25,7 +27,11 @@ export function Chip({ label, icon, chosen, style, ...rest }: ChipProps) {
       {...rest}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <Typography variant="label" color={ink} style={styles.label}>
+      <Typography
+        variant="label"
+        color={ink}
+        style={[styles.label, !!fontFamily && { fontFamily }]}
+      >
         {label}
       </Typography>
     </Tappable>
@@ -49,7 +55,7 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChoicePro
           key={chip.label}
           role="radio"
           chosen={option === value}
-          onPress={() => onChange(option)}
+          onPress={() => option !== value && onChange(option)}
           {...chip}
         />
       ))}

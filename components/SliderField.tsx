@@ -1,10 +1,9 @@
-import { useRef } from 'react';
-import { Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
 import { FieldError, InputBox } from './Field';
-import { type Range, readNumber } from './readNumber';
+import { keypadFor, type Range, readNumber } from './readNumber';
 import { showInInput } from './showInInput';
 import { SliderTrack } from './SliderTrack';
 import { Typography } from './Typography';
@@ -30,7 +29,6 @@ interface Props extends Omit<SliderTrackProps, 'onSlide' | 'onChange'> {
 
 /** A whole number, by slider or by typing. A slide renders nothing until the thumb is let go. */
 export function SliderField({ label, range, unit, value, onSlide, onChange, testID }: Props) {
-  const ref = useRef<TextInput>(null);
   const scale = Math.min(useWindowDimensions().fontScale, 2);
   const { input, error, forget } = useTypedValue({
     label,
@@ -40,7 +38,7 @@ export function SliderField({ label, range, unit, value, onSlide, onChange, test
   });
 
   function slide(next: number) {
-    if (ref.current) showInInput(ref.current, String(next));
+    if (input.ref.current) showInInput(input.ref.current, String(next));
     onSlide?.(next);
   }
 
@@ -60,9 +58,8 @@ export function SliderField({ label, range, unit, value, onSlide, onChange, test
           <View style={{ width: 52 * scale, height: TOUCH_TARGET }}>
             <InputBox
               {...input}
-              {...{ ref }}
               testID={testID}
-              inputMode="numeric"
+              {...keypadFor(range)}
               returnKeyType="done"
               selectTextOnFocus
               style={styles.number}

@@ -1,12 +1,19 @@
-import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useVisit } from './useVisit';
 
 /** What typed text means. An unfinished one may still become right, so it isn't pointed out yet. */
 export type Reading<Value> = { value: Value } | { problem: string; isUnfinished?: boolean };
 
+export interface FieldProblem {
+  words: string;
+  /** Goes to the field. */
+  focus: () => void;
+}
+
 /** The problems of the fields inside a form, which reads them before it saves. */
-export const FieldProblems = createContext<Map<string, string> | null>(null);
+export const FieldProblems = createContext<Map<string, FieldProblem> | null>(null);
 
 /** Pasted and full-width text, as plain characters without spaces. */
 export const plainText = (typed: string) => typed.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
@@ -17,11 +24,13 @@ interface Options<Value> {
   read: (typed: string) => Reading<Value>;
   /** `run` is the same for the keystrokes of one visit to the field. */
   onChange: (value: Value, run: string) => void;
+  isInexact?: boolean;
 }
 
 /** Ties a text input to a value. Good text counts as it is typed; bad text stays, with why. */
-export function useTypedValue<Value>({ label, value, read, onChange }: Options<Value>) {
+export function useTypedValue<Value>({ label, value, read, onChange, isInexact }: Options<Value>) {
   const id = useId();
+  const ref = useRef<TextInput>(null);
   const problems = useContext(FieldProblems);
   const { run, leave } = useVisit();
   const [typed, setTyped] = useState<{
@@ -31,7 +40,7 @@ export function useTypedValue<Value>({ label, value, read, onChange }: Options<V
     run: string;
   }>();
   // A slider, a swatch or undo has changed the value since.
-  if (typed && typed.value !== value) setTyped(undefined);
+  if (typed && typed.value !== value && !(isInexact && typed.run === run)) setTyped(undefined);
 
   const reading = typed && read(typed.text);
   const fault = reading && 'problem' in reading ? reading : undefined;
@@ -39,7 +48,7 @@ export function useTypedValue<Value>({ label, value, read, onChange }: Options<V
 
   useEffect(() => {
     if (!problem) return;
-    problems?.set(id, `${label}: ${problem}`);
+    problems?.set(id, { words: `${label}: ${problem}`, focus: () => ref.current?.focus() });
     return () => void problems?.delete(id);
   }, [id, label, problem, problems]);
 
@@ -47,6 +56,7 @@ export function useTypedValue<Value>({ label, value, read, onChange }: Options<V
     error: fault?.isUnfinished && typed?.run === run ? undefined : problem,
     forget: () => setTyped(undefined),
     input: {
+      ref,
       'aria-label': label,
       value: typed?.text ?? String(value),
       onChangeText(text: string) {

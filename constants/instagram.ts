@@ -1,7 +1,8 @@
 // What Instagram accepts and shows, as of January 2027.
 
 export const SLIDE_WIDTH = 1080;
-export const SLIDE_HEIGHTS = { '1:1': 1080, '4:5': 1350, '3:4': 1440 } as const;
+/** 9:16 is for a reel's cover alone. */
+export const SLIDE_HEIGHTS = { '1:1': 1080, '4:5': 1350, '3:4': 1440, '9:16': 1920 } as const;
 
 /** Width over height. */
 export const WIDEST_POST = 1.91;

@@ -6,6 +6,8 @@ const light = {
   surface: '#FFFFFF',
   field: '#F7F7F7',
   stone: '#EAE8E3',
+  /** Around a picture that is being edited: a pure grey, which tints nothing. */
+  surround: '#E4E4E4',
   charcoal: '#3E3C3C',
   rule: '#DEDBD3',
   ink: '#1E1E1E',
@@ -37,6 +39,7 @@ const dark: Palette = {
   surface: '#1F1E1D',
   field: '#2B2A28',
   stone: '#2F2D2A',
+  surround: '#2A2A2A',
   charcoal: '#4A4745',
   rule: '#3D3B38',
   ink: '#F5F2EB',

@@ -1,4 +1,4 @@
-import { centred } from '@/lib/canvas/composition';
+import { cropped, frameOf, textAt } from '../testing/compositions';
 import { differenceOf } from '../testing/painting';
 import { flatPicture, pixelsOf } from '../testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '../testing/plans';
@@ -11,20 +11,10 @@ const LINE = 180;
 
 /** A white frame with one line of text in each band of 180 px. */
 function framedPost(id, media, lines) {
-  const style = { font: 'serif', bold: false, sizePt: 100, color: '#000000', align: 'center' };
-  const composition = {
-    layout: 'frame',
-    ratio: '1:1',
-    photo: centred(media),
-    ...{ paddingPx: 0, footPx: 0, radiusPx: 0, bgColor: '#ffffff', bgBlur: false },
-    textLayers: lines.map((text, row) => ({
-      id: text,
-      text,
-      x: 0.5,
-      y: (row + 0.5) / 6,
-      ...style,
-    })),
-  };
+  const texts = lines.map((text, row) =>
+    textAt(text, { y: (row + 0.5) * LINE, font: 'serif', sizePt: 100 }),
+  );
+  const composition = frameOf(cropped(media), { paddingPx: 0 }, { texts });
   return postRecord(id, 'demo.feed', { parts: [{ composition, slides: [media] }] });
 }
 

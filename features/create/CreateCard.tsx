@@ -45,7 +45,7 @@ export function CreateCard({ label, detail, Illustration, isMajor, ...control }:
         </View>
       </View>
       <View>
-        <Typography variant="display" color={isMajor ? 'onCharcoal' : 'ink'}>
+        <Typography variant="title" color={isMajor ? 'onCharcoal' : 'ink'}>
           {label}
         </Typography>
         <Typography variant="note" color={isMajor ? 'onCharcoal' : 'title'}>
@@ -57,8 +57,8 @@ export function CreateCard({ label, detail, Illustration, isMajor, ...control }:
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, width: 100, gap: 10, padding: 16, borderRadius: RADIUS },
-  major: { flexGrow: 1.7, width: 168 },
+  card: { flexGrow: 1, width: 124, gap: 10, padding: 16, borderRadius: RADIUS },
+  major: { flexGrow: 1.7, width: 144 },
   alone: { width: '100%' },
   room: { flexGrow: 1, minHeight: 84 },
   drawing: { position: 'absolute', top: 0, right: 0 },

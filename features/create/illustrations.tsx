@@ -57,8 +57,36 @@ export function InstantPrint(room: Room) {
   );
 }
 
-export function SinglePhoto(room: Room) {
-  return <Landscape mood="meadow" from={0.9} radius={6} {...portraitIn(room)} />;
+const PRINTS = [
+  { mood: 'dune', left: 0.08, top: 0.14, rotate: '-5deg' },
+  { mood: 'noon', left: 0.66, top: 0.38, rotate: '4deg' },
+  { mood: 'meadow', left: 1.3, top: 0.1, rotate: '-3deg' },
+] as const;
+
+export function Scattered(room: Room) {
+  const slide = portraitIn({ ...room, width: room.width - GAP }, 2);
+  const print = { width: slide.width * 0.66, height: slide.height * 0.5 };
+  return (
+    <View style={styles.row}>
+      {[0, 1].map((index) => (
+        <View key={index} style={[styles.paper, styles.window, slide]}>
+          {PRINTS.map(({ mood, left, top, rotate }) => (
+            <View
+              key={mood}
+              style={{
+                position: 'absolute',
+                left: (left - index) * slide.width,
+                top: top * slide.height,
+                transform: [{ rotate }],
+              }}
+            >
+              <Landscape mood={mood} from={0.9} {...print} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 export function PhotoStack(room: Room) {
@@ -82,6 +110,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP },
   stack: { alignItems: 'center' },
   paper: { borderRadius: 4, backgroundColor: PAPER },
+  window: { overflow: 'hidden' },
   collage: { padding: GAP, gap: GAP },
   tilted: { transform: [{ rotate: '4deg' }] },
 });

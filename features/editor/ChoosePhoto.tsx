@@ -6,8 +6,14 @@ import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
 
+interface Props {
+  label?: string;
+  hint?: string;
+  onPress: () => unknown;
+}
+
 /** Stands in the picture's place until there is a photo. */
-export function ChoosePhoto({ label, onPress }: { label: string; onPress: () => unknown }) {
+export function ChoosePhoto({ label = 'Add a slide', hint, onPress }: Props) {
   const styles = useStyles();
   return (
     <Tappable testID="choose-photo" style={styles.area} onPress={onPress}>
@@ -19,13 +25,23 @@ export function ChoosePhoto({ label, onPress }: { label: string; onPress: () => 
           </Typography>
         </View>
       </View>
+      <Typography variant="note" color="title" centered>
+        {hint}
+      </Typography>
     </Tappable>
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    area: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 12 },
+    area: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 16,
+      padding: 12,
+      backgroundColor: colors.surround,
+    },
     mat: {
       flexShrink: 1,
       width: 264,

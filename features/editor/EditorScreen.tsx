@@ -1,146 +1,105 @@
-import { Redirect } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { tell } from '@/components/dialogs';
+import { describeError, tell } from '@/components/dialogs';
+import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { themed } from '@/components/theme';
-import { Typography } from '@/components/Typography';
-import { FieldProblems } from '@/components/useTypedValue';
+import { useIsKeyboardUp } from '@/components/useIsKeyboardUp';
+import { type FieldProblem, FieldProblems } from '@/components/useTypedValue';
 
-import { Controls } from './Controls';
-import type { Editor } from './openEditor';
-import { TileGuideToggle } from './TileGuide';
-import { useIsKeyboardUp } from './useIsKeyboardUp';
+import { addParts } from './adding';
+import { ChoosePhoto } from './ChoosePhoto';
+import { type Editor, openEditor } from './openEditor';
+import { useEditor } from './useEditor';
+import { type WayName, WAYS } from './ways';
+import { Workbench } from './Workbench';
 
-interface Props<Value> {
-  editor: Editor<Value>;
-  title: string;
-  /** Stays in view above the controls. */
-  picture: ReactNode;
-  /** Icon buttons that stand beside undo and redo. */
-  tools?: ReactNode;
-  /** A warning under the picture. */
-  notice?: string;
-  /** Shown in the warning's place while there is none. */
-  hint?: string;
-  /** Stays above the controls while they scroll. */
-  tabs?: ReactNode;
-  /** Which of them is open: each starts scrolled to its top. */
-  tab?: string;
-  /** The controls then take only the room that they need, and the picture the rest. */
-  hasFewControls?: boolean;
-  /** Without controls, the picture takes the whole page. */
-  children?: ReactNode;
-}
-
-/** The page that every editor shares. */
-export function EditorScreen<Value>(props: Props<Value>) {
-  const { editor, title, picture, tools, notice, hint, tabs, tab, children } = props;
-  const styles = useStyles();
-  const { draft } = editor;
-  const canUndo = useStore(draft.history, ({ past }) => past.length > 0);
-  const canRedo = useStore(draft.history, ({ future }) => future.length > 0);
-  const [problems] = useState(() => new Map<string, string>());
-  const isTyping = useIsKeyboardUp();
-
-  function save() {
-    if (problems.size > 0) return tell('Not saved yet', [...problems.values()].join('\n'));
-    return editor.save();
-  }
-
-  if (editor.isOrphan) return <Redirect href="/create" />;
+/** The one editor. The name of its route is the way in. */
+export function EditorScreen() {
+  const way = useRoute().name as WayName;
+  const { post, combine } = useLocalSearchParams<{ post?: string; combine?: string }>();
+  const [editor, refusal] = useMemo(() => {
+    try {
+      return [openEditor(way, { post, combine })];
+    } catch (error) {
+      return [undefined, describeError(error)];
+    }
+  }, [way, post, combine]);
+  if (editor) return <OpenEditor editor={editor} />;
   return (
     <Screen>
-      <Header title={title}>
-        {!!children && <TileGuideToggle />}
-        <Button
-          compact
-          label={editor.fixedRatio ? 'Done' : 'Save'}
-          testID="editor-save"
-          onPress={save}
-        />
-      </Header>
-      <View style={styles.picture}>
-        {picture}
-        <View role={notice ? 'alert' : undefined} style={styles.note}>
-          {!!notice && <Icon name="warning" size={16} color="danger" />}
-          <Typography
-            variant="note"
-            color={notice ? 'ink' : 'secondary'}
-            centered
-            maxFontSizeMultiplier={1.3}
-            style={styles.words}
-          >
-            {notice ?? hint}
-          </Typography>
-        </View>
-      </View>
-      <View style={styles.toolbar}>
-        <IconButton
-          icon="arrow-undo-outline"
-          label="Undo"
-          disabled={!canUndo}
-          onPress={draft.undo}
-        />
-        <IconButton
-          icon="arrow-redo-outline"
-          label="Redo"
-          disabled={!canRedo}
-          onPress={draft.redo}
-        />
-        <View style={styles.tools}>
-          {isTyping ? (
-            <IconButton
-              icon="checkmark"
-              label="Hide keyboard"
-              color="accent"
-              onPress={Keyboard.dismiss}
-            />
-          ) : (
-            tools
-          )}
-        </View>
-      </View>
-      {!!children && (
-        <View style={props.hasFewControls ? styles.shortPanel : styles.panel}>
-          {!isTyping && tabs}
-          <FieldProblems value={problems}>
-            <Controls key={tab}>{children}</Controls>
-          </FieldProblems>
-        </View>
-      )}
+      <Header title={WAYS[way].title} />
+      <EmptyState
+        icon="lock-closed-outline"
+        title="This can’t be edited here"
+        message={refusal ?? ''}
+      />
     </Screen>
   );
 }
 
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    picture: { flex: 6, marginTop: 4, backgroundColor: colors.stone },
-    note: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
-      minHeight: 24,
-      paddingHorizontal: 8,
-      paddingBottom: 6,
-    },
-    words: { flexShrink: 1 },
-    toolbar: {
-      flexDirection: 'row',
-      paddingHorizontal: 6,
-      borderBottomWidth: 1,
-      borderBottomColor: colors.rule,
-    },
-    tools: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-    shortPanel: { maxHeight: '45%' },
-    // Holds the tallest field, even above the keyboard of a small phone.
-    panel: { flex: 4.5, minHeight: 156 },
-  }),
-);
+function OpenEditor({ editor }: { editor: Editor }) {
+  useEditor(editor);
+  const { history, way } = editor;
+  const { value: draft, past, future } = useStore(history.steps);
+  const [problems] = useState(() => new Map<string, FieldProblem>());
+  const [first] = draft.parts;
+
+  async function save() {
+    const [problem] = problems.values();
+    if (!problem) return editor.save();
+    await tell('Not saved yet', problem.words);
+    problem.focus();
+  }
+
+  /** Shows the slide that a step changes. */
+  const travel = (step: () => void) => () => {
+    step();
+    const changed = history.get().parts.filter((part) => !draft.parts.includes(part));
+    if (changed.length === 1) editor.select({ key: changed[0]?.key });
+  };
+
+  return (
+    <Screen background="surface">
+      <Header title={WAYS[way].title}>
+        <IconButton
+          repeatable
+          icon="arrow-undo-outline"
+          label="Undo"
+          disabled={past.length === 0}
+          onPress={travel(history.undo)}
+        />
+        {useIsKeyboardUp() ? (
+          <IconButton
+            icon="checkmark"
+            label="Hide keyboard"
+            color="accent"
+            onPress={Keyboard.dismiss}
+          />
+        ) : (
+          <IconButton
+            repeatable
+            icon="arrow-redo-outline"
+            label="Redo"
+            disabled={future.length === 0}
+            onPress={travel(history.redo)}
+          />
+        )}
+        <Button compact label="Save" testID="editor-save" onPress={save} />
+      </Header>
+      <FieldProblems value={problems}>
+        {first ? (
+          <Workbench {...{ editor, draft, first }} />
+        ) : (
+          <ChoosePhoto {...WAYS[way].asks} onPress={() => addParts(editor, WAYS[way])} />
+        )}
+      </FieldProblems>
+    </Screen>
+  );
+}

@@ -1,12 +1,12 @@
-import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { ask } from '@/components/dialogs';
 import { painter } from '@/lib/render/painter';
 
-import { type EditorKind, openEditor } from './openEditor';
+import type { Editor } from './openEditor';
 import { useBrowserBack } from './useBrowserBack';
 
 const askAboutDraft = () =>
@@ -20,12 +20,10 @@ const askAboutDraft = () =>
     ],
   });
 
-/** Opens an editor on the route's post or draft, and asks before any way out loses changes. */
-export function useEditor<Value>(kind: EditorKind<Value>) {
-  const params = useLocalSearchParams<Record<string, string>>();
+/** Keeps an open editor's draft, and asks before any way out loses changes. */
+export function useEditor(editor: Editor) {
   const navigation = useNavigation();
-  const [editor] = useState(() => openEditor(kind, params));
-  const hasChanges = useStore(editor.draft.history, editor.hasChanges);
+  const hasChanges = useStore(editor.history.steps, editor.hasChanges);
   const isAsking = useRef(false);
 
   // It loads while the person is still picking photos.
@@ -44,7 +42,7 @@ export function useEditor<Value>(kind: EditorKind<Value>) {
     [editor, navigation],
   );
 
-  useBrowserBack(kind.route, editor.mustAsk);
+  useBrowserBack(`/${editor.way}`, editor.mustAsk);
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
     if (editor.mustAsk()) {
       if (isAsking.current) return;
@@ -56,6 +54,4 @@ export function useEditor<Value>(kind: EditorKind<Value>) {
     }
     navigation.dispatch(action);
   });
-
-  return editor;
 }

@@ -10,6 +10,7 @@ import type { Post } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
 
+import { importPhoto } from '@/lib/photo/importPhoto';
 import { importInOrder } from '@/features/photos/importInOrder';
 
 import { forgetProgress, noteProgress } from './unfinishedImports';
@@ -69,7 +70,7 @@ export async function importPosts(photos: PickedPhoto[], { profileId, status }: 
 
   showProgress();
   try {
-    await importInOrder(photos, controller.signal, (media) => {
+    await importInOrder(photos, importPhoto, controller.signal, (media) => {
       if (media) add(media);
       done++;
       showProgress();

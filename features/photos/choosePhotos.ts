@@ -3,11 +3,10 @@ import { showError } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
-import { importWithOriginal } from '@/lib/photo/importPhoto';
-import type { Media } from '@/lib/canvas/composition';
+import { importPhoto, importWithOriginal } from '@/lib/photo/importPhoto';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 
-import { importInOrder } from './importInOrder';
+import { type Importer, importInOrder } from './importInOrder';
 import { pickPhotos } from './pickPhotos';
 
 const pick = (limit?: number) =>
@@ -17,7 +16,7 @@ const pick = (limit?: number) =>
   });
 
 /** Resolves to the photos that could be read, in the order picked, and to none on cancel. */
-export async function choosePhotos(limit?: number): Promise<Media[]> {
+async function choose<Stored>(importOne: Importer<Stored>, limit?: number): Promise<Stored[]> {
   if (limit === 0) return [];
   const picked = await pick(limit);
   // A browser's picker takes no limit.
@@ -26,8 +25,10 @@ export async function choosePhotos(limit?: number): Promise<Media[]> {
 
   const title = photos.length === 1 ? 'Opening photo' : 'Opening photos';
   const chosen = await runJob(title, async ({ signal, onProgress }) => {
-    const results: (Media | null)[] = [];
-    await importInOrder(photos, signal, (media) => onProgress(results.push(media) / photos.length));
+    const results: (Stored | null)[] = [];
+    await importInOrder(photos, importOne, signal, (media) =>
+      onProgress(results.push(media) / photos.length),
+    );
     if (signal.aborted) await releaseMedia(results);
     return results.filter((media) => media !== null);
   });
@@ -37,14 +38,7 @@ export async function choosePhotos(limit?: number): Promise<Media[]> {
   return chosen ?? [];
 }
 
-/** One photo, with its full-size file kept for slicing. */
-export async function chooseOriginal() {
-  const [photo] = await pick(1);
-  if (!photo) return undefined;
-  return runJob('Opening photo', async ({ signal, onProgress }) => {
-    onProgress(1 / 3);
-    const imported = await importWithOriginal(photo, signal);
-    if (signal.aborted) await releaseMedia(imported);
-    return imported;
-  });
-}
+export const choosePhotos = (limit?: number) => choose(importPhoto, limit);
+
+/** Keeps the full-size files too, for photos that may span slides. */
+export const chooseWithOriginals = (limit?: number) => choose(importWithOriginal, limit);

@@ -2,10 +2,10 @@ import { describeError, tell } from '@/components/dialogs';
 import { countOf } from '@/components/wording';
 import { withScreenAwake } from '@/components/keepAwake';
 import { UnreadablePhotoError } from '@/lib/photo/header';
-import { importPhoto } from '@/lib/photo/importPhoto';
 import type { PickedPhoto } from '@/lib/photo/picked';
-import type { Media } from '@/lib/canvas/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
+
+export type Importer<Stored> = (photo: PickedPhoto, signal: AbortSignal) => Promise<Stored>;
 
 const MOST_LISTED = 20;
 const LONG_RUN = 10;
@@ -21,8 +21,10 @@ function reportFailures(errors: unknown[], missed: number) {
 }
 
 /** In a long run the first photo has the processor to itself, so that something shows at once. */
-function startImports(photos: PickedPhoto[], signal: AbortSignal) {
-  const start = (photo: PickedPhoto) => importPhoto(photo, signal);
+function startImports<Stored>(
+  photos: PickedPhoto[],
+  start: (photo: PickedPhoto) => Promise<Stored>,
+) {
   if (photos.length < LONG_RUN) return photos.map(start);
   const first = photos.slice(0, 1).map(start);
   const headStart = Promise.allSettled(first);
@@ -33,14 +35,15 @@ function startImports(photos: PickedPhoto[], signal: AbortSignal) {
  * Imports several photos at once and hands them over in the order picked, with null for a file that
  * can't be read. Those are named at the end. Any other failure, such as a full disk, ends the run.
  */
-export async function importInOrder(
+export async function importInOrder<Stored>(
   photos: PickedPhoto[],
+  importOne: Importer<Stored>,
   signal: AbortSignal,
-  take: (media: Media | null) => void,
+  take: (stored: Stored | null) => void,
 ) {
   const rest = new AbortController();
   const stop = AbortSignal.any([signal, rest.signal]);
-  const imports = startImports(photos, stop);
+  const imports = startImports(photos, (photo) => importOne(photo, stop));
   const settled = withScreenAwake(() => Promise.allSettled(imports));
   const errors: unknown[] = [];
   let taken = 0;
@@ -64,6 +67,8 @@ export async function importInOrder(
   rest.abort();
   if (errors.length > 0 && !signal.aborted) void reportFailures(errors, photos.length - taken);
 
-  const stored = (await settled).flatMap((each) => (each.status === 'fulfilled' ? each.value : []));
+  const stored = (await settled).flatMap((each) =>
+    each.status === 'fulfilled' ? [each.value] : [],
+  );
   if (stored.length > taken) await releaseMedia(stored.slice(taken));
 }

@@ -4,21 +4,19 @@ import { View } from 'react-native';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
-import type { EditorRoute } from '@/features/editor/storedDrafts';
+import { openInEditor, WAY_NAMES, type WayName, wayOf, WAYS } from '@/features/editor/ways';
 import type { Post } from '@/lib/plan/records';
-
-import { editorOf, EDITORS, openInEditor } from './editors';
-
-const ROUTES = Object.keys(EDITORS) as EditorRoute[];
 
 /** A row that names the post's type, and the sheet of the types it can become. */
 export function ChangeType({ post }: { post: Post }) {
   const [isOpen, setIsOpen] = useState(false);
-  const current = editorOf(post);
+  const current = wayOf(post);
 
-  function choose(route: EditorRoute) {
+  if (current === 'banner') return null;
+
+  function choose(way: WayName) {
     setIsOpen(false);
-    openInEditor(route, post);
+    openInEditor(way, [post.id]);
   }
 
   return (
@@ -26,7 +24,7 @@ export function ChangeType({ post }: { post: Post }) {
       <Row
         icon="swap-horizontal-outline"
         label="Change type"
-        detail={EDITORS[current].type}
+        detail={WAYS[current].type}
         testID="change-type"
         onPress={() => setIsOpen(true)}
       />
@@ -35,12 +33,12 @@ export function ChangeType({ post }: { post: Post }) {
           The post keeps its caption and its place. Nothing changes until you save.
         </Typography>
         <View>
-          {ROUTES.filter((route) => route !== current).map((route) => (
+          {WAY_NAMES.filter((way) => way !== current && WAYS[way].adopt).map((way) => (
             <Row
-              key={route}
-              icon={EDITORS[route].icon}
-              label={EDITORS[route].type}
-              onPress={() => choose(route)}
+              key={way}
+              icon={WAYS[way].icon}
+              label={WAYS[way].type}
+              onPress={() => choose(way)}
             />
           ))}
         </View>

@@ -4,23 +4,23 @@ import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable, type TappableProps } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
+import { openInEditor, wayOf, WAYS } from '@/features/editor/ways';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
-import { editorOf, EDITORS, openInEditor } from './editors';
 import { changeStatus, saveSlides } from './postActions';
 
 /** The everyday actions, under the picture. The rest belong in `PostMenu`. */
 export function PostActionRow({ post }: { post: Post }) {
-  const editor = editorOf(post);
+  const way = wayOf(post);
   const isPlanned = post.status === 'planned';
   return (
     <View style={styles.row}>
       <Action
         icon="crop-outline"
-        label={EDITORS[editor].verb}
+        label={WAYS[way].verb ?? 'Edit'}
         testID="edit-post"
-        onPress={() => openInEditor(editor, post)}
+        onPress={() => openInEditor(way, [post.id])}
       />
       <Action
         icon={isPlanned ? 'checkmark-circle-outline' : 'checkmark-circle'}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Row } from '@/components/Row';
 import { countOf } from '@/components/wording';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
-import { piecesOf } from '@/lib/plan/carouselEdits';
+import { splitParts } from '@/lib/plan/carouselEdits';
 import { bannerOf } from '@/lib/plan/blocks';
 import type { Post } from '@/lib/plan/records';
 
@@ -13,7 +13,7 @@ import { deleteWithUndo, duplicatePost, splitWithUndo } from './postActions';
 
 /** The actions that are used now and then, a row each. `thenLeave` shows the result on the Grid. */
 export function PostMenu({ post, onDelete }: { post: Post; onDelete: () => void }) {
-  const pieceCount = piecesOf(post).length;
+  const partCount = splitParts(post).length;
 
   const thenLeave = (action: () => unknown) => () => {
     const done = action();
@@ -24,10 +24,10 @@ export function PostMenu({ post, onDelete }: { post: Post; onDelete: () => void 
   return (
     <View>
       <ChangeType post={post} />
-      {pieceCount > 1 && (
+      {partCount > 1 && (
         <Row
           icon="git-branch-outline"
-          label={`Split into ${countOf(pieceCount, 'post')}`}
+          label={`Split into ${countOf(partCount, 'post')}`}
           testID="split-post"
           onPress={thenLeave(() => splitWithUndo(post))}
         />

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { PAGE_PADDING } from '@/constants/theme';
 import { MediaImage } from '@/features/media/MediaImage';
-import { sizeOf } from '@/lib/canvas/geometry';
+import { postedSize } from '@/lib/canvas/slideSize';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { relinkPhoto } from './relink';
-import { SlidePager } from './SlidePager';
+import { SlidePager } from '@/components/SlidePager';
 
 /** What stays in view with the picture: the header, the handle, the dots, the actions and a toast. */
 const AROUND = 236;
@@ -21,7 +21,7 @@ export const PostSlides = memo(function PostSlides({ id, parts }: Pick<Post, 'id
   const [room, setRoom] = useState(window.width);
   const { top, bottom } = useSafeAreaInsets();
   const tallest = Math.max(window.height / 2, window.height - top - bottom - AROUND);
-  const aspect = SLIDE_WIDTH / sizeOf(parts[0].composition).height;
+  const aspect = SLIDE_WIDTH / postedSize(parts[0].slides[0]).height;
   const width = Math.floor(Math.min(room, tallest * aspect));
   return (
     <View

@@ -6,7 +6,7 @@ import { countOf } from '@/components/wording';
 import { saveToPhotos } from '@/features/photos/saveToPhotos';
 import { newId } from '@/lib/device/crypto';
 import { slideFile } from '@/lib/render/render';
-import { piecesOf, splitPost } from '@/lib/plan/carouselEdits';
+import { splitParts, splitPost } from '@/lib/plan/carouselEdits';
 import { idsOf, inBanner } from '@/lib/plan/blocks';
 import { feedOf, withWholeBanners } from '@/lib/plan/feed';
 import { addPosts, deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
@@ -82,8 +82,10 @@ export function duplicatePost(post: Post) {
 }
 
 export const splitWithUndo = (post: Post) =>
-  commitWithUndo('split carousel', `Split into ${countOf(piecesOf(post).length, 'post')}`, (plan) =>
-    splitPost(plan, post.id, newId, Date.now()),
+  commitWithUndo(
+    'split carousel',
+    `Split into ${countOf(splitParts(post).length, 'post')}`,
+    (plan) => splitPost(plan, post.id, newId, Date.now()),
   );
 
 export function deleteWithUndo(ids: readonly string[]) {

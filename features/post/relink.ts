@@ -1,110 +1,101 @@
 // A missing slide is drawn again from its photos, and only the photos that are gone are asked for.
+import { uniqBy } from 'es-toolkit';
+
 import { askToConfirm, tell } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
-import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
-import { originalUri, readOriginal } from '@/lib/media/originals';
-import { photoBoxes } from '@/lib/canvas/geometry';
-import { renderPart } from '@/lib/render/render';
-import { isCutFromCopy } from '@/lib/canvas/slicing';
+import { choosePhotos, chooseWithOriginals } from '@/features/photos/choosePhotos';
 import {
   type Composition,
-  type GridComposition,
   type Media,
   type Part,
+  type Photo,
+  type PhotoFiles,
   photoPart,
-  photosOf,
-  type SliceComposition,
 } from '@/lib/canvas/composition';
-import { updatePost } from '@/lib/plan/postEdits';
-import type { Post } from '@/lib/plan/records';
-import { releaseMedia } from '@/lib/storage/cleanUp';
+import { withEveryPhoto } from '@/lib/canvas/layers';
+import { requireComposition } from '@/lib/canvas/layouts';
+import { cellsOf } from '@/lib/canvas/placement';
 import { mediaUri } from '@/lib/media/mediaFiles';
+import { readOriginal } from '@/lib/media/originals';
+import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
+import { isSame } from '@/lib/plan/isSame';
+import { updatePost } from '@/lib/plan/postEdits';
+import { hashesIn } from '@/lib/plan/queries';
+import type { Post } from '@/lib/plan/records';
+import { absentOriginals, renderPart } from '@/lib/render/render';
+import { releaseMedia } from '@/lib/storage/cleanUp';
 import { commit, currentPlan } from '@/lib/storage/planStore';
 
-import { chooseOriginal, choosePhotos } from '@/features/photos/choosePhotos';
-
-const isSame = (a: Media, b: Media) => a.sha256 === b.sha256;
-
-const hashesOf = ({ slides, composition }: Part) =>
-  [
-    ...slides,
-    ...photosOf(composition).map(({ media }) => media),
-    ...(composition.layout === 'slice' ? [composition.original] : []),
-  ].map(({ sha256 }) => sha256);
-
-async function mendSlice(slice: SliceComposition): Promise<Composition | undefined> {
-  const { original } = slice;
-  const hasSource = isCutFromCopy(slice) || (await originalUri(original));
-  if (hasSource && (await mediaUri(slice.photo.media))) return slice;
-  const bytes = await readOriginal(original);
-  const source = bytes
-    ? await runJob('Opening photo', async ({ signal }) => ({
-        original,
-        media: await importPhoto(pickedFromBytes('The panorama', bytes), signal),
-      }))
-    : await chooseOriginal();
-  return (
-    source && {
-      ...slice,
-      original: source.original,
-      photo: { ...slice.photo, media: source.media },
-    }
-  );
+/** Its files, if this phone has them or can make its copy again from its original. */
+async function filesAtHand(
+  { media, original }: Photo,
+  absent: string[],
+): Promise<PhotoFiles | undefined> {
+  if (original && absent.includes(original.sha256)) return undefined;
+  if (await mediaUri(media)) return { media, original };
+  const bytes = original && (await readOriginal(original));
+  return bytes
+    ? { original, media: await importPhoto(pickedFromBytes('The photo', bytes)) }
+    : undefined;
 }
 
-async function mendGrid(grid: GridComposition): Promise<Composition | undefined> {
-  const lost: number[] = [];
-  for (const [index, cell] of grid.cells.slice(0, photoBoxes(grid).length).entries()) {
-    if (cell && !(await mediaUri(cell.media))) lost.push(index);
-  }
+/** Resolves to a file for each, in order, or to none. */
+async function pickAgain(lost: Photo[], places: number[]): Promise<PhotoFiles[]> {
   const question = {
     title: `${lost.length} photos are missing`,
-    message: `Pick them in the order of their cells: ${lost.map((index) => index + 1).join(', ')}.`,
+    message: `Pick them in the order of their cells: ${places.join(', ')}.`,
     action: 'Choose photos',
   };
-  if (lost.length > 1 && !(await askToConfirm(question))) return undefined;
+  if (lost.length > 1 && !(await askToConfirm(question))) return [];
+  const chosen = lost.some(({ original }) => original)
+    ? await chooseWithOriginals(lost.length)
+    : (await choosePhotos(lost.length)).map((media) => ({ media }));
+  if (chosen.length === lost.length) return chosen;
+  await releaseMedia(chosen);
+  if (chosen.length > 0) await tell('Nothing was changed', `Pick all ${lost.length} photos.`);
+  return [];
+}
 
-  const chosen = await choosePhotos(lost.length);
-  if (chosen.length < lost.length) {
-    await releaseMedia(chosen);
-    if (chosen.length > 0) await tell('Nothing was changed', `Pick all ${lost.length} photos.`);
-    return undefined;
-  }
-  const cells = grid.cells.map(
-    (cell, index) => cell && { ...cell, media: chosen[lost.indexOf(index)] ?? cell.media },
+/** The same picture, with files behind every photo that it shows. */
+async function mend(composition: Composition) {
+  const shown = [...cellsOf(composition).map(({ photo }) => photo), composition.background.photo];
+  const photos = uniqBy(
+    shown.filter((photo) => !!photo),
+    ({ media }) => media.sha256,
   );
-  return { ...grid, cells };
+  const absent = await absentOriginals([composition]);
+  const found = await Promise.all(photos.map((photo) => filesAtHand(photo, absent)));
+  const lost = photos.filter((_, index) => !found[index]);
+  const picked = await pickAgain(
+    lost,
+    lost.map((photo) => shown.indexOf(photo) + 1),
+  );
+  if (picked.length < lost.length) return undefined;
+  const files = new Map(
+    photos.map(({ media }, index) => [media.sha256, found[index] ?? picked.shift()]),
+  );
+  return withEveryPhoto(composition, (photo) => ({ ...photo, ...files.get(photo.media.sha256) }));
 }
 
-/** The same picture, with a file behind every photo that it shows. */
-async function mend(composition: Composition): Promise<Composition | undefined> {
-  if (composition.layout === 'slice') return mendSlice(composition);
-  if ('cells' in composition) return mendGrid(composition);
-  if (await mediaUri(composition.photo.media)) return composition;
-  const [media] = await choosePhotos(1);
-  return media && { ...composition, photo: { ...composition.photo, media } };
-}
-
-async function mendPart({ composition, slides: [slide] }: Part) {
-  const isOwnSlide = composition.layout === 'photo' && isSame(composition.photo.media, slide);
+async function mendPart(part: Part): Promise<Part | undefined> {
+  const isOwnSlide = isSame(part.composition, photoPart(part.slides[0]).composition);
   if (isOwnSlide) return (await choosePhotos(1)).map(photoPart)[0];
-  const mended = await mend(composition);
-  const part = mended && (await runJob('Rebuilding slides', (job) => renderPart(mended, job)));
-  if (mended && !part) await releaseMedia(mended);
-  return part;
+  const mended = await mend(requireComposition(part.composition));
+  const drawn = mended && (await runJob('Rebuilding slides', (job) => renderPart(mended, job)));
+  if (mended && !drawn) await releaseMedia(mended);
+  return drawn;
 }
 
 /** Brings back a missing picture of a post, which keeps its caption, place, crops and text. */
 export async function relinkPhoto(postId: string, missing: Media) {
   const partsNow = () => currentPlan().post.get(postId)?.parts ?? [];
-  const broken = partsNow().find((part) => hashesOf(part).includes(missing.sha256));
-  const mended = broken && (await mendPart(broken));
+  const broken = partsNow().find((part) => hashesIn(part).has(missing.sha256));
+  const fresh = broken && (await mendPart(broken));
+  const mended = fresh && { ...broken, ...fresh };
   // The very same files came back, so the post is right as it is.
-  if (!mended || hashesOf(mended).join() === hashesOf(broken).join()) return;
+  if (!mended || isSame(mended, broken)) return;
   // Sync may have changed the post while the picker was open.
-  const parts = partsNow().map((part) =>
-    isSame(part.slides[0], broken.slides[0]) ? mended : part,
-  );
+  const parts = partsNow().map((part) => (isSame(part, broken) ? mended : part));
   await commit('Re-link photo', (plan) =>
     updatePost(plan, postId, { parts: parts as Post['parts'] }),
   );

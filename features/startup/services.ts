@@ -1,6 +1,6 @@
 import { startBackupCleanUp } from '@/features/backup/saveBackup';
 import { startDesktop } from '@/features/desktop/startDesktop';
-import { startDraftCleanUp } from '@/features/editor/storedDrafts';
+import { startDraftCleanUp } from '@/features/editor/drafts/storedDrafts';
 import { startImportRecovery } from '@/features/import/startImportRecovery';
 import { startPostingRecovery } from '@/features/post/getReady';
 import { startUsageEvents } from '@/features/privacy/startUsageEvents';

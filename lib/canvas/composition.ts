@@ -1,11 +1,17 @@
-// A composition is the plain, re-editable description of a picture.
+// A composition is the plain, re-editable description of a picture: layers on a canvas of slides.
+// Lengths are pixels of the export, measured from the canvas's top left corner.
 import { z } from 'zod';
 
-import { BORDER_PX, PADDING_PX, RADIUS_PX, SLICE_COUNT, TEXT_PT } from '@/constants/limits';
+import { MAX_SLIDES } from '@/constants/instagram';
+import { BORDER_PX, PADDING_PX, RADIUS_PX, TITLE_PT } from '@/constants/limits';
+
+export type Edit<Value> = (value: Value) => Value;
 
 const within = ({ min, max }: { min: number; max: number }) => z.int().min(min).max(max);
 const fraction = z.number().min(0).max(1);
+const length = z.number().nonnegative();
 const color = z.string().regex(/^#[0-9a-f]{6}$/);
+const box = z.object({ x: z.number(), y: z.number(), width: length, height: length });
 const storedFile = {
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
   width: z.int().positive(),
@@ -16,115 +22,174 @@ const storedFile = {
 export const mediaSchema = z.object({ ...storedFile, format: z.enum(['jpg', 'png']) });
 export type Media = z.infer<typeof mediaSchema>;
 
-/** A picked file, byte for byte, with its upright size. It never leaves the phone. */
+/** A picked file at its full, upright size. It leaves the phone only in a backup. */
 const originalSchema = z.object(storedFile);
 export type Original = z.infer<typeof originalSchema>;
 
-export const ratioSchema = z.enum(['1:1', '4:5', '3:4']);
+/** `original` is the photo's own shape, where the layout can follow it, and otherwise 4:5. */
+export const ratioSchema = z.enum(['1:1', '4:5', '3:4', '9:16', 'original']);
 export type Ratio = z.infer<typeof ratioSchema>;
 
+const fitSchema = z.enum(['fill', 'fit']);
+export type Fit = z.infer<typeof fitSchema>;
+
 /**
- * A photo in a box. It is turned clockwise, then mirrored, then scaled to fill or fit the box, then
- * enlarged by `cropScale`. `cropX` and `cropY` place it within its free play: 0 aligns the left or
- * top edges, 1 the right or bottom ones. No value can therefore open a gap in a filled box.
+ * A photo is turned clockwise, then mirrored, then scaled to fill or fit its box, then enlarged by
+ * `zoom`. `x` and `y` place it within its free play: 0 aligns the left or top edges, 1 the right or
+ * bottom ones. No value can therefore open a gap in a filled box.
  */
-const placedPhotoSchema = z.object({
-  media: mediaSchema,
-  cropX: fraction,
-  cropY: fraction,
-  cropScale: z.number().min(1),
-  fit: z.enum(['fill', 'fit']),
+const cropSchema = z.object({
+  x: fraction,
+  y: fraction,
+  zoom: z.number().min(1),
+  /** Left to the layout and the frame, until the person crops the photo. */
+  fit: fitSchema.optional(),
   quarterTurns: z.int().min(0).max(3),
   flipped: z.boolean(),
+  /** Degrees clockwise. */
+  straighten: z.number().min(-45).max(45).optional(),
 });
-export type PlacedPhoto = z.infer<typeof placedPhotoSchema>;
+export type Crop = z.infer<typeof cropSchema>;
+
+const amount = z.number().min(-100).max(100);
+export const adjustmentsSchema = z
+  .object({
+    exposure: amount,
+    contrast: amount,
+    highlights: amount,
+    shadows: amount,
+    warmth: amount,
+    tint: amount,
+    saturation: amount,
+    fade: amount,
+    preset: z.object({ name: z.string(), strength: amount }),
+  })
+  .partial();
+export type Adjustments = z.infer<typeof adjustmentsSchema>;
+
+/** `media` is the small copy, which previews and syncs. */
+const photoSchema = z.object({
+  media: mediaSchema,
+  original: originalSchema.optional(),
+  crop: cropSchema,
+  adjust: adjustmentsSchema.optional(),
+});
+export type Photo = z.infer<typeof photoSchema>;
+export type PhotoFiles = Pick<Photo, 'media' | 'original'>;
+
+const layerBase = z.object({
+  id: z.string(),
+  /** Degrees clockwise. */
+  angle: z.number().optional(),
+  opacity: fraction.optional(),
+  isLocked: z.boolean().optional(),
+});
+
+/** Without a photo it is an empty cell. All but `photo` count only where layers are placed freely. */
+const photoLayerSchema = layerBase.extend({
+  kind: z.literal('photo'),
+  photo: photoSchema.optional(),
+  box: box.optional(),
+  mask: z.enum(['circle', 'arch']).optional(),
+  radius: length.optional(),
+  /** Inside the box. `foot` is more of it below, as on an instant print. */
+  border: z.object({ width: length, foot: length.optional(), color }).optional(),
+  /** How strong it is. */
+  shadow: fraction.optional(),
+});
+export type PhotoLayer = z.infer<typeof photoLayerSchema>;
 
 export const textStyleSchema = z.object({
   font: z.enum(['sans', 'serif', 'mono', 'display', 'hand']),
   bold: z.boolean(),
-  sizePt: within(TEXT_PT),
+  sizePt: within(TITLE_PT),
   color,
   align: z.enum(['left', 'center', 'right']),
 });
 export type TextStyle = z.infer<typeof textStyleSchema>;
 
-/** `x` and `y` are the centre of the text's block, as fractions of the picture. */
-export const textLayerSchema = textStyleSchema.extend({
-  id: z.string(),
-  text: z.string().min(1),
-  x: fraction,
-  y: fraction,
+const textLayerSchema = layerBase.extend(textStyleSchema.shape).extend({
+  kind: z.literal('text'),
+  text: z.string(),
+  /** The point that stays put as the text grows: halfway down its block, and `anchor` across it. */
+  x: z.number(),
+  y: z.number(),
+  anchor: fraction,
+  /** Lines wrap at this width, or else at the canvas's margins. */
+  wrap: z.number().positive().optional(),
+  /** The colour follows what lies under the text, until the person picks one. */
+  isAutoColor: z.boolean().optional(),
 });
 export type TextLayer = z.infer<typeof textLayerSchema>;
 
-const photoSchema = z.object({
-  layout: z.literal('photo'),
-  ratio: z.enum([...ratioSchema.options, 'original']),
-  photo: placedPhotoSchema,
-  bgColor: color,
+const shapeLayerSchema = layerBase.extend({
+  kind: z.literal('shape'),
+  shape: z.enum(['rectangle', 'ellipse', 'line']),
+  box,
+  color,
+  radius: length.optional(),
 });
-export type PhotoComposition = z.infer<typeof photoSchema>;
+export type ShapeLayer = z.infer<typeof shapeLayerSchema>;
 
-/** `photo` is the small copy that previews and syncs; the slices are cut from `original`. */
-const sliceSchema = z.object({
-  layout: z.literal('slice'),
-  ratio: ratioSchema,
-  photo: placedPhotoSchema,
-  original: originalSchema,
-  sliceCount: within(SLICE_COUNT),
-  wholePhotoSlide: z.enum(['none', 'first', 'last']),
-  bgColor: color,
+export type Layer = PhotoLayer | TextLayer | ShapeLayer;
+
+export const backgroundSchema = z.object({
+  color,
+  gradient: z.object({ to: color, direction: z.enum(['down', 'across']) }).optional(),
+  photo: photoSchema.optional(),
+  /** Blurs that photo, or without one shows a blur of the first photo in the picture. */
+  isBlurred: z.boolean().optional(),
 });
-export type SliceComposition = z.infer<typeof sliceSchema>;
+export type Background = z.infer<typeof backgroundSchema>;
 
-export const gridLayoutSchema = z.enum(['2h', '2v', '3', '4', '6', '9']);
-export type GridLayout = z.infer<typeof gridLayoutSchema>;
+/** A margin of background around whatever the layout places. */
+export const frameSchema = z.object({
+  paddingPx: within(PADDING_PX),
+  /** More of it below, as on an instant print. */
+  footPx: within(PADDING_PX),
+  radiusPx: within(RADIUS_PX),
+  /** For a lone photo that has not been cropped. */
+  fit: fitSchema,
+});
+export type Frame = z.infer<typeof frameSchema>;
 
-export const gridStyleSchema = z.object({
+/** What lies between the cells of a grid post. */
+export const guttersSchema = z.object({
   borderPx: within(BORDER_PX),
   borderColor: color,
   radiusPx: within(RADIUS_PX),
-  bgColor: color,
 });
+export type Gutters = z.infer<typeof guttersSchema>;
 
-/** Cells beyond the layout's count are kept, so that changing layout and back loses no photo. */
-export const gridSchema = gridStyleSchema.extend({
-  layout: gridLayoutSchema,
+/** A layout reads only the fields that it needs, so the others are still there on the way back. */
+export const compositionSchema = z.object({
+  layout: z.string(),
   ratio: ratioSchema,
-  cells: z.array(placedPhotoSchema.nullable()).max(9),
-  textLayers: z.array(textLayerSchema),
+  /** Slides across and down. Left to the layout until the person chooses. */
+  columns: z.int().min(1).max(MAX_SLIDES).optional(),
+  rows: z.int().min(1).max(4).optional(),
+  background: backgroundSchema,
+  frame: frameSchema.optional(),
+  gutters: guttersSchema.optional(),
+  /** Back to front. */
+  layers: z.array(
+    z.discriminatedUnion('kind', [photoLayerSchema, textLayerSchema, shapeLayerSchema]),
+  ),
 });
-export type GridComposition = z.infer<typeof gridSchema>;
-
-export const frameStyleSchema = z.object({
-  paddingPx: within(PADDING_PX),
-  /** Extra padding under the photo, as on an instant print. */
-  footPx: within(PADDING_PX),
-  radiusPx: within(RADIUS_PX),
-  bgColor: color,
-  bgBlur: z.boolean(),
-});
-
-export const frameSchema = frameStyleSchema.extend({
-  layout: z.literal('frame'),
-  ratio: ratioSchema,
-  photo: placedPhotoSchema,
-  textLayers: z.array(textLayerSchema),
-});
-export type FrameComposition = z.infer<typeof frameSchema>;
-
-export const compositionSchema = z.discriminatedUnion('layout', [
-  photoSchema,
-  sliceSchema,
-  gridSchema,
-  frameSchema,
-]);
 export type Composition = z.infer<typeof compositionSchema>;
 
-/** A composition and the slides it became: several for a panorama, otherwise one. */
+/** A newer release may have made it. `readComposition` says whether this one can edit it. */
+export const storedCompositionSchema = z.object({ layout: z.string(), ratio: z.string() });
+export type StoredComposition = z.infer<typeof storedCompositionSchema>;
+
+/** A composition and the slides that it became. A post is a list of these. */
 export const partSchema = z.object({
-  composition: compositionSchema,
+  composition: storedCompositionSchema,
   slides: z.tuple([mediaSchema], mediaSchema),
+  /** Set on one slide of a larger canvas that is a post of its own. Its fellows share the `id`. */
+  cutFrom: z
+    .object({ id: z.string(), composition: storedCompositionSchema, index: z.int() })
+    .optional(),
   /** Set on a tile that was cut from a screenshot of the live profile. */
   screenshot: z.object({ badge: z.enum(['carousel', 'reel']).optional() }).optional(),
 });
@@ -132,21 +197,25 @@ export type Part = z.infer<typeof partSchema>;
 
 export const WHITE = '#ffffff';
 
-export const centred = (media: Media, fit: PlacedPhoto['fit'] = 'fill'): PlacedPhoto => ({
-  media,
-  cropX: 0.5,
-  cropY: 0.5,
-  cropScale: 1,
-  fit,
-  quarterTurns: 0,
-  flipped: false,
+export const UNCROPPED: Crop = { x: 0.5, y: 0.5, zoom: 1, quarterTurns: 0, flipped: false };
+
+export const photoOf = (files: PhotoFiles): Photo => ({ ...files, crop: UNCROPPED });
+
+export const blankComposition = (layout: string, ratio: Ratio = '4:5'): Composition => ({
+  layout,
+  ratio,
+  background: { color: WHITE },
+  layers: [],
 });
 
-/** An imported photo is its own slide until it is cropped; saving it scales it to 1080 px. */
-export const photoPart = (media: Media): Part => ({
-  composition: { layout: 'photo', ratio: 'original', photo: centred(media), bgColor: WHITE },
+/** One photo, whole, in its own shape. */
+export const plainComposition = (photo: Photo): Composition => ({
+  ...blankComposition('single', 'original'),
+  layers: [{ id: 'photo', kind: 'photo', photo }],
+});
+
+/** An imported photo is its own slide until it is edited; saving it scales it to 1080 px. */
+export const photoPart = (media: Media): Part & { composition: Composition } => ({
+  composition: plainComposition(photoOf({ media })),
   slides: [media],
 });
-
-export const photosOf = (composition: Composition): PlacedPhoto[] =>
-  'cells' in composition ? composition.cells.filter((cell) => cell !== null) : [composition.photo];

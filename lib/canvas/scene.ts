@@ -1,6 +1,6 @@
 // A scene is a plain list of marks to draw, back to front. It is all that the painter knows.
-import type { Media, Original, TextStyle } from './composition';
-import { type Point, type Rect, rectOf, type Size } from './geometry';
+import type { Adjustments, Media, Original, TextStyle } from './composition';
+import { ORIGIN, type Point, type Rect, rectOf, type Size } from './geometry';
 
 export type PhotoFile = Media | Original;
 
@@ -8,6 +8,8 @@ interface Pose {
   /** Clockwise, applied to the whole mark. */
   turn?: { degrees: number; about: Point };
   opacity?: number;
+  /** The layer that it draws. The painter has no use for it. */
+  layerId?: string;
 }
 
 /** The shape that is cut from a mark's rectangle. */
@@ -31,6 +33,7 @@ export interface PhotoMark extends Pose, Outline {
   /** Degrees clockwise by which the photo turns about the middle of `clip`, which stays put. */
   straighten?: number;
   isBlurred?: boolean;
+  adjust?: Adjustments;
 }
 
 export interface TextMark extends Pose, TextStyle {
@@ -69,3 +72,21 @@ export interface Spread {
 }
 
 export const wholeSpread = (scene: Scene): Spread => ({ scene, windows: [rectOf(scene)] });
+
+/** Some marks of a preview, which may show several scenes and draw over them. */
+export interface Pass {
+  marks: Mark[];
+  at: Point;
+  clip?: Outline & Pick<Pose, 'turn'> & { rect: Rect };
+  /** The marks follow a finger, while `clip` stays. */
+  follows?: boolean;
+}
+
+export function passOf(scene: Scene, at = ORIGIN): Pass {
+  const rect = rectOf(scene);
+  return {
+    marks: [{ kind: 'fill', rect, color: scene.background }, ...scene.marks],
+    at,
+    clip: { rect },
+  };
+}

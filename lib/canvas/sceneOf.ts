@@ -1,133 +1,127 @@
+// What a composition looks like: the one scene that the preview and the export both draw.
+import type { Composition, Layer, Photo, ShapeLayer, TextLayer } from './composition';
+import { photoMark, refitted } from './crop';
+import { centreOf, longEdgeOf, type Point, rectOf, type Size } from './geometry';
+import { layoutOf } from './layouts';
 import {
-  centred,
-  WHITE,
-  type Composition,
-  type FrameComposition,
-  type GridComposition,
-  type PlacedPhoto,
-  type SliceComposition,
-  type TextLayer,
-} from './composition';
-
-import {
-  overlapOf,
-  photoBoxes,
-  placePhoto,
-  rectOf,
+  type Cell,
+  cellsOf,
+  framedArea,
+  placesFreely,
   sizeOf,
-  slideSize,
-  type Rect,
-  type Size,
-} from './geometry';
-import {
-  type Mark,
-  type PhotoFile,
-  type PhotoMark,
-  type Scene,
-  type Spread,
-  type TextMark,
-  wholeSpread,
-} from './scene';
-import { atOriginalSize, isCutFromCopy } from './slicing';
+  slideCountOf,
+  windowsOf,
+} from './placement';
+import type { Mark, Outline, PhotoMark, Scene, Spread, TextMark } from './scene';
 
-/** Text wraps at the picture's width less this much on each side. */
+/** Text wraps at the canvas's width less this much on each side. */
 export const TEXT_MARGIN = 54;
+const SHADOW = { blur: 16, drop: 12, darkest: 0.6 };
 
-/** A photo in a box. Whole-pixel edges keep an unscaled photo exact, and can't open a gap. */
-export function photoMark(placed: PlacedPhoto, box: Rect): PhotoMark {
-  const exact = placePhoto(placed, box);
-  const x = Math.round(exact.x);
-  const y = Math.round(exact.y);
-  const rect = {
-    x,
-    y,
-    width: Math.max(1, Math.round(exact.x + exact.width) - x),
-    height: Math.max(1, Math.round(exact.y + exact.height) - y),
-  };
-  const { media: file, quarterTurns, flipped } = placed;
-  return { kind: 'photo', file, rect, clip: overlapOf(rect, box), quarterTurns, flipped };
-}
+/** Lets the export draw a photo from another file than its small copy. */
+type Refine = (mark: PhotoMark, photo: Photo) => PhotoMark;
 
-export function textMark({ id: _, x, y, ...layer }: TextLayer, picture: Size): TextMark {
-  return {
-    ...layer,
-    kind: 'text',
-    maxWidth: picture.width - 2 * TEXT_MARGIN,
-    at: { x: x * picture.width, y: y * picture.height },
-    anchor: { x: 0.5, y: 0.5 },
-  };
-}
-
-// Rounding a cell last, over everything in it, leaves no fringe of its background along the curve.
-const gridMarks = (grid: GridComposition) =>
-  photoBoxes(grid).flatMap((rect, index): Mark[] => {
-    const cell = grid.cells[index];
-    return [
-      { kind: 'fill', rect, color: grid.bgColor },
-      ...(cell ? [photoMark(cell, rect)] : []),
-      { kind: 'corners', rect, radius: grid.radiusPx, color: grid.borderColor },
-    ];
-  });
-
-function frameMarks(frame: FrameComposition): Mark[] {
-  const { media, quarterTurns, flipped } = frame.photo;
-  const backdrop = photoMark({ ...centred(media), quarterTurns, flipped }, rectOf(sizeOf(frame)));
-  return [
-    ...(frame.bgBlur ? [{ ...backdrop, isBlurred: true }] : []),
-    { ...photoMark(frame.photo, photoBoxes(frame)[0]), radius: frame.radiusPx },
-  ];
-}
-
-const sliceMark = (slice: SliceComposition, file: PhotoFile): PhotoMark => ({
-  ...photoMark(atOriginalSize(slice), photoBoxes(slice)[0]),
-  file,
+const poseOf = ({ id, angle, opacity }: Layer, about: Point) => ({
+  layerId: id,
+  turn: angle ? { degrees: angle, about } : undefined,
+  opacity,
 });
 
-/** A panorama's scene is its whole strip, drawn from the small copy. */
-export function sceneOf(composition: Composition): Scene {
-  const size = sizeOf(composition);
-  const scene = (background: string, marks: Mark[], text: TextLayer[] = []) => ({
-    ...size,
-    background,
-    marks: [...marks, ...text.map((layer) => textMark(layer, size))],
-  });
-  switch (composition.layout) {
-    case 'photo':
-      return scene(composition.bgColor, [photoMark(composition.photo, rectOf(size))]);
-    case 'slice':
-      return scene(composition.bgColor, [sliceMark(composition, composition.photo.media)]);
-    case 'frame':
-      return scene(composition.bgColor, frameMarks(composition), composition.textLayers);
-    default:
-      return scene(composition.borderColor, gridMarks(composition), composition.textLayers);
-  }
-}
-
-export function wholePhotoScene({ ratio, photo, bgColor }: SliceComposition) {
-  const { media, quarterTurns, flipped } = photo;
-  const uncropped = { ...centred(media, 'fit'), quarterTurns, flipped };
-  return sceneOf({ layout: 'photo', ratio, photo: uncropped, bgColor });
-}
-
-function sliceSpreads(slice: SliceComposition): Spread[] {
-  const { ratio, photo, wholePhotoSlide } = slice;
-  const slide = slideSize(ratio);
-  const original = sliceMark(slice, isCutFromCopy(slice) ? photo.media : slice.original);
-  // An original may be transparent, and lands on white as its small copy did.
-  const marks: Mark[] = [{ kind: 'fill', rect: original.clip, color: WHITE }, original];
-  const strip = {
-    scene: { ...sceneOf(slice), marks },
-    windows: Array.from({ length: slice.sliceCount }, (_, index) => ({
-      ...rectOf(slide),
-      x: index * slide.width,
-    })),
+export function textMark(layer: TextLayer, canvas: Size): TextMark {
+  const { text, font, bold, sizePt, color, align, x, y } = layer;
+  return {
+    ...{ kind: 'text', text, font, bold, sizePt, color, align },
+    ...poseOf(layer, { x, y }),
+    maxWidth: layer.wrap ?? canvas.width - 2 * TEXT_MARGIN,
+    at: { x, y },
+    anchor: { x: layer.anchor, y: 0.5 },
   };
-  if (wholePhotoSlide === 'none') return [strip];
-
-  const whole = wholeSpread(wholePhotoScene(slice));
-  return wholePhotoSlide === 'first' ? [whole, strip] : [strip, whole];
 }
 
-/** What to paint for a composition's slides, in their order. */
-export const spreadsOf = (composition: Composition): Spread[] =>
-  composition.layout === 'slice' ? sliceSpreads(composition) : [wholeSpread(sceneOf(composition))];
+function shapeMark(layer: ShapeLayer): Mark {
+  const { box, color, radius, shape } = layer;
+  const mask = shape === 'ellipse' ? shape : undefined;
+  return { kind: 'fill', rect: box, color, radius, mask, ...poseOf(layer, centreOf(box)) };
+}
+
+/** A freely placed photo, with its shadow and its border. */
+function dressedMarks({ layer, box, opening, photo }: Cell, refine: Refine): Mark[] {
+  if (!photo) return [];
+  const { border, shadow, radius = 0, opacity = 1 } = layer;
+  const outline: Outline = { radius, mask: layer.mask === 'circle' ? 'ellipse' : layer.mask };
+  const look = { ...outline, ...poseOf(layer, centreOf(box)) };
+  const mark = refine(photoMark(photo, opening), photo);
+  const edge = border ? box : mark.clip;
+  const marks: Mark[] = [];
+  if (shadow) {
+    const rect = { ...edge, y: edge.y + SHADOW.drop };
+    const strength = { opacity: opacity * shadow * SHADOW.darkest, blur: SHADOW.blur };
+    marks.push({ ...look, ...strength, kind: 'fill', rect, color: '#000000' });
+  }
+  if (border) {
+    // A whole sheet behind a translucent photo would show through it.
+    const stroke = opacity < 1 && !border.foot ? border.width : undefined;
+    marks.push({ ...look, kind: 'fill', rect: box, color: border.color, stroke });
+  }
+  return [...marks, { ...mark, ...look, radius: Math.max(0, radius - (border?.width ?? 0)) }];
+}
+
+function backgroundMarks(composition: Composition, cells: Cell[], refine: Refine): Mark[] {
+  const { color, gradient, photo, isBlurred } = composition.background;
+  const rect = rectOf(sizeOf(composition));
+  const first = cells.find((cell) => cell.photo)?.photo;
+  const blurred = isBlurred && (photo ?? (first && refitted(first, 'fill')));
+  if (blurred) return [{ ...photoMark(blurred, rect), isBlurred }];
+  if (photo) return [refine(photoMark(photo, rect), photo)];
+  return gradient ? [{ kind: 'fill', rect, color, gradient }] : [];
+}
+
+function laidMarks(composition: Composition, cells: Cell[], refine: Refine): Mark[] {
+  const filled = cells.map(({ layer, box, photo }) => ({
+    box,
+    photo: photo ? [{ ...refine(photoMark(photo, box), photo), layerId: layer.id }] : [],
+  }));
+  const radius = composition.frame?.radiusPx;
+  return (
+    layoutOf(composition).marks?.(composition, framedArea(composition), filled) ??
+    filled.flatMap(({ photo }) => photo).map((mark) => ({ ...mark, radius }))
+  );
+}
+
+export function sceneOf(composition: Composition, refine: Refine = (mark) => mark): Scene {
+  const size = sizeOf(composition);
+  const cells = cellsOf(composition);
+  const [laid, free] = placesFreely(composition) ? [[], cells] : [cells, []];
+  function marksOf(layer: Layer) {
+    if (layer.kind === 'text') return textMark(layer, size);
+    if (layer.kind === 'shape') return shapeMark(layer);
+    return free.flatMap((cell) => (cell.layer === layer ? dressedMarks(cell, refine) : []));
+  }
+  const marks = [
+    ...backgroundMarks(composition, cells, refine),
+    ...laidMarks(composition, laid, refine),
+    ...composition.layers.flatMap(marksOf),
+  ];
+  return { ...size, background: composition.background.color, marks };
+}
+
+/**
+ * What Save paints. A photo is cut from its original if it is sliced, or if its copy has no pixels
+ * to spare. Originals in `absent`, by hash, are done without.
+ */
+export function spreadOf(composition: Composition, absent: readonly string[] = []): Spread {
+  const isSliced = !placesFreely(composition) && slideCountOf(composition) > 1;
+  const scene = sceneOf(composition, (mark, { media, original }) => {
+    const isNeeded = isSliced || longEdgeOf(mark.rect) >= longEdgeOf(media);
+    return isNeeded && original && !absent.includes(original.sha256)
+      ? { ...mark, file: original }
+      : mark;
+  });
+  return { scene, windows: windowsOf(composition) };
+}
+
+/** The originals that Save would read. */
+export const originalsNeededBy = (composition: Composition) =>
+  spreadOf(composition).scene.marks.flatMap((mark) =>
+    mark.kind === 'photo' && !('format' in mark.file) ? mark.file : [],
+  );

@@ -6,11 +6,9 @@ import type { Post } from './records';
 /** Its first post speaks for it, so a merge that leaves the others at odds can't pull it apart. */
 export type Block = readonly [Post, ...Post[]];
 
-type Cut = { id: string; index: number; composition: { layout: string } };
-
 /** Which banner a post is a tile of, and which tile. */
 export function bannerOf({ parts }: Pick<Post, 'parts'>) {
-  const { cutFrom } = parts[0] as { cutFrom?: Cut };
+  const { cutFrom } = parts[0];
   return cutFrom?.composition.layout === 'banner' ? cutFrom : undefined;
 }
 
@@ -18,7 +16,7 @@ export function bannerOf({ parts }: Pick<Post, 'parts'>) {
 export function inBanner(parts: Post['parts'], id: string): Post['parts'] {
   const [first, ...rest] = parts;
   const cut = bannerOf({ parts });
-  return cut ? [Object.assign({}, first, { cutFrom: { ...cut, id } }), ...rest] : parts;
+  return cut ? [{ ...first, cutFrom: { ...cut, id } }, ...rest] : parts;
 }
 
 const inReadingOrder = (tiles: Post[]) =>

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
 
-import { type Part, photoPart } from '@/lib/canvas/composition';
+import type { Part } from '@/lib/canvas/composition';
+
+import { cutIntoTiles } from './bannerEdits';
 import type { Change, Plan } from './plan';
 import { addPosts, deletePosts, type NewPost } from './postEdits';
 import { gridOf } from './queries';
@@ -36,13 +38,13 @@ export function combinePosts(plan: Plan, ids: readonly string[], carousel: NewPo
 }
 
 /** A panorama among other slides stays whole. On its own, it falls into its slices. */
-export const piecesOf = ({ parts }: Pick<Post, 'parts'>): Part[] =>
-  parts.length > 1 ? parts : parts[0].slides.map(photoPart);
+export const splitParts = ({ id, parts }: Post): Part[] =>
+  parts.length > 1 ? parts : cutIntoTiles(parts[0], id);
 
 /** Each part becomes a new post, in the carousel's place. The first takes its words and marks. */
 export function splitPost(plan: Plan, id: string, newId: () => string, now: number): Change[] {
   const post = plan.post.get(id);
-  const parts = post ? piecesOf(post) : [];
+  const parts = post ? splitParts(post) : [];
   if (!post || parts.length < 2) return [];
   const { profileId, status, isAside } = post;
   const posts = parts.map((part, index): NewPost => ({

@@ -1,6 +1,9 @@
 import { partition } from 'es-toolkit';
 
 import { type Media, mediaSchema } from '@/lib/canvas/composition';
+import { textLayersOf } from '@/lib/canvas/layers';
+import { readComposition } from '@/lib/canvas/layouts';
+import { cellsOf } from '@/lib/canvas/placement';
 
 import { byPlace } from './places';
 import type { Plan } from './plan';
@@ -67,7 +70,8 @@ type PostType = 'single' | 'carousel' | 'gridPost' | 'framed';
 
 export function typeOf(post: Pick<Post, 'parts'>): PostType {
   if (slidesOf(post).length > 1) return 'carousel';
-  const { composition } = post.parts[0];
-  if ('cells' in composition) return 'gridPost';
-  return composition.layout === 'frame' ? 'framed' : 'single';
+  const composition = readComposition(post.parts[0].composition);
+  if (!composition) return 'single';
+  if (cellsOf(composition).length > 1) return 'gridPost';
+  return composition.frame || textLayersOf(composition).length > 0 ? 'framed' : 'single';
 }

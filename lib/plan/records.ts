@@ -3,8 +3,8 @@
 import { z } from 'zod';
 
 import { mediaSchema, partSchema } from '@/lib/canvas/composition';
+import { styleSchema } from '@/lib/canvas/look';
 
-import { lookSchema as lookFields } from './look';
 import { liveSchema } from './versions';
 
 const timeOfDay = z.iso.time({ precision: -1 });
@@ -46,7 +46,8 @@ export const postSchema = inProfile.extend({
 export type Post = z.infer<typeof postSchema>;
 export type PostStatus = Post['status'];
 
-export const lookSchema = inProfile.extend(lookFields.shape);
+export const lookSchema = inProfile.extend({ name: z.string().min(1), style: styleSchema });
+export type Look = z.infer<typeof lookSchema>;
 
 /** Words that end many captions, such as a set of hashtags. */
 export const snippetSchema = inProfile.extend({ text: z.string().min(1) });

@@ -5,13 +5,12 @@ import { FontWeight, Skia, TextAlign, TextDirection } from '@/lib/device/skia';
 import { familiesFor, fonts } from './fontFamilies';
 import { runsOf } from './textRuns';
 import type { Rect } from '@/lib/canvas/geometry';
+import { ANCHORS } from '@/lib/canvas/pose';
 import type { TextMark } from '@/lib/canvas/scene';
+import { LINE_HEIGHT } from '@/lib/canvas/text';
 
-const LINE_HEIGHT = 1.25;
 /** Android knows no such family, and finds its own emoji by fallback. */
 const SYSTEM_EMOJI = 'Apple Color Emoji';
-/** How much of a line's spare room lies to its left. */
-const ROOM_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
 /** Wraps and shapes the text. The caller disposes of the paragraph. */
 export async function layOutText(mark: TextMark): Promise<SkParagraph> {
@@ -58,7 +57,7 @@ export function blockOf({ at, anchor }: TextMark, paragraph: SkParagraph): Rect 
 
 export function paintText(canvas: SkCanvas, mark: TextMark, paragraph: SkParagraph) {
   const { x, y, width } = blockOf(mark, paragraph);
-  paragraph.paint(canvas, x - (mark.maxWidth - width) * ROOM_ON_LEFT[mark.align], Math.round(y));
+  paragraph.paint(canvas, x - (mark.maxWidth - width) * ANCHORS[mark.align], Math.round(y));
 }
 
 export async function measureBlock(mark: TextMark): Promise<Rect> {

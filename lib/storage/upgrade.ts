@@ -3,6 +3,8 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Write } from '@/lib/device/keyValueStore';
+import { DRAFTS_KEY } from '@/lib/plan/draft';
+import { type OldDraft, type OldPost, upgradeDrafts } from '@/lib/plan/format1/drafts';
 import { isOrderKey, placedByOrder, upgradeVersion } from '@/lib/plan/format1/versions';
 import { isPlanKey, keyOf } from '@/lib/plan/kinds';
 import { isLive, isVersion, type Version } from '@/lib/plan/versions';
@@ -41,7 +43,13 @@ export function upgradeWrites(texts: ReadonlyMap<string, string>, writer: string
     records.set(keyOf({ kind: 'post', id: post.id }), post);
   }
 
+  function findOldPost(id: string) {
+    return findPost(id) && (read(keyOf({ kind: 'post', id })) as OldPost);
+  }
+  const [, drafts] = attempt(() => upgradeDrafts(read(DRAFTS_KEY) as OldDraft[], findOldPost));
+
   return [
+    ...(drafts ? [[DRAFTS_KEY, JSON.stringify(drafts)] satisfies Write] : []),
     ...[...records].map(([key, value]): Write => [key, JSON.stringify(value)]),
     ...[...orders, ...notes].map((key): Write => [key, null]),
   ];

@@ -1,6 +1,8 @@
 import { askToConfirm } from '@/components/dialogs';
 import { newId } from '@/lib/device/crypto';
-import { type Look, type Styled, styleOf } from '@/lib/plan/look';
+import type { Composition } from '@/lib/canvas/composition';
+import { styleOf } from '@/lib/canvas/look';
+import type { Look } from '@/lib/plan/records';
 import { type Plan, put, remove } from '@/lib/plan/plan';
 import { commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 
@@ -18,7 +20,7 @@ export function freeName(looks: Look[]) {
 }
 
 /** Resolves to whether it was saved: replacing a look of the same name is asked about first. */
-export async function saveLook(profileId: string, typedName: string, picture: Styled) {
+export async function saveLook(profileId: string, typedName: string, picture: Composition) {
   const looks = looksOf(currentPlan().look, profileId);
   const name = typedName.normalize().trim() || freeName(looks);
   const namesake = looks.find((look) => look.name.toLowerCase() === name.toLowerCase());
@@ -27,7 +29,7 @@ export async function saveLook(profileId: string, typedName: string, picture: St
   }
   const { id, createdAt } = namesake ?? { id: newId(), createdAt: Date.now() };
   return commitWithoutUndo(() => [
-    put('look', { id, profileId, name, createdAt, ...styleOf(picture) }),
+    put('look', { id, profileId, name, createdAt, style: styleOf(picture) }),
   ]);
 }
 

@@ -4,8 +4,8 @@ import { GRID_COLUMNS, SLIDE_WIDTH, TILE_ASPECT } from '@/constants/instagram';
 import type { ProfileColors } from '@/constants/profileColors';
 import type { Rect } from '@/lib/canvas/geometry';
 import { type Mark, type Scene, type TextMark } from '@/lib/canvas/scene';
-import { photoMark } from '@/lib/canvas/sceneOf';
-import { centred, WHITE } from '@/lib/canvas/composition';
+import { photoMark } from '@/lib/canvas/crop';
+import { photoOf, WHITE } from '@/lib/canvas/composition';
 import { coverOf, typeOf } from '@/lib/plan/queries';
 import type { Post, Profile } from '@/lib/plan/records';
 
@@ -106,7 +106,7 @@ export function profileScene(
   const full = layoutOf(1, rows);
   const { scale, size, boxOf } = full.size.height <= MAX_HEIGHT ? full : layoutOf(0.5, rows);
   const tiles = pictured.flatMap((post, index) => {
-    const photo = photoMark(centred(coverOf(post)), boxOf(index));
+    const photo = photoMark(photoOf({ media: coverOf(post) }), boxOf(index));
     return typeOf(post) === 'carousel' ? [photo, ...carouselBadge(boxOf(index), scale)] : [photo];
   });
   return {

@@ -6,8 +6,8 @@ import { OverlayHost } from '@/components/Overlay';
 import { files } from '@/lib/device/files';
 import { importPhoto, importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { renderPart } from '@/lib/render/render';
-import { newSlice, ownOriginal } from '@/lib/canvas/slicing';
-import { centred, photoPart, WHITE } from '@/lib/canvas/composition';
+import { canvasOf, cropped } from '@/testing/compositions';
+import { photoPart } from '@/lib/canvas/composition';
 import { slidesOf } from '@/lib/plan/queries';
 import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/media/mediaFiles';
 import { currentPlan } from '@/lib/storage/planStore';
@@ -34,9 +34,13 @@ async function storePost(...parts) {
 
 async function collageOf(...colors) {
   const photos = await Promise.all(colors.map(async (color) => importPhoto(await picked(color))));
-  const style = { borderPx: 10, borderColor: WHITE, radiusPx: 0, bgColor: WHITE };
-  const cells = photos.map((media) => centred(media));
-  const part = await renderPart({ layout: '3', ratio: '1:1', ...style, cells, textLayers: [] });
+  const part = await renderPart(
+    canvasOf(
+      '3',
+      photos.map((media) => cropped(media)),
+      { ratio: '1:1' },
+    ),
+  );
   await storePost(part);
   return { photos, slide: part.slides[0] };
 }
@@ -108,8 +112,8 @@ test('a collage asks for just the photos that are gone, and needs them all', asy
 
 test('a panorama is cut again from its original, and asks for it only once that is gone', async () => {
   const { media, original } = await importWithOriginal(await picked('teal'));
-  const slice = { layout: 'slice', ratio: '1:1', sliceCount: 2, wholePhotoSlide: 'none' };
-  const part = await renderPart({ ...slice, photo: centred(media), original, bgColor: WHITE });
+  const slice = { layout: 'slice', ratio: '1:1', columns: 2 };
+  const part = await renderPart(canvasOf('slice', [cropped(media, {}, original)], slice));
   await storePost(part);
   await lose(media, ...part.slides);
   await relinkPhoto('a', part.slides[1]);
@@ -126,7 +130,7 @@ test('a panorama is cut again from its original, and asks for it only once that 
 
 test('a panorama that was cut from a post’s own photo is cut from it again, without asking', async () => {
   const media = await importPhoto(await picked('navy'));
-  const part = await renderPart(newSlice({ media, original: ownOriginal(media) }, '1:1'));
+  const part = await renderPart(canvasOf('slice', [cropped(media)], { ratio: '1:1' }));
   await storePost(part);
   await lose(...part.slides);
   await relinkPhoto('a', part.slides[0]);

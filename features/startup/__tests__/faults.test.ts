@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 
 import { useDialogs } from '@/components/dialogs';
 import { openEditor } from '@/features/editor/openEditor';
-import { frameKind } from '@/features/frame/frameKind';
 import { importPosts } from '@/features/import/importPosts';
 import { deleteProfileForGood } from '@/features/profiles/profileActions';
 import { collectInbox, useStuckItems } from '@/lib/desktop/inbox';
@@ -25,6 +24,8 @@ import { flushRecords, recordTexts, useStorageHealth } from '@/lib/storage/recor
 import { startUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine } from '@/lib/sync/engine';
 import { thisPhone } from '@/lib/sync/thisPhone';
+import { cropped, frameOf } from '@/testing/compositions';
+import { draftOf } from '@/lib/plan/draft';
 import { disk, failWhen } from '@/testing/failingDisk';
 import { flatPicture } from '@/testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
@@ -72,9 +73,9 @@ const OPERATIONS = {
   },
   async 'saving in an editor'() {
     const { media } = await importWithOriginal(await photoOf(12));
-    const editor = openEditor(frameKind, {});
+    const editor = openEditor('frame', {});
     const stop = editor.start();
-    editor.draft.change(() => frameKind.open({ parts: [postRecord('x', '', { media }).parts[0]] }));
+    editor.history.change(() => draftOf([{ composition: frameOf(cropped(media)) }]));
     await flushRecords();
     return () => editor.save().finally(stop);
   },

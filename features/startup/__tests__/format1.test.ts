@@ -3,13 +3,8 @@ import fs from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { carouselKind } from '@/features/carousel/carouselKind';
-import { gridPostKind } from '@/features/collage/gridPostKind';
-import { cropKind } from '@/features/crop/cropKind';
 import { openEditor } from '@/features/editor/openEditor';
-import { frameKind } from '@/features/frame/frameKind';
 import { isPro } from '@/features/pro/entitlement';
-import { slicerKind } from '@/features/slicer/slicerKind';
 import { usageSetting } from '@/lib/backend/usageSetting';
 import { pairings } from '@/lib/desktop/pairings';
 import { files } from '@/lib/device/files';
@@ -22,6 +17,8 @@ import { startUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine } from '@/lib/sync/engine';
 import { entryAt } from '@/lib/plan/plan';
 import { thisPhone } from '@/lib/sync/thisPhone';
+import { spreadOf } from '@/lib/canvas/sceneOf';
+import { formatOneScenes, withoutLayerIds } from '@/testing/format1Scenes';
 import { failWhen } from '@/testing/failingDisk';
 import cloudFolder from '@/testing/format1/cloud.json';
 import records from '@/testing/format1/records.json';
@@ -44,10 +41,22 @@ function releasedCloud() {
   return cloud;
 }
 
+const scenesOf = (parts) =>
+  parts.map(({ composition }) => withoutLayerIds(spreadOf(composition).scene));
+
 function expectWhole(plan) {
   for (const key of Object.keys(records).filter((each) => /^(post|profile|look):/.test(each))) {
-    const { keptSince, repairs, updatedAt, ...fields } = JSON.parse(records[key]);
-    expect(entryAt(plan, key)).toMatchObject({ kind: key.split(':')[0], value: fields });
+    const { keptSince, repairs, updatedAt, parts, frame, grid, fit, text, ...fields } = JSON.parse(
+      records[key],
+    );
+    const { kind, value } = entryAt(plan, key);
+    expect({ kind, value }).toMatchObject({ kind: key.split(':')[0], value: fields });
+    if (kind === 'look') expect(value.style.background.color).toBe(frame.bgColor);
+    if (kind !== 'post') continue;
+    expect(slidesOf(value)).toEqual(slidesOf({ parts }));
+    expect(scenesOf(value.parts)).toEqual(
+      parts.flatMap(({ composition }) => formatOneScenes(composition)),
+    );
   }
   const describe = (post) => [post.caption, post.status, typeOf(post), slidesOf(post).length];
   expect(
@@ -104,15 +113,23 @@ test('it opens whole wherever its upgrade is stopped, and on a phone that stays 
   }
 });
 
-test('each editor takes up its draft', async () => {
-  const kinds = [carouselKind, cropKind, frameKind, gridPostKind, slicerKind];
-  const drafts = JSON.parse(records['draft:editors']);
-  for (const kind of kinds) {
-    const { home, value } = drafts.find((draft) => draft.home.route === kind.route);
+test.each(['carousel', 'crop', 'frame', 'grid-post', 'slicer'])(
+  'the %s draft opens as it was left',
+  async (way) => {
+    const drafts = JSON.parse(records['draft:editors']);
+    const { home, value } = drafts.find((draft) => draft.home.route === `/${way}` && !draft.slide);
+    const pictures = value.items?.map(({ part, cropped = part.composition }) => ({
+      ...cropped,
+      ratio: value.ratio,
+    }));
     await switchProfile(home.profileId);
-    expect(openEditor(kind, home.params).draft.get()).toMatchObject(value);
-  }
-});
+    const editor = openEditor(way, home.params);
+    expect(scenesOf(editor.history.get().parts)).toEqual(
+      (pictures ?? value.frames ?? [value]).flatMap(formatOneScenes),
+    );
+    expect([editor.isRestored, editor.isBehind()]).toEqual([true, false]);
+  },
+);
 
 test('a new phone gets the whole plan from the cloud folder, with its pictures', async () => {
   const phone = memoryPhone('new', releasedCloud());

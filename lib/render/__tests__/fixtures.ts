@@ -1,4 +1,3 @@
-import { centred } from '@/lib/canvas/composition';
 import { readMedia, saveMedia } from '@/lib/media/mediaFiles';
 import { pixelsOf } from '@/testing/pictures';
 
@@ -8,19 +7,6 @@ export async function stored(picture, format = 'png') {
   const { data, info } = await picture.toFormat(format).toBuffer({ resolveWithObject: true });
   return saveMedia(new Uint8Array(data), { format, width: info.width, height: info.height });
 }
-
-export const frameOf = (media, style = {}) => ({
-  layout: 'frame',
-  ratio: '1:1',
-  photo: centred(media, 'fit'),
-  paddingPx: 100,
-  footPx: 0,
-  radiusPx: 0,
-  bgColor: '#ffffff',
-  bgBlur: false,
-  textLayers: [],
-  ...style,
-});
 
 export const slidesOf = async (composition) =>
   Promise.all((await renderPart(composition)).slides.map(readMedia));

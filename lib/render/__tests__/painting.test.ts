@@ -1,7 +1,9 @@
 import sharp from 'sharp';
 
 import { files } from '@/lib/device/files';
-import { centred } from '@/lib/canvas/composition';
+import { photoMark } from '@/lib/canvas/crop';
+import { passOf } from '@/lib/canvas/scene';
+import { canvasOf, cropped, frameOf, textAt } from '@/testing/compositions';
 import { fileNameOf, readMedia } from '@/lib/media/mediaFiles';
 import { aliasingOf, differenceOf, zonePlate } from '@/testing/painting';
 import { cornerError, CORNERS, quarteredPicture } from '@/testing/photoFiles';
@@ -11,10 +13,11 @@ import { loadStored } from '@/testing/storedPlan';
 import { paintImage } from '@/lib/device/skiaSurface';
 import { createPreview } from '../preview';
 import { renderPart, renderScene, slideFile } from '../render';
-import { photoMark, sceneOf } from '@/lib/canvas/sceneOf';
-import { gridOf } from '@/lib/canvas/__tests__/arbitraries';
-import { boundsOf, exported, frameOf, stored } from './fixtures';
+import { playFrame } from '../frame';
+import { sceneOf } from '@/lib/canvas/sceneOf';
+import { boundsOf, exported, stored } from './fixtures';
 
+const BLURRED = { background: { color: '#ffffff', isBlurred: true } };
 const exactly = (color) => (red, green, blue) =>
   red === color[0] && green === color[1] && blue === color[2];
 const flat = ([r, g, b], width, height) => stored(flatPicture({ r, g, b }, width, height));
@@ -24,9 +27,9 @@ beforeAll(() => loadStored([]));
 test('check 5: 2×2 grid post', async () => {
   const photos = await Promise.all(CORNERS.map((color, index) => flat(color, 900 + index, 2000)));
   const { slides } = await renderPart(
-    gridOf(
+    canvasOf(
       '4',
-      photos.map((media) => centred(media)),
+      photos.map((media) => cropped(media)),
     ),
   );
   expect(slides).toEqual([expect.objectContaining({ format: 'png', width: 1080, height: 1350 })]);
@@ -44,8 +47,13 @@ test('check 5: 2×2 grid post', async () => {
 
 test('corners take the border colour, and the background shows only where no photo covers', async () => {
   const red = await flat([255, 0, 0], 400, 200);
-  const style = { radiusPx: 30, borderColor: '#0000ff', bgColor: '#00ff00' };
-  const { at } = await exported(gridOf('3', [centred(red), centred(red, 'fit'), null], style));
+  const style = {
+    gutters: { borderPx: 10, radiusPx: 30, borderColor: '#0000ff' },
+    background: { color: '#00ff00' },
+  };
+  const { at } = await exported(
+    canvasOf('3', [cropped(red), cropped(red, { fit: 'fit' }), null], style),
+  );
   expect([
     at(12, 12),
     at(180, 12),
@@ -74,7 +82,7 @@ test('a photo is turned clockwise and then mirrored', async () => {
   let [a, b, c, d] = CORNERS;
   for (const quarterTurns of [0, 1, 2, 3]) {
     for (const flipped of [false, true]) {
-      const marks = [photoMark({ ...centred(media), quarterTurns, flipped }, box)];
+      const marks = [photoMark(cropped(media, { quarterTurns, flipped }), box)];
       const file = await renderScene({ ...box, background: '#000000', marks }, 'png');
       expect(await cornerError(file, flipped ? [b, a, d, c] : [a, b, c, d])).toBe(0);
     }
@@ -84,12 +92,12 @@ test('a photo is turned clockwise and then mirrored', async () => {
 
 test('a frame pads and rounds its photo, on a blur that reaches the edges at full strength', async () => {
   const media = await stored(quarteredPicture(880, 440));
-  const plain = await exported(frameOf(media, { footPx: 200, radiusPx: 30 }));
+  const plain = await exported(frameOf(cropped(media), { footPx: 200, radiusPx: 30 }));
   const photo = boundsOf(plain, (red, green, blue) => red + green + blue < 700);
   expect(photo).toMatchObject({ x: 100, y: 220, width: 880, height: 440 });
   expect(plain.at(102, 222)).toEqual([255, 255, 255]);
 
-  const { at } = await exported(frameOf(media, { bgBlur: true }));
+  const { at } = await exported(frameOf(cropped(media), {}, BLURRED));
   expect(
     differenceOf(
       [...at(0, 0), ...at(1079, 1079)],
@@ -102,7 +110,7 @@ test('a frame pads and rounds its photo, on a blur that reaches the edges at ful
 
 test('a zone plate at quarter size has at most 15 RMS of aliasing', async () => {
   const box = { x: 0, y: 0, width: 400, height: 400 };
-  const marks = [photoMark(centred(await stored(zonePlate(1600, 1600))), box)];
+  const marks = [photoMark(cropped(await stored(zonePlate(1600, 1600))), box)];
   const file = await renderScene({ ...box, background: '#000000', marks }, 'png');
   expect(aliasingOf(await pixelsOf(file), 1 / 4)).toBeLessThanOrEqual(15);
 });
@@ -120,7 +128,7 @@ test('a slide’s file is 1080 px wide, and one that already is stays byte for b
 
 test('a missing or damaged photo fails the save, and never becomes a blank', async () => {
   const [kept, lost] = [await flat([1, 2, 3], 50, 50), await flat([4, 5, 6], 50, 50)];
-  const grid = gridOf('2h', [centred(kept), centred(lost)]);
+  const grid = canvasOf('2h', [cropped(kept), cropped(lost)]);
   await files.write('media', fileNameOf(lost), new Uint8Array(64));
   await expect(renderPart(grid)).rejects.toThrow('is damaged');
   await files.remove('media', [fileNameOf(lost)]);
@@ -129,21 +137,21 @@ test('a missing or damaged photo fails the save, and never becomes a blank', asy
 });
 
 test('the preview is the export drawn small, and pans without decoding again', async () => {
-  const photo = { ...centred(await stored(quarteredPicture(1200, 800))), quarterTurns: 1 };
-  const layer = { text: 'Lisboa', font: 'serif', bold: true, sizePt: 120, color: '#ffffff' };
-  const frame = frameOf(photo.media, {
-    photo,
-    bgBlur: true,
-    radiusPx: 30,
-    textLayers: [{ ...layer, align: 'left', x: 0.3, y: 0.7 }],
-  });
+  const media = await stored(quarteredPicture(1200, 800));
+  const style = { font: 'serif', bold: true, sizePt: 120, color: '#ffffff', x: 324, y: 756 };
+  const fields = { ...BLURRED, texts: [textAt('Lisboa', style)] };
+  const framed = (crop) =>
+    frameOf(cropped(media, { quarterTurns: 1, fit: 'fill', ...crop }), { radiusPx: 30 }, fields);
+  const frame = framed({});
   let onFrame;
-  const preview = createPreview((pixels, draw, isComplete) => {
-    if (isComplete) onFrame(paintImage(pixels, draw));
+  const preview = createPreview((drawn, pixels, isComplete) => {
+    const play = (canvas) => playFrame(canvas, drawn, undefined, (draw) => draw(canvas));
+    if (isComplete) onFrame(paintImage(pixels, play));
   });
   async function show(composition) {
     const window = { x: 0, y: 0, width: 1080, height: 1080 };
-    preview.show({ scene: sceneOf(composition), window, pixels: { width: 270, height: 270 } });
+    const passes = [passOf(sceneOf(composition))];
+    preview.show({ passes, ground: '#000000', window, pixels: { width: 270, height: 270 } });
     return pixelsOf((await new Promise((resolve) => (onFrame = resolve))).encodeToBytes());
   }
 
@@ -153,7 +161,7 @@ test('the preview is the export drawn small, and pans without decoding again', a
   expect(differenceOf(shown.data, await small.raw().toBuffer()).mean).toBeLessThan(1.5);
 
   const read = jest.spyOn(files, 'read');
-  const panned = await show({ ...frame, photo: { ...photo, cropY: 0 } });
+  const panned = await show(framed({ y: 0 }));
   expect(differenceOf(panned.data, shown.data).mean).toBeGreaterThan(5);
   expect(read).not.toHaveBeenCalled();
   preview.close();

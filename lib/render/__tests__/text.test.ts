@@ -6,9 +6,11 @@ import { differenceOf } from '@/testing/painting';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 
 import { FACES } from '../faces';
-import { measureText, renderScene } from '../render';
+import { renderScene } from '../render';
+import { measureBlock } from '../text';
+import { cropped, frameOf, textAt } from '@/testing/compositions';
 import { textMark } from '@/lib/canvas/sceneOf';
-import { boundsOf, exported, frameOf, stored } from './fixtures';
+import { boundsOf, exported, stored } from './fixtures';
 
 const FILES = {
   sans: (bold) => `pretendard/dist/public/static/Pretendard-${bold ? 'Bold' : 'Regular'}.otf`,
@@ -22,8 +24,7 @@ function notoFile(folder, name, bold) {
 }
 
 const STRIP = { width: 1080, height: 400 };
-const style = { font: 'sans', bold: false, sizePt: 60, color: '#000000', align: 'center' };
-const layerOf = (text, fields) => ({ id: 'a', text, x: 0.5, y: 0.5, ...style, ...fields });
+const layerOf = (text, fields) => textAt(text, { y: 200, ...fields });
 const isInk = (red) => red < 128;
 
 const drawn = async (text, fields) =>
@@ -66,7 +67,9 @@ test.each(['serif', 'sans', 'mono'])('check 6: bold text, in %s', async (font) =
   const white = await stored(flatPicture('white', 880, 880));
   const [bold, regular] = await Promise.all(
     [true, false].map((bold) =>
-      exported(frameOf(white, { textLayers: [layerOf(text, { font, bold, sizePt: 120 })] })),
+      exported(
+        frameOf(cropped(white), {}, { texts: [layerOf(text, { font, bold, sizePt: 120 })] }),
+      ),
     ),
   );
   const [boldFile, regularFile] = [true, false].map(FILES[font]);
@@ -82,7 +85,7 @@ test('lines wrap inside the margins, and the measured block holds the ink in any
   const text = 'A long evening on the river, with the last of the light\nLisboa';
   const lastLineStarts = [];
   for (const align of ['left', 'center', 'right']) {
-    const block = await measureText(layerOf(text, { align }), STRIP);
+    const block = await measureBlock(textMark(layerOf(text, { align }), STRIP));
     const pixels = await drawn(text, { align });
     const ink = boundsOf(pixels, isInk);
     expect(block.height).toBe(3 * 75);

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SideScroller } from '@/components/SideScroller';
+import { themed } from '@/components/theme';
+import { withLayout } from '@/lib/canvas/edits';
+import { LAYOUTS } from '@/lib/canvas/layouts';
+import { guttersOf } from '@/lib/canvas/layouts/grid';
+import { cellsOf, sizeOf } from '@/lib/canvas/placement';
+
+import { useEditing } from '../editing';
+import { over } from '../stage/viewport';
+import { PictureChoice } from './PictureChoice';
+
+const SCALE = 1 / 30;
+const GUTTER_PX = 60;
+
+/** The layouts of a grid post, each as a little picture of its cells. */
+export function LayoutChoice() {
+  const styles = useStyles();
+  const { composition, picture } = useEditing();
+  const bare = {
+    ...composition,
+    frame: undefined,
+    gutters: { ...guttersOf(composition), borderPx: GUTTER_PX },
+  };
+  const { width, height } = sizeOf(bare);
+  const grids = [...LAYOUTS].filter(([, { family }]) => family === 'grid');
+  return (
+    <SideScroller label="Layout" role="radiogroup">
+      {grids.map(([name, { label }]) => {
+        const isChosen = name === composition.layout;
+        return (
+          <PictureChoice
+            key={name}
+            testID={`layout-${name}`}
+            aria-label={label}
+            isChosen={isChosen}
+            style={styles.choice}
+            onPress={() => picture.change((all) => withLayout(all, name))}
+          >
+            <View style={{ width: width * SCALE, height: height * SCALE }}>
+              {cellsOf(withLayout(bare, name)).map(({ box }, index) => (
+                <View
+                  key={index}
+                  style={[over(box, SCALE), styles.cell, isChosen && styles.chosen]}
+                />
+              ))}
+            </View>
+          </PictureChoice>
+        );
+      })}
+    </SideScroller>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    choice: { width: 50 },
+    cell: { borderRadius: 2, backgroundColor: colors.secondary, opacity: 0.5 },
+    chosen: { backgroundColor: colors.accent, opacity: 1 },
+  }),
+);

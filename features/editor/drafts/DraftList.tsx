@@ -1,0 +1,75 @@
+import dayjs from 'dayjs';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Section } from '@/components/Section';
+import { Tappable } from '@/components/Tappable';
+import { themed } from '@/components/theme';
+import { Typography } from '@/components/Typography';
+import { SceneThumbnail } from '@/features/media/PictureCanvas';
+import { readComposition } from '@/lib/canvas/layouts';
+import { sceneOf } from '@/lib/canvas/sceneOf';
+import type { StoredDraft } from '@/lib/plan/draft';
+import { useActiveProfile } from '@/lib/storage/activeProfile';
+import { usePlan } from '@/lib/storage/planStore';
+
+import { openInEditor, WAY_NAMES, WAYS } from '../ways';
+import { keyOfHome, profileOfDraft, useStoredDrafts } from './storedDrafts';
+
+const THUMBNAIL = { width: 56, height: 56 };
+
+/** The profile's unsaved work, newest first. It is empty while there is none. */
+export function DraftList() {
+  const profileId = useActiveProfile()?.id;
+  const drafts = useStoredDrafts().filter((draft) => profileOfDraft(draft) === profileId);
+  // The Create tab stays mounted behind the editor, where each change would redraw a thumbnail.
+  if (!useIsFocused() || drafts.length === 0) return null;
+  return (
+    <Section title="Drafts">
+      {drafts.map((draft) => (
+        <DraftRow key={keyOfHome(draft)} {...draft} />
+      ))}
+    </Section>
+  );
+}
+
+function DraftRow({ way: name, postIds, draft, savedAt }: StoredDraft) {
+  const styles = useStyles();
+  const living = usePlan(({ post }) => postIds.filter((id) => post.has(id)).length);
+  const way = WAY_NAMES.find((each) => each === name) ?? 'carousel';
+  const scene = useMemo(() => {
+    const composition = draft.parts[0] && readComposition(draft.parts[0].composition);
+    return composition && sceneOf(composition);
+  }, [draft]);
+  const subject = ['New post', 'Changes to a post'][living] ?? `Combines ${living} posts`;
+  return (
+    <Tappable style={styles.row} onPress={() => openInEditor(way, postIds)}>
+      <View testID="draft-thumbnail" style={styles.thumbnail}>
+        {scene && <SceneThumbnail scene={scene} {...THUMBNAIL} />}
+      </View>
+      <View style={styles.words}>
+        <Typography>{WAYS[way].type} draft</Typography>
+        <Typography variant="note" color="secondary">
+          {subject}, {dayjs(savedAt).format('D MMM, HH:mm')}
+        </Typography>
+      </View>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 6 },
+    thumbnail: {
+      ...THUMBNAIL,
+      borderRadius: 8,
+      overflow: 'hidden',
+      backgroundColor: colors.stone,
+      boxShadow: `0 0 0 1px ${colors.rule}`,
+    },
+    words: { flex: 1 },
+  }),
+);

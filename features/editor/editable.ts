@@ -1,0 +1,44 @@
+// Some piece of the draft, as a control sees it.
+import type { Edit } from '@/lib/canvas/composition';
+
+export interface Editable<Value> {
+  value: Value;
+  preview: (edit: Edit<Value>) => void;
+  change: (edit: Edit<Value>, run?: string) => void;
+}
+
+/** `lift` turns an edit of the piece into an edit of the whole. */
+export const pieceOf = <Whole, Piece>(
+  whole: Editable<Whole>,
+  value: Piece,
+  lift: (edit: Edit<Piece>) => Edit<Whole>,
+): Editable<Piece> => ({
+  value,
+  preview: (edit) => whole.preview(lift(edit)),
+  change: (edit, run) => whole.change(lift(edit), run),
+});
+
+/** The props that tie a control to a value, and to the edit that sets it. */
+export const control = <Whole, Value>(
+  whole: Editable<Whole>,
+  value: Value,
+  set: (value: Value) => Edit<Whole>,
+) => ({
+  value,
+  onSlide: (next: Value) => whole.preview(set(next)),
+  onChange: (next: Value, run?: string) => whole.change(set(next), run),
+});
+
+export const field = <Whole, Key extends keyof Whole>(whole: Editable<Whole>, key: Key) =>
+  control(whole, whole.value[key], (value) => (before) => ({ ...before, [key]: value }));
+
+/** A fraction, for a slider in per cent. */
+export const percent = <Whole>(
+  whole: Editable<Whole>,
+  fraction: number,
+  set: (fraction: number) => Edit<Whole>,
+) => ({
+  ...control(whole, Math.round(fraction * 100), (value) => set(value / 100)),
+  unit: '%',
+  range: { min: 0, max: 100 },
+});

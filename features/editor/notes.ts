@@ -1,0 +1,101 @@
+// The line under the picture: the one thing that is most worth knowing about it.
+import { countOf } from '@/components/wording';
+import { IMPORT_LONG_EDGE, SLICE_COUNT } from '@/constants/limits';
+import type { Composition } from '@/lib/canvas/composition';
+import { recentred } from '@/lib/canvas/crop';
+import { inCell } from '@/lib/canvas/edits';
+import { areaOf, overlapOf, rectOf } from '@/lib/canvas/geometry';
+import { textLayersOf } from '@/lib/canvas/layers';
+import { familyOf } from '@/lib/canvas/layouts';
+import { cellsOf, sizeOf, waitingLayersOf } from '@/lib/canvas/placement';
+import { boundsOf, poseOfText } from '@/lib/canvas/pose';
+import { cropFacts, isShrunkCopy, slicedPhotoOf } from '@/lib/canvas/sharpness';
+
+import type { Editing } from './editing';
+import { slideFaultOf } from './saving/checks';
+
+export interface Note {
+  words: string;
+  isWarning?: boolean;
+  testID?: string;
+}
+
+const isWideEnough = (composition: Composition) => !slicedPhotoOf(composition)?.isNarrow;
+
+/** Each remedy is tried before it is offered. */
+export function narrowWarning(composition: Composition) {
+  const sliced = slicedPhotoOf(composition);
+  if (!sliced?.isNarrow) return undefined;
+  const { columns, widthNeeded, width, cell, photo } = sliced;
+  let fewer = familyOf(composition) === 'slice' ? columns - 1 : 0;
+  while (fewer >= SLICE_COUNT.min && !isWideEnough({ ...composition, columns: fewer })) fewer--;
+  const remedies = [
+    isShrunkCopy(photo) &&
+      `This is a ${IMPORT_LONG_EDGE} px copy: replace it with the full-size photo.`,
+    isWideEnough(inCell(cell, recentred)(composition)) && 'Zoom out.',
+    fewer >= SLICE_COUNT.min && `Try ${fewer} slides.`,
+  ];
+  const remedy = remedies.find(Boolean) ?? 'Use a larger photo.';
+  return `Too narrow: ${columns} slides need ${widthNeeded} px, and this crop has ${width} px. ${remedy}`;
+}
+
+export function softWarning(composition: Composition) {
+  const cells = cellsOf(composition);
+  const soft = cells.filter(({ photo, opening }) => photo && cropFacts(photo, opening).isSoft);
+  const [first] = soft;
+  if (!first?.photo) return undefined;
+  const one = familyOf(composition) === 'grid' ? `Cell ${cells.indexOf(first) + 1}` : 'The photo';
+  const subject = soft.length > 1 ? `${soft.length} photos are` : `${one} is`;
+  const cause = isShrunkCopy(first.photo)
+    ? `the app’s ${IMPORT_LONG_EDGE} px copy`
+    : 'its own pixels';
+  return `${subject} a little soft: enlarged past ${soft.length > 1 ? cause.replace('its', 'their') : cause}.`;
+}
+
+function textWarning({ composition, part, blockOf, family }: Editing) {
+  const canvas = rectOf(sizeOf(composition));
+  const runsOff = textLayersOf(composition).some((layer) => {
+    const bounds = boundsOf(poseOfText(layer, blockOf(part.key, layer.id)));
+    const shown = areaOf(overlapOf(bounds, canvas));
+    return shown > 0 && shown < areaOf(bounds) * 0.99;
+  });
+  return runsOff && family !== 'free'
+    ? 'Some text runs off the picture. Move or shrink it.'
+    : undefined;
+}
+
+function waitingNote(composition: Composition) {
+  const waiting = waitingLayersOf(composition);
+  const counts = (['photo', 'text', 'shape'] as const).flatMap((kind) => {
+    const { length } = waiting.filter((layer) => layer.kind === kind);
+    return length > 0 ? countOf(length, `more ${kind}`) : [];
+  });
+  return counts.length > 0 ? `${counts.join(' and ')} kept for a layout with room.` : undefined;
+}
+
+function hintFor({ family, cells, cell, layer, selection }: Editing, isScrolling: boolean) {
+  if (layer?.isLocked) return 'This layer is locked.';
+  if (layer?.kind === 'text') return 'Tap the text to type. Drag or pinch it.';
+  if (family === 'free') {
+    if (cell && selection.tool === 'photo') return 'Drag or pinch the photo inside its box.';
+    return layer ? 'Drag it. Pinch to scale and turn it.' : 'Tap a layer to move it.';
+  }
+  if (family === 'words') return undefined;
+  if (cells.every(({ photo }) => !photo)) return 'Tap a cell, or fill them all.';
+  const how = isScrolling && !layer ? 'Tap the photo to move it' : 'Drag or pinch the photo';
+  if (!cell?.photo || family === 'grid') return 'Drag or pinch a photo. Hold it to swap.';
+  const { croppedPercent } = cropFacts(cell.photo, cell.box);
+  return `${croppedPercent > 0 ? `${croppedPercent}% cropped` : 'Nothing cropped'} · ${how}`;
+}
+
+export function noteFor(editing: Editing, isScrolling: boolean): Note | undefined {
+  const { composition, post, selection } = editing;
+  if (selection.isSwapping) return { words: 'Tap the photo to swap it with.' };
+  const narrow = narrowWarning(composition);
+  if (narrow) return { words: narrow, isWarning: true, testID: 'narrow-warning' };
+  const warning = slideFaultOf(post.value)?.words ?? textWarning(editing);
+  if (warning) return { words: warning, isWarning: true };
+  const words =
+    waitingNote(composition) ?? softWarning(composition) ?? hintFor(editing, isScrolling);
+  return words ? { words } : undefined;
+}

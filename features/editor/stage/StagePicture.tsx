@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { type DerivedValue, useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { usePalette } from '@/components/theme';
+import { PictureCanvas } from '@/features/media/PictureCanvas';
+import type { Size } from '@/lib/canvas/geometry';
+import type { Pose } from '@/lib/canvas/pose';
+import type { Motion } from '@/lib/render/frame';
+
+import { useEditing } from '../editing';
+import type { Grip } from './grips';
+import { outlinePass, seamPass, sheetPasses } from './passes';
+import { sheetsOf } from './sheets';
+import { type Viewport, windowAt } from './viewport';
+
+interface Props {
+  room: Size;
+  view: Viewport;
+  motion: DerivedValue<Motion>;
+  grip?: Grip;
+  outlined?: Pose;
+}
+
+export function StagePicture({ room, view, motion, grip, outlined }: Props) {
+  const { history } = useEditing().editor;
+  const { surround, blue } = usePalette();
+  const { width, scale, least, most } = view;
+  // More is drawn than shows, and drawn afresh each time that the view has scrolled its own width.
+  const [page, setPage] = useState(0);
+  useAnimatedReaction(
+    () => Math.round((motion.get().middle - least) / width),
+    (now, before) => {
+      if (now !== (before ?? page)) scheduleOnRN(setPage, now);
+    },
+    [least, width, page],
+  );
+
+  function compose() {
+    const { value: draft } = history.shown.getState();
+    const sheets = sheetsOf(draft);
+    // A slider that is being held may have moved what is outlined.
+    const outline =
+      outlined && draft === history.get() ? [outlinePass(outlined, blue, 1 / scale, grip)] : [];
+    return {
+      passes: [...sheetPasses(sheets, grip), seamPass(sheets, 1 / scale), ...outline],
+      ground: surround,
+      window: windowAt(view, Math.min(most, least + page * width)),
+      slack: most > least ? width : 0,
+    };
+  }
+
+  return (
+    <PictureCanvas
+      width={room.width}
+      height={room.height}
+      {...{ compose, motion }}
+      subscribe={history.shown.subscribe}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+// What a finger takes hold of, and how far that may follow it. These are worklets: on a phone a
+// gesture runs on the UI thread, and the draft hears of it when the finger lifts.
+import {
+  boundsWhenTurned,
+  centreOf,
+  type Point,
+  type Rect,
+  rectAround,
+  turnedAbout,
+} from '@/lib/canvas/geometry';
+import { covers, type Move, type Pose } from '@/lib/canvas/pose';
+import { snapAlong, snapAngle } from '@/lib/canvas/snapping';
+
+/** Everything is measured on the stage. */
+export interface Grip {
+  /** `crop` moves a photo inside its box, and `carry` takes it to another cell. */
+  kind: 'move' | 'crop' | 'carry';
+  key: string;
+  layerId: string;
+  pose: Pose;
+  /** A cropped photo's box, or the sheet that a moved layer's middle stays on. */
+  within: Pose;
+  scales: { min: number; max: number };
+  guides: (Rect & { layerId?: string })[];
+}
+
+export interface Handle {
+  /** Where a finger finds it. */
+  area: Pose;
+  /** It takes a drag that would otherwise scroll the stage. */
+  comesFirst: boolean;
+  drag?: Grip;
+  hold?: Grip;
+}
+
+/** The library's own can't be called from a worklet. */
+export function keptWithin(value: number, min: number, max: number) {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+export function handlesAt(handles: Handle[], point: Point) {
+  'worklet';
+  return handles.filter(({ area }) => covers(area, point)).reverse();
+}
+
+interface Start {
+  point: Point;
+  isPinch: boolean;
+  isSideways: boolean;
+  canScroll: boolean;
+}
+
+/** Nothing, if the touch should scroll. Scrolling never moves a layer that is not selected. */
+export function gripFor(handles: Handle[], { point, isPinch, isSideways, canScroll }: Start) {
+  'worklet';
+  const under = handlesAt(handles, point);
+  // A small layer has no room for two fingers.
+  const first = (isPinch ? handles : under).find(
+    (handle) => handle.comesFirst && (handle.drag?.kind === 'move' || under.includes(handle)),
+  );
+  if (first) return first.drag;
+  const photo = under.find(({ drag }) => drag?.kind === 'crop')?.drag;
+  if (canScroll) return isPinch || !isSideways ? photo : undefined;
+  return (isPinch && photo) || under[0]?.drag;
+}
+
+export function startOf({ pose }: Grip): Move {
+  'worklet';
+  return { centre: centreOf(pose.box), scale: 1, angle: pose.angle ?? 0 };
+}
+
+/** Keeps a move to what the grip allows. A photo can't leave a gap in a box that it fills. */
+export function allowed({ kind, pose, within, scales }: Grip, wanted: Move): Move {
+  'worklet';
+  const scale = keptWithin(wanted.scale, scales.min, scales.max);
+  if (kind === 'carry') return { ...wanted, scale, angle: 0 };
+  const middle = centreOf(within.box);
+  const turn = within.angle ?? 0;
+  const size = kind === 'crop' ? pose.box : { width: 0, height: 0 };
+  const playX = Math.abs(size.width * scale - within.box.width) / 2;
+  const playY = Math.abs(size.height * scale - within.box.height) / 2;
+  const { x, y } = turnedAbout(middle, wanted.centre, -turn);
+  const kept = {
+    x: keptWithin(x, middle.x - playX, middle.x + playX),
+    y: keptWithin(y, middle.y - playY, middle.y + playY),
+  };
+  return {
+    centre: turnedAbout(middle, kept, turn),
+    scale,
+    angle: kind === 'crop' ? turn : wanted.angle,
+  };
+}
+
+/** Where a moved layer rests, and the lines that hold it. `reach` is how near they must be. */
+export function snapped(
+  { kind, pose, guides, layerId }: Grip,
+  move: Move,
+  reach: number,
+): { move: Move; lines: SnapLines } {
+  'worklet';
+  if (kind !== 'move') return { move, lines: {} };
+  const angle = move.angle === (pose.angle ?? 0) ? move.angle : snapAngle(move.angle);
+  const size = { width: pose.box.width * move.scale, height: pose.box.height * move.scale };
+  const bounds = rectAround(move.centre, boundsWhenTurned(size, angle));
+  const others = guides.filter((guide) => guide.layerId !== layerId);
+  const [x, y] = [snapAlong('x', bounds, others, reach), snapAlong('y', bounds, others, reach)];
+  const isSquare = angle !== move.angle && angle % 90 === 0;
+  return {
+    move: { ...move, angle, centre: { x: x.middle, y: y.middle } },
+    lines: { x: x.line, y: y.line, angle: isSquare ? angle : undefined },
+  };
+}
+
+export type SnapLines = Partial<Point> & { angle?: number };

@@ -1,0 +1,91 @@
+// What the stage draws: the sheets, with seams and an outline over them, and what a finger holds.
+import { partition } from 'es-toolkit';
+
+import { centreOf, ORIGIN, type Rect, rectAround } from '@/lib/canvas/geometry';
+import { cellsOf, windowsOf } from '@/lib/canvas/placement';
+import type { Pose } from '@/lib/canvas/pose';
+import { type Mark, type Pass, passOf, type PhotoMark } from '@/lib/canvas/scene';
+import { sceneOf } from '@/lib/canvas/sceneOf';
+
+import type { Grip } from './grips';
+import type { Sheet } from './sheets';
+
+const CROPPED_AWAY_OPACITY = 0.3;
+const CARRIED_OPACITY = 0.85;
+
+/** White edged with black, whatever the theme, so that it shows on any photo. `point` is one's size. */
+export function seamPass(sheets: Sheet[], point: number): Pass {
+  const slides = sheets.flatMap(({ composition, x }) =>
+    windowsOf(composition).map((slide) => ({ ...slide, x: slide.x + x })),
+  );
+  const lines = slides.flatMap(({ x, y, width, height }): Rect[] => [
+    ...(x > 0 ? [{ x, y, width: 0, height }] : []),
+    ...(y > 0 ? [{ x, y, width, height: 0 }] : []),
+  ]);
+  const drawn = (thickness: number, color: string) =>
+    lines.map((line): Mark => {
+      const size = { width: line.width || thickness, height: line.height || thickness };
+      return { kind: 'fill', rect: rectAround(centreOf(line), size), color };
+    });
+  return {
+    at: ORIGIN,
+    marks: [...drawn(2 * point, 'rgba(0, 0, 0, 0.25)'), ...drawn(point, '#ffffff')],
+  };
+}
+
+export function outlinePass(
+  { box, angle = 0 }: Pose,
+  color: string,
+  point: number,
+  grip?: Grip,
+): Pass {
+  const about = centreOf(box);
+  const rect = rectAround(about, { width: box.width + 4 * point, height: box.height + 4 * point });
+  const marks: Mark[] = [
+    { kind: 'fill', rect, color, stroke: 2 * point, turn: { degrees: angle, about } },
+  ];
+  return { at: ORIGIN, marks, follows: grip?.kind === 'move' };
+}
+
+/** All of a photo, wherever its box would cut it. */
+function uncut({ turn, straighten = 0, ...mark }: PhotoMark): PhotoMark {
+  const degrees = (turn?.degrees ?? 0) + straighten;
+  return {
+    ...mark,
+    clip: mark.rect,
+    mask: undefined,
+    radius: 0,
+    turn: { degrees, about: turn?.about ?? centreOf(mark.clip) },
+  };
+}
+
+function heldPasses(pass: Pass, sheet: Sheet, { kind, layerId }: Grip): Pass[] {
+  const { marks, at } = pass;
+  const isHeld = (mark: Mark) =>
+    mark.layerId === layerId && (kind === 'move' || mark.kind === 'photo');
+  const [held, rest] = partition(marks, isHeld);
+  const [first] = held;
+  if (!first) return [pass];
+  const place = marks.indexOf(first);
+  const around = (between: Pass[]) => [
+    { ...pass, marks: rest.slice(0, place) },
+    ...between,
+    { ...pass, marks: rest.slice(place) },
+  ];
+  if (kind === 'carry')
+    return [...around([]), { at, marks: [{ ...first, opacity: CARRIED_OPACITY }], follows: true }];
+  const cell = cellsOf(sheet.composition).find(({ layer }) => layer.id === layerId);
+  if (kind === 'move' || first.kind !== 'photo' || !cell)
+    return around([{ ...pass, marks: held, follows: true }]);
+  const { mask, radius, turn } = first;
+  return around([
+    { at, marks: [{ ...uncut(first), opacity: CROPPED_AWAY_OPACITY }], follows: true },
+    { at, marks: [uncut(first)], follows: true, clip: { rect: cell.opening, mask, radius, turn } },
+  ]);
+}
+
+export const sheetPasses = (sheets: Sheet[], grip?: Grip) =>
+  sheets.flatMap((sheet) => {
+    const pass = passOf(sceneOf(sheet.composition), { x: sheet.x, y: 0 });
+    return grip?.key === sheet.key ? heldPasses(pass, sheet, grip) : pass;
+  });

@@ -1,0 +1,169 @@
+// Everything on the stage that can be tapped or taken hold of, and what letting go of it does.
+import { TOUCH_TARGET } from '@/constants/theme';
+import type { Composition, Edit, Layer } from '@/lib/canvas/composition';
+import { MAX_ZOOM, photoMark, placePhoto, zoomedAbout } from '@/lib/canvas/crop';
+import { inCell } from '@/lib/canvas/edits';
+import {
+  centreOf,
+  contains,
+  longEdgeOf,
+  type Point,
+  type Rect,
+  rectAround,
+  rectOf,
+  turnedAbout,
+} from '@/lib/canvas/geometry';
+import { inLayer, withPhotosSwapped } from '@/lib/canvas/layers';
+import { type Cell, cellsOf, placesFreely } from '@/lib/canvas/placement';
+import {
+  boundsOf,
+  LAYER_PX,
+  type Move,
+  moved,
+  type Pose,
+  poseOfText,
+  textSizesIn,
+} from '@/lib/canvas/pose';
+import { TEXT_MARGIN } from '@/lib/canvas/sceneOf';
+import { slideGuides } from '@/lib/canvas/snapping';
+
+import type { Editing } from '../editing';
+import type { Grip, Handle } from './grips';
+import type { Sheet } from './sheets';
+
+export interface Target extends Handle {
+  sheet: Sheet;
+  layer: Layer;
+  pose: Pose;
+  isSelected: boolean;
+  /** Set for a layout's cell, as against a layer that the person places. */
+  cellIndex?: number;
+}
+
+const along = <Place extends Point>(place: Place, by: number): Place => ({
+  ...place,
+  x: place.x + by,
+});
+
+/** A rectangle that turns with its cell, as it lies on the stage. */
+const poseIn = (sheet: Sheet, { box, angle }: Cell, rect: Rect): Pose => ({
+  box: along(rectAround(turnedAbout(centreOf(box), centreOf(rect), angle), rect), sheet.x),
+  angle,
+});
+
+function cropGrip(sheet: Sheet, cell: Cell): Grip | undefined {
+  const { photo, opening, layer } = cell;
+  if (!photo) return undefined;
+  const { zoom } = photo.crop;
+  return {
+    ...{ kind: 'crop', key: sheet.key, layerId: layer.id, guides: [] },
+    pose: poseIn(sheet, cell, placePhoto(photo, opening)),
+    within: poseIn(sheet, cell, opening),
+    scales: { min: 1 / zoom, max: MAX_ZOOM / zoom },
+  };
+}
+
+function scalesFor(composition: Composition, layer: Layer, { box }: Pose) {
+  const [size, { min, max }] =
+    layer.kind === 'text' ? [layer.sizePt, textSizesIn(composition)] : [longEdgeOf(box), LAYER_PX];
+  return { min: Math.min(1, min / size), max: Math.max(1, max / size) };
+}
+
+/** Back to front. `scale` is points for each pixel of the export. */
+export function targetsOf(
+  sheet: Sheet,
+  { selection, blockOf }: Editing,
+  scale: number,
+  canScroll: boolean,
+) {
+  const { composition, key } = sheet;
+  const cells = cellsOf(composition);
+  const isFree = placesFreely(composition);
+  const least = TOUCH_TARGET / scale;
+
+  function target(layer: Layer, pose: Pose): Target {
+    const { box } = pose;
+    const size = { width: Math.max(box.width, least), height: Math.max(box.height, least) };
+    const isSelected = key === selection.key && layer.id === selection.layerId;
+    return {
+      sheet,
+      layer,
+      pose,
+      isSelected,
+      comesFirst: isSelected,
+      area: { ...pose, box: rectAround(centreOf(box), size) },
+    };
+  }
+
+  const laid = (isFree ? [] : cells).map((cell, cellIndex): Target => {
+    const own = target(cell.layer, poseIn(sheet, cell, cell.box));
+    const drag = cropGrip(sheet, cell);
+    const shown = cell.photo && poseIn(sheet, cell, photoMark(cell.photo, cell.box).clip);
+    const hold: Grip | undefined =
+      drag && shown && cells.length > 1
+        ? { ...drag, kind: 'carry', pose: shown, scales: { min: 1, max: 1 } }
+        : undefined;
+    // A lone photo answers to the whole picture, frame included.
+    const area = cells.length === 1 ? { box: along(rectOf(sheet), sheet.x) } : own.pose;
+    return { ...own, area, cellIndex, drag, hold, comesFirst: own.isSelected && canScroll };
+  });
+
+  const placed = composition.layers.flatMap((layer) => {
+    const cell = isFree ? cells.find((each) => each.layer === layer && each.photo) : undefined;
+    const pose =
+      layer.kind === 'text'
+        ? poseOfText(layer, blockOf(key, layer.id))
+        : layer.kind === 'shape'
+          ? layer
+          : cell;
+    return pose
+      ? { ...target(layer, { box: along(pose.box, sheet.x), angle: pose.angle }), cell }
+      : [];
+  });
+  const guides = [
+    ...slideGuides(composition, isFree ? 0 : TEXT_MARGIN).map((guide) => along(guide, sheet.x)),
+    ...placed.map(({ layer, pose }) => ({ ...boundsOf(pose), layerId: layer.id })),
+  ];
+  const movable = placed.map(({ cell, ...own }): Target => {
+    const { layer, pose } = own;
+    if (layer.isLocked) return { ...own, comesFirst: false };
+    const within = { box: along(rectOf(sheet), sheet.x) };
+    const scales = scalesFor(composition, layer, pose);
+    const move: Grip = { kind: 'move', key, layerId: layer.id, pose, within, scales, guides };
+    const isCropping = cell && own.isSelected && selection.tool === 'photo';
+    return {
+      ...own,
+      drag: isCropping ? cropGrip(sheet, cell) : move,
+      hold: isCropping ? undefined : move,
+    };
+  });
+  return [...laid, ...movable];
+}
+
+/** The cell that a carried photo is let go over. */
+export const cellAt = (sheet: Sheet, finger: Point) =>
+  cellsOf(sheet.composition).find(({ box }) => contains(box, along(finger, -sheet.x)));
+
+export const dropped =
+  (
+    sheet: Sheet,
+    { kind, layerId, pose, within }: Grip,
+    move: Move,
+    finger: Point,
+  ): Edit<Composition> =>
+  (composition) => {
+    const layer = composition.layers.find(({ id }) => id === layerId);
+    const cell = cellsOf(composition).find((each) => each.layer === layer);
+    if (kind === 'carry')
+      return withPhotosSwapped(composition, layerId, cellAt(sheet, finger)?.layer.id ?? layerId);
+    if (kind === 'crop' && cell) {
+      const [from, to] = [centreOf(within.box), centreOf(cell.opening)];
+      const { x, y } = turnedAbout(from, move.centre, -move.angle);
+      const centre = { x: to.x + x - from.x, y: to.y + y - from.y };
+      return inCell(cell, (photo) => zoomedAbout(photo, cell.opening, move.scale, centre))(
+        composition,
+      );
+    }
+    const there = { ...move, centre: along(move.centre, -sheet.x) };
+    return layer ? inLayer(layer, (own) => moved(own, pose, there))(composition) : composition;
+  };

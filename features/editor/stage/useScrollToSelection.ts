@@ -1,0 +1,31 @@
+import { clamp } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { withTiming } from 'react-native-reanimated';
+
+import { SLIDE_WIDTH } from '@/constants/instagram';
+import { boundsOf, type Pose } from '@/lib/canvas/pose';
+
+import type { Editing } from '../editing';
+import { sheetsOf } from './sheets';
+import type { Viewport } from './viewport';
+
+/** Brings the selected layer, or else the selected part, into view when it is out of it. */
+export function useScrollToSelection(
+  { middle, post, part, layer }: Editing,
+  view: Viewport,
+  pose?: Pose,
+) {
+  const sheet = sheetsOf(post.value).find(({ key }) => key === part.key);
+  const { x = 0, width = 0 } = (pose ? boundsOf(pose) : sheet) ?? {};
+  const { least, most } = view;
+
+  const reveal = useEffectEvent(() => {
+    const now = clamp(middle.get(), least, most);
+    const reach = pose ? least : 0;
+    const isInView = x <= now + reach && x + width >= now - reach;
+    const aim = x + (pose ? width : SLIDE_WIDTH) / 2;
+    if (!isInView) middle.set(withTiming(clamp(aim, least, most), { duration: 220 }));
+    else if (now !== middle.get()) middle.set(now);
+  });
+  useEffect(() => reveal(), [part.key, layer?.id, x, least, most]);
+}

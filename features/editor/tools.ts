@@ -1,0 +1,60 @@
+// The editor's tools, in the order of their strip.
+import type { ComponentType } from 'react';
+
+import type { IconName } from '@/components/Icon';
+
+import type { Editing } from './editing';
+import { LooksPanel } from './looks/LooksPanel';
+import { BackgroundPanel } from './panels/BackgroundPanel';
+import { BorderPanel } from './panels/BorderPanel';
+import { FramePanel } from './panels/FramePanel';
+import { LayersPanel } from './panels/LayersPanel';
+import { LayoutPanel } from './panels/LayoutPanel';
+import { PhotoPanel } from './panels/PhotoPanel';
+import { PlacePanel } from './panels/PlacePanel';
+import { RowsPanel } from './panels/RowsPanel';
+import { StylePanel } from './panels/StylePanel';
+import { TextPanel } from './panels/TextPanel';
+import type { ToolName } from './selection';
+import { SlidesPanel } from './slides/SlidesPanel';
+
+export interface Tool {
+  name: ToolName;
+  label: string;
+  icon: IconName;
+  Panel: ComponentType;
+}
+
+const tool = (name: ToolName, label: string, icon: IconName, Panel: ComponentType): Tool => ({
+  name,
+  label,
+  icon,
+  Panel,
+});
+
+const slides = tool('slides', 'Slides', 'albums-outline', SlidesPanel);
+const layout = tool('layout', 'Layout', 'grid-outline', LayoutPanel);
+const border = tool('border', 'Border', 'square-outline', BorderPanel);
+const rows = tool('rows', 'Rows', 'apps-outline', RowsPanel);
+const layers = tool('layers', 'Layers', 'layers-outline', LayersPanel);
+const place = tool('place', 'Place', 'move-outline', PlacePanel);
+const style = tool('style', 'Style', 'shapes-outline', StylePanel);
+const photo = tool('photo', 'Photo', 'crop-outline', PhotoPanel);
+const frame = tool('frame', 'Frame', 'tablet-portrait-outline', FramePanel);
+const text = tool('text', 'Text', 'text-outline', TextPanel);
+const background = tool('background', 'Background', 'color-fill-outline', BackgroundPanel);
+const looks = tool('looks', 'Looks', 'bookmark-outline', LooksPanel);
+
+export function toolsFor({ family, composition, layer, cell }: Editing): Tool[] {
+  const forLayer = [...(layer ? [place, style] : []), ...(cell ? [photo] : [])];
+  const tools = {
+    photo: [photo, frame, text, slides, looks, layout],
+    slice: [slides, photo, text, frame, looks, layout],
+    grid: [layout, border, photo, text, frame, slides, looks],
+    free: [layers, ...forLayer, text, background, slides, layout],
+    banner: [rows, photo, text, frame, looks],
+    words: [text, background, slides],
+  }[family];
+  const isReelCover = composition.ratio === '9:16';
+  return tools.filter((each) => !isReelCover || (each !== slides && each !== layout));
+}
