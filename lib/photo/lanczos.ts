@@ -4,7 +4,7 @@ import { clamp } from 'es-toolkit';
 
 const LOBES = 3;
 /** Weights are fixed-point numbers with this many fractional bits. */
-const BITS = 14;
+const BITS = 8;
 const ONE = 1 << BITS;
 
 /** For a run of output pixels along one axis: which source pixels each one mixes, and how. */
@@ -47,54 +47,73 @@ export function tapsFor(...run: Run): Taps {
     for (let tap = 0; tap < perPixel; tap++) {
       sum += own[tap] = kernel((start + tap - centreOf(index)) / stretch);
     }
-    for (let tap = 0; tap < perPixel; tap++) own[tap] = Math.round((own[tap]! / sum) * ONE);
+    // Each weight makes up for the last one's rounding, so flat and smooth areas stay exact.
+    for (let tap = 0, owed = 0; tap < perPixel; tap++) {
+      owed += (own[tap]! / sum) * ONE;
+      owed -= own[tap] = Math.round(owed);
+    }
     starts[index] = start - from;
   }
   return { from, span, perPixel, starts, weights };
 }
 
-const toByte = (sum: number) => (sum < 0 ? 0 : sum >= 255 * ONE ? 255 : sum >> BITS);
-const toPixel = (red: number, green: number, blue: number) =>
-  toByte(red | 0) | (toByte(green | 0) << 8) | (toByte(blue | 0) << 16) | (255 << 24);
+// A double has room for the sums of all three channels, so one multiplication serves a pixel.
+const LANE = 2 ** 17;
+/** Ringing takes a sum up to this many levels below black, or above white. */
+const OVERSHOOT = 128;
+const EMPTY_SUM = (OVERSHOOT + 0.5) * ONE * (1 + LANE + LANE * LANE);
+const CLAMPED = Uint8Array.from({ length: LANE / ONE }, (_, at) => clamp(at - OVERSHOOT, 0, 255));
 
-/** A double has room for two rows' sums, the second times this, which halves the multiplying. */
-const LANE = 2 ** 26;
-const secondOf = (pair: number) => Math.floor(pair / LANE + 0.5);
+const inLanes = (pixel: number) =>
+  ((pixel & 0xff) | ((pixel & 0xff00) << 9)) + (pixel & 0xff0000) * 2 ** 18;
 
-/** Resamples each row and writes it as a column, so that doing it twice covers both axes. */
+function toPixel(sum: number) {
+  const high = (sum * 2 ** -25) | 0;
+  const low = (sum - high * 2 ** 25) | 0;
+  return (
+    CLAMPED[(low >> BITS) & 511]! |
+    (CLAMPED[high & 511]! << 8) |
+    (CLAMPED[high >> 17]! << 16) |
+    (255 << 24)
+  );
+}
+
+/**
+ * Resamples each row and writes it as a column, so that doing it twice covers both axes. Four rows
+ * share each weight that is read, and the last row stands in for any that a four lacks.
+ */
 function resampleRows(source: Int32Array, { span, perPixel, starts, weights }: Taps) {
   const rows = source.length / span;
   const count = starts.length;
   const result = new Int32Array(rows * count);
-  const pairs = new Float64Array(span * 3);
-  for (let row = 0; row < rows; row += 2) {
-    const next = Math.min(row + 1, rows - 1);
+  const lanes = new Float64Array(span * 4);
+  for (let a = 0; a < rows; a += 4) {
+    const b = Math.min(a + 1, rows - 1);
+    const c = Math.min(a + 2, rows - 1);
+    const d = Math.min(a + 3, rows - 1);
     for (let x = 0, at = 0; x < span; x++) {
-      const first = source[row * span + x]!;
-      const second = source[next * span + x]!;
-      pairs[at++] = (first & 255) + (second & 255) * LANE;
-      pairs[at++] = ((first >> 8) & 255) + ((second >> 8) & 255) * LANE;
-      pairs[at++] = ((first >> 16) & 255) + ((second >> 16) & 255) * LANE;
+      lanes[at++] = inLanes(source[a * span + x]!);
+      lanes[at++] = inLanes(source[b * span + x]!);
+      lanes[at++] = inLanes(source[c * span + x]!);
+      lanes[at++] = inLanes(source[d * span + x]!);
     }
     for (let index = 0, weightAt = 0; index < count; index++) {
-      let red = (ONE / 2) * (1 + LANE);
-      let green = red;
-      let blue = red;
-      for (let at = starts[index]! * 3, end = at + perPixel * 3; at < end; at += 3) {
+      let sumA = EMPTY_SUM;
+      let sumB = EMPTY_SUM;
+      let sumC = EMPTY_SUM;
+      let sumD = EMPTY_SUM;
+      for (let at = starts[index]! << 2, end = at + (perPixel << 2); at < end; at += 4) {
         const weight = weights[weightAt++]!;
-        red += pairs[at]! * weight;
-        green += pairs[at + 1]! * weight;
-        blue += pairs[at + 2]! * weight;
+        sumA += lanes[at]! * weight;
+        sumB += lanes[at + 1]! * weight;
+        sumC += lanes[at + 2]! * weight;
+        sumD += lanes[at + 3]! * weight;
       }
-      const nextRed = secondOf(red);
-      const nextGreen = secondOf(green);
-      const nextBlue = secondOf(blue);
-      result[index * rows + next] = toPixel(nextRed, nextGreen, nextBlue);
-      result[index * rows + row] = toPixel(
-        red - nextRed * LANE,
-        green - nextGreen * LANE,
-        blue - nextBlue * LANE,
-      );
+      const column = index * rows;
+      result[column + a] = toPixel(sumA);
+      result[column + b] = toPixel(sumB);
+      result[column + c] = toPixel(sumC);
+      result[column + d] = toPixel(sumD);
     }
   }
   return result;

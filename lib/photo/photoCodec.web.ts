@@ -9,8 +9,7 @@ import type { Bytes } from '@/lib/device/fileStore';
 const HUGE_PIXELS = 50e6;
 const oneAtATime = pLimit(1);
 
-/** Every worker helps with each photo, so the first one shows early. */
-async function convert(bytes: Bytes) {
+async function convertInBands(bytes: Bytes) {
   const cut = await inPhotoWorker((worker) => worker.cutIntoBands(bytes));
   if (!cut) return null;
   const { source, size } = cut;
@@ -21,6 +20,15 @@ async function convert(bytes: Bytes) {
   const files = await inPhotoWorker((worker) => worker.joinBands(transfer(bands, buffers), size));
   return { ...size, source, ...files };
 }
+
+let converting = 0;
+
+/** Every worker helps with a lone photo, so that it shows early. Sharing costs a copy of it. */
+const convert = (bytes: Bytes) =>
+  (converting++ === 0
+    ? convertInBands(bytes)
+    : inPhotoWorker((worker) => worker.convertWhole(bytes))
+  ).finally(() => converting--);
 
 export const photoCodec: PhotoCodec = {
   lanes: WORKER_COUNT,

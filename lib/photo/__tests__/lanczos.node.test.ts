@@ -52,6 +52,17 @@ test('an unscaled photo is untouched', async () => {
   expect(differenceOf(draw({ width: 61, height: 37 }), source).largest).toBe(0);
 });
 
+test('the hardest edges in one channel never spill into the others, at any scale', async () => {
+  const random = fc.sample(fc.boolean(), { seed: 5, numRuns: 24 * 24 });
+  const raw = { width: 24, height: 24, channels: 3 };
+  const picture = Buffer.from(random.flatMap((isLit) => [90, isLit ? 255 : 0, 160]));
+  const draw = await resampler(sharp(picture, { raw }));
+  for (let edge = 1; edge < 100; edge++) {
+    const others = draw({ width: edge, height: edge }).filter((_, at) => at % 2 === 0);
+    expect(new Set(others)).toEqual(new Set([90, 160]));
+  }
+});
+
 test.each([1 / 4, 1 / 2, 2 / 3])('a zone plate at %f has next to no moiré', async (scale) => {
   const size = { width: 600 * scale, height: 600 * scale };
   const rgba = (await resampler(zonePlate(600, 600)))(size);

@@ -4,6 +4,7 @@ import { overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
 import type { Media } from '@/lib/canvas/composition';
 
 import {
+  type ImportedPhoto,
   importSizeOf,
   PHOTO_QUALITY,
   type Previews,
@@ -53,6 +54,11 @@ async function preview(bitmap: ImageBitmap): Promise<Previews> {
   return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
 }
 
+async function filesOf(imported: OffscreenCanvas) {
+  const jpeg = await fileOf(imported, 'jpg', PHOTO_QUALITY);
+  return { jpeg, ...(await preview(imported.transferToImageBitmap())) };
+}
+
 /** Bands of a photo, top first, for several workers to shrink to its imported size at once. */
 async function bandsOf(whole: ImageBitmap) {
   const source = { width: whole.width, height: whole.height };
@@ -81,8 +87,13 @@ async function joinBands(bands: Bytes[], size: Size) {
     context.putImageData(band, 0, top);
     top += band.height;
   }
-  const jpeg = await fileOf(context.canvas, 'jpg', PHOTO_QUALITY);
-  return { jpeg, ...(await preview(context.canvas.transferToImageBitmap())) };
+  return filesOf(context.canvas);
+}
+
+async function convertWhole(whole: ImageBitmap): Promise<ImportedPhoto> {
+  const source = { width: whole.width, height: whole.height };
+  const size = importSizeOf(source);
+  return { ...size, source, ...(await filesOf(await shrink(whole, size, rectOf(size)))) };
 }
 
 function asUndecodable(error: unknown) {
@@ -91,6 +102,7 @@ function asUndecodable(error: unknown) {
 }
 
 const api = {
+  convertWhole: (bytes: Bytes) => decodeBitmap(bytes).then(convertWhole, asUndecodable),
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),
