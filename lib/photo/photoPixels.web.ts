@@ -1,11 +1,12 @@
 // The browser decodes, and patches arrive at their drawn size: Skia's WebAssembly is slow at both.
+import { SLIDE_WIDTH } from '@/constants/instagram';
 import type { Size } from '@/lib/canvas/geometry';
 import { bytesOf, DAMAGED_PHOTO, type PhotoSource } from './photoSource';
 import { rgbaLayout } from './rgba';
 import type { PhotoFile } from '@/lib/canvas/scene';
 
 import { decodeBitmap } from './browser/decodeBitmap';
-import { resampleInWorker } from './browser/photoWorkers';
+import { resampleInWorker, warmUpWorkers } from './browser/photoWorkers';
 import { cuttingFor, halveTowards } from './browser/resampleBitmap';
 import { AlphaType, Skia } from '@/lib/device/skia';
 import { present } from '@/lib/device/skiaObjects';
@@ -14,6 +15,7 @@ import { present } from '@/lib/device/skiaObjects';
 export const LOOK_AHEAD = 3;
 
 export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSource> {
+  warmUpWorkers(Math.ceil(drawn.width / SLIDE_WIDTH));
   const decoded = await decodeBitmap(await bytesOf(file)).catch((cause: unknown) => {
     throw new Error(DAMAGED_PHOTO, { cause });
   });

@@ -103,6 +103,7 @@ function asUndecodable(error: unknown) {
 
 const api = {
   convertWhole: (bytes: Bytes) => decodeBitmap(bytes).then(convertWhole, asUndecodable),
+  warmUp() {},
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),

@@ -1,5 +1,6 @@
 // Workers for the slow steps on pixels. They start when needed, and end soon after.
 import { type Remote, transfer } from 'comlink';
+import { range } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { Rect, Size } from '@/lib/canvas/geometry';
@@ -37,6 +38,12 @@ export const inPhotoWorker = <Result>(work: (api: Remote<PhotoWorker>) => Promis
       throw error;
     }
   });
+
+/** Has workers load meanwhile. A failure is reported by the work that needs them. */
+export function warmUpWorkers(count: number) {
+  const warmUp = () => inPhotoWorker((worker) => worker.warmUp());
+  void Promise.allSettled(range(Math.min(count, WORKER_COUNT)).map(warmUp));
+}
 
 /** The RGBA pixels of a region of a photo that is drawn at a size. It uses up the cutting. */
 export const resampleInWorker = (cutting: Cutting, drawn: Size, region: Rect) =>
