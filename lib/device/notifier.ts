@@ -70,6 +70,10 @@ async function hear({ type, detail }: Event) {
   if (type === EventType.PRESS) reportTap(detail.notification);
 }
 
+async function hearLaunch() {
+  reportTap((await notifee.getInitialNotification())?.notification);
+}
+
 // Android can deliver an event before any screen exists, so the app's entry loads this module.
 notifee.onBackgroundEvent(hear);
 
@@ -94,9 +98,7 @@ export const notifier: Notifier | undefined = {
     unheardTap = undefined;
     const stop = notifee.onForegroundEvent(hear);
     // On iOS the tap that launched the app arrives as an event.
-    if (Platform.OS === 'android') {
-      void notifee.getInitialNotification().then((initial) => reportTap(initial?.notification));
-    }
+    if (Platform.OS === 'android') void hearLaunch();
     return () => {
       tapListener = undefined;
       stop();
