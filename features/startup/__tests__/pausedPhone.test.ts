@@ -1,5 +1,6 @@
 // testing/format1/pausedPhone.json was written by the last code of format 1: a phone's cloud folder,
 // and its records after it had paused at a newer file and gone on editing. It never changes.
+import { openEditor } from '@/features/editor/openEditor';
 import { updatePost } from '@/lib/plan/postEdits';
 import { moveBy } from '@/lib/plan/orderEdits';
 import { gridOf, profilesOf, slidesOf, typeOf } from '@/lib/plan/queries';
@@ -54,4 +55,15 @@ test('what a paused phone did arrives once it upgrades, beside what the other di
     'a, on the new release',
     'f, on the new release',
   ]);
+});
+
+test('its drafts open, on the pictures that they were made from', async () => {
+  await loadStored(Object.entries(records));
+  const editors = JSON.parse(records['draft:editors']).map(({ home }) =>
+    openEditor(home.route.slice(1), home.params),
+  );
+  expect(editors.map((editor) => [editor.isRestored, editor.isBehind()])).toEqual(
+    Array(4).fill([true, false]),
+  );
+  expect(JSON.stringify(editors.at(-1).history.get())).toContain('Unsaved words');
 });
