@@ -98,7 +98,8 @@ export const notifier: Notifier | undefined = {
     unheardTap = undefined;
     const stop = notifee.onForegroundEvent(hear);
     // On iOS the tap that launched the app arrives as an event.
-    if (Platform.OS === 'android') void hearLaunch();
+    // If Android can't say, the app still opens, on the Grid.
+    if (Platform.OS === 'android') hearLaunch().catch(() => undefined);
     return () => {
       tapListener = undefined;
       stop();

@@ -51,7 +51,7 @@ export const coverOf = (post: Post): Media => post.parts[0].slides[0];
 
 /** A post that holds a place, and still lacks its photo. */
 export const isPlaceholder = ({ parts }: Pick<Post, 'parts'>) =>
-  (parts[0].composition.layout as string) === 'placeholder';
+  parts[0].composition.layout === 'placeholder';
 
 /** Every picture file that a record names, found by its shape so that newer records count too. */
 export function mediaOf(record: unknown): Media[] {

@@ -2,6 +2,7 @@ import { dialog } from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { library } from 'expo-media-library';
+import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
 import { saveMedia } from '@/lib/media/mediaFiles';
@@ -73,6 +74,15 @@ test('the question is still asked if the app was closed behind Instagram', async
   await screen.findByText('Is it posted on @demo?');
   await press('Not yet');
   expect(queue()).toEqual(['a', 'top']);
+});
+
+test('a placeholder is listed as lacking its photo, and can’t be got ready', async () => {
+  const [part] = postRecord('a', 'demo').parts;
+  await openPost({ parts: [{ ...part, composition: { layout: 'placeholder', ratio: '4:5' } }] });
+  expect(screen.getByTestId('post-date')).toHaveTextContent(/Today/);
+  expect(screen.queryByTestId('get-ready')).toBeNull();
+  await act(async () => router.navigate('/coming-up'));
+  expect(screen.getByTestId('coming-a')).toHaveTextContent(/Needs a photo and a caption/);
 });
 
 test('a date from the system’s picker is fixed, and the post offers to move to it', async () => {

@@ -73,12 +73,15 @@ beforeAll(async () => (photo = await cameraJpeg(6)));
 beforeEach(async () => {
   const profiles = [
     profileRecord('one', { avatar: mediaOf('avatar'), bio: 'Saved', displayName: 'Saved' }),
-    profileRecord('two', { sortIndex: 1 }),
+    profileRecord('two', { sortIndex: 1, rhythm: { weekdays: [2], time: '07:30' } }),
   ];
   const posts = ['b', 'a', 'secret'].map((id) => postRecord(id, 'one', { caption: `${id} 🌊` }));
   await openPhone(
     [
-      ...storedPlan(profiles, [...posts, postRecord('c', 'two')]),
+      ...storedPlan(profiles, [
+        ...posts,
+        postRecord('c', 'two', { fixedDate: '2027-02-14', firstComment: '#film' }),
+      ]),
       owned('snippet:tags', 'one', { text: '#film' }),
       owned('reel:new', 'one', { cover: mediaOf('reel'), sources: [PANORAMA, ODD] }),
       ['local:installId', '"secret"'],
