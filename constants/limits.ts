@@ -18,3 +18,5 @@ export const TEXT_PT = { min: 12, max: 120 };
 export const TITLE_PT = { min: 12, max: 900 };
 export const MAX_TEXT_LENGTH = 2200;
 export const MAX_LAYERS = 100;
+/** What a design arranges. */
+export const DESIGN_PHOTOS = { min: 2, max: 30 };

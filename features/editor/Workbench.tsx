@@ -10,6 +10,7 @@ import { SLIDE_WIDTH } from '@/constants/instagram';
 import { type Draft, type DraftPart, inPart } from '@/lib/plan/draft';
 import { withReadableText } from '@/lib/render/readableText';
 
+import { useArranging } from './designs/useArranging';
 import { EditingContext, editingOf } from './editing';
 import { NoteLine } from './NoteLine';
 import type { Editor } from './openEditor';
@@ -43,6 +44,7 @@ export function Workbench({ editor, draft, first }: Props) {
   const zoom = useZoom(editing);
   const isTyping = useIsKeyboardUp();
   const { height } = useWindowDimensions();
+  useArranging(editor, draft);
 
   useEffect(() => {
     for (const { key, composition } of draft.parts) {

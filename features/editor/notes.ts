@@ -77,6 +77,7 @@ function hintFor({ family, cells, cell, layer, selection }: Editing, isScrolling
   if (layer?.isLocked) return 'This layer is locked.';
   if (layer?.kind === 'text') return 'Tap the text to type. Drag or pinch it.';
   if (family === 'free') {
+    if (cells.length === 0 && !layer) return undefined;
     if (cell && selection.tool === 'photo') return 'Drag or pinch the photo inside its box.';
     return layer ? 'Drag it. Pinch to scale and turn it.' : 'Tap a layer to move it.';
   }

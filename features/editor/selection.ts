@@ -3,6 +3,7 @@ import type { Composition, Layer, TextStyle } from '@/lib/canvas/composition';
 import { cellsOf, placesFreely } from '@/lib/canvas/placement';
 
 export type ToolName =
+  | 'design'
   | 'slides'
   | 'layout'
   | 'border'

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/Icon';
 
+import { DesignPanel } from './designs/DesignPanel';
 import type { Editing } from './editing';
 import { LooksPanel } from './looks/LooksPanel';
 import { BackgroundPanel } from './panels/BackgroundPanel';
@@ -32,6 +33,7 @@ const tool = (name: ToolName, label: string, icon: IconName, Panel: ComponentTyp
   Panel,
 });
 
+const design = tool('design', 'Design', 'sparkles-outline', DesignPanel);
 const slides = tool('slides', 'Slides', 'albums-outline', SlidesPanel);
 const layout = tool('layout', 'Layout', 'grid-outline', LayoutPanel);
 const border = tool('border', 'Border', 'square-outline', BorderPanel);
@@ -51,7 +53,7 @@ export function toolsFor({ family, composition, layer, cell }: Editing): Tool[] 
     photo: [photo, frame, text, slides, looks, layout],
     slice: [slides, photo, text, frame, looks, layout],
     grid: [layout, border, photo, text, frame, slides, looks],
-    free: [layers, ...forLayer, text, background, slides, layout],
+    free: [design, layers, ...forLayer, text, background, slides, layout],
     banner: [rows, photo, text, frame, looks],
     words: [text, background, slides],
   }[family];

@@ -119,7 +119,7 @@ const ways = {
     title: 'Seamless',
     type: 'Seamless carousel',
     icon: 'layers-outline',
-    tool: 'layers',
+    tool: 'design',
     blank: blankComposition('free'),
     adopt: together(() => 'free'),
   },

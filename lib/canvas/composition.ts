@@ -119,6 +119,8 @@ const textLayerSchema = layerBase.extend(textStyleSchema.shape).extend({
   wrap: z.number().positive().optional(),
   /** The colour follows what lies under the text, until the person picks one. */
   isAutoColor: z.boolean().optional(),
+  /** What a design wrote here. A text that still says it goes when the design does. */
+  suggested: z.string().optional(),
 });
 export type TextLayer = z.infer<typeof textLayerSchema>;
 
@@ -128,6 +130,10 @@ const shapeLayerSchema = layerBase.extend({
   box,
   color,
   radius: length.optional(),
+  /** Breaks it into pieces this wide and this far apart. */
+  dash: z.number().min(8).optional(),
+  /** It goes when the design that drew it does. */
+  isDesigned: z.boolean().optional(),
 });
 export type ShapeLayer = z.infer<typeof shapeLayerSchema>;
 
@@ -171,6 +177,8 @@ export const compositionSchema = z.object({
   background: backgroundSchema,
   frame: frameSchema.optional(),
   gutters: guttersSchema.optional(),
+  /** The design, or the id of the template, that last arranged the layers. */
+  design: z.object({ name: z.string(), seed: z.int().nonnegative() }).optional(),
   /** Back to front. */
   layers: z.array(
     z.discriminatedUnion('kind', [photoLayerSchema, textLayerSchema, shapeLayerSchema]),

@@ -12,14 +12,14 @@ import { cellsOf, slideCountOf } from './placement';
 
 const leftOf = (layer: Layer) => (layer.kind === 'text' ? layer.x : (layer.box?.x ?? 0));
 
-function shifted(layer: Layer, slides: number): Layer {
+export function shifted(layer: Layer, slides: number): Layer {
   const x = leftOf(layer) + slides * SLIDE_WIDTH;
   if (layer.kind === 'text') return { ...layer, x };
   return layer.box ? { ...layer, box: { ...layer.box, x } } : layer;
 }
 
 /** The slide that a layer's middle lies on. */
-const slideUnder = (layer: Layer) =>
+export const slideUnder = (layer: Layer) =>
   Math.floor(
     (leftOf(layer) + (layer.kind === 'text' ? 0 : (layer.box?.width ?? 0) / 2)) / SLIDE_WIDTH,
   );

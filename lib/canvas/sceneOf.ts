@@ -1,4 +1,6 @@
 // What a composition looks like: the one scene that the preview and the export both draw.
+import { range } from 'es-toolkit';
+
 import type { Composition, Layer, Photo, ShapeLayer, TextLayer } from './composition';
 import { photoMark, refitted } from './crop';
 import { centreOf, longEdgeOf, type Point, rectOf, type Size } from './geometry';
@@ -38,10 +40,14 @@ export function textMark(layer: TextLayer, canvas: Size): TextMark {
   };
 }
 
-function shapeMark(layer: ShapeLayer): Mark {
-  const { box, color, radius, shape } = layer;
+function shapeMarks(layer: ShapeLayer): Mark[] {
+  const { box, color, radius, shape, dash } = layer;
   const mask = shape === 'ellipse' ? shape : undefined;
-  return { kind: 'fill', rect: box, color, radius, mask, ...poseOf(layer, centreOf(box)) };
+  const look = { color, radius, mask, ...poseOf(layer, centreOf(box)) };
+  const pieces = dash
+    ? range(0, box.width, 2 * dash).map((x) => ({ ...box, x: box.x + x, width: dash }))
+    : [box];
+  return pieces.map((rect) => ({ kind: 'fill', rect, ...look }));
 }
 
 /** A freely placed photo, with its shadow and its border. */
@@ -94,7 +100,7 @@ export function sceneOf(composition: Composition, refine: Refine = (mark) => mar
   const [laid, free] = placesFreely(composition) ? [[], cells] : [cells, []];
   function marksOf(layer: Layer) {
     if (layer.kind === 'text') return textMark(layer, size);
-    if (layer.kind === 'shape') return shapeMark(layer);
+    if (layer.kind === 'shape') return shapeMarks(layer);
     return free.flatMap((cell) => (cell.layer === layer ? dressedMarks(cell, refine) : []));
   }
   const marks = [

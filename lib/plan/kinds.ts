@@ -2,7 +2,14 @@
 import type { z } from 'zod';
 
 import { upgradeLook, upgradePost } from './format1/records';
-import { keptSchema, lookSchema, postSchema, profileSchema, snippetSchema } from './records';
+import {
+  keptSchema,
+  lookSchema,
+  postSchema,
+  profileSchema,
+  snippetSchema,
+  templateSchema,
+} from './records';
 import { isTombstone, isVersion, type Tombstone, type Version } from './versions';
 
 /** Of the stored plan, the cloud's files and backups. */
@@ -21,6 +28,7 @@ export const KINDS = {
   post: { schema: postSchema, travels: true, upgrade: upgradePost },
   look: { schema: lookSchema, travels: true, upgrade: upgradeLook },
   snippet: { schema: snippetSchema, travels: true },
+  template: { schema: templateSchema, travels: true },
   kept: { schema: keptSchema, travels: false },
 } satisfies Record<string, KindOfRecord>;
 

@@ -2,7 +2,7 @@
 // A record is used as it was written, so a schema only checks: it can't supply or drop a field.
 import { z } from 'zod';
 
-import { mediaSchema, partSchema } from '@/lib/canvas/composition';
+import { mediaSchema, partSchema, storedCompositionSchema } from '@/lib/canvas/composition';
 import { styleSchema } from '@/lib/canvas/look';
 
 import { liveSchema } from './versions';
@@ -48,6 +48,13 @@ export type PostStatus = Post['status'];
 
 export const lookSchema = inProfile.extend({ name: z.string().min(1), style: styleSchema });
 export type Look = z.infer<typeof lookSchema>;
+
+/** A seamless carousel without its photos. */
+export const templateSchema = inProfile.extend({
+  name: z.string().min(1),
+  composition: storedCompositionSchema,
+});
+export type Template = z.infer<typeof templateSchema>;
 
 /** Words that end many captions, such as a set of hashtags. */
 export const snippetSchema = inProfile.extend({ text: z.string().min(1) });

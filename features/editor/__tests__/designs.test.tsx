@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
+
+import { DESIGN_NAMES } from '@/lib/canvas/designs';
+import { photosOf } from '@/lib/canvas/layers';
+import { cellsOf } from '@/lib/canvas/placement';
+import { currentPlan } from '@/lib/storage/planStore';
+import { launchApp } from '@/testing/app';
+import { asFile, flatPicture } from '@/testing/pictures';
+
+import { previews } from '../designs/previews';
+import { choose, drafts, open, planOf, press, restart } from './editorSteps';
+
+const SLOW = { timeout: 20_000 };
+const offer = async (...colors) =>
+  willPick(await Promise.all(colors.map((color) => asFile('a.jpg', flatPicture(color, 90, 60)))));
+const picture = async () => (await drafts())[0]?.draft.parts[0].composition;
+const tap = (label) => fireEvent.press(screen.getByLabelText(label));
+
+async function shows(design) {
+  await waitFor(async () => expect((await picture())?.design).toEqual(design), SLOW);
+  return picture();
+}
+
+test('Seamless opens the picker, and each design, take and Blank is one step', async () => {
+  await launchApp(planOf(1));
+  await offer('red', 'green', 'blue');
+  await open('/seamless');
+  const first = await shows({ name: 'mosaic', seed: 0 });
+  expect(photosOf(first).filter(({ original }) => original)).toHaveLength(3);
+  await waitFor(() => expect(Object.keys(previews.getState().scenes)).toEqual(DESIGN_NAMES), SLOW);
+
+  await press('design-film');
+  await shows({ name: 'film', seed: 0 });
+  await press('design-shuffle');
+  await shows({ name: 'film', seed: 1 });
+  await press('template-blank');
+  await screen.findByTestId('add-layer-photos');
+  await waitFor(async () => expect(await drafts()).toEqual([]));
+  for (let step = 0; step < 3; step++) tap('Undo');
+  expect(await shows({ name: 'mosaic', seed: 0 })).toEqual(first);
+
+  await restart();
+  launchImageLibraryAsync.mockClear();
+  await open('/seamless');
+  await screen.findByTestId('design-mosaic', { checked: true });
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test('a cancelled picker leaves the way to photos, and a lone photo waits for a second', async () => {
+  await launchApp(planOf(1));
+  await open('/seamless');
+  await screen.findByTestId('template-blank');
+  await offer('red');
+  await choose('Choose photos');
+  await screen.findByText('Add photos', {}, SLOW);
+  await offer('blue');
+  await choose('Add photos');
+  expect(cellsOf(await shows({ name: 'mosaic', seed: 0 }))).toHaveLength(2);
+});
+
+test('a template is kept without its photos, refilled with others, and deleted', async () => {
+  await launchApp(planOf(1));
+  await offer('red', 'green');
+  await open('/seamless');
+  await shows({ name: 'mosaic', seed: 0 });
+  await press('template-keep');
+  await screen.findByText(/^Kept as My template 1/);
+  await press('template-keep');
+  await screen.findByText(/already kept/);
+  const [template, ...others] = currentPlan().template.values();
+  expect([photosOf(template.composition), others]).toEqual([[], []]);
+
+  await press(`design-${template.id}`);
+  await shows({ name: template.id, seed: 0 });
+  await offer('white', 'black', 'grey', 'pink', 'gold');
+  await press('design-photos');
+  await waitFor(async () => expect(cellsOf(await picture())).toHaveLength(5), SLOW);
+  expect((await picture()).design.name).toBe(template.id);
+
+  await choose('My templates');
+  fireEvent.press(await screen.findByLabelText('Delete My template 1'));
+  await choose('Delete');
+  await waitFor(() => expect(screen.queryByText('My template 1')).toBeNull());
+  expect(currentPlan().template.size).toBe(0);
+});
+
+test('a carousel that is changed to Seamless is arranged', async () => {
+  await launchApp(planOf(4));
+  await open('/seamless?post=mine');
+  expect(cellsOf(await shows({ name: 'mosaic', seed: 0 }))).toHaveLength(4);
+});

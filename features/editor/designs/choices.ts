@@ -1,0 +1,39 @@
+// What can arrange a carousel: the profile's own templates, and then the designs.
+import dayjs from 'dayjs';
+
+import type { Composition, Ratio } from '@/lib/canvas/composition';
+import { DESIGN_NAMES, type DesignName, DESIGNS } from '@/lib/canvas/designs';
+import { arranged } from '@/lib/canvas/designs/arrange';
+import { refilled } from '@/lib/canvas/designs/template';
+import { readComposition } from '@/lib/canvas/layouts';
+import type { Template } from '@/lib/plan/records';
+import { sightOf } from '@/lib/render/sights';
+
+export interface Choice {
+  name: string;
+  label: string;
+  /** A template brings its own. */
+  ratio?: Ratio;
+  arrange: (before: Composition, seed: number) => Composition;
+}
+
+export const designChoice = (name: DesignName): Choice => ({
+  name,
+  label: DESIGNS[name].label,
+  arrange: (before, seed) =>
+    arranged(before, { name, seed, sights: sightOf, title: dayjs().format('MMMM YYYY') }),
+});
+
+/** None for a template that a newer release made. */
+function templateChoice({ id: name, name: label, composition }: Template): Choice[] {
+  const template = readComposition(composition);
+  if (!template) return [];
+  const arrange: Choice['arrange'] = (before, seed) =>
+    refilled(before, { name, template, seed, sights: sightOf });
+  return [{ name, label, ratio: template.ratio, arrange }];
+}
+
+export const choicesFor = (templates: Template[]) => [
+  ...templates.flatMap(templateChoice),
+  ...DESIGN_NAMES.map(designChoice),
+];
