@@ -1,5 +1,5 @@
 // What a backup's ZIP holds, under which names, and how much of it at most.
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MAX_PHOTO_MEGABYTES, MAX_PROFILES } from '@/constants/limits';
@@ -37,6 +37,12 @@ export const originalName = (hash: string) => `originals/${hash}`;
 export const encoded = (json: object) => new TextEncoder().encode(JSON.stringify(json));
 
 export const distinctMediaOf = (records: BackupRecord[]) => uniqBy(mediaOf(records), fileNameOf);
+
+/** Small files go several at a time, since each mostly waits for the disk. Originals can be vast. */
+export const inRounds = <Step>(media: Step[], originals: Step[]) => [
+  ...chunk(media, 8),
+  ...chunk(originals, 1),
+];
 
 /** Saving keeps to the limits too, so that it never makes a backup that can't be restored. */
 export function requireWithinLimits({

@@ -7,7 +7,7 @@ import { deleteNow, listStoredFiles } from '@/lib/storage/cleanUp';
 import { currentPlan, storeEntries } from '@/lib/storage/planStore';
 import { afterUpkeep } from '@/lib/storage/upkeep';
 
-import type { Job } from './layout';
+import { inRounds, type Job } from './layout';
 import { mergedEntries } from './mergedEntries';
 import type { Backup } from './readBackup';
 
@@ -33,10 +33,10 @@ async function copySteps({ media, originals }: Backup, stored: Set<string>) {
     stored.add(hash);
     return true;
   }
-  return [
-    ...media.filter((one) => !here.has(fileNameOf(one.media))).map((one) => () => copyMedia(one)),
-    ...originals.filter(({ hash }) => !here.has(hash)).map((one) => () => copyOriginal(one)),
-  ];
+  return inRounds(
+    media.filter((one) => !here.has(fileNameOf(one.media))).map((one) => () => copyMedia(one)),
+    originals.filter(({ hash }) => !here.has(hash)).map((one) => () => copyOriginal(one)),
+  );
 }
 
 async function restore(backup: Backup, { signal, onProgress, goesOnWithout }: RestoreJob) {
@@ -44,12 +44,17 @@ async function restore(backup: Backup, { signal, onProgress, goesOnWithout }: Re
   await afterUpkeep();
   const stored = new Set<string>();
   try {
-    const steps = await copySteps(backup, stored);
-    let damaged = 0;
-    for (const [index, copy] of steps.entries()) {
+    const rounds = await copySteps(backup, stored);
+    let [copied, damaged] = [0, 0];
+    for (const [index, round] of rounds.entries()) {
       if (signal.aborted) break;
-      if (!(await copy())) damaged++;
-      onProgress((index + 1) / steps.length);
+      // Every copy has ended before a failure clears the files away.
+      for (const copy of await Promise.allSettled(round.map((step) => step()))) {
+        if (copy.status === 'rejected') throw copy.reason;
+        if (copy.value) copied++;
+        else damaged++;
+      }
+      onProgress((index + 1) / rounds.length);
     }
     if (signal.aborted || (damaged > 0 && !(await goesOnWithout(damaged)))) return undefined;
 
@@ -57,7 +62,7 @@ async function restore(backup: Backup, { signal, onProgress, goesOnWithout }: Re
     const entries = mergedEntries(before, backup, Date.now());
     const saving = storeEntries(entries);
     const addedPosts = currentPlan().post.size - before.post.size;
-    const hasNews = entries.length + steps.length - damaged > 0;
+    const hasNews = entries.length + copied > 0;
     return { addedPosts, hasNews, isStored: await saving };
   } finally {
     await deleteNow(await listStoredFiles(), (hash) => stored.has(hash));

@@ -13,6 +13,7 @@ import {
   type BackupRecord,
   distinctMediaOf,
   encoded,
+  inRounds,
   type Job,
   type Manifest,
   MANIFEST,
@@ -45,13 +46,13 @@ async function readBareOriginal(hash: string) {
 async function picturesOf(records: BackupRecord[]) {
   const named = hashesIn(records);
   const originals = (await files.list('originals')).filter((hash) => named.has(hash));
-  return [
-    ...distinctMediaOf(records).map((one) => ({
+  return inRounds(
+    distinctMediaOf(records).map((one) => ({
       name: mediaName(one),
       read: () => readMedia(one),
     })),
-    ...originals.map((hash) => ({ name: originalName(hash), read: () => readBareOriginal(hash) })),
-  ];
+    originals.map((hash) => ({ name: originalName(hash), read: () => readBareOriginal(hash) })),
+  );
 }
 
 /** Writes a plan, or one of its profiles. Resolves to how many pictures it had to leave out. */
@@ -78,13 +79,15 @@ export async function writeBackup(
     await zip.add(recordsName(index), bytes);
   }
 
-  const pictures = await picturesOf(records);
+  const rounds = await picturesOf(records);
   let leftOut = 0;
-  for (const [index, { name, read }] of pictures.entries()) {
-    const bytes = await read();
-    if (bytes) await zip.add(name, bytes);
-    else leftOut++;
-    onProgress((index + 1) / pictures.length);
+  for (const [index, round] of rounds.entries()) {
+    const pictures = round.map(async ({ name, read }) => ({ name, bytes: await read() }));
+    for (const { name, bytes } of await Promise.all(pictures)) {
+      if (bytes) await zip.add(name, bytes);
+      else leftOut++;
+    }
+    onProgress((index + 1) / rounds.length);
   }
   await zip.finish();
   return { leftOut };
