@@ -31,6 +31,23 @@ const EDITORS = {
     await pickWith(page.getByTestId('fill-cells'), [await photo(700, 900), await photo(800, 600)]);
   },
   frame: async (page) => pickWith(page.getByTestId('choose-photo'), await photo(900, 600)),
+  carousel: async (page) =>
+    pickWith(page.getByTestId('choose-photo'), [await photo(640, 800), await photo(660, 800)]),
+  async seamless(page) {
+    await pickWith(page.getByTestId('add-layer-photos'), await photo(1000, 700));
+    await page.getByTestId('tool-text').tap();
+    await page.getByTestId('add-text').tap();
+    await page.getByTestId('text-input').fill('Across');
+  },
+  async banner(page) {
+    await pickWith(page.getByTestId('choose-photo'), await photo(2400, 1000));
+    await page.getByTestId('banner-rows-1').tap();
+  },
+  'reel-cover': async (page) => pickWith(page.getByTestId('choose-photo'), await photo(540, 960)),
+  async 'text-post'(page) {
+    await page.getByTestId('add-text').tap();
+    await page.getByTestId('text-input').fill('Back soon');
+  },
 };
 
 async function makeEveryType(page) {
@@ -42,7 +59,7 @@ async function makeEveryType(page) {
     await fill(page);
     await saveEditor(page);
   }
-  for (const [index, id] of (await tileOrder(page)).entries()) {
+  for (const [index, id] of (await tileOrder(page)).slice(-3).entries()) {
     await page.getByTestId(`tile-${id}`).tap();
     await page.getByTestId('caption-input').fill(`Été ${index} 🌊\n#film`);
     if (index === 1) await page.getByTestId('toggle-posted').tap();
@@ -100,7 +117,7 @@ test('a backup of every type of post restores in a fresh browser', async ({
   expect(await storedPosts(fresh)).toEqual(await storedPosts(page));
 
   // A panorama is cut from its original again, to the same slides.
-  const panorama = before.find(({ slides }) => slides.length === 3);
+  const panorama = before.findLast(({ slides }) => slides.length === 3);
   await fresh.getByTestId(`tile-${panorama.id}`).tap();
   await fresh.getByTestId('edit-post').tap();
   await expect(fresh.getByTestId('slide-count')).toHaveValue('3');
