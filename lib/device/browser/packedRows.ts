@@ -1,6 +1,5 @@
-// IndexedDB takes as long over a row as over fifty texts in one, so a large plan is kept in packs.
+// IndexedDB takes longer over many rows than over the same texts in a few, so a large plan is kept in packs.
 // A write never touches a pack: it stores a row under the key itself, which stands over the pack's.
-import { chunk, partition } from 'es-toolkit';
 
 type Pack = [key: string, text: string][];
 /** `null` stands over a packed text that has been removed. */
@@ -8,8 +7,8 @@ export type Row = [key: string, value: string | null | Pack];
 
 /** Sorts before every key, so packs are read first. */
 const PACK = '!pack:';
-/** A pack of over 64 KB would become a file of its own. */
-const TEXTS_A_PACK = 50;
+/** Chromium stores a row of over 64 KB as a separate file, which can go missing. */
+const PACK_CHARACTERS = 30_000;
 
 export const isPack = (key: string) => key.startsWith(PACK);
 
@@ -26,6 +25,21 @@ export function unpacked(rows: Row[]) {
 
 /** The format keeps a row of its own, where a release that knows no packs finds it and stops. */
 export function packed(texts: Map<string, string>): Row[] {
-  const [format, others] = partition([...texts], ([key]) => key === 'format');
-  return [...chunk(others, TEXTS_A_PACK).map((pack, at): Row => [PACK + at, pack]), ...format];
+  const rows: Row[] = [];
+  let pack: Pack = [];
+  let room = 0;
+  for (const [key, text] of texts) {
+    if (key === 'format') {
+      rows.push([key, text]);
+      continue;
+    }
+    const length = key.length + text.length;
+    if (length > room) {
+      [pack, room] = [[], PACK_CHARACTERS];
+      rows.push([PACK + rows.length, pack]);
+    }
+    pack.push([key, text]);
+    room -= length;
+  }
+  return rows;
 }
