@@ -3,6 +3,7 @@
 import { expect } from '@playwright/test';
 
 import { asFile, flatPicture } from '../../testing/pictures';
+import { drawnPhoto, drawShot, SCREENS } from '../../testing/profileShots';
 import { pickWith, tileOrder, tiles } from './actions';
 import { openDesktop, pairDesktop } from './desktop';
 import { button, openEditor, saveEditor } from './editors';
@@ -57,7 +58,13 @@ export const TOUR = [
     await page.getByTestId('display-name-input').fill(MARKERS.name);
     await tap(page, 'profile-save');
   }),
+  stop('Screenshots', 'screenshots', 'screenshots-confirm', async (page) => {
+    const posts = await Promise.all([1, 2, 3].map(async (seed) => ({ photo: await drawnPhoto(seed) })));
+    const { picture } = await drawShot(posts, SCREENS.website);
+    await pickWith(page.getByTestId('import-screenshots'), await asFile(`${MARKERS.file}.png`, picture));
+  }),
   stop('Grid', '(tabs)/index', 'planned-dot', async (page) => {
+    await back(page);
     await pickWith(page.getByTestId('add-photos'), await photos(['#c96', '#587', '#346']));
     await expect(tiles(page)).toHaveCount(3);
     await expect(page.getByTestId('import-progress')).toBeHidden();

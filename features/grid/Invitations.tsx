@@ -3,22 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Typography } from '@/components/Typography';
-import { addPlannedPhotos, addPostedPhotos } from '@/features/import/addPhotos';
+import { addPlannedPhotos } from '@/features/import/addPhotos';
+import { importScreenshots } from '@/features/screenshots/importScreenshots';
 
 export function EmptyGrid() {
   return (
     <EmptyState
       icon="grid-outline"
-      title="Plan your first posts"
-      message="Add the photos you mean to post, then hold and drag them until the grid feels right."
+      title="Start with your live grid"
+      message="Screenshot your Instagram profile as you scroll down it, then pick the shots. Your posts arrive in order, with no sign-in."
     >
-      <Button label="Choose photos" icon="add" onPress={addPlannedPhotos} />
       <Button
-        label="Add posted photos"
-        kind="quiet"
-        testID="add-posted"
-        onPress={addPostedPhotos}
+        label="Pick screenshots"
+        icon="scan-outline"
+        testID="import-screenshots"
+        onPress={importScreenshots}
       />
+      <Button label="Plan new photos" icon="add" kind="secondary" onPress={addPlannedPhotos} />
     </EmptyState>
   );
 }
@@ -28,9 +29,9 @@ export function NothingPosted() {
   return (
     <View style={styles.foot}>
       <Typography variant="note" color="secondary" centered>
-        Posted photos go here, under your plan.
+        Your live posts go here, under your plan.
       </Typography>
-      <Button compact kind="quiet" label="Add what is already live" onPress={addPostedPhotos} />
+      <Button compact kind="quiet" label="Add them from screenshots" onPress={importScreenshots} />
     </View>
   );
 }

@@ -19,6 +19,7 @@ const PLAN_ROUTES = [
   'reel-cover',
   'banner',
   'text-post',
+  'screenshots',
   'photo-access',
   'usage-events',
   'desktop-dashboard',

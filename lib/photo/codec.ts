@@ -35,6 +35,11 @@ export interface ImportedPhoto extends Size, Previews {
 /** A sound file that there is no room to decode. The message reads on from the photo's name. */
 export class PhotoMemoryError extends Error {}
 
+/** Upright, sRGB and opaque. */
+export interface Pixels extends Size {
+  rgba: Bytes;
+}
+
 export interface PhotoCodec {
   /** How many photos are worth decoding at once. */
   lanes: number;
@@ -42,6 +47,10 @@ export interface PhotoCodec {
   convert(file: EncodedPhoto): Promise<ImportedPhoto | null>;
   /** Takes the bytes of stored media. */
   preview(bytes: Bytes): Promise<Previews>;
+  /** The file's pixels at each of these long edges, or at its own if that is less. Null as above. */
+  pixels(file: EncodedPhoto, longEdges: number[]): Promise<Pixels[] | null>;
+  /** A JPEG. */
+  encode(pixels: Pixels): Promise<Bytes>;
 }
 
 export const PHOTO_QUALITY = 95;
@@ -50,7 +59,9 @@ export const SAMPLE_SIZE = { width: 24, height: 32 };
 // A third of the widest phone, at three pixels a point.
 const THUMBNAIL_WIDTH = 432;
 
-export const importSizeOf = (size: Size) => shrunkBy(size, IMPORT_LONG_EDGE / longEdgeOf(size));
+export const sizeWithin = (size: Size, longEdge: number) =>
+  shrunkBy(size, longEdge / longEdgeOf(size));
+export const importSizeOf = (size: Size) => sizeWithin(size, IMPORT_LONG_EDGE);
 
 /** The size to draw a picture at for its thumbnail, and the whole pixels of it to keep. */
 export function thumbnailLayoutOf(picture: Size) {

@@ -6,7 +6,7 @@ import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@/constants/limits';
 import { dissect } from '@/protocol/photoFile';
 import { CutOffError, textAt } from '@/protocol/photoFile/anatomy';
 
-import type { EncodedPhoto } from './codec';
+import { type EncodedPhoto, PhotoMemoryError } from './codec';
 import type { PickedPhoto } from './picked';
 
 const FORMATS = ['jpg', 'heic', 'png', 'webp', 'avif', 'gif', 'bmp', 'tiff'];
@@ -29,6 +29,12 @@ export class UnreadablePhotoError extends Error {
     super(`“${name}” ${reason}`, { cause });
   }
 }
+
+/** Catches a lack of memory for a file, to throw it again with the file's name. */
+export const namingFile = (picked: PickedPhoto) => (error: unknown) => {
+  if (!(error instanceof PhotoMemoryError)) throw error;
+  throw new UnreadablePhotoError(picked.name, error.message, error);
+};
 
 function whyUndecodable(kind: string) {
   const what = OFTEN_UNREAD[kind];

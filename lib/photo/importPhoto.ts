@@ -5,8 +5,7 @@ import type { Media, Original } from '@/lib/canvas/composition';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 import { saveMedia } from '@/lib/media/mediaFiles';
 
-import { PhotoMemoryError } from './codec';
-import { readPhotoFile, UnreadablePhotoError } from './header';
+import { namingFile, readPhotoFile } from './header';
 import { saveOriginal } from '@/lib/media/originals';
 import type { PickedPhoto } from './picked';
 import { savePreviews } from './thumbnails';
@@ -24,10 +23,7 @@ async function convert(picked: PickedPhoto, signal?: AbortSignal) {
   try {
     stopIfCancelled(signal);
     const file = await readPhotoFile(picked);
-    const photo = await photoCodec.convert(file.photo).catch((error: unknown) => {
-      if (!(error instanceof PhotoMemoryError)) throw error;
-      throw new UnreadablePhotoError(picked.name, error.message, error);
-    });
+    const photo = await photoCodec.convert(file.photo).catch(namingFile(picked));
     if (!photo) throw file.undecodable;
     stopIfCancelled(signal);
     const { jpeg, width, height } = photo;

@@ -13,6 +13,7 @@ import {
   PhotoMemoryError,
   type Previews,
   SAMPLE_SIZE,
+  sizeWithin,
   THUMBNAIL_QUALITY,
   thumbnailLayoutOf,
 } from './codec';
@@ -20,7 +21,7 @@ import { withImage } from '@/lib/device/skiaObjects';
 import { paintImage } from '@/lib/device/skiaSurface';
 import { encodeOffThread } from '@/lib/device/skiaThread';
 import { inDecoder } from './decoderRoom';
-import { rgbaOf } from './rgba';
+import { imageOf, rgbaOf } from './rgba';
 import { decodeMedia, decodeSrgb } from './srgb';
 import { takeBytes } from '@/lib/device/systemImage';
 import { loadUpright } from './uprightImage';
@@ -35,13 +36,18 @@ function asUndecodable(error: unknown) {
 }
 
 /** A file that Skia can read, or null if the system can't decode this one. */
-async function decodeUpright(uri: string, file: EncodedPhoto) {
-  const upright = await loadUpright(uri, file, IMPORT_LONG_EDGE, FILE_COPIES).catch(asUndecodable);
+async function decodeUpright(uri: string, file: EncodedPhoto, longEdge: number) {
+  const upright = await loadUpright(uri, file, longEdge, FILE_COPIES).catch(asUndecodable);
   if (!upright) return null;
   const isOpaque = file.type === 'jpg' || file.type === 'heic';
   const bytes = await takeBytes(upright.image, isOpaque ? 'JPEG' : 'PNG');
   return { bytes, source: upright.source };
 }
+
+const readUpright = (file: EncodedPhoto, longEdge: number) =>
+  withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
+    inDecoder(decodeUpright, uri, file, longEdge),
+  );
 
 const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
 
@@ -65,9 +71,7 @@ export const photoCodec: PhotoCodec = {
   // One photo may take the whole memory budget.
   lanes: 1,
   async convert(file) {
-    const upright = await withTemporaryFile(`photo.${file.type}`, file.bytes, (uri) =>
-      inDecoder(decodeUpright, uri, file),
-    );
+    const upright = await readUpright(file, IMPORT_LONG_EDGE);
     if (!upright) return null;
     const shrinking = withImage(decodeSrgb(upright.bytes), (decoded) =>
       scaled(decoded, importSizeOf(sizeOf(decoded))),
@@ -80,4 +84,20 @@ export const photoCodec: PhotoCodec = {
     }));
   },
   preview: (bytes) => withImage(decodeMedia(bytes), previewsOf),
+  async pixels(file, longEdges) {
+    const upright = await readUpright(file, Math.max(...longEdges));
+    if (!upright) return null;
+    return withImage(decodeSrgb(upright.bytes), async (decoded) => {
+      const sizes = longEdges.map((longEdge) => sizeWithin(sizeOf(decoded), longEdge));
+      const all = [];
+      for (const size of sizes) {
+        all.push({ ...size, rgba: await withImage(scaled(decoded, size), rgbaOf) });
+      }
+      return all;
+    });
+  },
+  encode: async (pixels) =>
+    withImage(Promise.resolve(imageOf(pixels)), (image) =>
+      encodeOffThread(image, ImageFormat.JPEG, PHOTO_QUALITY),
+    ),
 };

@@ -2,7 +2,7 @@ import { transfer } from 'comlink';
 import pLimit from 'p-limit';
 
 import { inPhotoWorker, resampleInWorker, WORKER_COUNT } from './browser/photoWorkers';
-import type { PhotoCodec } from './codec';
+import { PHOTO_QUALITY, type PhotoCodec } from './codec';
 import type { Bytes } from '@/lib/device/fileStore';
 
 // A browser decodes at full size, so several photos this large could take the tab down.
@@ -35,4 +35,7 @@ export const photoCodec: PhotoCodec = {
   convert: ({ bytes, width, height }) =>
     width * height > HUGE_PIXELS ? oneAtATime(convert, bytes) : convert(bytes),
   preview: (bytes) => inPhotoWorker((worker) => worker.preview(bytes)),
+  pixels: ({ bytes }, longEdges) => inPhotoWorker((worker) => worker.pixels(bytes, longEdges)),
+  encode: ({ rgba, width }) =>
+    inPhotoWorker((worker) => worker.encode(rgba, width, 'jpg', PHOTO_QUALITY)),
 };

@@ -1,9 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Bytes } from '@/lib/device/fileStore';
-import { AlphaType, ColorType } from '@/lib/device/skia';
+import { AlphaType, ColorType, Skia } from '@/lib/device/skia';
+import { present, withDisposal } from '@/lib/device/skiaObjects';
 
 import type { Size } from '@/lib/canvas/geometry';
+
+import type { Pixels } from './codec';
 
 export const rgbaLayout = ({ width, height }: Size) => ({
   width,
@@ -18,3 +21,10 @@ export function rgbaOf(image: SkImage) {
   if (!pixels) throw new Error('There isn’t enough memory to read this picture.');
   return pixels as Bytes;
 }
+
+/** The caller disposes of the image. */
+export const imageOf = (pixels: Pixels) =>
+  withDisposal((keep) => {
+    const data = keep(Skia.Data.fromBytes(pixels.rgba));
+    return present(Skia.Image.MakeImage(rgbaLayout(pixels), data, pixels.width * 4));
+  });

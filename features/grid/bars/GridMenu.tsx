@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { addPostedPhotos } from '@/features/import/addPhotos';
+import { importScreenshots } from '@/features/screenshots/importScreenshots';
 import type { Feed } from '@/lib/plan/feed';
 
 import type { Mode } from '../mode';
@@ -52,6 +53,12 @@ export function GridMenu({ feed, showsColours, onColours, onMode }: Props) {
         label="Coming up"
         testID="open-coming-up"
         onPress={() => router.navigate('/coming-up')}
+      />
+      <MenuRow
+        icon="scan-outline"
+        label="Add from screenshots"
+        testID="import-screenshots"
+        onPress={importScreenshots}
       />
       <MenuRow
         icon="duplicate-outline"

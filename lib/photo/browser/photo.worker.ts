@@ -9,6 +9,7 @@ import {
   PHOTO_QUALITY,
   type Previews,
   SAMPLE_SIZE,
+  sizeWithin,
   THUMBNAIL_QUALITY,
   thumbnailLayoutOf,
 } from '../codec';
@@ -43,14 +44,29 @@ async function fileOf(canvas: OffscreenCanvas, format: Media['format'], quality:
   return new Uint8Array(await blob.arrayBuffer());
 }
 
+function rgbaAt(picture: CanvasImageSource, { width, height }: Size) {
+  const context = opaqueCanvas({ width, height });
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, width, height);
+  return new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+}
+
+function pixelsOf(bitmap: ImageBitmap, longEdges: number[]) {
+  const sizes = longEdges.map((longEdge) => sizeWithin(bitmap, longEdge));
+  const all = sizes.map((size) => ({ ...size, rgba: rgbaAt(bitmap, size) }));
+  bitmap.close();
+  return transfer(
+    all,
+    all.map(({ rgba }) => rgba.buffer),
+  );
+}
+
 async function preview(bitmap: ImageBitmap): Promise<Previews> {
   const { drawn, region } = thumbnailLayoutOf(bitmap);
   const canvas = await shrink(bitmap, drawn, region);
-  const { width, height } = SAMPLE_SIZE;
-  const small = opaqueCanvas(SAMPLE_SIZE);
-  small.imageSmoothingQuality = 'high';
-  small.drawImage(canvas, 0, 0, width, height);
-  const sample = new Uint8Array(small.getImageData(0, 0, width, height).data);
+  const sample = rgbaAt(canvas, SAMPLE_SIZE);
   return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
 }
 
@@ -107,6 +123,8 @@ const api = {
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),
+  pixels: (bytes: Bytes, longEdges: number[]) =>
+    decodeBitmap(bytes).then((bitmap) => pixelsOf(bitmap, longEdges), asUndecodable),
   resample(cutting: Cutting, drawn: Size, region: Rect) {
     const { buffer } = resampleRegion(cutting, drawn, region).data;
     cutting.bitmap.close();
