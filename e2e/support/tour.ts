@@ -59,9 +59,14 @@ export const TOUR = [
     await tap(page, 'profile-save');
   }),
   stop('Screenshots', 'screenshots', 'screenshots-confirm', async (page) => {
-    const posts = await Promise.all([1, 2, 3].map(async (seed) => ({ photo: await drawnPhoto(seed) })));
+    const posts = await Promise.all(
+      [1, 2, 3].map(async (seed) => ({ photo: await drawnPhoto(seed) })),
+    );
     const { picture } = await drawShot(posts, SCREENS.website);
-    await pickWith(page.getByTestId('import-screenshots'), await asFile(`${MARKERS.file}.png`, picture));
+    await pickWith(
+      page.getByTestId('import-screenshots'),
+      await asFile(`${MARKERS.file}.png`, picture),
+    );
   }),
   stop('Grid', '(tabs)/index', 'planned-dot', async (page) => {
     await back(page);

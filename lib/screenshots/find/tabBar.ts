@@ -19,7 +19,7 @@ const LINE_LENGTH = { min: 0.08, max: 1.55 };
 const ICON_WIDTH = { min: 0.04, max: 0.22 };
 const THICKEST_LINE = 0.02;
 /** The icons stand closer to the line where tiles are large, on a desktop. */
-const ICON_ZONES = [0.22, 0.11];
+const ICON_ZONES = [0.11, 0.22];
 
 /** What stands in the band above a line, from left to right. */
 function iconsAbove(page: Page, y: number, columns: Ruler, zone: number) {
