@@ -1,5 +1,5 @@
 // Lays overlapping screenshots over each other, whatever order they come in.
-import { maxBy, range, sortBy } from 'es-toolkit';
+import { maxBy, range } from 'es-toolkit';
 
 import type { Badge } from '@/constants/badges';
 import { MAX_PINS } from '@/constants/instagram';
@@ -90,5 +90,8 @@ export function joinShots<Tile extends Sighting>(shots: Shot<Tile>[]): Stretch<T
 
   const groups = range(shots.length).map(members);
   const stretches = groups.filter((group) => group.length > 0).map(stretchOf);
-  return sortBy(stretches, [({ isTop }) => Number(!isTop)]);
+  // A profile has one top, even if shots from different days each show it.
+  const top = stretches.find(({ isTop }) => isTop);
+  const rest = stretches.filter((each) => each !== top).map((each) => ({ ...each, isTop: false }));
+  return top ? [top, ...rest] : rest;
 }
