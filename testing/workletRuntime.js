@@ -6,6 +6,8 @@ const vm = require('node:vm');
 
 function carriedTo(realm, value) {
   if (typeof value === 'function') {
+    // The real one is a worklet, and the library's stand-in is not.
+    if (value.name === 'scheduleOnRN') return () => undefined;
     if (!value.__workletHash) {
       return () => {
         throw new Error(`[Worklets] Tried to synchronously call a Remote Function: ${value.name}`);

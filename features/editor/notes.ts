@@ -92,9 +92,11 @@ function hintFor({ family, cells, cell, layer, selection }: Editing, isScrolling
 export function noteFor(editing: Editing, isScrolling: boolean): Note | undefined {
   const { composition, post, selection } = editing;
   if (selection.isSwapping) return { words: 'Tap the photo to swap it with.' };
+  const fault = slideFaultOf(post.value);
+  if (fault) return { words: fault.words, isWarning: true };
   const narrow = narrowWarning(composition);
   if (narrow) return { words: narrow, isWarning: true, testID: 'narrow-warning' };
-  const warning = slideFaultOf(post.value)?.words ?? textWarning(editing);
+  const warning = textWarning(editing);
   if (warning) return { words: warning, isWarning: true };
   const words =
     waitingNote(composition) ?? softWarning(composition) ?? hintFor(editing, isScrolling);

@@ -12,7 +12,7 @@ import {
 import { withLayout } from '@/lib/canvas/edits';
 import { PLAIN_FRAME } from '@/lib/canvas/framePresets';
 import { familyOf } from '@/lib/canvas/layouts';
-import { gridFor } from '@/lib/canvas/layouts/gridFor';
+import { bestGrid } from '@/lib/canvas/bestGrid';
 import { bannerOf } from '@/lib/plan/blocks';
 import {
   type Draft,
@@ -40,7 +40,7 @@ export interface Way {
   adopt?: Edit<Draft>;
 }
 
-const reshaped = (ratio: Ratio): Ratio => (ratio === '9:16' ? '4:5' : ratio);
+const reshaped = (ratio: Ratio): Ratio => (ratio === '9:16' ? '3:4' : ratio);
 
 const together =
   (layoutFor: (composition: Composition) => string, extra?: Partial<Composition>): Edit<Draft> =>
@@ -100,7 +100,7 @@ const ways = {
     icon: 'grid-outline',
     tool: 'layout',
     blank: withLayout(blankComposition('4'), '4'),
-    adopt: together(gridFor),
+    adopt: together(bestGrid),
   },
   frame: {
     title: 'Frame',

@@ -179,6 +179,8 @@ export const compositionSchema = z.object({
   gutters: guttersSchema.optional(),
   /** The design, or the id of the template, that last arranged the layers. */
   design: z.object({ name: z.string(), seed: z.int().nonnegative() }).optional(),
+  /** Where the person has put the dividers of a layout, by its name. */
+  dividers: z.record(z.string(), z.array(fraction)).optional(),
   /** Back to front. */
   layers: z.array(
     z.discriminatedUnion('kind', [photoLayerSchema, textLayerSchema, shapeLayerSchema]),

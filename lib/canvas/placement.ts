@@ -71,6 +71,9 @@ export function framedArea(composition: Composition) {
   return inset(rectOf(sizeOf(composition)), frame?.paddingPx, frame?.footPx);
 }
 
+export const dividersOf = (composition: Composition) =>
+  layoutOf(composition).dividers?.(composition, framedArea(composition)) ?? [];
+
 /** A photo layer in its place. Its edges are whole pixels. */
 export interface Cell {
   layer: PhotoLayer;

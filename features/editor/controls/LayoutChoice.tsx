@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SideScroller } from '@/components/SideScroller';
 import { themed } from '@/components/theme';
+import { GRID_LAYOUTS } from '@/lib/canvas/bestGrid';
 import { withLayout } from '@/lib/canvas/edits';
-import { LAYOUTS } from '@/lib/canvas/layouts';
 import { guttersOf } from '@/lib/canvas/layouts/grid';
 import { cellsOf, sizeOf } from '@/lib/canvas/placement';
 
@@ -24,10 +24,9 @@ export function LayoutChoice() {
     gutters: { ...guttersOf(composition), borderPx: GUTTER_PX },
   };
   const { width, height } = sizeOf(bare);
-  const grids = [...LAYOUTS].filter(([, { family }]) => family === 'grid');
   return (
     <SideScroller label="Layout" role="radiogroup">
-      {grids.map(([name, { label }]) => {
+      {GRID_LAYOUTS.map(([name, { label }]) => {
         const isChosen = name === composition.layout;
         return (
           <PictureChoice
@@ -55,7 +54,7 @@ export function LayoutChoice() {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    choice: { width: 50 },
+    choice: { width: 48 },
     cell: { borderRadius: 2, backgroundColor: colors.secondary, opacity: 0.5 },
     chosen: { backgroundColor: colors.accent, opacity: 1 },
   }),

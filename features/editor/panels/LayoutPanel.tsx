@@ -1,27 +1,45 @@
 import { Chip } from '@/components/Chip';
 import { ControlRow } from '@/components/Controls';
 import { SideScroller } from '@/components/SideScroller';
+import { SliderField } from '@/components/SliderField';
 import { withLayout } from '@/lib/canvas/edits';
-import { gridFor } from '@/lib/canvas/layouts/gridFor';
+import { photosOf } from '@/lib/canvas/layers';
+import { LAYOUTS } from '@/lib/canvas/layouts';
+import { DIVIDER_SHARES, withDividerAt } from '@/lib/canvas/layouts/uneven';
+import { dividersOf } from '@/lib/canvas/placement';
+import { bestGrid } from '@/lib/canvas/bestGrid';
 
 import { fillCells } from '../adding';
 import { LayoutChoice } from '../controls/LayoutChoice';
 import { RatioChoice } from '../controls/RatioChoice';
+import { percent } from '../editable';
 import { useEditing } from '../editing';
 import { TileGuideSwitch } from '../stage/TileGuide';
 
 export function LayoutPanel() {
   const { editor, part, picture, composition, family, cells } = useEditing();
   const empty = cells.filter(({ photo }) => !photo);
+  const best = bestGrid(composition);
+  const dividers = dividersOf(composition);
+  const hasBetter =
+    family === 'grid' && best !== composition.layout && photosOf(composition).length > 1;
   const families = [
     { label: 'One photo', own: 'photo', layout: 'single' },
-    { label: 'Grid post', own: 'grid', layout: gridFor(composition) },
+    { label: 'Grid post', own: 'grid', layout: best },
     { label: 'Panorama', own: 'slice', layout: 'slice' },
     { label: 'Seamless', own: 'free', layout: 'free' },
   ];
   return (
     <>
       {family === 'grid' && <LayoutChoice />}
+      {hasBetter && (
+        <Chip
+          icon="sparkles-outline"
+          label={`Crops least: ${LAYOUTS.get(best)?.label}`}
+          testID="suggested-layout"
+          onPress={() => picture.change((all) => withLayout(all, best))}
+        />
+      )}
       {family === 'grid' && (
         <ControlRow>
           <Chip
@@ -33,6 +51,18 @@ export function LayoutPanel() {
           <RatioChoice />
         </ControlRow>
       )}
+      {dividers.map(({ share }, index) => (
+        <SliderField
+          key={`${composition.layout} ${index}`}
+          label={`Divider ${index + 1}`}
+          {...percent(
+            picture,
+            share,
+            (value) => (all) => withDividerAt(all, dividers, index, value),
+          )}
+          range={{ min: 100 * DIVIDER_SHARES.min, max: 100 * DIVIDER_SHARES.max }}
+        />
+      ))}
       <SideScroller label="Kind of layout" role="radiogroup">
         {families.map(({ label, own, layout }) => (
           <Chip

@@ -1,6 +1,8 @@
 // Where drawn parts go in the plan, and the usage events that a new post reports.
 import { reportUsage } from '@/lib/backend/usageEvents';
-import { familyOf } from '@/lib/canvas/layouts';
+import type { Composition } from '@/lib/canvas/composition';
+import { familyOf, requireComposition } from '@/lib/canvas/layouts';
+import { cellsOf } from '@/lib/canvas/placement';
 import { newId } from '@/lib/device/crypto';
 import { cutIntoTiles, replaceBanner } from '@/lib/plan/bannerEdits';
 import { bannerOf } from '@/lib/plan/blocks';
@@ -13,7 +15,7 @@ import { typeOf } from '@/lib/plan/queries';
 import type { Post, PostStatus } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan } from '@/lib/storage/planStore';
-import { eventNameSchema } from '@/protocol/events';
+import { EVENT_ARGUMENTS, eventNameSchema } from '@/protocol/events';
 
 interface Destination {
   profileId: string;
@@ -23,6 +25,17 @@ interface Destination {
   isSeparate?: boolean;
 }
 
+/** The list of events knows only the six even layouts. */
+function nearestOfTheSix(grid: Composition) {
+  const { length } = cellsOf(grid);
+  const names = EVENT_ARGUMENTS.grid_post_created;
+  return (
+    names.find((name) => name === grid.layout) ??
+    names.find((name) => parseInt(name, 10) >= length) ??
+    '9'
+  );
+}
+
 function reportCreated(post: NewPost) {
   reportUsage(`post_created(${typeOf(post)})`);
   const [part, ...others] = post.parts.filter((each) => !isWholePhotoSlide(each));
@@ -30,7 +43,7 @@ function reportCreated(post: NewPost) {
   const { composition, slides } = part;
   const family = familyOf(composition);
   if (family === 'grid')
-    reportUsage(eventNameSchema.parse(`grid_post_created(${composition.layout})`));
+    reportUsage(`grid_post_created(${nearestOfTheSix(requireComposition(composition))})`);
   if (family === 'slice') reportUsage(eventNameSchema.parse(`carousel_sliced(${slides.length})`));
 }
 

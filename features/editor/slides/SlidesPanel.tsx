@@ -91,7 +91,12 @@ export function SlidesPanel() {
       )}
       <Sheet title="Add slides" isOpen={isAdding} onClose={() => setIsAdding(false)}>
         <View>
-          <Row icon="images-outline" label="Photos" onPress={add({ ...WAYS.carousel, blank })} />
+          <Row
+            icon="images-outline"
+            label="Photos"
+            testID="add-slide-photos"
+            onPress={add({ ...WAYS.carousel, blank })}
+          />
           {ADDITIONS.map((name) => (
             <Row
               key={name}

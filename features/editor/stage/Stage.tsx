@@ -12,6 +12,7 @@ import type { Size } from '@/lib/canvas/geometry';
 import { slideSizeOf } from '@/lib/canvas/placement';
 
 import { useEditing } from '../editing';
+import { dividerHandles } from './dividers';
 import { keptWithin, type SnapLines } from './grips';
 import { sheetsOf, stageSizeOf } from './sheets';
 import { SnapGuides } from './SnapGuides';
@@ -69,12 +70,10 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
     [width, scale],
   );
   const { grip, events, tap, wheel } = useStageEvents(editing, targets, view);
-  const handles = targets.map(({ area, comesFirst, drag, hold }) => ({
-    area,
-    comesFirst,
-    drag,
-    hold,
-  }));
+  const handles = [
+    ...targets.map(({ area, comesFirst, drag, hold }) => ({ area, comesFirst, drag, hold })),
+    ...sheets.flatMap((sheet) => dividerHandles(sheet, scale)),
+  ];
   const ref = useWheel(wheel);
   useScrollToSelection(
     editing,

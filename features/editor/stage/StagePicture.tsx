@@ -9,6 +9,7 @@ import type { Pose } from '@/lib/canvas/pose';
 import type { Motion } from '@/lib/render/frame';
 
 import { useEditing } from '../editing';
+import { knobPass } from './dividers';
 import type { Grip } from './grips';
 import { outlinePass, seamPass, sheetPasses } from './passes';
 import { sheetsOf } from './sheets';
@@ -43,7 +44,12 @@ export function StagePicture({ room, view, motion, grip, outlined }: Props) {
     const outline =
       outlined && draft === history.get() ? [outlinePass(outlined, blue, 1 / scale, grip)] : [];
     return {
-      passes: [...sheetPasses(sheets, grip), seamPass(sheets, 1 / scale), ...outline],
+      passes: [
+        ...sheetPasses(sheets, grip),
+        seamPass(sheets, 1 / scale),
+        ...outline,
+        knobPass(sheets, blue, 1 / scale),
+      ],
       ground: surround,
       window: windowAt(view, Math.min(most, least + page * width)),
       slack: most > least ? width : 0,

@@ -14,7 +14,9 @@ import { snapAlong, snapAngle } from '@/lib/canvas/snapping';
 /** Everything is measured on the stage. */
 export interface Grip {
   /** `crop` moves a photo inside its box, and `carry` takes it to another cell. */
-  kind: 'move' | 'crop' | 'carry';
+  kind: 'move' | 'crop' | 'carry' | 'divide';
+  /** Of the divider. */
+  index?: number;
   key: string;
   layerId: string;
   pose: Pose;

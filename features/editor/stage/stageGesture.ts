@@ -56,6 +56,8 @@ export interface StageValues {
 export interface StageEvents {
   /** Without a grip, a scroll has begun. */
   onGrab: (grip?: Grip) => void;
+  /** A divider reshapes every cell, so each of its steps is drawn anew. */
+  onDivide: (grip: Grip, move: Move) => void;
   onDrop: (grip: Grip, move: Move, finger: Point) => void;
   onRest: (middle: number) => void;
   onDoubleTap: (point: Point) => void;
@@ -97,7 +99,7 @@ export function stageGesture(
   events: StageEvents,
 ) {
   const { touch, middle, shift, lines } = values;
-  const { onGrab, onDrop, onRest, onDoubleTap } = events;
+  const { onGrab, onDivide, onDrop, onRest, onDoubleTap } = events;
   const { scale, least, most } = view;
 
   const pointAt = (point: Point) => {
@@ -142,6 +144,7 @@ export function stageGesture(
     const changed = (['x', 'y', 'angle'] as const).filter((axis) => now[axis] !== were[axis]);
     if (changed.length > 0) lines.set(now);
     if (changed.some((axis) => now[axis] !== undefined)) scheduleOnRN(feelSnap);
+    if (grip.kind === 'divide') scheduleOnRN(onDivide, grip, shown);
     return { grip, wanted, shown };
   };
 

@@ -28,6 +28,7 @@ import { TEXT_MARGIN } from '@/lib/canvas/sceneOf';
 import { slideGuides } from '@/lib/canvas/snapping';
 
 import type { Editing } from '../editing';
+import { dividedAt } from './dividers';
 import type { Grip, Handle } from './grips';
 import type { Sheet } from './sheets';
 
@@ -147,11 +148,12 @@ export const cellAt = (sheet: Sheet, finger: Point) =>
 export const dropped =
   (
     sheet: Sheet,
-    { kind, layerId, pose, within }: Grip,
+    { kind, layerId, index = 0, pose, within }: Grip,
     move: Move,
     finger: Point,
   ): Edit<Composition> =>
   (composition) => {
+    if (kind === 'divide') return dividedAt(sheet, composition, index, move.centre);
     const layer = composition.layers.find(({ id }) => id === layerId);
     const cell = cellsOf(composition).find((each) => each.layer === layer);
     if (kind === 'carry')

@@ -7,8 +7,8 @@ import { inCell } from '@/lib/canvas/edits';
 import type { Point } from '@/lib/canvas/geometry';
 import { withPhotosSwapped } from '@/lib/canvas/layers';
 import { cellsOf } from '@/lib/canvas/placement';
-import { covers } from '@/lib/canvas/pose';
-import { inPart } from '@/lib/plan/draft';
+import { covers, type Move } from '@/lib/canvas/pose';
+import { type Draft, inPart } from '@/lib/plan/draft';
 
 import { fillCells } from '../adding';
 import type { Editing } from '../editing';
@@ -40,13 +40,10 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
   const select = ({ sheet: { key, composition }, layer }: Target) =>
     editor.select({ key, layerId: layer.id, tool: toolFor(composition, layer, selection.tool) });
 
-  function drop(
-    ...[held, move, finger, run]: [...Parameters<StageEvents['onDrop']>, run?: string]
-  ) {
-    const target = targetOf(held);
-    if (target) post.change(inPart(held.key, dropped(target.sheet, held, move, finger)), run);
-    return target;
-  }
+  const editOf = (held: Grip, move: Move, finger: Point) => (draft: Draft) => {
+    const sheet = sheetsOf(draft).find(({ key }) => key === held.key);
+    return sheet ? inPart(held.key, dropped(sheet, held, move, finger))(draft) : draft;
+  };
 
   const events: StageEvents = {
     onGrab(held) {
@@ -55,10 +52,12 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
       const target = targetOf(held);
       if (target && held?.kind === 'move') select(target);
     },
+    onDivide: (held, move) => post.preview(editOf(held, move, move.centre)),
     onDrop(held, move, finger) {
       endDrag();
       setGrip(undefined);
-      const target = drop(held, move, finger);
+      post.change(editOf(held, move, finger));
+      const target = targetOf(held);
       if (!target || held.kind === 'move') return;
       const landing = held.kind === 'carry' ? cellAt(target.sheet, finger)?.layer.id : undefined;
       // A lone photo that is selected would take the next swipe from the stage.
@@ -108,7 +107,8 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
     zoom(growth: number, at: Point, run: string) {
       const point = onStage(view, middle.get(), at);
       const held = gripFor(targets, { point, isPinch: true, isSideways: false, canScroll: true });
-      if (held) drop(held, carriedAlong(held, startOf(held), point, point, growth, 0), point, run);
+      const move = held && carriedAlong(held, startOf(held), point, point, growth, 0);
+      if (held && move) post.change(editOf(held, move, point), run);
     },
   };
 

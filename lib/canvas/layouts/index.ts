@@ -5,7 +5,11 @@ import { evenGrid } from './grid';
 import type { Layout } from './layout';
 import { single, whole } from './single';
 import { slice } from './slice';
+import { above, beside, unevenGrid } from './uneven';
 import { words } from './words';
+
+const threeStacked = above(1 / 3, undefined, above(1 / 2));
+const threeAbreast = beside(1 / 3, undefined, beside(1 / 2));
 
 /** Every layout by its stored name, in the order that the editor offers them. */
 export const LAYOUTS = new Map<string, Layout>([
@@ -21,6 +25,20 @@ export const LAYOUTS = new Map<string, Layout>([
   ['4', evenGrid(2, 2, '4 cells, 2 by 2')],
   ['6', evenGrid(3, 2, '6 cells, 3 by 2')],
   ['9', evenGrid(3, 3, '9 cells, 3 by 3')],
+  ['1-over-1', unevenGrid('1 large over 1 small', above(0.62))],
+  ['1-by-2', unevenGrid('1 large beside 2 small', beside(0.62, undefined, above(1 / 2)))],
+  ['1-over-2', unevenGrid('1 large over 2 small', above(0.56, undefined, beside(1 / 2)))],
+  ['1-by-3', unevenGrid('1 large beside 3 small', beside(0.64, undefined, threeStacked))],
+  ['1-over-3', unevenGrid('1 large over 3 small', above(0.62, undefined, threeAbreast))],
+  ['staggered', unevenGrid('4 cells, staggered', beside(1 / 2, above(0.62), above(0.38)))],
+  ['2-over-3', unevenGrid('2 large over 3 small', above(0.58, beside(1 / 2), threeAbreast))],
+  [
+    '1-in-5',
+    unevenGrid(
+      '1 large among 5 small',
+      above(2 / 3, beside(2 / 3, undefined, above(1 / 2)), threeAbreast),
+    ),
+  ],
 ]);
 
 export const MADE_BY_NEWER =

@@ -15,6 +15,8 @@ import { flatPicture, patternPicture } from '@/testing/pictures';
 import { plainPhoto, sampleSpreads, seamErrorOf, WORDS } from '@/testing/scenes';
 
 import { paintSpread } from '../paintSpread';
+import { passOf } from '@/lib/canvas/scene';
+import { playFrame } from '../frame';
 import { createPreview } from '../preview';
 import { regionShown } from '../reach';
 
@@ -61,10 +63,11 @@ function openPreview() {
   const preview = createPreview((...frame) => onFrame(...frame));
   const show = (scene, window, isAwaited = () => true) =>
     new Promise((resolve) => {
-      onFrame = (pixels, draw, isComplete) => {
+      onFrame = (frame, pixels, isComplete) => {
+        const draw = (canvas) => playFrame(canvas, frame, undefined, (each) => each(canvas));
         if (isComplete && isAwaited()) resolve(paintImage(pixels, draw).then(rgbaOf));
       };
-      preview.show({ scene, window, pixels: VIEW });
+      preview.show({ passes: [passOf(scene)], ground: scene.background, window, pixels: VIEW });
     });
   return { show, close: preview.close };
 }
