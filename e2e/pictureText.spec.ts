@@ -14,8 +14,14 @@ function framedPost(id, media, lines) {
   const texts = lines.map((text, row) =>
     textAt(text, { y: (row + 0.5) * LINE, font: 'serif', sizePt: 100 }),
   );
-  const composition = frameOf(cropped(media), { paddingPx: 0 }, { texts });
+  const composition = frameOf(cropped(media), { paddingPx: 1 }, { texts });
   return postRecord(id, 'demo.feed', { parts: [{ composition, slides: [media] }] });
+}
+
+/** A picture that has not changed is not drawn again. */
+async function reframe(page, id) {
+  await page.goto(`/frame?post=${id}`);
+  await page.getByTestId('padding').fill('0');
 }
 
 test('emoji, symbols and other scripts are drawn, from fonts fetched when needed, and boxes never are', async ({
@@ -55,13 +61,13 @@ test('emoji, symbols and other scripts are drawn, from fonts fetched when needed
   expect([...fetched].filter(Boolean)).toEqual(['Serif']);
 
   // Saving is refused if any character has no glyph.
-  await page.goto('/frame?post=scripts');
+  await reframe(page, 'scripts');
   await saveEditor(page);
-  await page.goto('/frame?post=cuneiform');
+  await reframe(page, 'cuneiform');
   await page.getByTestId('editor-save').tap();
   await expect(page.getByText('no font for “𒀭”')).toBeVisible();
 
-  await page.goto('/frame?post=world');
+  await reframe(page, 'world');
   await saveEditor(page);
   const { at } = await pixelsOf((await exportFirstPost(page)).slides[0]);
   const inkByColumn = (row) =>

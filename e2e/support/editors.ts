@@ -10,6 +10,8 @@ export async function openEditor(page, name) {
   await expect(page.getByTestId('editor-save')).toBeVisible();
 }
 
+export const openTool = (page, name) => page.getByTestId(`tool-${name}`).tap();
+
 export async function saveEditor(page) {
   await page.getByTestId('editor-save').tap();
   await expect(page.getByTestId('editor-save')).toBeHidden({ timeout: 60_000 });

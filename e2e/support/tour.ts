@@ -6,7 +6,7 @@ import { asFile, flatPicture } from '../../testing/pictures';
 import { drawnPhoto, drawShot, SCREENS } from '../../testing/profileShots';
 import { pickWith, tileOrder, tiles } from './actions';
 import { openDesktop, pairDesktop } from './desktop';
-import { button, openEditor, saveEditor } from './editors';
+import { button, openEditor, openTool, saveEditor } from './editors';
 import { chooseFromMenu } from './grid';
 
 /** What the tour types and picks. None of it may reach a request. */
@@ -153,14 +153,15 @@ export const TOUR = [
     await page.getByRole('radio', { name: 'Fit' }).tap();
     await drawn(page);
   }),
-  stop('Grid post', 'grid-post', 'border-width', async (page) => {
+  stop('Grid post', 'grid-post', 'layout-4', async (page) => {
     await saveEditor(page);
     await openEditor(page, 'grid-post');
     await tap(page, 'layout-2h');
     await pickWith(page.getByTestId('fill-cells'), await photos(['#a55', '#5a8']));
-    await expect(button(page, 'Replace photos')).toBeVisible();
+    await expect(button(page, 'Replace all')).toBeVisible();
     await drawn(page);
   }),
+  stop('Border', 'grid-post', 'border-width', (page) => openTool(page, 'border')),
   stop('Frame', 'frame', 'padding', async (page) => {
     await saveEditor(page);
     await openEditor(page, 'frame');
@@ -168,7 +169,7 @@ export const TOUR = [
     await drawn(page);
   }),
   stop('Text', 'frame', 'text-bold', async (page) => {
-    await page.getByRole('tab', { name: 'Text' }).tap();
+    await openTool(page, 'text');
     await tap(page, 'add-text');
     await page.getByTestId('text-input').fill(`${MARKERS.text} 🌊`);
     await drawn(page);
@@ -177,6 +178,12 @@ export const TOUR = [
     await saveEditor(page);
     await openEditor(page, 'carousel');
   }),
+  ...['banner', 'reel-cover', 'text-post'].map((way) =>
+    stop(way, way, 'editor-save', async (page) => {
+      await back(page);
+      await openEditor(page, way);
+    }),
+  ),
   stop('Settings', '(tabs)/settings', 'usage-toggle', async (page) => {
     await back(page);
     await tap(page, 'tab-settings');

@@ -86,7 +86,7 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
   return (
     <View ref={ref} style={styles.room}>
       <GestureDetector gesture={stageGesture(handles, view, values, events)}>
-        <View collapsable={false} style={styles.room}>
+        <View collapsable={false} testID={grip && 'stage-held'} style={styles.room}>
           <StagePicture
             {...{ room, view, motion, grip }}
             outlined={isLone ? undefined : selected?.pose}

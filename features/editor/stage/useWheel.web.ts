@@ -32,6 +32,16 @@ export function useWheel(wheel: Wheel) {
     return () => element.removeEventListener('wheel', onWheel);
   }, []);
 
+  // Chromium takes a quick drag for a fling, although nothing scrolls, and then drops the next tap.
+  useEffect(() => {
+    const claim = (event: TouchEvent) => {
+      if (event.target instanceof Node && ref.current?.contains(event.target))
+        event.preventDefault();
+    };
+    window.addEventListener('touchmove', claim, { capture: true, passive: false });
+    return () => window.removeEventListener('touchmove', claim, { capture: true });
+  }, []);
+
   // The recognisers listen to pointer events.
   useEffect(() => (ref.current ? keepMovesFromReact(ref.current, ['touchmove']) : undefined), []);
 

@@ -51,7 +51,8 @@ function expectWhole(plan) {
     );
     const { kind, value } = entryAt(plan, key);
     expect({ kind, value }).toMatchObject({ kind: key.split(':')[0], value: fields });
-    if (kind === 'look') expect({ ...value.style.gutters, bgColor: value.style.background.color }).toEqual(grid);
+    if (kind === 'look')
+      expect({ ...value.style.gutters, bgColor: value.style.background.color }).toEqual(grid);
     if (!parts) continue;
     expect(slidesOf(value)).toEqual(slidesOf({ parts }));
     expect(scenesOf(value.parts)).toEqual(
