@@ -1,9 +1,9 @@
 import Animated from 'react-native-reanimated';
 
-import { FAINT_OPACITY, GLIDE, type GliderProps } from './glide';
+import { GLIDE, type GliderProps } from './glide';
 
 /** A box that the UI thread slides. It is laid out there, since TalkBack ignores translations. */
-export function Glider({ ref, x, y, size, glides, isFaint, children }: GliderProps) {
+export function Glider({ ref, x, y, size, glides, opacity, children }: GliderProps) {
   return (
     <Animated.View
       ref={ref}
@@ -12,7 +12,7 @@ export function Glider({ ref, x, y, size, glides, isFaint, children }: GliderPro
         left: x,
         top: y,
         ...size,
-        opacity: isFaint ? FAINT_OPACITY : 1,
+        opacity,
         // Named even at rest: Reanimated would otherwise not know where a glide starts from.
         transitionProperty: ['left', 'top'],
         transitionDuration: glides ? GLIDE.duration : 0,

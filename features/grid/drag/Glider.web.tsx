@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { PixelRatio } from 'react-native';
 
-import { FAINT_OPACITY, GLIDE, type GliderProps } from './glide';
+import { GLIDE, type GliderProps } from './glide';
 
 /** A box that the browser slides by itself, off its main thread. */
-export function Glider({ ref, x, y, size, glides, isFaint, children }: GliderProps) {
+export function Glider({ ref, x, y, size, glides, opacity, children }: GliderProps) {
   return (
     <div
       ref={ref as Ref<HTMLDivElement>}
@@ -15,7 +15,7 @@ export function Glider({ ref, x, y, size, glides, isFaint, children }: GliderPro
         display: 'flex',
         ...size,
         contain: 'strict',
-        opacity: isFaint ? FAINT_OPACITY : 1,
+        opacity,
         transform: `translate(${PixelRatio.roundToNearestPixel(x)}px, ${y}px)`,
         transition: glides ? `transform ${GLIDE.duration}ms` : 'none',
       }}

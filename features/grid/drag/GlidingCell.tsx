@@ -5,8 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Post } from '@/lib/plan/records';
 
 import { cornerOf, slotAfterMove, type SlotSize } from '../tiles/slots';
+import { FAINT_OPACITY } from './glide';
 import { Glider } from './Glider';
 import { useHover, useLift } from './lift';
+import { usePacedTile } from './usePacedTile';
 
 interface Cells {
   posts: readonly Post[];
@@ -40,15 +42,16 @@ export function GlidingCell({ ref, index, children }: Props) {
   const isLifted = useLift((lift) => !!lift?.block.some((post) => post.id === id));
   const wasReordered = useWasReordered(id, slot, total);
   const isStill = useReducedMotion();
+  const { tile, isWaiting } = usePacedTile({ tile: children, id, list: posts });
   return (
     <Glider
       ref={ref}
       {...cornerOf(slot, size)}
       size={size}
       glides={wasReordered && !isStill}
-      isFaint={isLifted}
+      opacity={isWaiting ? 0 : isLifted ? FAINT_OPACITY : 1}
     >
-      {children}
+      {tile}
     </Glider>
   );
 }

@@ -11,6 +11,6 @@ export interface GliderProps extends Point {
   size: SlotSize;
   /** Whether it slides to this place, or is simply there. */
   glides: boolean;
-  isFaint: boolean;
+  opacity: number;
   children: ReactNode;
 }

@@ -28,7 +28,9 @@ export interface GridView extends Pick<DragFrame, 'size' | 'top' | 'windowHeight
 /** The slots around a block, once `blocks` stand for its section. */
 function around(block: Block, feed: Feed, section: Section, blocks: readonly Block[]) {
   const shown = { ...feed, [section]: blocks };
-  const posts = SECTIONS.flatMap((each) => shown[each].flat());
+  // The very same list, where it can be, so that a lift renders no tile again.
+  const isSame = blocks.length === feed[section].length;
+  const posts = isSame ? feed.tiles : SECTIONS.flatMap((each) => shown[each].flat());
   const first = posts.indexOf((blocks[0] ?? block)[0]);
   const banners: Span[] = [];
   let slot = first;
