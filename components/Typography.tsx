@@ -4,6 +4,8 @@ import { type Palette, typeScale } from '@/constants/theme';
 
 import { usePalette } from './theme';
 
+export const MAX_FONT_SCALE = 2;
+
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
   color?: keyof Palette;
@@ -12,5 +14,11 @@ interface Props extends TextProps {
 
 export function Typography({ variant = 'body', color = 'text', centered, style, ...rest }: Props) {
   const tint = { color: usePalette()[color], textAlign: centered ? 'center' : 'auto' } as const;
-  return <Text maxFontSizeMultiplier={2} style={[typeScale[variant], tint, style]} {...rest} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typeScale[variant], tint, style]}
+      {...rest}
+    />
+  );
 }

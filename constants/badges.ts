@@ -2,8 +2,8 @@
 
 export type Badge = 'pin' | 'reel' | 'carousel';
 
-/** In points, on a tile that is `tileWidth` wide. */
-export const BADGE = { size: 16, margin: 7, tileWidth: 130 };
+/** In points. */
+export const BADGE = { size: 16, margin: 7 };
 /** Keeps a white badge in sight on a white photo. */
 export const BADGE_HALO = { blur: 3, opacity: 0.24 };
 

@@ -13,5 +13,6 @@ export const GRID_COLUMNS = 3;
 export const MAX_PINS = 3;
 export const MAX_SLIDES = 20;
 export const MAX_CAPTION_LENGTH = 2200;
+export const MAX_BIO_LENGTH = 150;
 export const MAX_HASHTAGS = 5;
 export const MAX_HANDLE_LENGTH = 30;

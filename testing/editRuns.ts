@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { addPosts, deletePosts, moveToProfile, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { arrangePosts } from '@/lib/plan/orderEdits';
-import { renameProfile } from '@/lib/plan/profileEdits';
+import { updateProfile } from '@/lib/plan/profileEdits';
 import { gridOf } from '@/lib/plan/queries';
 
 import { postRecord } from './plans';
@@ -25,7 +25,7 @@ const EDITS = {
   markPosted: ({ plan, profileId, id }) => setStatus(plan, profileId, [id], 'posted'),
   markPlanned: ({ plan, profileId, id }) => setStatus(plan, profileId, [id], 'planned'),
   move: ({ plan, id, to }) => moveToProfile(plan, [id], PROFILE_IDS[to % PROFILE_IDS.length]),
-  rename: ({ plan, profileId, tag }) => renameProfile(plan, profileId, { handle: tag }),
+  rename: ({ plan, profileId, tag }) => updateProfile(plan, profileId, { handle: tag }),
 };
 
 export const editRuns = (maxLength) =>

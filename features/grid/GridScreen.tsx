@@ -111,7 +111,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
             <PreviewTools
               isDark={isDark}
               onDark={setDark}
-              onSave={() => savePreview(profile, shown.tiles, colors)}
+              onSave={() => savePreview(profile, shown, colors)}
             />
           ) : (
             <>

@@ -8,7 +8,7 @@ import type { Profile } from '@/lib/plan/records';
 import { currentPlan } from '@/lib/storage/planStore';
 
 interface Props {
-  /** The profile being renamed. */
+  /** The profile being edited. Only then is a bio asked for. */
   profile?: Profile;
   action: string;
   onSave: (fields: ProfileFields) => unknown;
@@ -19,10 +19,11 @@ interface Props {
 export function ProfileForm({ profile, action, onSave, children }: Props) {
   const [handle, setHandle] = useState(profile?.handle ?? '');
   const [displayName, setDisplayName] = useState(profile?.displayName ?? '');
+  const [bio, setBio] = useState(profile?.bio ?? '');
   const [wasRefused, setWasRefused] = useState(false);
 
   const check = () =>
-    profileFormSchema(currentPlan(), profile?.id).safeParse({ handle, displayName });
+    profileFormSchema(currentPlan(), profile?.id).safeParse({ handle, displayName, bio });
   const error = wasRefused ? check().error : undefined;
   const errors = error && z.flattenError(error).fieldErrors;
 
@@ -54,6 +55,16 @@ export function ProfileForm({ profile, action, onSave, children }: Props) {
         onSubmitEditing={save}
         error={errors?.displayName?.[0]}
       />
+      {profile && (
+        <Field
+          label="Bio (optional)"
+          testID="bio-input"
+          multiline
+          value={bio}
+          onChangeText={setBio}
+          error={errors?.bio?.[0]}
+        />
+      )}
       {children}
       <Button label={action} testID="profile-save" onPress={save} />
     </>

@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
-import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { countOf } from '@/components/wording';
 import { MAX_PROFILES } from '@/constants/limits';
@@ -12,6 +11,8 @@ import { postCountOf, profilesOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { useActiveProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
+
+import { Avatar } from './Avatar';
 
 interface Actions {
   onChoose: (profile: Profile) => unknown;
@@ -46,7 +47,6 @@ export function ProfileList({ onAdd, ...actions }: Actions & { onAdd: () => void
 }
 
 function ProfileRow({ profile, onChoose, onRename, onDelete }: Actions & { profile: Profile }) {
-  const styles = useStyles();
   const { id, handle, displayName } = profile;
   const isActive = useActiveProfile()?.id === id;
   const posts = countOf(
@@ -61,15 +61,7 @@ function ProfileRow({ profile, onChoose, onRename, onDelete }: Actions & { profi
         style={styles.choice}
         onPress={() => onChoose(profile)}
       >
-        <View style={[styles.avatar, isActive && styles.activeAvatar]}>
-          {isActive ? (
-            <Icon name="checkmark" size={20} color="onCharcoal" />
-          ) : (
-            <Typography variant="heading" color="ink" maxFontSizeMultiplier={1.2}>
-              {/[a-z0-9]/i.exec(handle)?.[0].toUpperCase()}
-            </Typography>
-          )}
-        </View>
+        <Avatar profile={profile} size={44} />
         <View style={styles.words}>
           <Typography variant="heading" color="ink" numberOfLines={1} ellipsizeMode="middle">
             {handle}
@@ -78,6 +70,7 @@ function ProfileRow({ profile, onChoose, onRename, onDelete }: Actions & { profi
             {displayName ? `${posts} · ${displayName}` : posts}
           </Typography>
         </View>
+        {isActive && <Icon name="checkmark" size={20} color="accent" />}
       </Tappable>
       <IconButton
         icon="create-outline"
@@ -95,19 +88,8 @@ function ProfileRow({ profile, onChoose, onRename, onDelete }: Actions & { profi
   );
 }
 
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
-    choice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
-    avatar: {
-      width: 44,
-      height: 44,
-      borderRadius: 22,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.stone,
-    },
-    activeAvatar: { backgroundColor: colors.charcoal },
-    words: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  choice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  words: { flex: 1 },
+});

@@ -19,7 +19,7 @@ import {
 import { ProfileForm } from './ProfileForm';
 import { ProfileList } from './ProfileList';
 
-const TITLES = { list: 'Profiles', add: 'Add a profile', rename: 'Rename profile' };
+const TITLES = { list: 'Profiles', add: 'Add a profile', rename: 'Edit profile' };
 
 type Page = { name: 'list' | 'add'; profile?: undefined } | { name: 'rename'; profile: Profile };
 

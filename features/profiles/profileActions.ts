@@ -1,11 +1,12 @@
-import { askToConfirm } from '@/components/dialogs';
+import { ask, askToConfirm } from '@/components/dialogs';
 import { countOf } from '@/components/wording';
+import { choosePhotos } from '@/features/photos/choosePhotos';
 import { newId } from '@/lib/device/crypto';
 import {
   addProfile,
   deleteProfile,
   type ProfileFields,
-  renameProfile,
+  updateProfile,
 } from '@/lib/plan/profileEdits';
 import { postCountOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
@@ -20,7 +21,24 @@ export function createProfile(fields: ProfileFields) {
 }
 
 export const saveProfile = (id: string, fields: ProfileFields) =>
-  commit('rename profile', (plan) => renameProfile(plan, id, fields));
+  commit('edit profile', (plan) => updateProfile(plan, id, fields));
+
+/** Opens the picker, after offering to remove the photo if there is one. */
+export async function changeAvatar({ id, avatar: current }: Profile) {
+  const choice = current
+    ? await ask({
+        title: 'Profile photo',
+        choices: [
+          { label: 'Choose another', value: 'choose' },
+          { label: 'Remove', value: 'remove', kind: 'danger' },
+          { label: 'Cancel', value: undefined, kind: 'quiet' },
+        ],
+      })
+    : 'choose';
+  const [avatar] = choice === 'choose' ? await choosePhotos(1) : [];
+  if (!avatar && choice !== 'remove') return;
+  await commit('profile photo', (plan) => updateProfile(plan, id, { avatar }));
+}
 
 export const confirmDeletion = ({ id, handle }: Profile) =>
   askToConfirm({

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
+import { MAX_BIO_LENGTH } from '@/constants/instagram';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_PROFILES } from '@/constants/limits';
 
 import { handleSchema } from './handle';
@@ -24,6 +25,15 @@ export const profileFormSchema = (plan: Plan, ownId?: string) =>
       .trim()
       .max(MAX_DISPLAY_NAME_LENGTH, `A name has at most ${MAX_DISPLAY_NAME_LENGTH} characters.`)
       .transform((name) => name || undefined),
+    bio: z
+      .string()
+      .trim()
+      .refine(
+        (bio) => [...bio].length <= MAX_BIO_LENGTH,
+        `A bio has at most ${MAX_BIO_LENGTH} characters.`,
+      )
+      .transform((bio) => bio || undefined)
+      .optional(),
   });
 export type ProfileFields = z.output<ReturnType<typeof profileFormSchema>>;
 
@@ -55,7 +65,7 @@ export function addProfile(plan: Plan, id: string, fields: ProfileFields, now: n
   return [put('profile', { id, ...fields, sortIndex: nextSortIndex(plan), createdAt: now })];
 }
 
-export function renameProfile(plan: Plan, id: string, fields: ProfileFields): Change[] {
+export function updateProfile(plan: Plan, id: string, fields: Partial<Profile>): Change[] {
   const profile = plan.profile.get(id);
   return profile ? [put('profile', { ...profile, ...fields })] : [];
 }

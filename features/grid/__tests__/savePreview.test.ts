@@ -3,9 +3,11 @@ import { runJob } from '@/components/JobDialog';
 import { profileColors } from '@/constants/profileColors';
 import { saveToPhotos } from '@/features/photos/saveToPhotos';
 import { saveMedia } from '@/lib/media/mediaFiles';
+import { layOutFeed } from '@/lib/plan/feed';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord } from '@/testing/plans';
 
+import { useHeaderMeasures } from '../preview/headerLayout';
 import { profileScene } from '../preview/profileScene';
 import { savePreview } from '../preview/savePreview';
 
@@ -16,8 +18,10 @@ beforeEach(() => [askToConfirm, runJob, saveToPhotos].forEach((mock) => mock.moc
 
 const profile = profileRecord('demo');
 const gridWith = (planned, posted, media) =>
-  Array.from({ length: planned + posted }, (_, index) =>
-    postRecord(`p${index}`, 'demo', { media, status: index < planned ? 'planned' : 'posted' }),
+  layOutFeed(
+    Array.from({ length: planned + posted }, (_, index) =>
+      postRecord(`p${index}`, 'demo', { media, status: index < planned ? 'planned' : 'posted' }),
+    ),
   );
 
 test.each([
@@ -28,7 +32,10 @@ test.each([
   [96, 600, 96, 539],
   [1000, 0, 96, 539],
 ])('%i planned over %i posted are pictured as %i, %i px wide', (planned, posted, count, width) => {
-  const scene = profileScene(profile, gridWith(planned, posted), profileColors.light);
+  const scene = profileScene(
+    { profile, colors: profileColors.light, measures: useHeaderMeasures.getState() },
+    gridWith(planned, posted),
+  );
   const photos = scene.marks.filter(({ kind }) => kind === 'photo');
   expect([photos.length, scene.width]).toEqual([count, width]);
   expect(scene.height).toBeLessThanOrEqual(8192);

@@ -1,14 +1,34 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutChangeEvent, PixelRatio, StyleSheet, View } from 'react-native';
 
-import { Typography } from '@/components/Typography';
-import { countOf } from '@/components/wording';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
+import { MAX_FONT_SCALE, Typography } from '@/components/Typography';
 import type { ProfileColors } from '@/constants/profileColors';
+import { Avatar } from '@/features/profiles/Avatar';
+import { changeAvatar, saveProfile } from '@/features/profiles/profileActions';
+import { ProfileForm } from '@/features/profiles/ProfileForm';
 import type { Profile } from '@/lib/plan/records';
 
-import { initialOf } from './profileScene';
+import {
+  detailsOf,
+  HEADER,
+  type HeaderMeasures,
+  LINE_HEIGHT,
+  useHeaderMeasures,
+} from './headerLayout';
 
-const TABS = ['grid', 'play-circle-outline', 'person-circle-outline'] as const;
+const measuring =
+  (name: keyof HeaderMeasures) =>
+  ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.width === 0) return;
+    const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+    useHeaderMeasures.setState({
+      fontScale,
+      [name]: name === 'width' ? layout.width : layout.height,
+    });
+  };
 
 interface Props {
   profile: Profile;
@@ -16,63 +36,75 @@ interface Props {
   colors: ProfileColors;
 }
 
-/** The top of the profile, as a visitor would see it. */
+/** The top of the profile, as a visitor would see it. A tap on the photo or the words changes them. */
 export function ProfileHeader({ profile, postCount, colors }: Props) {
+  const [isEditing, setEditing] = useState(false);
   const ink = { color: colors.ink };
   return (
-    <View testID="preview-header">
+    <View testID="preview-header" style={styles.header} onLayout={measuring('width')}>
       <View style={styles.identity}>
-        <View aria-hidden style={[styles.ring, { borderColor: colors.fill }]}>
-          <View style={[styles.avatar, { backgroundColor: colors.fill }]}>
-            <Typography variant="display" allowFontScaling={false} style={[styles.initial, ink]}>
-              {initialOf(profile)}
-            </Typography>
-          </View>
-        </View>
-        <View style={styles.words}>
-          <Typography variant="title" style={ink}>
+        <Tappable
+          aria-label={profile.avatar ? 'Change the profile photo' : 'Add a profile photo'}
+          testID="profile-photo"
+          onPress={() => changeAvatar(profile)}
+        >
+          <Avatar profile={profile} size={HEADER.avatar} colors={colors} />
+        </Tappable>
+        <Tappable
+          accessibilityHint="Edits the name and bio"
+          testID="edit-profile"
+          style={styles.words}
+          onPress={() => setEditing(true)}
+        >
+          <Typography
+            variant="title"
+            style={[styles.handle, ink]}
+            onLayout={measuring('handleHeight')}
+          >
             {profile.handle}
           </Typography>
-          {!!profile.displayName && <Typography style={ink}>{profile.displayName}</Typography>}
-          <Typography style={{ color: colors.secondary }}>{countOf(postCount, 'post')}</Typography>
-        </View>
-      </View>
-      <View aria-hidden style={styles.tabs}>
-        {TABS.map((name, index) => (
-          <View
-            key={name}
-            style={[styles.tab, { borderColor: index === 0 ? colors.ink : colors.page }]}
-          >
+          <Typography style={[styles.text, ink]} onLayout={measuring('detailsHeight')}>
+            {detailsOf(profile, postCount)}
+          </Typography>
+          {!profile.bio && (
             <Ionicons
-              name={name}
-              size={index ? 26 : 22}
-              color={index ? colors.secondary : colors.ink}
+              aria-hidden
+              name="create-outline"
+              size={20}
+              color={colors.secondary}
+              style={styles.pencil}
             />
-          </View>
-        ))}
+          )}
+        </Tappable>
       </View>
+      {!!profile.bio && (
+        <Typography style={[styles.text, ink]} onLayout={measuring('bioHeight')}>
+          {profile.bio}
+        </Typography>
+      )}
+      <Sheet title="Edit profile" isOpen={isEditing} onClose={() => setEditing(false)}>
+        <ProfileForm
+          profile={profile}
+          action="Save"
+          onSave={(fields) => {
+            setEditing(false);
+            return saveProfile(profile.id, fields);
+          }}
+        />
+      </Sheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 20, padding: 16, paddingBottom: 8 },
-  ring: { padding: 3, borderWidth: 2, borderRadius: 45 },
-  avatar: {
-    width: 78,
-    height: 78,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 39,
+  header: { padding: HEADER.margin, gap: HEADER.bioGap },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: HEADER.gap },
+  words: { flex: 1, justifyContent: 'center' },
+  pencil: { position: 'absolute', right: 0, bottom: 0 },
+  handle: {
+    fontSize: HEADER.handleSize,
+    lineHeight: HEADER.handleSize * LINE_HEIGHT,
+    marginBottom: HEADER.lineGap,
   },
-  initial: { fontSize: 32, lineHeight: 40 },
-  words: { flex: 1, gap: 1 },
-  tabs: { flexDirection: 'row', justifyContent: 'space-around', marginBottom: 1 },
-  tab: {
-    width: 64,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderBottomWidth: 2,
-  },
+  text: { fontSize: HEADER.textSize, lineHeight: HEADER.textSize * LINE_HEIGHT },
 });

@@ -1,25 +1,24 @@
 // The preview as one picture.
-import { countOf } from '@/components/wording';
+import { BADGE, type Badge, BADGE_HALO, BADGE_SHAPES } from '@/constants/badges';
 import { GRID_COLUMNS, SLIDE_WIDTH, TILE_ASPECT } from '@/constants/instagram';
 import type { ProfileColors } from '@/constants/profileColors';
-import type { Rect } from '@/lib/canvas/geometry';
-import { type Mark, type Scene, type TextMark } from '@/lib/canvas/scene';
+import { INITIAL_SHARE, initialOf } from '@/features/profiles/Avatar';
+import { photoOf } from '@/lib/canvas/composition';
 import { photoMark } from '@/lib/canvas/crop';
-import { photoOf, WHITE } from '@/lib/canvas/composition';
-import { coverOf, typeOf } from '@/lib/plan/queries';
+import { centreOf, type Point, type Rect } from '@/lib/canvas/geometry';
+import type { Mark, Scene, TextMark } from '@/lib/canvas/scene';
+import { badgeOf } from '@/lib/plan/badges';
+import type { Feed } from '@/lib/plan/feed';
+import { coverOf } from '@/lib/plan/queries';
 import type { Post, Profile } from '@/lib/plan/records';
 
+import { detailsOf, HEADER, type HeaderMeasures } from './headerLayout';
+
 const GAP = 3;
-const TOP_BAR_HEIGHT = 336;
-const WORDS_X = 328;
-const BADGE_EDGE = '#555555';
 const POSTED_ROWS = 3;
 /** Some phones can draw nothing taller. A longer plan is pictured at half the size. */
 const MAX_HEIGHT = 8192;
 const MAX_ROWS = 32;
-
-export const initialOf = ({ handle }: Profile) =>
-  (/[a-z0-9]/i.exec(handle)?.[0] ?? '@').toUpperCase();
 
 /** How many slots it takes to show every planned post. */
 export const planDepthOf = (posts: readonly Post[]) =>
@@ -31,87 +30,105 @@ export function picturedPosts(posts: readonly Post[]) {
   return posts.slice(0, Math.min(rows, MAX_ROWS) * GRID_COLUMNS);
 }
 
-function carouselBadge({ x, y, width }: Rect, scale: number): Mark[] {
-  const card = (inset: number, grow: number, color: string): Mark => ({
-    kind: 'fill',
-    rect: {
-      x: x + width - (52 + inset + grow) * scale,
-      y: y + (20 + inset - grow) * scale,
-      width: (32 + 2 * grow) * scale,
-      height: (32 + 2 * grow) * scale,
-    },
-    radius: (8 + grow) * scale,
-    color,
+/** `unit` is the picture's pixels to a point of the screen. */
+function badgeMarks(badge: Badge, tile: Rect, unit: number): Mark[] {
+  const { size, margin } = BADGE;
+  const placed = ({ x, y, width, height }: Rect) => ({
+    x: tile.x + tile.width + (x - size - margin) * unit,
+    y: tile.y + (y + margin) * unit,
+    width: width * unit,
+    height: height * unit,
   });
-  return [card(0, 2, BADGE_EDGE), card(0, 0, WHITE), card(10, 2, BADGE_EDGE), card(10, 0, WHITE)];
-}
-
-function headerMarks(profile: Profile, count: number, colors: ProfileColors, scale: number) {
-  const avatar = { x: 48 * scale, y: 56 * scale, width: 224 * scale, height: 224 * scale };
-  const text = (words: string, y: number, style: Partial<TextMark>): TextMark => ({
-    kind: 'text',
-    text: words,
-    font: 'sans',
-    bold: false,
-    sizePt: 40 * scale,
-    color: colors.ink,
-    align: 'left',
-    maxWidth: (SLIDE_WIDTH - WORDS_X) * scale - avatar.x,
-    at: { x: WORDS_X * scale, y },
-    anchor: { x: 0, y: 0 },
-    ...style,
-  });
-  const { handle, displayName } = profile;
-  const middle = avatar.y + avatar.height / 2;
-  const top = displayName ? middle - 26 * scale : middle;
+  const halo = placed({ x: 0, y: 0, width: size, height: size });
+  const { opacity, blur } = BADGE_HALO;
   return [
-    { kind: 'fill', rect: avatar, radius: avatar.width / 2, color: colors.fill },
-    text(initialOf(profile), middle, {
-      bold: true,
-      sizePt: 92 * scale,
-      at: { x: avatar.x + avatar.width / 2, y: middle },
-      anchor: { x: 0.5, y: 0.5 },
+    { kind: 'fill', rect: halo, mask: 'ellipse', color: '#000000', opacity, blur: blur * unit },
+    ...BADGE_SHAPES[badge].map(({ rect, radius, degrees, color }): Mark => {
+      const turn = { degrees, about: centreOf(placed(rect)) };
+      return { kind: 'fill', rect: placed(rect), radius: radius * unit, color, turn };
     }),
-    // The handle grows upwards and the rest downwards, so that long ones can wrap.
-    text(handle, top, { bold: true, sizePt: 50 * scale, anchor: { x: 0, y: 1 } }),
-    text([displayName, countOf(count, 'post')].filter(Boolean).join('\n'), top + 4 * scale, {}),
-  ] satisfies Mark[];
+  ];
 }
 
-/** Whole pixels, so that every gap is sharp and as wide as the others. */
-function layoutOf(scale: number, rows: number) {
+/** The screen's header, and the page that it stands on. */
+interface Page {
+  profile: Profile;
+  colors: ProfileColors;
+  measures: HeaderMeasures;
+}
+
+function headerOf({ profile, colors, measures }: Page, postCount: number, unit: number) {
+  const { margin, gap, lineGap, bioGap, handleSize, textSize } = HEADER;
+  const { width, fontScale, handleHeight, detailsHeight, bioHeight } = measures;
+  const wordsHeight = handleHeight + lineGap + detailsHeight;
+  const identityHeight = Math.max(HEADER.avatar, wordsHeight);
+  const middle = margin + identityHeight / 2;
+  const words = { x: margin + HEADER.avatar + gap, y: middle - wordsHeight / 2 };
+  const bio = { x: margin, y: margin + identityHeight + bioGap };
+
+  const text = (content: string, { x, y }: Point, size: number, bold = false): TextMark => ({
+    ...{ kind: 'text', text: content, font: 'sans', bold, color: colors.ink, align: 'left' },
+    sizePt: size * fontScale * unit,
+    maxWidth: (width - margin - x) * unit,
+    at: { x: x * unit, y: y * unit },
+    anchor: { x: 0, y: 0 },
+  });
+  const side = Math.round(HEADER.avatar * unit);
+  const disc = {
+    x: Math.round(margin * unit),
+    y: Math.round(middle * unit - side / 2),
+    width: side,
+    height: side,
+  };
+  const initial = { at: centreOf(disc), anchor: { x: 0.5, y: 0.5 }, sizePt: side * INITIAL_SHARE };
+  const avatar: Mark[] = profile.avatar
+    ? [{ ...photoMark(photoOf({ media: profile.avatar }), disc), mask: 'ellipse' }]
+    : [
+        { kind: 'fill', rect: disc, mask: 'ellipse', color: colors.fill },
+        { ...text(initialOf(profile), words, 0, true), ...initial },
+      ];
+  return {
+    height: Math.round(
+      (margin + (profile.bio ? bio.y + bioHeight : margin + identityHeight)) * unit,
+    ),
+    marks: [
+      ...avatar,
+      text(profile.handle, words, handleSize, true),
+      text(
+        detailsOf(profile, postCount),
+        { ...words, y: words.y + handleHeight + lineGap },
+        textSize,
+      ),
+      ...(profile.bio ? [text(profile.bio, bio, textSize)] : []),
+    ],
+  };
+}
+
+/** In whole pixels, so that every gap is sharp and as wide as the others. */
+function sceneAt(scale: number, page: Page, feed: Feed): Scene {
   const gap = Math.floor(GAP * scale);
   const width = Math.floor((SLIDE_WIDTH * scale + gap) / GRID_COLUMNS) - gap;
   const height = Math.round(width / TILE_ASPECT);
-  const top = TOP_BAR_HEIGHT * scale;
+  const unit = (SLIDE_WIDTH * scale) / page.measures.width;
+  const header = headerOf(page, feed.tiles.length, unit);
+  const pictured = picturedPosts(feed.tiles);
+  const tiles = pictured.flatMap((post, index) => {
+    const x = (index % GRID_COLUMNS) * (width + gap);
+    const y = header.height + Math.floor(index / GRID_COLUMNS) * (height + gap);
+    const box = { x, y, width, height };
+    const badge = badgeOf(post, index < feed.pinned.flat().length);
+    const photo = photoMark(photoOf({ media: coverOf(post) }), box);
+    return [photo, ...(badge ? badgeMarks(badge, box, unit) : [])];
+  });
   return {
-    scale,
-    size: { width: GRID_COLUMNS * (width + gap) - gap, height: top + rows * (height + gap) - gap },
-    boxOf: (index: number) => ({
-      x: (index % GRID_COLUMNS) * (width + gap),
-      y: top + Math.floor(index / GRID_COLUMNS) * (height + gap),
-      width,
-      height,
-    }),
+    width: GRID_COLUMNS * (width + gap) - gap,
+    height: header.height + Math.ceil(pictured.length / GRID_COLUMNS) * (height + gap) - gap,
+    background: page.colors.page,
+    marks: [...header.marks, ...tiles],
   };
 }
 
-export function profileScene(
-  profile: Profile,
-  posts: readonly Post[],
-  colors: ProfileColors,
-): Scene {
-  const pictured = picturedPosts(posts);
-  const rows = Math.ceil(pictured.length / GRID_COLUMNS);
-  const full = layoutOf(1, rows);
-  const { scale, size, boxOf } = full.size.height <= MAX_HEIGHT ? full : layoutOf(0.5, rows);
-  const tiles = pictured.flatMap((post, index) => {
-    const photo = photoMark(photoOf({ media: coverOf(post) }), boxOf(index));
-    return typeOf(post) === 'carousel' ? [photo, ...carouselBadge(boxOf(index), scale)] : [photo];
-  });
-  return {
-    ...size,
-    background: colors.page,
-    marks: [...headerMarks(profile, posts.length, colors, scale), ...tiles],
-  };
+export function profileScene(page: Page, feed: Feed) {
+  const full = sceneAt(1, page, feed);
+  return full.height <= MAX_HEIGHT ? full : sceneAt(0.5, page, feed);
 }

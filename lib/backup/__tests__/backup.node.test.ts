@@ -2,7 +2,7 @@ import { mapKeys, omit, range } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 
 import { deletePosts, updatePost } from '@/lib/plan/postEdits';
-import { deleteProfile, renameProfile } from '@/lib/plan/profileEdits';
+import { deleteProfile, updateProfile } from '@/lib/plan/profileEdits';
 import { gridOf, profilesOf } from '@/lib/plan/queries';
 import { erase } from '@/lib/storage/cleanUp';
 import { commit, currentPlan, loadPlan } from '@/lib/storage/planStore';
@@ -275,7 +275,7 @@ test.each([0, 9])('a profile made at %i takes in the backup of its handle', asyn
   expect(currentPlan().snippet.get('tags').profileId).toBe('mine');
   expect((await restore(zip)).hasNews).toBe(false);
 
-  await commit('rename', (plan) => renameProfile(plan, 'mine', { handle: 'renamed' }));
+  await commit('rename', (plan) => updateProfile(plan, 'mine', { handle: 'renamed' }));
   await restore(zip);
   expect(orderOf('mine').sort()).toEqual(['a', 'b', 'z']);
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { files } from '@/lib/device/files';
 import { deletePosts, updatePost } from '@/lib/plan/postEdits';
-import { addProfile, renameProfile } from '@/lib/plan/profileEdits';
+import { addProfile, updateProfile } from '@/lib/plan/profileEdits';
 import { forgetKept, restoreKept } from '@/lib/plan/recentlyDeleted';
 import { failWhen } from '@/testing/failingDisk';
 import { editRuns, PROFILE_IDS } from '@/testing/editRuns';
@@ -104,13 +104,13 @@ test('undo changes only the profile in view, and names the post to show', async 
 
 test('renaming a profile and then adding one keeps the history', async () => {
   void caption('a', 'Dawn');
-  void commit('rename', (plan) => renameProfile(plan, 'one', { handle: 'renamed' }));
+  void commit('rename', (plan) => updateProfile(plan, 'one', { handle: 'renamed' }));
   await commitWithoutUndo((plan) => addProfile(plan, 'new', { handle: 'new' }, 2));
   expect([undo(), undo()]).toEqual(['rename', 'caption']);
 });
 
 test('undo can’t bring back a handle that a new profile has taken', async () => {
-  void commit('rename', (plan) => renameProfile(plan, 'one', { handle: 'renamed' }));
+  void commit('rename', (plan) => updateProfile(plan, 'one', { handle: 'renamed' }));
   await commitWithoutUndo((plan) => addProfile(plan, 'new', { handle: 'one' }, 2));
   expect(undo()).toBeUndefined();
 });
