@@ -1,5 +1,6 @@
 export const MAX_PROFILES = 20;
 export const MAX_DISPLAY_NAME_LENGTH = 64;
+export const MAX_PLACEHOLDER_LENGTH = 40;
 export const UNDO_STEPS = 50;
 /** How long Recently deleted keeps a thing. */
 export const KEPT_DAYS = 30;

@@ -5,6 +5,7 @@ import { countOf } from '@/components/wording';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
 import { splitParts } from '@/lib/plan/carouselEdits';
 import { bannerOf } from '@/lib/plan/blocks';
+import { isPlaceholder } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { ChangeType } from './ChangeType';
@@ -23,7 +24,7 @@ export function PostMenu({ post, onDelete }: { post: Post; onDelete: () => void 
 
   return (
     <View>
-      <ChangeType post={post} />
+      {!isPlaceholder(post) && <ChangeType post={post} />}
       {partCount > 1 && (
         <Row
           icon="git-branch-outline"

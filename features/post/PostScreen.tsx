@@ -12,6 +12,8 @@ import { WordsEditor } from '@/features/captions/WordsEditor';
 import { Controls } from '@/components/Controls';
 import { useIsKeyboardUp } from '@/components/useIsKeyboardUp';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
+import { PlaceholderActionRow } from '@/features/placeholders/PlaceholderActionRow';
+import { isPlaceholder } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
@@ -65,7 +67,11 @@ function PostDetail({ post, onDelete }: { post: Post; onDelete: () => void }) {
             <PostByline post={post} />
           )}
           <PostSlides id={post.id} parts={post.parts} />
-          <PostActionRow post={post} />
+          {isPlaceholder(post) ? (
+            <PlaceholderActionRow post={post} />
+          ) : (
+            <PostActionRow post={post} />
+          )}
           <OtherVersionNotices post={post} />
           <WordsEditor post={post} field="caption" />
           <FirstComment post={post} />

@@ -10,7 +10,7 @@ import { splitParts, splitPost } from '@/lib/plan/carouselEdits';
 import { idsOf, inBanner } from '@/lib/plan/blocks';
 import { feedOf, withWholeBanners } from '@/lib/plan/feed';
 import { addPosts, deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
-import { slidesOf } from '@/lib/plan/queries';
+import { isPlaceholder, slidesOf } from '@/lib/plan/queries';
 import type { Post, PostStatus } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan } from '@/lib/storage/planStore';
@@ -19,6 +19,7 @@ import { commitWithUndo } from './commitWithUndo';
 
 /** Every file is made before the first is added, so a missing photo adds nothing to the library. */
 export async function addSlidesToPhotos(post: Post) {
+  if (isPlaceholder(post)) throw new Error('This is a placeholder. Add its photo first.');
   const slides = slidesOf(post);
   const stem = `feed-planner-${dayjs().format('YYYYMMDD-HHmmss')}`;
   // Not the job's result: a Cancel that comes too late to stop the last slide stops nothing.

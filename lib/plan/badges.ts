@@ -8,7 +8,5 @@ export function badgeOf(post: Post, isPinned: boolean): Badge | undefined {
   const [{ composition, screenshot }] = post.parts;
   if (isPinned) return 'pin';
   if (slidesOf(post).length > 1) return 'carousel';
-  return 'ratio' in composition && String(composition.ratio) === '9:16'
-    ? 'reel'
-    : screenshot?.badge;
+  return composition.ratio === '9:16' ? 'reel' : screenshot?.badge;
 }

@@ -1,5 +1,5 @@
 // A block is what moves as one: a post by itself, or the tiles of a banner in reading order.
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { Post } from './records';
 
@@ -19,20 +19,25 @@ export function inBanner(parts: Post['parts'], id: string): Post['parts'] {
   return cut ? [{ ...first, cutFrom: { ...cut, id } }, ...rest] : parts;
 }
 
-const inReadingOrder = (tiles: Post[]) =>
-  sortBy(tiles, [(tile) => bannerOf(tile)?.index, 'id']) as [Post, ...Post[]];
+const indexOf = (tile: Post) => bannerOf(tile)?.index;
+
+/** Two phones can each add the same tile to a banner. The spare one is then a post by itself. */
+const inReadingOrder = (tiles: Post[]) => uniqBy(sortBy(tiles, [indexOf, 'id']), indexOf);
 
 /** Each block stands where its first post does. */
 export function blocksOf(posts: readonly Post[]): Block[] {
-  const banners = new Map<string, Post[]>();
+  const banners = new Map<string | undefined, Post[]>();
   for (const post of posts) {
     const id = bannerOf(post)?.id;
     if (id) banners.set(id, inReadingOrder([...(banners.get(id) ?? []), post]));
   }
-  return posts.flatMap((post): Block[] => {
-    const [first = post, ...rest] = banners.get(bannerOf(post)?.id ?? '') ?? [];
-    return first === post ? [[first, ...rest]] : [];
-  });
+  const blocks: Block[] = [];
+  for (const post of posts) {
+    const tiles = banners.get(bannerOf(post)?.id);
+    if (!tiles?.includes(post)) blocks.push([post]);
+    else if (tiles[0] === post) blocks.push([post, ...tiles.slice(1)]);
+  }
+  return blocks;
 }
 
 export const idsOf = (posts: readonly Post[]) => posts.map(({ id }) => id);

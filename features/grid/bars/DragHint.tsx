@@ -15,10 +15,9 @@ export function DragHint({ postCount, isHidden }: { postCount: number; isHidden:
   const isShown = isDue && !isHidden && postCount > Math.max(1, countAtLaunch);
 
   useEffect(() => {
-    if (!isShown) return;
-    void wasShown.set(true);
-    return useLift.subscribe((lift) => lift ?? setDue(false));
+    if (isShown) void wasShown.set(true);
   }, [isShown]);
+  useEffect(() => useLift.subscribe((lift, before) => before && !lift && setDue(false)), []);
 
   if (!isShown) return null;
   return (

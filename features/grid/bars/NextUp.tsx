@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
 import { Cover } from '@/features/media/Cover';
+import { fillPlaceholder } from '@/features/placeholders/placeholderActions';
 import { getReady } from '@/features/post/getReady';
 import { dueInWords } from '@/features/schedule/dateWords';
 import { useToday } from '@/features/schedule/useToday';
@@ -49,7 +50,7 @@ export function NextUp({ post, children }: { post: Post; children?: ReactNode })
         testID="publish-next"
         style={styles.action}
         {...(isPlaceholder(post)
-          ? { label: 'Add its photo', onPress: () => openPost(post.id) }
+          ? { label: 'Add its photo', onPress: () => fillPlaceholder(post) }
           : {
               label: 'Get ready',
               accessibilityHint: 'Saves its slides and copies its caption',

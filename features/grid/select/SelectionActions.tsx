@@ -6,7 +6,7 @@ import { deleteWithUndo } from '@/features/post/postActions';
 import { bannerOf, blocksWith, idsOf } from '@/lib/plan/blocks';
 import { type Feed, withWholeBanners } from '@/lib/plan/feed';
 import { requireRoom } from '@/lib/plan/postEdits';
-import { slidesOf } from '@/lib/plan/queries';
+import { isPlaceholder, slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { Bar } from '../bars/Bar';
@@ -84,7 +84,7 @@ export function SelectionActions({ feed, posts, onDone }: Props) {
         icon="copy-outline"
         label="Combine"
         aria-label="Combine into a carousel"
-        disabled={ids.length < 2 || posts.some(bannerOf)}
+        disabled={ids.length < 2 || posts.some(bannerOf) || posts.some(isPlaceholder)}
         onPress={thenDone(combine)}
       />
       {planned.length > 0 && (

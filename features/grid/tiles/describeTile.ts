@@ -1,7 +1,8 @@
 // What a screen reader says of a tile.
+import { placeholderOf } from '@/features/placeholders/placeholder';
 import { badgeOf } from '@/lib/plan/badges';
 import { bannerOf } from '@/lib/plan/blocks';
-import { slidesOf } from '@/lib/plan/queries';
+import { isPlaceholder, slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 const SPOKEN_CAPTION_LENGTH = 80;
@@ -11,6 +12,7 @@ export function describeContent(post: Post) {
   const banner = bannerOf(post);
   return [
     slides > 1 ? `carousel of ${slides}` : badgeOf(post, false),
+    isPlaceholder(post) && `placeholder ${placeholderOf(post).words}`.trim(),
     banner && `banner tile ${banner.index + 1}`,
     post.caption.slice(0, SPOKEN_CAPTION_LENGTH),
   ].filter(Boolean);

@@ -33,6 +33,22 @@ test('a rename may keep its own handle but not take another, in any case', async
   expect(await screen.findByLabelText('Two, 1 post')).toBeOnTheScreen();
 });
 
+test('a bio is saved within Instagram’s limit, shows in Preview, and undoes', async () => {
+  await launchApp(storedPlan(profiles('one'), []));
+  fireEvent.press(screen.getByTestId('preview-toggle'));
+  fireEvent.press(screen.getByTestId('edit-profile'));
+  const saveBio = (bio) => {
+    fireEvent.changeText(screen.getByTestId('bio-input'), bio);
+    fireEvent.press(screen.getByTestId('profile-save'));
+  };
+  saveBio('x'.repeat(151));
+  expect(screen.getByText(/at most 150/)).toBeOnTheScreen();
+  saveBio('🌊'.repeat(150));
+  expect(await screen.findByText('🌊'.repeat(150))).toBeOnTheScreen();
+  press('Undo edit profile');
+  await waitFor(() => expect(screen.queryByText(/🌊/)).toBeNull());
+});
+
 test('the twentieth profile is the last', async () => {
   await launchApp(storedPlan(profiles(...'abcdefghijklmnopqrs'), []));
   openSwitcher();

@@ -3,6 +3,7 @@ import { banner } from './banner';
 import { free } from './free';
 import { evenGrid } from './grid';
 import type { Layout } from './layout';
+import { placeholder } from './placeholder';
 import { single, whole } from './single';
 import { slice } from './slice';
 import { above, beside, unevenGrid } from './uneven';
@@ -19,6 +20,7 @@ export const LAYOUTS = new Map<string, Layout>([
   ['free', free],
   ['banner', banner],
   ['words', words],
+  ['placeholder', placeholder],
   ['2h', evenGrid(2, 1, '2 side by side')],
   ['2v', evenGrid(1, 2, '2 stacked')],
   ['3', evenGrid(3, 1, '3 columns')],

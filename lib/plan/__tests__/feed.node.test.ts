@@ -115,6 +115,11 @@ test('a banner that is begun out of turn comes next, with the tiles that it has 
   expect(idsOf(feed(plan).queue)).toEqual(['X0', 'b', 'a']);
 });
 
+test('a tile that two phones both added to a banner stands outside it', () => {
+  const spare = { ...bannerRecords('X', 'demo')[1], id: 'z' };
+  expect(shown(apply(planOf('X'), (plan) => addPosts(plan, [spare], 'X0')))).toBe('X0X1X2z');
+});
+
 test('a fourth pin replaces the oldest, and an unpinned post returns to its place', () => {
   let plan = planOf('abcdeXY');
   for (const id of 'bcde') plan = edited(plan, pinPosts, [id], 5);
