@@ -1,9 +1,17 @@
 import { asFile, flatPicture } from '../testing/pictures';
 import { addFirstProfile, pickWith, tileOrder, tiles } from './support/actions';
-import { dragTile, dropTile, expectOrder, liftTile, storedOrder, tile } from './support/grid';
+import {
+  dragTile,
+  dropTile,
+  expectOrder,
+  liftTile,
+  menuRow,
+  storedOrder,
+  tile,
+} from './support/grid';
 import { openWithPosts, storedRecords } from './support/storage';
 import { expect, test } from './support/test';
-import { centreOf, drag } from './support/touch';
+import { centreOf, drag, touchScreen } from './support/touch';
 
 const scrollOf = (page) => page.getByTestId('grid').evaluate((list) => list.scrollTop);
 
@@ -112,6 +120,37 @@ test('the grid follows posts added or deleted while it is covered', async ({ pag
   await button('Delete').tap();
   await expect(tiles(page)).toHaveCount(3);
   await expect(tile(page, 'p1')).toBeVisible();
+});
+
+test('a tile is dragged to the tray and back', async ({ page }) => {
+  await openWithPosts(page, { planned: 4, posted: 1 });
+  let touch = await liftTile(page, 'p1');
+  await touch.moveTo(await centreOf(page.getByTestId('aside-target')), 40);
+  await dropTile(page, touch);
+  await expectOrder(page, ['p0', 'p2', 'p3', 'p4']);
+
+  await page.reload();
+  await page.getByTestId('open-tray').tap();
+  touch = await touchScreen(page);
+  await touch.down(await centreOf(page.getByTestId('aside-p1')));
+  await page.getByTestId('lifted-tile').waitFor();
+  await touch.moveTo({ x: 65, y: 140 });
+  await dropTile(page, touch);
+  await expectOrder(page, ['p1', 'p0', 'p2', 'p3', 'p4']);
+  await expect(page.getByTestId('next-up')).toBeVisible();
+});
+
+test('an added posted photo scrolls into view, and its dimming follows a switch to dark', async ({
+  page,
+}) => {
+  await openWithPosts(page, { planned: 30 });
+  await pickWith(await menuRow(page, 'add-posted'), await asFile('live.jpg', flatPicture('red')));
+  const veil = page.getByTestId('posted-veil');
+  await expect(veil).toBeInViewport({ ratio: 0.5 });
+  await page.getByTestId('tab-settings').tap();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.getByTestId('tab-grid').tap();
+  await expect(veil).toHaveCSS('background-color', 'rgb(18, 18, 18)');
 });
 
 test.describe('without a touch screen', () => {

@@ -1,5 +1,5 @@
-import { flatPicture, pixelsOf } from '../testing/pictures';
-import { downloadsFrom, tileOrder, tiles } from './support/actions';
+import { asFile, flatPicture, pixelsOf } from '../testing/pictures';
+import { downloadsFrom, pickWith, tileOrder, tiles } from './support/actions';
 import { chooseFromMenu, dragTile, expectOrder, storedOrder, tile } from './support/grid';
 import { openWithPosts } from './support/storage';
 import { expect, test } from './support/test';
@@ -89,6 +89,12 @@ test('Preview is saved as one image, as it is shown', async ({ page }) => {
   await dragTile(page, 'p1', 'p0');
   await expectOrder(page, ['p1', 'p0', 'p2', 'p3']);
   await page.getByRole('switch', { name: 'Dark profile' }).tap();
+  await pickWith(page.getByTestId('profile-photo'), await asFile('me.jpg', flatPicture('yellow')));
+  await page.getByTestId('edit-profile').tap();
+  await page
+    .getByTestId('bio-input')
+    .fill('Bread and birds, from a small studio by the sea, all year round\nGothenburg');
+  await page.getByTestId('profile-save').tap();
   await page.getByRole('slider').fill('1');
   await expect(page.getByTestId('preview-header')).toContainText('3 posts');
 
@@ -96,6 +102,13 @@ test('Preview is saved as one image, as it is shown', async ({ page }) => {
   const { width, height, at } = await pixelsOf(image.buffer);
   const primary = (x, y) => at(x, y).map((level) => Math.round(level / 255));
   expect([width, primary(5, 5)]).toEqual([1080, [0, 0, 0]]);
+  const header = await page.getByTestId('preview-header').boundingBox();
+  const top = Math.round((header.height * width) / header.width);
+  expect([primary(155, 155), primary(9, top - 4), primary(9, top + 4)]).toEqual([
+    [1, 1, 0],
+    [0, 0, 0],
+    [1, 0, 0],
+  ]);
   expect([180, 540, 900].map((x) => primary(x, height - 200))).toEqual([
     [1, 0, 0],
     [0, 0, 1],
