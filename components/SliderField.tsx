@@ -27,7 +27,7 @@ interface Props extends Omit<SliderTrackProps, 'onSlide' | 'onChange'> {
   testID?: string;
 }
 
-/** A whole number, by slider or by typing. A slide renders nothing until the thumb is let go. */
+/** A number, by slider or by typing. A slide renders nothing until the thumb is let go. */
 export function SliderField({ label, range, unit, value, onSlide, onChange, testID }: Props) {
   const scale = Math.min(useWindowDimensions().fontScale, 2);
   const { input, error, forget } = useTypedValue({

@@ -10,11 +10,12 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import type { SliderTrackProps } from './SliderField';
 import { usePalette } from './theme';
 
-const valueOf = ({ nativeEvent }: SliderEvent) => Math.round(nativeEvent.value);
-
 export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTrackProps) {
   const colors = usePalette();
   const isHeld = useRef(false);
+  const stepsInOne = 1 / (range.step ?? 1);
+  const valueOf = ({ nativeEvent }: SliderEvent) =>
+    Math.round(nativeEvent.value * stepsInOne) / stepsInOne;
   // A screen reader moves the value without starting or completing a slide.
   const step = (event: SliderEvent) => (isHeld.current ? onSlide : onChange)(valueOf(event));
   return (
@@ -26,7 +27,7 @@ export function SliderTrack({ label, range, value, onSlide, onChange }: SliderTr
       // Left out, both limits are 0 on iOS.
       lowerLimit={Number.MIN_SAFE_INTEGER}
       upperLimit={Number.MAX_SAFE_INTEGER}
-      step={1}
+      step={range.step ?? 1}
       value={value}
       tapToSeek
       minimumTrackTintColor={colors.accent}

@@ -15,7 +15,8 @@ import { Typography } from './Typography';
 const INSET = 10;
 
 interface Props<Value> {
-  options: readonly { value: Value; label: string; testID?: string }[];
+  /** A marked tab has a dot: something under it is set. */
+  options: readonly { value: Value; label: string; testID?: string; isMarked?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -58,6 +59,7 @@ export function TextTabs<Value>({ options, value, onChange, style }: Props<Value
           >
             {option.label}
           </Typography>
+          {option.isMarked && <View style={styles.mark} />}
         </Tappable>
       ))}
       <Animated.View style={[styles.underline, slide]} />
@@ -69,6 +71,15 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     tabs: { flexDirection: 'row' },
     tab: { justifyContent: 'center', paddingHorizontal: INSET },
+    mark: {
+      position: 'absolute',
+      top: 12,
+      right: 3,
+      width: 5,
+      height: 5,
+      borderRadius: 3,
+      backgroundColor: colors.accent,
+    },
     underline: { position: 'absolute', bottom: 6, height: 2, backgroundColor: colors.ink },
   }),
 );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { blankComposition, UNCROPPED } from '@/lib/canvas/composition';
+import { blankComposition, PRESET_NAMES, SLIDER_NAMES, UNCROPPED } from '@/lib/canvas/composition';
 
 import { mediaOf } from './plans';
 
@@ -57,3 +57,12 @@ export const anyPhoto = fc.record({
     flipped: fc.boolean(),
   }),
 });
+
+export const anyAdjustments = fc.record(
+  {
+    ...Object.fromEntries(SLIDER_NAMES.map((name) => [name, fc.integer({ min: -100, max: 100 })])),
+    fade: fc.nat(100),
+    preset: fc.record({ name: fc.constantFrom(...PRESET_NAMES), strength: fc.nat(100) }),
+  },
+  { requiredKeys: [] },
+);

@@ -64,3 +64,22 @@ export async function photoLike(width, height, seed = 0) {
     .jpeg({ quality: 90 })
     .toBuffer();
 }
+
+/** Shaded patches of some colours, as a simple picture of a place. */
+export function sceneryOf(colours, width, height) {
+  const rgbs = colours.map((colour) => Buffer.from(colour.slice(1), 'hex'));
+  const data = Buffer.alloc(width * height * 3);
+  for (let at = 0; at < width * height; at++) {
+    const [across, down] = [(at % width) / width, Math.floor(at / width) / height];
+    const shade = 0.85 + 0.15 * Math.sin(9 * across + 5 * down);
+    const rgb = rgbs[Math.floor(down * rgbs.length)];
+    for (let channel = 0; channel < 3; channel++) data[at * 3 + channel] = rgb[channel] * shade;
+  }
+  return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
+/** RGBA pixels as a camera takes them with so many stops too much of each channel. */
+export const mislit = (rgba, stops) =>
+  Uint8Array.from(rgba, (level, at) =>
+    Math.min(255, Math.round(level * 2 ** ((stops[at % 4] ?? 0) / 2.2))),
+  );

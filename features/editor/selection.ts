@@ -12,6 +12,7 @@ export type ToolName =
   | 'place'
   | 'style'
   | 'photo'
+  | 'adjust'
   | 'frame'
   | 'text'
   | 'background'
@@ -33,6 +34,7 @@ export interface Selection {
 /** The tool to open when a layer is tapped. One that works on it already stays open. */
 export function toolFor(composition: Composition, { kind }: Layer, open: ToolName): ToolName {
   if (placesFreely(composition) && (open === 'place' || open === 'style')) return open;
+  if (kind === 'photo' && open === 'adjust') return open;
   if (kind === 'text') return 'text';
   if (kind === 'shape' || placesFreely(composition)) return 'place';
   return cellsOf(composition).length > 1 || open === 'text' ? 'photo' : open;

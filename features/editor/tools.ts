@@ -6,6 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { DesignPanel } from './designs/DesignPanel';
 import type { Editing } from './editing';
 import { LooksPanel } from './looks/LooksPanel';
+import { AdjustPanel } from './panels/AdjustPanel';
 import { BackgroundPanel } from './panels/BackgroundPanel';
 import { BorderPanel } from './panels/BorderPanel';
 import { FramePanel } from './panels/FramePanel';
@@ -42,19 +43,20 @@ const layers = tool('layers', 'Layers', 'layers-outline', LayersPanel);
 const place = tool('place', 'Place', 'move-outline', PlacePanel);
 const style = tool('style', 'Style', 'shapes-outline', StylePanel);
 const photo = tool('photo', 'Photo', 'crop-outline', PhotoPanel);
+const adjust = tool('adjust', 'Adjust', 'options-outline', AdjustPanel);
 const frame = tool('frame', 'Frame', 'tablet-portrait-outline', FramePanel);
 const text = tool('text', 'Text', 'text-outline', TextPanel);
 const background = tool('background', 'Background', 'color-fill-outline', BackgroundPanel);
 const looks = tool('looks', 'Looks', 'bookmark-outline', LooksPanel);
 
 export function toolsFor({ family, composition, layer, cell }: Editing): Tool[] {
-  const forLayer = [...(layer ? [place, style] : []), ...(cell ? [photo] : [])];
+  const forLayer = [...(layer ? [place, style] : []), ...(cell ? [photo, adjust] : [])];
   const tools = {
-    photo: [photo, frame, text, slides, looks, layout],
-    slice: [slides, photo, text, frame, looks, layout],
-    grid: [layout, border, photo, text, frame, slides, looks],
+    photo: [photo, adjust, frame, text, slides, looks, layout],
+    slice: [slides, photo, adjust, text, frame, looks, layout],
+    grid: [layout, border, photo, adjust, text, frame, slides, looks],
     free: [design, layers, ...forLayer, text, background, slides, layout],
-    banner: [rows, photo, text, frame, looks],
+    banner: [rows, photo, adjust, text, frame, looks],
     words: [text, background, slides],
   }[family];
   const isReelCover = composition.ratio === '9:16';

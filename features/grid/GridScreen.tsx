@@ -16,6 +16,9 @@ import { GridMenu } from './bars/GridMenu';
 import { AddButton, MainHeader } from './bars/MainHeader';
 import { PlanFoot } from './bars/PlanFoot';
 import { ShearNotice } from './bars/ShearNotice';
+import { ColourChoices } from './colour/ColourChoices';
+import { ColourHeader } from './colour/ColourHeader';
+import { followPost } from './colour/trial';
 import { Board } from './drag/Board';
 import { openPost } from './gridActions';
 import { EmptyGrid, NothingPosted } from './Invitations';
@@ -62,8 +65,9 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   const look = useMemo(
     () => ({
       showsStatus: name === 'plan' || name === 'select',
-      showsLocks: name !== 'preview',
-      showsColours: showsColours && name !== 'preview',
+      showsTrial: name === 'colour',
+      showsLocks: name !== 'preview' && name !== 'colour',
+      showsColours: showsColours && name !== 'preview' && name !== 'colour',
     }),
     [name, showsColours],
   );
@@ -88,6 +92,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
   const pressTile = useCallback(
     (id: string) => {
       if (name === 'select') setMode((now) => toggled(now, id));
+      else if (name === 'colour') void followPost(id);
       else if (name !== 'layout') openPost(id);
     },
     [name],
@@ -100,6 +105,8 @@ function ProfileGrid({ profile }: { profile: Profile }) {
         <SelectionHeader count={selection.length} onDone={backToPlan}>
           <SelectionMenu posts={selection} onMode={setMode} />
         </SelectionHeader>
+      ) : name === 'colour' ? (
+        <ColourHeader onDone={backToPlan} />
       ) : mode.name === 'layout' ? (
         <LayoutHeader trial={mode.trial} onDone={backToPlan} {...colours} />
       ) : (
@@ -132,7 +139,7 @@ function ProfileGrid({ profile }: { profile: Profile }) {
             look={look}
             nextId={look.showsStatus ? feed.queue[0]?.id : undefined}
             selected={mode.name === 'select' ? mode.ids : undefined}
-            canMove={name !== 'layout'}
+            canMove={name !== 'layout' && name !== 'colour'}
             onPressTile={pressTile}
             background={isPreview ? colors.page : undefined}
             header={
@@ -169,6 +176,9 @@ function ProfileGrid({ profile }: { profile: Profile }) {
             />
           ))}
         {name === 'select' && <SetAsideTarget />}
+        {mode.name === 'colour' && (
+          <ColourChoices profileId={profile.id} feed={feed} ids={mode.ids} firstTool={mode.tool} />
+        )}
         {mode.name === 'layout' && (
           <LayoutChoices
             feed={feed}

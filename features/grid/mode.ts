@@ -5,6 +5,7 @@ import type { Post, PostStatus } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { currentPlan } from '@/lib/storage/planStore';
 
+import type { ColourTool } from './colour/trial';
 import type { LayoutName } from './layouts/tryLayout';
 
 /** An order of the planned posts that is shown, but not yet kept. */
@@ -19,6 +20,7 @@ export type Mode =
   /** How many of the planned posts are shown as published. All of them, if it is left out. */
   | { name: 'preview'; published?: number }
   | { name: 'select'; ids: ReadonlySet<string> }
+  | { name: 'colour'; ids: ReadonlySet<string>; tool: ColourTool }
   | { name: 'layout'; trial?: Trial };
 
 export const PLAN: Mode = { name: 'plan' };

@@ -6,5 +6,5 @@ export interface StoredImageProps {
   uri: string | undefined;
   contentFit: ImageContentFit;
   style: StyleProp<ImageStyle>;
-  onError: () => void;
+  onError?: () => void;
 }

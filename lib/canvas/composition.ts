@@ -52,7 +52,7 @@ const cropSchema = z.object({
 export type Crop = z.infer<typeof cropSchema>;
 
 const amount = z.number().min(-100).max(100);
-export const adjustmentsSchema = z
+const slidersSchema = z
   .object({
     exposure: amount,
     contrast: amount,
@@ -62,9 +62,20 @@ export const adjustmentsSchema = z
     tint: amount,
     saturation: amount,
     fade: amount,
-    preset: z.object({ name: z.string(), strength: amount }),
   })
   .partial();
+export type Sliders = z.infer<typeof slidersSchema>;
+export type SliderName = keyof Sliders;
+export const SLIDER_NAMES = slidersSchema.keyof().options;
+
+const presetName = z.enum(['clear', 'linen', 'honey', 'coast', 'film', 'moss', 'dusk', 'ink']);
+export type PresetName = z.infer<typeof presetName>;
+export const PRESET_NAMES = presetName.options;
+
+/** A preset adds to the sliders. */
+export const adjustmentsSchema = slidersSchema.extend({
+  preset: z.object({ name: presetName, strength: amount.nonnegative() }).optional(),
+});
 export type Adjustments = z.infer<typeof adjustmentsSchema>;
 
 /** `media` is the small copy, which previews and syncs. */

@@ -1,6 +1,7 @@
 // A photo in a box, and what a person does to it there.
 import { clamp } from 'es-toolkit';
 
+import { inEffect } from './adjust';
 import { type Crop, type Edit, type Fit, type Photo, UNCROPPED } from './composition';
 import {
   boundsWhenTurned,
@@ -68,7 +69,7 @@ export function photoMark(photo: Photo, box: Rect): PhotoMark {
   const upright = inWholePixels(placePhoto(photo, box));
   const clip = overlapOf(upright, box);
   const rect = straighten ? grownToCover(upright, clip, straighten) : upright;
-  const { media: file, adjust } = photo;
+  const [file, adjust] = [photo.media, inEffect(photo.adjust)];
   return { kind: 'photo', file, rect, clip, quarterTurns, flipped, straighten, adjust };
 }
 

@@ -33,6 +33,7 @@ export interface PhotoMark extends Pose, Outline {
   /** Degrees clockwise by which the photo turns about the middle of `clip`, which stays put. */
   straighten?: number;
   isBlurred?: boolean;
+  /** Left out if it would change nothing. */
   adjust?: Adjustments;
 }
 

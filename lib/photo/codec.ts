@@ -25,6 +25,10 @@ export interface Previews {
   sample: Bytes;
 }
 
+const EXTENSIONS = { thumbnail: 'jpg', sample: 'rgba' } as const;
+export const previewNameOf = ({ sha256 }: { sha256: string }, kind: keyof Previews) =>
+  `${sha256}.${EXTENSIONS[kind]}`;
+
 export interface ImportedPhoto extends Size, Previews {
   /** Upright, sRGB, on white and free of metadata. */
   jpeg: Bytes;
@@ -57,7 +61,7 @@ export const PHOTO_QUALITY = 95;
 export const THUMBNAIL_QUALITY = 88;
 export const SAMPLE_SIZE = { width: 24, height: 32 };
 // A third of the widest phone, at three pixels a point.
-const THUMBNAIL_WIDTH = 432;
+export const THUMBNAIL_SIZE = { width: 432, height: 576 };
 
 export const sizeWithin = (size: Size, longEdge: number) =>
   shrunkBy(size, longEdge / longEdgeOf(size));
@@ -65,7 +69,7 @@ export const importSizeOf = (size: Size) => sizeWithin(size, IMPORT_LONG_EDGE);
 
 /** The size to draw a picture at for its thumbnail, and the whole pixels of it to keep. */
 export function thumbnailLayoutOf(picture: Size) {
-  const drawn = shrunkBy(picture, THUMBNAIL_WIDTH / tileWindow(picture).width);
+  const drawn = shrunkBy(picture, THUMBNAIL_SIZE.width / tileWindow(picture).width);
   const { width, height } = shrunkBy(tileWindow(drawn), 1);
   const [x, y] = [(drawn.width - width) >> 1, (drawn.height - height) >> 1];
   return { drawn, region: { x, y, width, height } };

@@ -2,14 +2,12 @@
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import type { Size } from '@/lib/canvas/geometry';
 import { bytesOf, DAMAGED_PHOTO, type PhotoSource } from './photoSource';
-import { rgbaLayout } from './rgba';
+import { imageOf } from './rgba';
 import type { PhotoFile } from '@/lib/canvas/scene';
 
 import { decodeBitmap } from './browser/decodeBitmap';
 import { resampleInWorker, warmUpWorkers } from './browser/photoWorkers';
 import { cuttingFor, halveTowards } from './browser/resampleBitmap';
-import { AlphaType, Skia } from '@/lib/device/skia';
-import { present } from '@/lib/device/skiaObjects';
 
 /** Patches that workers prepare while an earlier one is drawn. */
 export const LOOK_AHEAD = 3;
@@ -23,12 +21,7 @@ export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSour
   return {
     async patch(region) {
       const rgba = await resampleInWorker(cuttingFor(bitmap, drawn, region), drawn, region);
-      const image = Skia.Image.MakeImage(
-        { ...rgbaLayout(region), alphaType: AlphaType.Opaque },
-        Skia.Data.fromBytes(rgba),
-        region.width * 4,
-      );
-      return { image: present(image), covers: region };
+      return { image: imageOf({ ...region, rgba }), covers: region };
     },
     close: () => bitmap.close(),
   };

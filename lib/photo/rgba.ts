@@ -22,9 +22,16 @@ export function rgbaOf(image: SkImage) {
   return pixels as Bytes;
 }
 
+export const pixelsOf = (image: SkImage): Pixels => ({
+  width: image.width(),
+  height: image.height(),
+  rgba: rgbaOf(image),
+});
+
 /** The caller disposes of the image. */
 export const imageOf = (pixels: Pixels) =>
   withDisposal((keep) => {
     const data = keep(Skia.Data.fromBytes(pixels.rgba));
-    return present(Skia.Image.MakeImage(rgbaLayout(pixels), data, pixels.width * 4));
+    const layout = { ...rgbaLayout(pixels), alphaType: AlphaType.Opaque };
+    return present(Skia.Image.MakeImage(layout, data, pixels.width * 4));
   });

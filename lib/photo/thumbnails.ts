@@ -1,19 +1,16 @@
 // Thumbnails are a cache: made with an import, or else when first wanted.
 import pLimit from 'p-limit';
 
-import type { Previews } from './codec';
+import { previewNameOf, type Previews } from './codec';
 import { files } from '@/lib/device/files';
 import { photoCodec } from './photoCodec';
 import type { Media } from '@/lib/canvas/composition';
 import { readMedia } from '@/lib/media/mediaFiles';
 
-const EXTENSIONS = { thumbnail: 'jpg', sample: 'rgba' } as const;
-const nameOf = (media: Media, kind: keyof Previews) => `${media.sha256}.${EXTENSIONS[kind]}`;
-
 /** A full disk costs only the cache: whoever needs a preview gets it without one. */
 export async function savePreviews(media: Media, previews: Previews) {
   const save = (kind: keyof Previews) =>
-    files.write('thumbnails', nameOf(media, kind), previews[kind]);
+    files.write('thumbnails', previewNameOf(media, kind), previews[kind]);
   await Promise.allSettled([save('thumbnail'), save('sample')]);
 }
 
@@ -35,12 +32,12 @@ function makePreviews(media: Media) {
 
 /** Null if the picture is missing. */
 export const readSample = async (media: Media) =>
-  (await files.read('thumbnails', nameOf(media, 'sample'))) ??
+  (await files.read('thumbnails', previewNameOf(media, 'sample'))) ??
   (await makePreviews(media))?.sample ??
   null;
 
 /** Null if the picture is missing or there is no room for its thumbnail. */
 export async function thumbnailUri(media: Media) {
-  const stored = () => files.uri('thumbnails', nameOf(media, 'thumbnail'));
+  const stored = () => files.uri('thumbnails', previewNameOf(media, 'thumbnail'));
   return (await stored()) ?? makePreviews(media).then(stored);
 }

@@ -31,6 +31,8 @@ export const painter: typeof phonePainter = {
     const { remote } = await painterWorker();
     await remote.paintSpread(spread, output, proxy(listener));
   },
+  paintTile: async (view, size) => (await painterWorker()).remote.paintTile(view, size),
+  forgetTiles: () => void Promise.allSettled([started?.then(({ remote }) => remote.forgetTiles())]),
   measureBlock: async (mark) => (await painterWorker()).remote.measureBlock(mark),
   // A failure is reported by whatever needs the painter next.
   warmUp: () => void Promise.allSettled([painterWorker()]),

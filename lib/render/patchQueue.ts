@@ -3,6 +3,7 @@ import { LOOK_AHEAD, openPhoto } from '@/lib/photo/photoPixels';
 import { rectOf, type Rect } from '@/lib/canvas/geometry';
 import { drawnSize, type PhotoSource, type Patch } from '@/lib/photo/photoSource';
 import type { PhotoMark } from '@/lib/canvas/scene';
+import { adjustedPatch } from './adjustedPatch';
 import { blurredCopy } from './smallCopy';
 
 /** The part of a photo that shows in one window. */
@@ -29,7 +30,9 @@ export function patchQueue(cuts: Cut[]) {
 
   function start(cut: Cut) {
     const source = sources.get(cut.mark) ?? openMark(cut.mark);
-    const patch = source.then((opened) => opened.patch(cut.region));
+    const patch = source.then(async (opened) =>
+      adjustedPatch(await opened.patch(cut.region), cut.mark),
+    );
     sources.set(cut.mark, source);
     started.set(cut, patch);
     // A failure is reported when that patch's turn comes.

@@ -7,11 +7,11 @@ import type { Mark, Pass, TextMark } from '@/lib/canvas/scene';
 import { Skia } from '@/lib/device/skia';
 import { drawnSize } from '@/lib/photo/photoSource';
 
+import { adjustedCopies } from './adjustedCopies';
 import type { Frame } from './frame';
 import { frameCache } from './frameCache';
 import { shapeOf, skShape } from './outline';
 import { inkBoxOf, paintColor, paintPhoto, paintWords } from './paint';
-import { previewCopies } from './previewCopies';
 import { boxOf, hasArea, showsIn } from './reach';
 import { layOutText } from './text';
 
@@ -51,7 +51,7 @@ const layoutKeyOf = (mark: TextMark) =>
 export function createPreview(present: Present): Preview {
   let shot: Shot | undefined;
   let isScheduled = false;
-  const copies = previewCopies(schedule);
+  const copies = adjustedCopies(schedule);
   const paragraphs = frameCache<SkParagraph>(schedule);
 
   function schedule() {

@@ -9,7 +9,7 @@ import { cellsOf, sizeOf } from '@/lib/canvas/placement';
 
 import { useEditing } from '../editing';
 import { over } from '../stage/viewport';
-import { PictureChoice } from './PictureChoice';
+import { PictureChoice } from '@/components/PictureChoice';
 
 const SCALE = 1 / 30;
 const GUTTER_PX = 60;

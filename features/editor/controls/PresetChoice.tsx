@@ -11,7 +11,7 @@ import { isSame } from '@/lib/plan/isSame';
 
 import { useEditing } from '../editing';
 import { over } from '../stage/viewport';
-import { PictureChoice } from './PictureChoice';
+import { PictureChoice } from '@/components/PictureChoice';
 
 const HEIGHT = 46;
 

@@ -1,15 +1,13 @@
 // A draft's parts as slides. Only what looks different from before is drawn again.
 import { runJob } from '@/components/JobDialog';
-import { type Composition, type Part, photoPart } from '@/lib/canvas/composition';
+import type { Part } from '@/lib/canvas/composition';
 import { withCountFixed } from '@/lib/canvas/edits';
-import { photosOf } from '@/lib/canvas/layers';
 import { readComposition } from '@/lib/canvas/layouts';
 import { slideCountOf } from '@/lib/canvas/placement';
 import { rejoined } from '@/lib/canvas/regroup';
-import { spreadOf } from '@/lib/canvas/sceneOf';
+import { alreadyDrawn, type Drawn } from '@/lib/plan/alreadyDrawn';
 import { bannerOf } from '@/lib/plan/blocks';
 import type { DraftPart } from '@/lib/plan/draft';
-import { isSame } from '@/lib/plan/isSame';
 import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 import { withReadableText } from '@/lib/render/readableText';
@@ -17,8 +15,6 @@ import { renderParts } from '@/lib/render/render';
 
 import type { Editor } from '../openEditor';
 import { settleOriginals } from './originals';
-
-type Drawn = Part & { composition: Composition };
 
 function drawnIn(posts: Post[]): Drawn[] {
   const parts = posts
@@ -35,15 +31,6 @@ function drawnIn(posts: Post[]): Drawn[] {
   return composition && slides.length === slideCountOf(composition)
     ? [...own, { composition, slides }]
     : own;
-}
-
-function alreadyDrawn(composition: Composition, drawn: Drawn[]): Part | undefined {
-  const plain = photosOf(composition).map(({ media }) => photoPart(media));
-  const spread = spreadOf(composition);
-  const twin = [...drawn, ...plain.slice(0, 1)].find((part) =>
-    isSame(spreadOf(part.composition), spread),
-  );
-  return twin && { ...twin, composition };
 }
 
 /** Resolves to undefined if the person backs out, or if it fails, which is shown. */

@@ -39,6 +39,18 @@ export function SelectionMenu({ posts, onMode }: Props) {
       <Menu title={`${countOf(ids.length, 'post')} selected`}>
         <RedoRow />
         <MenuRow
+          icon="options-outline"
+          label="Adjust colour"
+          testID="adjust-colour"
+          onPress={() => onMode({ name: 'colour', ids: new Set(ids), tool: 'presets' })}
+        />
+        <MenuRow
+          icon="color-wand-outline"
+          label="Match another post’s colour"
+          testID="match-colour"
+          onPress={() => onMode({ name: 'colour', ids: new Set(ids), tool: 'match' })}
+        />
+        <MenuRow
           icon="arrow-up"
           label={MOVES.top.spoken}
           onPress={() => movePosts(ids, MOVES.top.steps)}

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -7,28 +6,20 @@ import { TileBadge } from '@/components/TileBadge';
 import { Typography } from '@/components/Typography';
 import { MediaImage } from '@/features/media/MediaImage';
 import { PlannedDate } from '@/features/schedule/PlannedDate';
-import { toneOf } from '@/lib/photo/tone';
-import type { Media } from '@/lib/canvas/composition';
 import { badgeOf } from '@/lib/plan/badges';
 import { coverOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
+
+import { MainColours } from '../colour/MainColours';
+import { TrialFace } from '../colour/TrialFace';
 
 export interface TileLook {
   /** The planned dot, and the dimming of what is posted. */
   showsStatus: boolean;
   showsLocks: boolean;
   showsColours: boolean;
-}
-
-function MainColour({ media }: { media: Media }) {
-  const [found, setFound] = useState<{ media: Media; color?: string }>();
-  useEffect(() => {
-    let isCurrent = true;
-    void toneOf(media).then((tone) => isCurrent && setFound({ media, color: tone?.color }));
-    return () => void (isCurrent = false);
-  }, [media]);
-  const backgroundColor = found?.media === media ? found.color : undefined;
-  return <View testID="main-colour" style={[StyleSheet.absoluteFill, { backgroundColor }]} />;
+  /** The colours that are being tried. */
+  showsTrial?: boolean;
 }
 
 interface Props {
@@ -48,7 +39,8 @@ export function TileFace({ post, look, isNext, isPinned = false, date }: Props) 
   return (
     <View style={styles.face}>
       <MediaImage media={cover} size="thumbnail" contentFit="cover" style={styles.picture} />
-      {look.showsColours && <MainColour media={cover} />}
+      {look.showsColours && <MainColours media={cover} />}
+      {look.showsTrial && <TrialFace post={post} />}
       {status === 'posted' && !look.showsColours && (
         <View testID="posted-veil" style={styles.veil} />
       )}

@@ -1,12 +1,14 @@
 import { expose } from 'comlink';
 
 import { paintSpread } from '../paintSpread';
+import { paintTile } from '../paintTile';
 import { measureBlock } from '../text';
+import { forgetTiles } from '../tilePatch';
 
 import { loadSkia } from '@/lib/device/skia.web';
 import { servePreview } from './servePreview';
 
-const painterWorker = { loadSkia, paintSpread, measureBlock, servePreview };
+const painterWorker = { loadSkia, paintSpread, paintTile, forgetTiles, measureBlock, servePreview };
 
 export type PainterWorker = typeof painterWorker;
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Tappable, type TappableProps } from '@/components/Tappable';
-import { themed } from '@/components/theme';
+import { Tappable, type TappableProps } from './Tappable';
+import { themed } from './theme';
 import { RADIUS } from '@/constants/theme';
 
 /** One of a row of choices that are shown as little pictures. */

@@ -1,0 +1,108 @@
+// The colour maths. Adjustments become a grade: a curve for each channel, and then a saturation.
+// Whatever shows or saves an adjusted photo only looks its pixels up in that.
+import { clamp } from 'es-toolkit';
+
+import { type Adjustments, type SliderName } from '@/lib/canvas/composition';
+
+import { PRESETS, type Recipe, type Rgb } from './presets';
+
+export interface Grade {
+  /** 256 RGBA pixels: what each level of each channel becomes. */
+  curves: Uint8Array<ArrayBuffer>;
+  /** Scales each channel's distance from the pixel's grey. */
+  saturation: number;
+}
+
+/** How much of a pixel's grey each channel makes. */
+export const GREY: Rgb = [0.299, 0.587, 0.114];
+export const CHANNELS = [0, 1, 2] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+/** Stops of light for each channel, at the end of a slider. Warmth and tint keep the brightness. */
+export const STOPS = {
+  exposure: [2, 2, 2],
+  warmth: [0.7, -0.11, -0.95],
+  tint: [0.4, -0.25, 0.4],
+} satisfies Partial<Record<SliderName, Rgb>>;
+
+/** Above this much light a gain eases off, so that highlights keep their detail and white its colour. */
+const KNEE = 0.75;
+/** White darkens by only this share of a lower exposure, or a bright sky would turn grey. */
+const WHITE_FOLLOWS = 0.4;
+const FADED = { black: 0.2, white: 0.05 };
+
+export const lightOf = (level: number) =>
+  level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
+export const levelOf = (light: number) =>
+  light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055;
+
+/** Multiplies light, but leaves 1 at 1. A gain and its inverse undo each other. */
+function amplified(light: number, gain: number) {
+  const bend = 1 / (1 - KNEE) - 1 / (Math.max(gain, 1 / gain) - KNEE);
+  const eased = (value: number, by: number) =>
+    value <= KNEE ? value : KNEE + (value - KNEE) / (1 + (value - KNEE) * by);
+  return gain >= 1 ? eased(light * gain, bend) : eased(light, -bend) * gain;
+}
+
+// Each of these rises from black to white for any amount from -1 to 1, so tones keep their order.
+const withShadows = (level: number, amount: number) =>
+  level + amount * (amount > 0 ? 1.5 : 0.9) * level * (1 - level) ** 3;
+const withHighlights = (level: number, amount: number) => 1 - withShadows(1 - level, -amount);
+const withContrast = (level: number, amount: number) =>
+  level + amount * 0.95 * level * (1 - level) * (2 * level - 1);
+const withFade = (level: number, amount: number) =>
+  level + amount * (FADED.black * (1 - level) ** 3 - FADED.white * level ** 3);
+
+function recipeOf({ preset }: Adjustments) {
+  const recipe: Recipe = preset ? PRESETS[preset.name] : {};
+  return { recipe, strength: (preset?.strength ?? 0) / 100 };
+}
+
+/** What becomes of each level of a channel, from 0 to 255. */
+export function curveOf(adjust: Adjustments, channel: Channel) {
+  const { recipe, strength } = recipeOf(adjust);
+  const amountOf = (name: SliderName, toning = 0) =>
+    ((adjust[name] ?? 0) + ((recipe[name] ?? 0) + toning) * strength) / 100;
+  const bounded = (name: SliderName, toning?: number) => clamp(amountOf(name, toning), -1, 1);
+  const stopsOf = (name: keyof typeof STOPS) => amountOf(name) * STOPS[name][channel];
+
+  const white = 2 ** (Math.min(0, stopsOf('exposure')) * WHITE_FOLLOWS);
+  const gain = 2 ** (stopsOf('exposure') + stopsOf('warmth') + stopsOf('tint')) / white;
+  const shadows = bounded('shadows', recipe.toning?.shadows[channel]);
+  const highlights = bounded('highlights', recipe.toning?.highlights[channel]);
+  const [contrast, fade] = [bounded('contrast'), bounded('fade')];
+  return (level: number) => {
+    const exposed = levelOf(white * amplified(lightOf(level / 255), gain));
+    const toned = withHighlights(withShadows(exposed, shadows), highlights);
+    return 255 * clamp(withFade(withContrast(toned, contrast), fade), 0, 1);
+  };
+}
+
+export function gradeOf(adjust: Adjustments): Grade {
+  const curves = new Uint8Array(256 * 4).fill(255);
+  for (const channel of CHANNELS) {
+    const curve = curveOf(adjust, channel);
+    for (let level = 0; level < 256; level++)
+      curves[level * 4 + channel] = Math.round(curve(level));
+  }
+  const { recipe, strength } = recipeOf(adjust);
+  // Multiplied, so that no slider brings colour back to a black and white preset.
+  const saturation =
+    (1 + (adjust.saturation ?? 0) / 100) * (1 + ((recipe.saturation ?? 0) * strength) / 100);
+  return { curves, saturation };
+}
+
+/** Grades RGBA pixels in place. */
+export function gradePixels(rgba: Uint8Array, { curves, saturation }: Grade) {
+  const pixels = new Uint8ClampedArray(rgba.buffer, rgba.byteOffset, rgba.length);
+  const [fromRed, fromGreen, fromBlue] = GREY;
+  for (let at = 0, end = pixels.length; at < end; at += 4) {
+    const red = curves[(pixels[at] ?? 0) * 4] ?? 0;
+    const green = curves[(pixels[at + 1] ?? 0) * 4 + 1] ?? 0;
+    const blue = curves[(pixels[at + 2] ?? 0) * 4 + 2] ?? 0;
+    const grey = (fromRed * red + fromGreen * green + fromBlue * blue) * (1 - saturation);
+    pixels[at] = grey + red * saturation;
+    pixels[at + 1] = grey + green * saturation;
+    pixels[at + 2] = grey + blue * saturation;
+  }
+}
