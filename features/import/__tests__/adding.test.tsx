@@ -21,6 +21,11 @@ import { importEnds, numberedPhotos, numbersOnGrid } from '@/testing/importing';
 import { badFiles } from '@/testing/photoFiles';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
+// A phone has one lane. With more, as in a browser, photos can also finish out of order.
+jest.mock('@/lib/photo/photoCodec', () => ({
+  photoCodec: { ...jest.requireActual('@/lib/photo/photoCodec').photoCodec, lanes: 2 },
+}));
+
 configure({ asyncUtilTimeout: 20_000 });
 
 const OLD = 900;
