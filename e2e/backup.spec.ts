@@ -34,6 +34,7 @@ const EDITORS = {
   carousel: async (page) =>
     pickWith(page.getByTestId('choose-photo'), [await photo(640, 800), await photo(660, 800)]),
   async seamless(page) {
+    await page.getByTestId('template-blank').tap();
     await pickWith(page.getByTestId('add-layer-photos'), await photo(1000, 700));
     await page.getByTestId('tool-text').tap();
     await page.getByTestId('add-text').tap();
