@@ -49,6 +49,7 @@ function Run({ choices, onChoose }: Props) {
   const { height } = slideSizeOf(composition);
   const each = widthFor(useWindowDimensions().height);
   const scale = each / PREVIEW_WIDTH;
+  const tall = Math.round(height * scale);
   const width = choices.length * (each + GAP) - GAP;
 
   function compose() {
@@ -64,11 +65,7 @@ function Run({ choices, onChoose }: Props) {
   return (
     <View style={styles.run}>
       <View aria-hidden style={styles.pictures}>
-        <PictureCanvas
-          {...{ width, compose }}
-          height={height * scale}
-          subscribe={previews.subscribe}
-        />
+        <PictureCanvas {...{ width, compose }} height={tall} subscribe={previews.subscribe} />
       </View>
       {choices.map((choice) => {
         const isChosen = choice.name === composition.design?.name;
@@ -81,7 +78,7 @@ function Run({ choices, onChoose }: Props) {
             style={[styles.choice, { width: each }]}
             onPress={() => !isChosen && onChoose(choice)}
           >
-            <View style={[styles.outline, isChosen && styles.chosen, { height: height * scale }]} />
+            <View style={[styles.outline, isChosen && styles.chosen, { height: tall }]} />
             <Typography
               variant="small"
               color={isChosen ? 'accent' : 'secondary'}

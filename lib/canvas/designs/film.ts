@@ -1,12 +1,23 @@
-import type { Brief, Design } from './engine/design';
+import { sumBy } from 'es-toolkit';
+
+import { SLIDE_WIDTH } from '@/constants/instagram';
+
+import type { Brief, Design, Subject } from './engine/design';
 import { bandsIn, bandWithin, frames, inLikeRuns } from './engine/groups';
 import { block } from './engine/trimmings';
 
 const TABLE = '#efe9dd';
-const stripCountFor = (photos: number) => (photos < 10 ? 1 : 2);
+const LONGEST_STRIP = 14 * SLIDE_WIDTH;
+/** How much of a slide's height the frames of a lone strip take. */
+const FRAME_SHARE = 0.63;
+
+const stripCountFor = (subjects: Subject[], height: number) =>
+  sumBy(subjects, ({ shape }) => Math.min(shape, 2.4)) * FRAME_SHARE * height < LONGEST_STRIP
+    ? 1
+    : 2;
 
 function stripsOf({ subjects, height }: Brief) {
-  const count = stripCountFor(subjects.length);
+  const count = stripCountFor(subjects, height);
   return bandsIn(bandWithin(height, count === 1 ? height * 0.09 : 44), count, 36).map((strip) => {
     const edge = Math.round(strip.height * 0.115);
     return { strip, edge, band: { y: strip.y + edge, height: strip.height - 2 * edge } };
@@ -20,7 +31,7 @@ export const film: Design = {
   gaps: [26],
   gutter: 26,
   pace: 1.1,
-  order: (subjects) => inLikeRuns(subjects, stripCountFor(subjects.length)),
+  order: (subjects, height) => inLikeRuns(subjects, stripCountFor(subjects, height)),
   groups: (next, brief) =>
     frames(
       next,

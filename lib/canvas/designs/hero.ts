@@ -16,10 +16,10 @@ export const hero: Design = {
   order: (subjects) => ledBy(subjects, ({ shape }) => Math.round(4 * lostBetween(shape, 1.6))),
   covers([subject, detail], { height, random }) {
     const hanging = { band: bandWithin(height, 110), sides: [], dress: () => DRESS };
-    return [2000, 1850, 1700, 1550, 1400, 1250, 900, 780].flatMap((width, rank): Group[] => {
+    return [2000, 1850, 1700, 1550, 1400, 1250, 940, 860, 780].flatMap((width, rank): Group[] => {
       const whole = { subject, box: { x: 0, y: 0, width, height } };
       if (!detail) return [{ kind: 'hero', prints: [whole] }];
-      return [560, 660, 780].map((side) => {
+      return [560, 660, 780, 900].map((side) => {
         const print = hung(detail, hanging, side, random.oneOf([0.15, 0.85]));
         const over = { ...print, box: { ...print.box, x: width - OVERLAP } };
         return { kind: 'hero', prints: [whole, over], cost: rank * 0.8 };

@@ -6,7 +6,8 @@ import type { Design } from './engine/design';
 import { atCost, bandWithin, column, pastTheSeam, reshaped, stretched } from './engine/groups';
 import { block, INK, numeral, PAPER, sizeToFit, TITLE_ID, words } from './engine/trimmings';
 
-const mastheadOf = (height: number) => Math.round(height * 0.25);
+/** The title sits low in it, clear of the badge in the corner of a carousel's tile. */
+const mastheadOf = (height: number) => Math.round(height * 0.29);
 const GUTTER = 44;
 const INDENT = 220;
 
@@ -61,17 +62,17 @@ export const magazine: Design = {
     return [
       words(
         title,
-        { x, y: masthead * 0.47 },
+        { x, y: masthead * 0.68 },
         {
           id: TITLE_ID,
           font: 'display',
-          sizePt: sizeToFit(title, width, 0.52, masthead * 0.5),
+          sizePt: sizeToFit(title, width, 0.52, masthead * 0.4),
           align: 'center',
           anchor: 0.5,
           wrap: width + 100,
         },
       ),
-      block({ x: x - 50, y: masthead * 0.82, width: 100, height: 3 }, INK, { shape: 'line' }),
+      block({ x: x - 50, y: masthead * 0.36, width: 100, height: 3 }, INK, { shape: 'line' }),
       ...folios,
     ];
   },

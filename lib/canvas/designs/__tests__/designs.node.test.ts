@@ -124,7 +124,8 @@ describe('a template', () => {
         expect(hashes(photosOf(filled)).sort()).toEqual(hashes(some(count, 50)));
         expect(waitingLayersOf(filled)).toEqual([]);
         const reach = Math.max(...boxesOf(filled).map(({ x, width }) => x + width));
-        expect(reach).toBeGreaterThan(windowsOf(filled).at(-1).x + 250);
+        expect(filled.columns * 1080 - reach).toBeGreaterThanOrEqual(0);
+        expect(filled.columns * 1080 - reach).toBeLessThan(300);
         expect(wordsOf(filled).filter((text) => text === 'May 2027').length).toBeLessThan(2);
       }
     },
