@@ -6,8 +6,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Typography } from '@/components/Typography';
 import { countOf } from '@/components/wording';
 import { PAGE_PADDING } from '@/constants/theme';
+import { Cover } from '@/features/media/Cover';
 import { MediaImage } from '@/features/media/MediaImage';
-import { coverOf } from '@/lib/plan/queries';
 
 import { changeTile, type Review, tilesOf, useReview } from './review';
 
@@ -60,7 +60,7 @@ export function ReviewSummary({ review }: { review: Review }) {
           match?.status === 'planned' &&
           !isRemoved && (
             <Line key={index}>
-              <MediaImage media={coverOf(match)} size="thumbnail" style={styles.planned} />
+              <Cover post={match} width={42} />
               <SwitchRow
                 label="Mark as posted"
                 detail={`Post ${index + 1} looks like this planned one.`}
@@ -80,5 +80,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
   avatar: { width: 42, height: 42, borderRadius: 21 },
-  planned: { width: 42, height: 56, borderRadius: 4 },
 });

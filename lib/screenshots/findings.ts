@@ -6,7 +6,7 @@ import type { Media } from '@/lib/canvas/composition';
 import { readSample } from '@/lib/photo/thumbnails';
 import { feedOf } from '@/lib/plan/feed';
 import type { Plan } from '@/lib/plan/plan';
-import { coverOf, gridOf } from '@/lib/plan/queries';
+import { coverOf, gridOf, isPlaceholder } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { joinShots } from './joinShots';
@@ -38,7 +38,7 @@ export interface Findings {
 /** Only a post that looks like some tile from afar is opened, for a closer look. */
 async function knownOf(post: Post, tiles: Sighting[]) {
   const [cover, isCut] = [coverOf(post), !!post.parts[0].screenshot];
-  const dots = await readSample(cover).catch(() => null);
+  const dots = isPlaceholder(post) ? null : await readSample(cover).catch(() => null);
   const isLikely =
     dots && tiles.some(({ sample }) => compare(sample, { dots, clear: WHOLE })?.kind === 'same');
   return { post, isCut, sample: isLikely ? await sampleOfTile(cover, isCut) : undefined };

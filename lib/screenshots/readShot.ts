@@ -9,6 +9,7 @@ import type { Cell } from './find/cells';
 import { findGrid, type Grid, type Refusal } from './find/grid';
 import { FLOATING_REACH } from './find/gutters';
 import { grayOf } from './find/pixels';
+import { isUnstuck } from './find/rows';
 import { type Sample, sampleOf } from './likeness';
 
 export interface Sighting extends Cell {
@@ -25,17 +26,15 @@ export interface Shot<Tile = Sighting> {
 
 /** Wide enough that a gutter keeps a pixel, on a phone and on a desktop. */
 const READING_WIDTH = { upright: 720, wide: 1600 };
-// In tile widths.
-const STICKY_HEADER = 1.6;
+/** Of a tile's height. */
 const BADGE_DEPTH = 0.2;
 
 /** The size to give a screenshot before reading it. */
 export const readingSizeOf = (size: Size) =>
   shrunkBy(size, READING_WIDTH[size.width > size.height ? 'wide' : 'upright'] / size.width);
 
-/** Tabs that haven't stuck to the top of the screen still have the first row right under them. */
 function startsUnderTabs({ tabBar, cells: [first] }: Grid) {
-  return !!tabBar && first?.shown.from === 0 && tabBar.bottom > first.rect.width * STICKY_HEADER;
+  return !!tabBar && first?.shown.from === 0 && isUnstuck(tabBar.bottom, first.rect.width);
 }
 
 export function readShot(pixels: Pixels): (Shot & { avatar?: Rect }) | Refusal {

@@ -14,25 +14,39 @@ const FAINT_INK = 7;
 const DIAMETER = { inApp: 0.45, onWebsite: 0.25, most: 1 };
 /** The owner's "+" and note hide some of the outline. */
 const LEAST_OUTLINE = 0.62;
+/** The circle that is clear of both, in shares of the radius. */
+const UNDER_NOTE = { down: 0.19, radius: 0.62 };
 const DIRECTIONS = range(32).map((step) => {
   // Scattered, so that a wrong circle is given up early.
   const angle = (step * 13 * Math.PI) / 16;
   return { x: Math.cos(angle), y: Math.sin(angle) };
 });
 
-/** The share of a circle's edge at which ink gives way to the page, or 0 if that is under `least`. */
-function outlineOf(page: Page, { x, y, radius }: Circle, least = LEAST_OUTLINE) {
+/** Whether ink gives way to the page where a circle's edge lies in one direction. */
+function isEdge(page: Page, { x, y, radius }: Circle, way: Point) {
+  const ink = (out: number) => inkAt(page, x + way.x * (radius + out), y + way.y * (radius + out));
+  const outside = ink(2.5);
+  return outside < 4 * FAINT_INK && Math.max(ink(-2), ink(-1), ink(0)) > FAINT_INK + 2 * outside;
+}
+
+/** The share of a circle's edge that shows, or 0 if that is under `least`. */
+function outlineOf(page: Page, circle: Circle, least = LEAST_OUTLINE) {
   let share = 1;
   for (const way of DIRECTIONS) {
-    const ink = (out: number) =>
-      inkAt(page, x + way.x * (radius + out), y + way.y * (radius + out));
-    const outside = ink(2.5);
-    const isEdge =
-      outside < 4 * FAINT_INK && Math.max(ink(-2), ink(-1), ink(0)) > FAINT_INK + 2 * outside;
-    if (!isEdge) share -= 1 / DIRECTIONS.length;
+    if (!isEdge(page, circle, way)) share -= 1 / DIRECTIONS.length;
     if (share < least) return 0;
   }
   return share;
+}
+
+/** The owner sees a note over the top of the picture: it breaks the edge, and has words above it. */
+function hasNote(page: Page, circle: Circle) {
+  const { x, y, radius } = circle;
+  const upwards = DIRECTIONS.filter((way) => way.y < -0.9);
+  const hasWords = range(y - radius * 1.3, y - radius - 2).some((line) =>
+    range(x - radius / 2, x + radius / 2).some((at) => inkAt(page, at, line) > 60),
+  );
+  return hasWords && upwards.filter((way) => isEdge(page, circle, way)).length < upwards.length / 2;
 }
 
 /** Each line is tried as the middle of a circle that starts at the line's first ink. */
@@ -73,5 +87,8 @@ export function findAvatar(grid: Grid): Rect | undefined {
   const insideRing = range(Math.round(outer.radius * 0.8), Math.round(outer.radius * 0.94));
   const radius =
     insideRing.find((each) => outlineOf(page, { ...outer, radius: each })) ?? outer.radius;
-  return { x: outer.x - radius, y: outer.y - radius, width: 2 * radius, height: 2 * radius };
+  const kept = hasNote(page, outer) ? UNDER_NOTE : { down: 0, radius: 1 };
+  const half = radius * kept.radius;
+  const top = outer.y + radius * kept.down - half;
+  return { x: outer.x - half, y: top, width: 2 * half, height: 2 * half };
 }

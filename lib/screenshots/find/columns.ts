@@ -16,6 +16,8 @@ const STRAIGHT_SIDE = 0.45;
 const EDGES_TRIED = 7;
 /** For each number of columns. */
 const GUESSES_KEPT = 2;
+/** Of the picture's width. */
+const CROPPING_SLACK = 0.015;
 // Shares of a column's pitch.
 const USUAL_GUTTER = 0.01;
 const WIDEST_GUTTER = 0.03;
@@ -48,6 +50,24 @@ function guessFor({ starts, ends }: Strip, { from, to }: Span, filled: number, g
   };
 }
 
+function sharpenOn(strip: Strip, rough: Ruler) {
+  const witnesses = range(rough.count).map((index) => ({ strip, index, margin: 0 }));
+  return sharpen(rough, witnesses, [-1.5, -1, -0.5, 0, 0.5, 1, 1.5, 2, 3]);
+}
+
+/** Three columns that were cropped by hand, a little inside or outside their edges. */
+function roughlyCropped(strip: Strip, width: number): Ruler[] {
+  const slack = width * CROPPING_SLACK;
+  const [second = 0, third = 0] = [1, 2].map((index) => {
+    const usual = (width * index) / GRID_COLUMNS;
+    return maxBy(range(Math.round(usual - slack), usual + slack), (x) => valueAt(strip.starts, x));
+  });
+  const pitch = third - second;
+  const ruler = { start: second - pitch, pitch, gutter: 1, count: GRID_COLUMNS };
+  const overhang = Math.max(-ruler.start, wholeSpan(ruler).to - width);
+  return pitch < NARROWEST_TILE || overhang > slack ? [] : [sharpenOn(strip, ruler)];
+}
+
 export function likelyColumns(page: Page): Ruler[] {
   const strip = readStrip(page, 'across', { from: 0, to: page.height }, PROBES);
   const lefts = [0, ...strongestEdges(strip, 'starts')];
@@ -76,9 +96,10 @@ export function likelyColumns(page: Page): Ruler[] {
 
   const isSame = (a: Ruler, b: Ruler) =>
     Math.abs(a.start - b.start) < 4 && Math.abs(a.pitch - b.pitch) < 4;
-  return Object.values(groupBy(withMargins, ({ count }) => count)).flatMap((rulers) =>
+  const likeliest = Object.values(groupBy(withMargins, ({ count }) => count)).flatMap((rulers) =>
     uniqWith(rulers.slice(0, 20), isSame).slice(0, GUESSES_KEPT),
   );
+  return [...likeliest, ...roughlyCropped(strip, page.width)];
 }
 
 /** The app's columns, unless the picture is too small to have any. */
@@ -105,8 +126,5 @@ export function hasSides(page: Page, columns: Ruler, rows: Span[]) {
 }
 
 /** Measures the columns again within the grid's rows. */
-export function sharpenColumns(page: Page, rough: Ruler, rows: Span) {
-  const strip = readStrip(page, 'across', rows, PROBES / 2);
-  const witnesses = range(rough.count).map((index) => ({ strip, index, margin: 0 }));
-  return sharpen(rough, witnesses, [-1.5, -1, -0.5, 0, 0.5, 1, 1.5, 2, 3]);
-}
+export const sharpenColumns = (page: Page, rough: Ruler, rows: Span) =>
+  sharpenOn(readStrip(page, 'across', rows, PROBES / 2), rough);

@@ -25,7 +25,7 @@ const REELS_TAB_ASPECT = 9 / 16;
 /** The evidence of a tile that shows most of both edges. */
 const SURE_TILE = 0.45;
 const LEAST_SURE_TILES = 2;
-/** With this many, no other reading is tried. */
+/** With this many, or with tabs above them, no other reading is tried. */
 const PLENTY_OF_TILES = 6;
 /** For each column, even if no gutter shows under the tabs. */
 const TAB_BAR_EVIDENCE = 0.2;
@@ -64,7 +64,9 @@ function bestReading(gray: Gray) {
   const inApp = pages.flatMap((page) =>
     edgeToEdge(page).map((each) => readingOf(page, each, CLEAR_LEAD)),
   );
-  const isSettled = inApp.some(({ sureTiles }) => sureTiles.length >= PLENTY_OF_TILES);
+  const isSettled = inApp.some(
+    ({ sureTiles, tabBar }) => sureTiles.length >= (tabBar ? LEAST_SURE_TILES : PLENTY_OF_TILES),
+  );
   const onWebsite = (isSettled ? [] : pages).flatMap((page) =>
     likelyColumns(page).map((columns) => readingOf(page, columns)),
   );

@@ -25,6 +25,14 @@ const LONE_EDGE = 0.15;
 const CROPPED_EDGE = 0.8;
 const STARTS_AT_TABS = 0.4;
 
+// In tile widths.
+const STICKY_HEADER = 1.6;
+const GAP_UNDER_TABS = 0.025;
+
+/** Tabs that haven't stuck to the top of the screen still have the first row right under them. */
+export const isUnstuck = (tabsBottom: number, tileWidth: number) =>
+  tabsBottom > tileWidth * STICKY_HEADER;
+
 export const readColumns = (page: Page, columns: Ruler) =>
   range(columns.count).map((index): Column => {
     const { from, to } = cellSpan(columns, index);
@@ -78,6 +86,10 @@ export function fitRows(strips: Column[], columns: Ruler, aspect: number, ceilin
   }
   if (ceiling)
     for (const down of [-1, 0, 1, 2]) evidence[ceiling + down - first]! += STARTS_AT_TABS;
+  if (ceiling && isUnstuck(ceiling, columns.pitch)) {
+    const under = range(ceiling - 1, ceiling + columns.pitch * GAP_UNDER_TABS);
+    for (const top of under) evidence[top - first]! += columns.count;
+  }
   // Edges are found to within a line either way, and this picks the middle one.
   const centred = evidence.map(
     (own, at) => (2 * own + (evidence[at - 1] ?? 0) + (evidence[at + 1] ?? 0)) / 4,
