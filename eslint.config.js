@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
@@ -14,6 +17,24 @@ const LAYERS = {
   protocol: [],
   server: ['protocol'],
 };
+
+/** Inside these, a folder may import only the folders that come after it. */
+const ORDERS = {
+  lib: 'backup sync desktop screenshots backend render photo storage media plan canvas device',
+  features: `startup welcome settings storage recentlyDeleted backup desktop create grid screenshots
+    post captions placeholders schedule reminders profiles editor import photos media deviceCheck
+    privacy pro sync undo navigation`,
+};
+
+const INNER_ZONES = Object.entries(ORDERS).flatMap(([top, names]) => {
+  const order = names.split(/\s+/);
+  const unlisted = readdirSync(path.join(__dirname, top)).filter(
+    (name) => /^\w+$/.test(name) && !order.includes(name),
+  );
+  if (unlisted.length > 0) throw new Error(`Give ${top}/${unlisted[0]} its place in ORDERS.`);
+  const folders = order.map((name) => `${top}/${name}`);
+  return folders.slice(1).map((target, index) => ({ target, from: folders.slice(0, index + 1) }));
+});
 
 /** Reached only through lib/device, where each has a browser twin or needs none. */
 const DEVICE_MODULES = [
@@ -63,12 +84,15 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: Object.entries(LAYERS).map(([layer, allowed]) => ({
-            target: layer,
-            from: [...Object.keys(LAYERS), 'testing'].filter(
-              (other) => other !== layer && !allowed.includes(other),
-            ),
-          })),
+          zones: [
+            ...INNER_ZONES,
+            ...Object.entries(LAYERS).map(([layer, allowed]) => ({
+              target: layer,
+              from: [...Object.keys(LAYERS), 'testing'].filter(
+                (other) => other !== layer && !allowed.includes(other),
+              ),
+            })),
+          ],
         },
       ],
     },

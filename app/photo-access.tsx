@@ -1,2 +1,2 @@
-export { PhotoAccessScreen as default } from '@/features/photos/PhotoAccessScreen';
+export { PhotoAccessScreen as default } from '@/features/import/PhotoAccessScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -1,2 +1,2 @@
-export { WelcomeScreen as default } from '@/features/profiles/WelcomeScreen';
+export { WelcomeScreen as default } from '@/features/welcome/WelcomeScreen';
 export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
-import { commitWithUndo } from '@/features/post/commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import { newId } from '@/lib/device/crypto';
 import { remove } from '@/lib/plan/plan';
 import { saveSnippet, snippetsOf } from '@/lib/plan/snippets';

@@ -4,7 +4,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { countOf } from '@/components/wording';
-import { formatMoment } from '@/features/settings/formatMoment';
+import { formatMoment } from '@/components/formatMoment';
 import {
   type DesktopPairing,
   forgetPairing,

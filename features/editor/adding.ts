@@ -18,7 +18,7 @@ import { type DraftPart, inPart, slidesIn, withPartsAdded } from '@/lib/plan/dra
 import type { Editing } from './editing';
 import type { Editor } from './openEditor';
 import { sayWhatIsCropped } from './reshaping';
-import type { ToolName } from './selection';
+import { openingOn, type ToolName } from './selection';
 import type { Way } from './ways';
 
 /** Adds slides at the end, as a way into the editor would begin them. */
@@ -44,7 +44,7 @@ export async function addParts(
   );
   if (added.length === 0) return;
   history.change((draft) => withPartsAdded(draft, added));
-  editor.select({ key: history.get().parts[parts.length]?.key, layerId: undefined, tool });
+  editor.select({ ...openingOn(history.get().parts[parts.length]), tool });
   sayWhatIsCropped(history, [...parts, ...added]);
 }
 

@@ -1,13 +1,13 @@
 // The line under the picture: the one thing that is most worth knowing about it.
 import { countOf } from '@/components/wording';
 import { IMPORT_LONG_EDGE, SLICE_COUNT } from '@/constants/limits';
-import type { Composition } from '@/lib/canvas/composition';
+import type { Composition, Layer } from '@/lib/canvas/composition';
 import { recentred } from '@/lib/canvas/crop';
 import { inCell } from '@/lib/canvas/edits';
 import { areaOf, overlapOf, rectOf } from '@/lib/canvas/geometry';
 import { textLayersOf } from '@/lib/canvas/layers';
 import { familyOf } from '@/lib/canvas/layouts';
-import { cellsOf, sizeOf, waitingLayersOf } from '@/lib/canvas/placement';
+import { type Cell, cellsOf, placesFreely, sizeOf, waitingLayersOf } from '@/lib/canvas/placement';
 import { boundsOf, poseOfText } from '@/lib/canvas/pose';
 import { cropFacts, isShrunkCopy, slicedPhotoOf } from '@/lib/canvas/sharpness';
 
@@ -39,17 +39,19 @@ export function narrowWarning(composition: Composition) {
   return `Too narrow: ${columns} slides need ${widthNeeded} px, and this crop has ${width} px. ${remedy}`;
 }
 
-export function softWarning(composition: Composition) {
+/** Of the selected photo, or else of a layout's cells. */
+export function softWarning(composition: Composition, selected?: Layer) {
   const cells = cellsOf(composition);
-  const soft = cells.filter(({ photo, opening }) => photo && cropFacts(photo, opening).isSoft);
-  const [first] = soft;
-  if (!first?.photo) return undefined;
-  const one = familyOf(composition) === 'grid' ? `Cell ${cells.indexOf(first) + 1}` : 'The photo';
-  const subject = soft.length > 1 ? `${soft.length} photos are` : `${one} is`;
-  const cause = isShrunkCopy(first.photo)
+  const isMeant = ({ layer }: Cell) => (selected ? layer === selected : !placesFreely(composition));
+  const soft = cells.find(
+    (cell) => isMeant(cell) && cell.photo && cropFacts(cell.photo, cell.opening).isSoft,
+  );
+  if (!soft?.photo) return undefined;
+  const subject = familyOf(composition) === 'grid' ? `Cell ${cells.indexOf(soft) + 1} is a` : 'A';
+  const cause = isShrunkCopy(soft.photo)
     ? `the app’s ${IMPORT_LONG_EDGE} px copy`
     : 'its own pixels';
-  return `${subject} a little soft: enlarged past ${soft.length > 1 ? cause.replace('its', 'their') : cause}.`;
+  return `${subject} little soft: enlarged past ${cause}.`;
 }
 
 function textWarning({ composition, part, blockOf, family }: Editing) {
@@ -83,7 +85,10 @@ function hintFor({ family, cells, cell, layer, selection }: Editing, isScrolling
   }
   if (family === 'words') return undefined;
   if (cells.every(({ photo }) => !photo)) return 'Tap a cell, or fill them all.';
-  const how = isScrolling && !layer ? 'Tap the photo to move it' : 'Drag or pinch the photo';
+  const how =
+    isScrolling && !layer && selection.tool !== 'photo'
+      ? 'Tap the photo to move it'
+      : 'Drag or pinch the photo';
   if (!cell?.photo || family === 'grid') return 'Drag or pinch a photo. Hold it to swap.';
   const { croppedPercent } = cropFacts(cell.photo, cell.box);
   return `${croppedPercent > 0 ? `${croppedPercent}% cropped` : 'Nothing cropped'} · ${how}`;
@@ -99,6 +104,8 @@ export function noteFor(editing: Editing, isScrolling: boolean): Note | undefine
   const warning = textWarning(editing);
   if (warning) return { words: warning, isWarning: true };
   const words =
-    waitingNote(composition) ?? softWarning(composition) ?? hintFor(editing, isScrolling);
+    waitingNote(composition) ??
+    softWarning(composition, editing.layer) ??
+    hintFor(editing, isScrolling);
   return words ? { words } : undefined;
 }

@@ -15,7 +15,7 @@ import { findDraft, profileOfDraft, removeDraft, storeDraft } from './drafts/sto
 import { createHistory } from './history';
 import { sayWhatIsCropped } from './reshaping';
 import { saveDraft } from './saving/saveDraft';
-import type { Selection } from './selection';
+import { openingOn, type Selection } from './selection';
 import { basisOf, firstDraft, postIdsFor, sourcesOf } from './sources';
 import { type WayName, WAYS } from './ways';
 
@@ -36,6 +36,7 @@ export function openEditor(way: WayName, params: { post?: string; combine?: stri
   const restored = findDraft(home);
   const history = createHistory(restored?.draft ?? initial);
   const selection = createStore<Selection>(() => ({
+    ...openingOn(history.get().parts[0]),
     tool: WAYS[way].tool,
     isForAll: way === 'frame',
   }));

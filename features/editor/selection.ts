@@ -1,6 +1,9 @@
 // What the person is working on. It is no part of the draft, so it neither undoes nor is stored.
 import type { Composition, Layer, TextStyle } from '@/lib/canvas/composition';
+import { textLayersOf } from '@/lib/canvas/layers';
+import { familyOf } from '@/lib/canvas/layouts';
 import { cellsOf, placesFreely } from '@/lib/canvas/placement';
+import type { DraftPart } from '@/lib/plan/draft';
 
 export type ToolName =
   | 'design'
@@ -30,6 +33,15 @@ export interface Selection {
   /** From the last look that was applied, for texts that are added after it. */
   textStyles?: TextStyle[];
 }
+
+/** A part as it is first shown. One that is only text has that ready for typing. */
+export const openingOn = (part?: DraftPart): Partial<Selection> => ({
+  key: part?.key,
+  layerId:
+    part && familyOf(part.composition) === 'words'
+      ? textLayersOf(part.composition)[0]?.id
+      : undefined,
+});
 
 /** The tool to open when a layer is tapped. One that works on it already stays open. */
 export function toolFor(composition: Composition, { kind }: Layer, open: ToolName): ToolName {

@@ -11,6 +11,9 @@ import {
 } from '@/lib/canvas/composition';
 import { withLayout } from '@/lib/canvas/edits';
 import { PLAIN_FRAME } from '@/lib/canvas/framePresets';
+import { centreOf, rectOf } from '@/lib/canvas/geometry';
+import { sizeOf } from '@/lib/canvas/placement';
+import { newText } from '@/lib/canvas/text';
 import { familyOf } from '@/lib/canvas/layouts';
 import { bestGrid } from '@/lib/canvas/bestGrid';
 import { bannerOf } from '@/lib/plan/blocks';
@@ -55,6 +58,14 @@ const apart =
   (edit: Edit<Composition>): Edit<Draft> =>
   (draft) =>
     inEveryPart((each) => edit({ ...each, ratio: reshaped(each.ratio) }))(onOwnSlides(draft));
+
+function withFirstText(blank: Composition): Composition {
+  const slide = rectOf(sizeOf(blank));
+  return {
+    ...blank,
+    layers: [{ ...newText(blank, slide, { font: 'serif', sizePt: 88 }), ...centreOf(slide) }],
+  };
+}
 
 const ways = {
   crop: {
@@ -145,7 +156,7 @@ const ways = {
     type: 'Text',
     icon: 'text-outline',
     tool: 'text',
-    blank: { ...blankComposition('words'), background: { color: '#f4efe6' } },
+    blank: withFirstText({ ...blankComposition('words'), background: { color: '#f4efe6' } }),
   },
 } satisfies Record<string, Way>;
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
-import { commitWithUndo } from '@/features/post/commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import { idsOf } from '@/lib/plan/blocks';
 import { feedOf } from '@/lib/plan/feed';
 import { arrangePosts, moveBy, swapPosts } from '@/lib/plan/orderEdits';

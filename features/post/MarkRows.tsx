@@ -14,7 +14,7 @@ import {
 } from '@/lib/plan/markEdits';
 import { usePlan } from '@/lib/storage/planStore';
 
-import { commitWithUndo } from './commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 
 interface Props {
   profileId: string;

@@ -18,7 +18,7 @@ import type { Kept, Post, WorkField } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
 
-import { commitWithUndo } from './commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 
 export const WORK_NAMES: Record<WorkField, string> = {
   caption: 'caption',

@@ -15,7 +15,7 @@ import type { Post, PostStatus } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan } from '@/lib/storage/planStore';
 
-import { commitWithUndo } from './commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 
 /** Every file is made before the first is added, so a missing photo adds nothing to the library. */
 export async function addSlidesToPhotos(post: Post) {

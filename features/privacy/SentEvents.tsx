@@ -5,7 +5,7 @@ import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
 import { type LogEntry, usageLog } from '@/lib/backend/usageLog';
 
-import { formatMoment } from '../settings/formatMoment';
+import { formatMoment } from '@/components/formatMoment';
 
 const OUTCOMES: Record<LogEntry['outcome'], string> = {
   unanswered: 'Sent, not confirmed',

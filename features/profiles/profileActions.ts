@@ -1,5 +1,6 @@
 import { ask, askToConfirm } from '@/components/dialogs';
 import { countOf } from '@/components/wording';
+import { removeDraftsOf } from '@/features/editor/drafts/storedDrafts';
 import { choosePhotos } from '@/features/photos/choosePhotos';
 import { newId } from '@/lib/device/crypto';
 import {
@@ -11,7 +12,7 @@ import {
 import { postCountOf } from '@/lib/plan/queries';
 import type { Profile } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
-import { erase } from '@/lib/storage/cleanUp';
+import { erase, releaseMedia } from '@/lib/storage/cleanUp';
 import { commit, commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 
 export function createProfile(fields: ProfileFields) {
@@ -48,4 +49,8 @@ export const confirmDeletion = ({ id, handle }: Profile) =>
     danger: true,
   });
 
-export const deleteProfileForGood = (id: string) => erase((plan) => deleteProfile(plan, id));
+export async function deleteProfileForGood(id: string) {
+  const drafts = removeDraftsOf(id);
+  await erase((plan) => deleteProfile(plan, id));
+  await releaseMedia(drafts);
+}

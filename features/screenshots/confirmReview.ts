@@ -1,7 +1,7 @@
 import { runJob } from '@/components/JobDialog';
 import { countOf } from '@/components/wording';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
-import { commitWithUndo } from '@/features/post/commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import { photoPart } from '@/lib/canvas/composition';
 import type { NewPost } from '@/lib/plan/places';
 import { type Plan, put } from '@/lib/plan/plan';

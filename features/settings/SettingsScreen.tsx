@@ -13,7 +13,7 @@ import { ProSection } from '@/features/pro/ProSection';
 import { SyncSection } from '@/features/sync/SyncSection';
 import { usePlan } from '@/lib/storage/planStore';
 
-import { LinkRow } from './LinkRow';
+import { LinkRow } from '@/components/LinkRow';
 
 export function SettingsScreen() {
   const isPro = useIsPro();

@@ -17,7 +17,7 @@ import { JobDialog } from '@/components/JobDialog';
 import { OverlayHost } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
 import { TapShield } from '@/components/TapShield';
-import { RootStack } from '@/features/navigation/RootStack';
+import { RootStack } from './RootStack';
 
 import { StorageNotices } from './StorageNotices';
 import { useLaunch } from './useLaunch';

@@ -1,6 +1,8 @@
 import { startBackupCleanUp } from '@/features/backup/saveBackup';
 import { startDesktop } from '@/features/desktop/startDesktop';
-import { startDraftCleanUp } from '@/features/editor/drafts/storedDrafts';
+// Its drafts are read at launch, and it hears the browser's Back before the router does.
+import '@/features/editor/drafts/storedDrafts';
+
 import { startImportRecovery } from '@/features/import/startImportRecovery';
 import { startPostingRecovery } from '@/features/post/getReady';
 import { startUsageEvents } from '@/features/privacy/startUsageEvents';
@@ -18,7 +20,6 @@ export function startServices() {
     startReminders,
     startPostingRecovery,
     startImportRecovery,
-    startDraftCleanUp,
     startBackupCleanUp,
   ].map((start) => start());
   return () => stops.forEach((stop) => stop());

@@ -2,11 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
+import { deleteProfileForGood } from '@/features/profiles/profileActions';
 import { files } from '@/lib/device/files';
 import { deletePosts, updatePost } from '@/lib/plan/postEdits';
 import { deleteProfile } from '@/lib/plan/profileEdits';
-import { typeOf } from '@/lib/plan/queries';
-import { commit, commitWithoutUndo } from '@/lib/storage/planStore';
+import { gridOf, typeOf } from '@/lib/plan/queries';
+import { commit, commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { mediaOf } from '@/testing/plans';
 
@@ -131,7 +132,18 @@ test('deleting a profile takes its drafts and their photos', async () => {
   await pick('choose-photo', 'pink');
   await restart();
   expect(await files.list('media')).toHaveLength(1);
-  await act(() => commitWithoutUndo((plan) => deleteProfile(plan, 'demo')));
+  await act(() => deleteProfileForGood('demo'));
   await waitFor(async () => expect(await files.list('media')).toEqual([]));
   expect(await drafts()).toEqual([]);
+});
+
+test('a draft outlives a profile that another phone deleted, and is saved in the open one', async () => {
+  await launchApp(planOf(1));
+  await open('/frame');
+  await pick('choose-photo', 'pink');
+  await keepDraft();
+  await act(() => commitWithoutUndo((plan) => deleteProfile(plan, 'demo')));
+  await open('/frame');
+  await save();
+  expect(gridOf(currentPlan(), 'other').map(typeOf)).toEqual(['framed']);
 });

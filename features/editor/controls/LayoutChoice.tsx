@@ -12,6 +12,7 @@ import { over } from '../stage/viewport';
 import { PictureChoice } from '@/components/PictureChoice';
 
 const SCALE = 1 / 30;
+const STRIDE = 56;
 const GUTTER_PX = 60;
 
 /** The layouts of a grid post, each as a little picture of its cells. */
@@ -25,7 +26,11 @@ export function LayoutChoice() {
   };
   const { width, height } = sizeOf(bare);
   return (
-    <SideScroller label="Layout" role="radiogroup">
+    <SideScroller
+      label="Layout"
+      role="radiogroup"
+      reveal={GRID_LAYOUTS.findIndex(([name]) => name === composition.layout) * STRIDE}
+    >
       {GRID_LAYOUTS.map(([name, { label }]) => {
         const isChosen = name === composition.layout;
         return (
@@ -54,7 +59,7 @@ export function LayoutChoice() {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    choice: { width: 48 },
+    choice: { width: STRIDE - 8 },
     cell: { borderRadius: 2, backgroundColor: colors.secondary, opacity: 0.5 },
     chosen: { backgroundColor: colors.accent, opacity: 1 },
   }),

@@ -16,7 +16,7 @@ import { useActiveProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { openInEditor, WAY_NAMES, WAYS } from '../ways';
-import { keyOfHome, profileOfDraft, useStoredDrafts } from './storedDrafts';
+import { profileOfDraft, useStoredDrafts } from './storedDrafts';
 
 const THUMBNAIL = { width: 56, height: 56 };
 
@@ -28,8 +28,8 @@ export function DraftList() {
   if (!useIsFocused() || drafts.length === 0) return null;
   return (
     <Section title="Drafts">
-      {drafts.map((draft) => (
-        <DraftRow key={keyOfHome(draft)} {...draft} />
+      {drafts.map((draft, index) => (
+        <DraftRow key={index} {...draft} />
       ))}
     </Section>
   );

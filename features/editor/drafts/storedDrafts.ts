@@ -3,9 +3,9 @@ import { partition } from 'es-toolkit';
 import { z } from 'zod';
 
 import { DRAFTS_KEY, type StoredDraft, storedDraftSchema } from '@/lib/plan/draft';
-import { releaseMedia } from '@/lib/storage/cleanUp';
+import { activeProfile } from '@/lib/storage/activeProfile';
 import { localRecord } from '@/lib/storage/localRecord';
-import { currentPlan, usePlanStore } from '@/lib/storage/planStore';
+import { currentPlan } from '@/lib/storage/planStore';
 
 // Loaded with this module, at launch, so that it hears the browser's Back before the router does.
 import '../useBrowserBack';
@@ -16,18 +16,23 @@ const drafts = localRecord(DRAFTS_KEY, z.array(storedDraftSchema), []);
 
 export const useStoredDrafts = drafts.useValue;
 
-/** A post's draft follows it to another profile. */
-export const keyOfHome = ({ way, profileId, postIds }: DraftHome) =>
-  [way, ...(postIds.length > 0 ? [...postIds].sort() : [profileId])].join();
-
-const isAt = (home: DraftHome) => (draft: StoredDraft) => keyOfHome(draft) === keyOfHome(home);
-
-export const findDraft = (home: DraftHome) => drafts.get().find(isAt(home));
-
-export function storeDraft(draft: Omit<StoredDraft, 'savedAt'>) {
-  const others = drafts.get().filter((other) => !isAt(draft)(other));
-  void drafts.set([{ ...draft, savedAt: Date.now() }, ...others]);
+/** A post's draft follows it. One whose profile went on another phone is shown in the open one. */
+export function profileOfDraft({ postIds, profileId }: DraftHome) {
+  const { post, profile } = currentPlan();
+  return (
+    post.get(postIds[0] ?? '')?.profileId ??
+    (profile.has(profileId) ? profileId : activeProfile().id)
+  );
 }
+
+const keyOf = (home: DraftHome) =>
+  [
+    home.way,
+    ...(home.postIds.length > 0 ? [...home.postIds].sort() : [profileOfDraft(home)]),
+  ].join();
+
+export const findDraft = (home: DraftHome) =>
+  drafts.get().find((draft) => keyOf(draft) === keyOf(home));
 
 function removeWhere(test: (draft: StoredDraft) => boolean) {
   const [removed, kept] = partition(drafts.get(), test);
@@ -35,17 +40,21 @@ function removeWhere(test: (draft: StoredDraft) => boolean) {
   return removed;
 }
 
-export const removeDraft = (home: DraftHome) => removeWhere(isAt(home));
-
-export const profileOfDraft = ({ postIds, profileId }: DraftHome) =>
-  currentPlan().post.get(postIds[0] ?? '')?.profileId ?? profileId;
-
-/** Drafts go with their profile. One whose posts are gone stays, and is saved as a new post. */
-export function startDraftCleanUp() {
-  const cleanUp = () =>
-    void releaseMedia(removeWhere((draft) => !currentPlan().profile.has(profileOfDraft(draft))));
-  cleanUp();
-  return usePlanStore.subscribe(
-    ({ plan }, before) => plan.profile !== before.plan.profile && cleanUp(),
-  );
+export function storeDraft(draft: Omit<StoredDraft, 'savedAt'>) {
+  const earlier = findDraft(draft);
+  void drafts.set([
+    { ...draft, savedAt: Date.now() },
+    ...drafts.get().filter((other) => other !== earlier),
+  ]);
 }
+
+export function removeDraft(home: DraftHome) {
+  const found = findDraft(home);
+  return removeWhere((draft) => draft === found);
+}
+
+/** For a profile that is being deleted. No other draft goes unasked: without its posts it makes a new one. */
+export const removeDraftsOf = (profileId: string) =>
+  removeWhere(
+    (draft) => (currentPlan().post.get(draft.postIds[0] ?? '') ?? draft).profileId === profileId,
+  );

@@ -73,7 +73,7 @@ function scalesFor(composition: Composition, layer: Layer, { box }: Pose) {
 /** Back to front. `scale` is points for each pixel of the export. */
 export function targetsOf(
   sheet: Sheet,
-  { selection, blockOf }: Editing,
+  { selection, blockOf, part, cell: current }: Editing,
   scale: number,
   canScroll: boolean,
 ) {
@@ -104,9 +104,18 @@ export function targetsOf(
       drag && shown && cells.length > 1
         ? { ...drag, kind: 'carry', pose: shown, scales: { min: 1, max: 1 } }
         : undefined;
+    const isCropping =
+      selection.tool === 'photo' && key === part.key && cell.layer === current?.layer;
     // A lone photo answers to the whole picture, frame included.
     const area = cells.length === 1 ? { box: along(rectOf(sheet), sheet.x) } : own.pose;
-    return { ...own, area, cellIndex, drag, hold, comesFirst: own.isSelected && canScroll };
+    return {
+      ...own,
+      area,
+      cellIndex,
+      drag,
+      hold,
+      comesFirst: (own.isSelected || isCropping) && canScroll,
+    };
   });
 
   const placed = composition.layers.flatMap((layer) => {

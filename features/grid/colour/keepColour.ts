@@ -6,7 +6,7 @@ import { tell } from '@/components/dialogs';
 import { runJob } from '@/components/JobDialog';
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
-import { commitWithUndo } from '@/features/post/commitWithUndo';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import type { Composition, Part } from '@/lib/canvas/composition';
 import { alreadyDrawn, looksTheSame } from '@/lib/plan/alreadyDrawn';
 import { feedOf } from '@/lib/plan/feed';

@@ -13,8 +13,8 @@ import type { PickedPhoto } from '@/lib/photo/picked';
 import { activeProfile } from '@/lib/storage/activeProfile';
 
 import { AllowedPhotos } from './AllowedPhotos';
-import { importPosts } from '@/features/import/importPosts';
-import { photoRequest } from './pickPhotos';
+import { importPosts } from './importPosts';
+import { photoRequest } from '@/features/photos/pickPhotos';
 
 /** Stands in for the system picker while photo access is denied or limited. */
 export function PhotoAccessScreen() {

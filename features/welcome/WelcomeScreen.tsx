@@ -7,8 +7,8 @@ import { WaysBack } from '@/features/backup/WaysBack';
 import { SlicedPanorama } from '@/features/create/illustrations';
 import { UsageDisclosure } from '@/features/privacy/UsageDisclosure';
 
-import { createProfile } from './profileActions';
-import { ProfileForm } from './ProfileForm';
+import { createProfile } from '@/features/profiles/profileActions';
+import { ProfileForm } from '@/features/profiles/ProfileForm';
 
 export function WelcomeScreen() {
   const { width, height } = useWindowDimensions();

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 
-import { Icon } from '@/components/Icon';
-import { Row, type RowProps } from '@/components/Row';
+import { Icon } from './Icon';
+import { Row, type RowProps } from './Row';
 
 /** A row that opens another screen. */
 export function LinkRow({ href, children, ...row }: Omit<RowProps, 'onPress'> & { href: Href }) {
