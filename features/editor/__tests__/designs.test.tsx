@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
 
 import { DESIGN_NAMES } from '@/lib/canvas/designs';
@@ -9,13 +9,12 @@ import { launchApp } from '@/testing/app';
 import { asFile, flatPicture } from '@/testing/pictures';
 
 import { previews } from '../designs/previews';
-import { choose, drafts, open, planOf, press, restart } from './editorSteps';
+import { choose, drafts, open, planOf, press, pressLabel, restart } from './editorSteps';
 
 const SLOW = { timeout: 20_000 };
 const offer = async (...colors) =>
   willPick(await Promise.all(colors.map((color) => asFile('a.jpg', flatPicture(color, 90, 60)))));
 const picture = async () => (await drafts())[0]?.draft.parts[0].composition;
-const tap = (label) => fireEvent.press(screen.getByLabelText(label));
 
 async function shows(design) {
   await waitFor(async () => expect((await picture())?.design).toEqual(design), SLOW);
@@ -37,13 +36,13 @@ test('Seamless opens the picker, and each design, take and Blank is one step', a
   await press('template-blank');
   await screen.findByTestId('add-layer-photos');
   await waitFor(async () => expect(await drafts()).toEqual([]));
-  for (let step = 0; step < 3; step++) tap('Undo');
+  for (let step = 0; step < 3; step++) await pressLabel('Undo');
   expect(await shows({ name: 'mosaic', seed: 0 })).toEqual(first);
 
   await restart();
   launchImageLibraryAsync.mockClear();
   await open('/seamless');
-  await screen.findByTestId('design-mosaic', { checked: true });
+  expect(await screen.findByTestId('design-mosaic')).toBeChecked();
   expect(launchImageLibraryAsync).not.toHaveBeenCalled();
 });
 
@@ -79,7 +78,7 @@ test('a template is kept without its photos, refilled with others, and deleted',
   expect((await picture()).design.name).toBe(template.id);
 
   await choose('My templates');
-  fireEvent.press(await screen.findByLabelText('Delete My template 1'));
+  await pressLabel('Delete My template 1');
   await choose('Delete');
   await waitFor(() => expect(screen.queryByText('My template 1')).toBeNull());
   expect(currentPlan().template.size).toBe(0);

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import type { Composition, Ratio } from '@/lib/canvas/composition';
 import { DESIGN_NAMES, type DesignName, DESIGNS } from '@/lib/canvas/designs';
 import { arranged } from '@/lib/canvas/designs/arrange';
-import { refilled } from '@/lib/canvas/designs/template';
+import { refilled, slotCountOf } from '@/lib/canvas/designs/template';
 import { readComposition } from '@/lib/canvas/layouts';
 import type { Template } from '@/lib/plan/records';
 import { sightOf } from '@/lib/render/sights';
@@ -17,19 +17,25 @@ export interface Choice {
   arrange: (before: Composition, seed: number) => Composition;
 }
 
+const takeOf = <Name>(name: Name, seed: number) => ({
+  name,
+  seed,
+  sights: sightOf,
+  title: dayjs().format('MMMM YYYY'),
+});
+
 export const designChoice = (name: DesignName): Choice => ({
   name,
   label: DESIGNS[name].label,
-  arrange: (before, seed) =>
-    arranged(before, { name, seed, sights: sightOf, title: dayjs().format('MMMM YYYY') }),
+  arrange: (before, seed) => arranged(before, takeOf(name, seed)),
 });
 
 /** None for a template that a newer release made. */
 function templateChoice({ id: name, name: label, composition }: Template): Choice[] {
   const template = readComposition(composition);
-  if (!template) return [];
+  if (!template || slotCountOf(template) === 0) return [];
   const arrange: Choice['arrange'] = (before, seed) =>
-    refilled(before, { name, template, seed, sights: sightOf });
+    refilled(before, template, takeOf(name, seed));
   return [{ name, label, ratio: template.ratio, arrange }];
 }
 

@@ -82,6 +82,10 @@ beforeEach(async () => {
         ...posts,
         postRecord('c', 'two', { fixedDate: '2027-02-14', firstComment: '#film' }),
       ]),
+      owned('template:mine', 'one', {
+        name: 'Mine',
+        composition: { layout: 'free', ratio: '4:5' },
+      }),
       owned('snippet:tags', 'one', { text: '#film' }),
       owned('reel:new', 'one', { cover: mediaOf('reel'), sources: [PANORAMA, ODD] }),
       ['local:installId', '"secret"'],
@@ -154,7 +158,7 @@ test.each([
   await openPhone();
   expect(await restore(fileOf())).toEqual({ addedPosts: 3, hasNews: true, isStored: true });
   await loadPlan();
-  for (const kind of ['profile', 'post', 'snippet'])
+  for (const kind of ['profile', 'post', 'snippet', 'template'])
     expect(currentPlan()[kind]).toEqual(before[kind]);
   expect([...currentPlan().unshown.values()]).toEqual([before.unshown.get('reel:new')]);
   const once = snapshot();

@@ -3,7 +3,7 @@ import { clamp, omit, pick, sortBy } from 'es-toolkit';
 
 import { DESIGN_PHOTOS } from '@/constants/limits';
 
-import type { Composition, Layer, Photo, TextLayer } from '../composition';
+import type { Composition, Layer, Photo } from '../composition';
 import { joinLayers, photoLayer, photoLayersOf, textLayersOf, withLayersAdded } from '../layers';
 import { placesFreely, slideCountOf } from '../placement';
 import { shifted, slideUnder } from '../regroup';
@@ -17,7 +17,10 @@ export type Sights = (photo: Photo) => Sight;
 
 /** In the order that they came in, however they are stacked now. The background's is the last. */
 export function photosToArrange(composition: Composition): Photo[] {
-  const layers = sortBy(photoLayersOf(composition), [({ id }) => Number(id) || 0]);
+  // A design numbers its photos. Any that were added since have higher numbers, or none.
+  const placeOf = ({ id }: Layer) =>
+    composition.design && /^\d+$/.test(id) ? Number(id) : Infinity;
+  const layers = sortBy(photoLayersOf(composition), [placeOf]);
   const photos = layers.flatMap(({ photo }) => photo ?? []);
   const { photo: behind } = composition.background;
   const isNew = behind && !photos.some(({ media }) => media.sha256 === behind.media.sha256);
@@ -50,19 +53,8 @@ export const isOwn = (layer: Layer) =>
     ? layer.text !== layer.suggested
     : layer.kind === 'shape' && !layer.isDesigned;
 
-/** `fresh` with the person's own layers from `before`, each on a slide that is still there. */
-export function withOwnLayers(before: Composition, fresh: Composition): Composition {
-  const last = slideCountOf(fresh) - 1;
-  const own = before.layers.filter(isOwn).map((layer): Layer => {
-    const kept = shifted(layer, clamp(slideUnder(layer), 0, last) - slideUnder(layer));
-    // Its colour was the last design's choice, and may not read on this one.
-    return kept.kind === 'text' && kept.suggested ? { ...kept, isAutoColor: true } : kept;
-  });
-  return withLayersAdded({ ...before, ...fresh }, own);
-}
-
-export interface Take {
-  name: DesignName;
+export interface Take<Name = DesignName> {
+  name: Name;
   seed: number;
   sights: Sights;
   /** For a design that has a title, unless the person has written one. */
@@ -72,23 +64,44 @@ export interface Take {
 const titleOf = (composition: Composition) =>
   textLayersOf(composition).find(({ id }) => id === TITLE_ID);
 
-/** Photos past the most that a design takes wait off the slides. */
-export function arranged(before: Composition, { name, seed, sights, title }: Take): Composition {
-  const subjects = subjectsOf(photosToArrange(before), sights);
+export function titleFor(before: Composition, { title }: Take<string>) {
   const written = titleOf(before);
-  const fresh = compose(DESIGNS[name], {
+  return written && isOwn(written) ? written.text : title;
+}
+
+/** `fresh` with the person's own layers from `before`, each on a slide that is still there. */
+export function replacing(
+  before: Composition,
+  fresh: Composition,
+  { name, seed, title }: Take<string>,
+) {
+  const [written, newTitle] = [titleOf(before), titleOf(fresh)];
+  const look = before.design?.name === name && written && pick(written, ['font', 'bold', 'color']);
+  const layers = fresh.layers.map((layer) =>
+    layer === newTitle ? { ...newTitle, ...look, suggested: title } : layer,
+  );
+  const last = slideCountOf(fresh) - 1;
+  const own = before.layers
+    .filter((layer) => isOwn(layer) && !(newTitle && layer === written))
+    .map((layer): Layer => {
+      const kept = shifted(layer, clamp(slideUnder(layer), 0, last) - slideUnder(layer));
+      // Its colour was the last design's choice, and may not read on this one.
+      return kept.kind === 'text' && kept.suggested ? { ...kept, isAutoColor: true } : kept;
+    });
+  return withLayersAdded({ ...before, ...fresh, layers, design: { name, seed } }, own);
+}
+
+/** Photos past the most that a design takes wait off the slides. */
+export function arranged(before: Composition, take: Take): Composition {
+  const subjects = subjectsOf(photosToArrange(before), take.sights);
+  const fresh = compose(DESIGNS[take.name], {
     subjects: subjects.slice(0, DESIGN_PHOTOS.max),
     ratio: before.ratio,
-    seed,
-    title: written && isOwn(written) ? written.text : title,
+    seed: take.seed,
+    title: titleFor(before, take),
   });
-  const look = before.design?.name === name && written && pick(written, ['font', 'bold', 'color']);
-  const newTitle = titleOf(fresh);
-  const retitled = (text: TextLayer) => ({ ...text, ...look, suggested: title });
-  const layers = [
-    ...fresh.layers.map((layer) => (layer === newTitle ? retitled(newTitle) : layer)),
-    ...subjects.slice(DESIGN_PHOTOS.max).map(({ id, photo }) => ({ ...photoLayer(photo), id })),
-  ];
-  const others = before.layers.filter((layer) => !newTitle || layer !== written);
-  return withOwnLayers({ ...before, layers: others }, { ...fresh, layers, design: { name, seed } });
+  const waiting = subjects
+    .slice(DESIGN_PHOTOS.max)
+    .map(({ id, photo }) => ({ ...photoLayer(photo), id }));
+  return replacing(before, { ...fresh, layers: [...fresh.layers, ...waiting] }, take);
 }

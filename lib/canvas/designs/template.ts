@@ -2,20 +2,25 @@
 import { omit, sortBy } from 'es-toolkit';
 
 import { MAX_SLIDES } from '@/constants/instagram';
-import { MAX_LAYERS } from '@/constants/limits';
+import { MAX_LAYERS, TITLE_PT } from '@/constants/limits';
 
-import type { Composition, Layer } from '../composition';
+import type { Composition, Layer, TextLayer } from '../composition';
 import { rectOf } from '../geometry';
 import { photoLayer, textLayersOf } from '../layers';
 import { sizeOf, slideCountOf, waitingLayersOf } from '../placement';
-import { isOwn, photosToArrange, type Sights, subjectsOf, withOwnLayers } from './arrange';
+import { isOwn, photosToArrange, replacing, subjectsOf, type Take, titleFor } from './arrange';
 import { layerOf } from './engine/compose';
 import type { Subject } from './engine/design';
 import { randomFrom } from './engine/random';
 import { fittedTo, isSlot, type Slot } from './engine/slots';
+import { TITLE_ID } from './engine/trimmings';
 
 function emptied(layer: Layer): Layer[] {
-  if (layer.kind === 'text') return [{ ...layer, suggested: layer.text }];
+  if (layer.kind === 'text') {
+    // A design's title is the month, which each refill writes anew. The person's words stay.
+    const id = isOwn(layer) ? `own-${layer.id}` : layer.id;
+    return [{ ...layer, id, suggested: layer.text }];
+  }
   if (layer.kind === 'shape') return [{ ...layer, isDesigned: true }];
   return layer.photo ? [omit(layer, ['photo'])] : [];
 }
@@ -41,15 +46,14 @@ function matched([cover, ...slots]: Slot[], [first, ...subjects]: Subject[]) {
   return new Map([[cover, first], ...places.map((slot, index) => [slot, byShape[index]] as const)]);
 }
 
-export interface Refill {
-  name: string;
-  template: Composition;
-  seed: number;
-  sights: Sights;
+function retitled(layer: TextLayer, text: string): TextLayer {
+  const shrink = Math.min(1, layer.text.length / Math.max(1, text.length));
+  return { ...layer, text, sizePt: Math.max(TITLE_PT.min, Math.round(layer.sizePt * shrink)) };
 }
 
 /** `before`'s photos in the template's places. Throws if they would run past a post's limits. */
-export function refilled(before: Composition, { name, template, seed, sights }: Refill) {
+export function refilled(before: Composition, template: Composition, take: Take<string>) {
+  const { seed, sights } = take;
   const given = subjectsOf(photosToArrange(before), sights);
   const subjects = seed > 0 ? randomFrom(seed).shuffled(given) : given;
   const { columns, layers } = fittedTo(template, subjects.length);
@@ -62,8 +66,10 @@ export function refilled(before: Composition, { name, template, seed, sights }: 
   const filled = layers.flatMap((layer, index): Layer[] => {
     const subject = isSlot(layer) && subjectIn.get(layer);
     if (subject) return [layerOf({ ...layer, subject }, layer === used[0])];
+    if (layer.kind === 'text' && layer.id === TITLE_ID)
+      return [retitled(layer, titleFor(before, take))];
     const isSaid = layer.kind === 'text' && own.some(({ text }) => text === layer.text);
     return isSaid ? [] : [{ ...layer, id: `design-${index}` }];
   });
-  return withOwnLayers(before, { ...template, columns, layers: filled, design: { name, seed } });
+  return replacing(before, { ...template, columns, layers: filled }, take);
 }

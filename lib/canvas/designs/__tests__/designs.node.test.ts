@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { blankComposition, compositionSchema } from '../../composition';
 import { withCrop } from '../../crop';
-import { newShape } from '../../freeLayers';
+import { freePhoto, newShape } from '../../freeLayers';
 import { photosOf, textLayersOf, withLayersAdded } from '../../layers';
 import { cellsOf, waitingLayersOf, windowsOf } from '../../placement';
 import { newText } from '../../text';
@@ -87,6 +87,12 @@ test('a title that the person rewrote follows them from design to design', () =>
   expect(wordsOf(arranged(instant, take('gallery')))).toEqual(['Porto']);
 });
 
+test('a photo that is added to a design comes last in the next, and the cover stays', () => {
+  const shuffled = arranged(holding(some(3)), take('gallery', 1));
+  const fuller = withLayersAdded(shuffled, [freePhoto(photoShaped(1, 3), windowsOf(shuffled)[0])]);
+  expect(hashes(photosOf(arranged(fuller, take(FIRST_DESIGN))))).toEqual(hashes(some(4)));
+});
+
 test('photos past the thirtieth wait, and ask for no more arranging', () => {
   const before = holding(some(33));
   const after = arranged(before, take(FIRST_DESIGN));
@@ -107,7 +113,7 @@ test('the focus is on a plain subject, though it is off centre', () => {
 
 describe('a template', () => {
   const refill = (template, photos) =>
-    refilled(holding(photos), { name: 'mine', template, seed: 0, sights });
+    refilled(holding(photos), template, { ...take('mine'), title: 'June 2027' });
 
   test.each(['instant', 'film', 'exhibition', 'magazine', 'beforeAfter'])(
     'of %s holds no photo, and takes any number',
@@ -126,7 +132,9 @@ describe('a template', () => {
         const reach = Math.max(...boxesOf(filled).map(({ x, width }) => x + width));
         expect(filled.columns * 1080 - reach).toBeGreaterThanOrEqual(0);
         expect(filled.columns * 1080 - reach).toBeLessThan(300);
-        expect(wordsOf(filled).filter((text) => text === 'May 2027').length).toBeLessThan(2);
+        expect(wordsOf(filled).filter((text) => text.endsWith('2027'))).toEqual(
+          wordsOf(made).includes('May 2027') ? ['June 2027'] : [],
+        );
       }
     },
   );
