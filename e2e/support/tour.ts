@@ -184,8 +184,19 @@ export const TOUR = [
       await openEditor(page, way);
     }),
   ),
-  stop('Settings', '(tabs)/settings', 'usage-toggle', async (page) => {
+  stop('Seamless', 'seamless', 'template-blank', async (page) => {
     await back(page);
+    await pickWith(page.getByTestId('create-seamless'), await photos(['#c96', '#587', '#346']));
+    await expect(button(page, 'Photo 3 on the picture')).toBeAttached();
+    await drawn(page);
+  }),
+  stop('Layers', 'seamless', 'add-layer-photos', (page) => openTool(page, 'layers')),
+  stop('Place', 'seamless', 'layer-x', async (page) => {
+    await button(page, 'Photo 1').tap();
+    await openTool(page, 'place');
+  }),
+  stop('Settings', '(tabs)/settings', 'usage-toggle', async (page) => {
+    await saveEditor(page);
     await tap(page, 'tab-settings');
   }),
   stop('Recently deleted', 'recently-deleted', /stay on this device/, (page) =>

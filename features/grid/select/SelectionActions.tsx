@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { openInEditor } from '@/features/editor/ways';
 import { deleteWithUndo } from '@/features/post/postActions';
 import { bannerOf, blocksWith, idsOf } from '@/lib/plan/blocks';
 import { type Feed, withWholeBanners } from '@/lib/plan/feed';
@@ -57,7 +57,7 @@ export function SelectionActions({ feed, posts, onDone }: Props) {
 
   function combine() {
     requireRoom(posts.flatMap(slidesOf).length);
-    router.navigate({ pathname: '/carousel', params: { combine: ids.join(',') } });
+    openInEditor('carousel', ids);
   }
 
   return (
