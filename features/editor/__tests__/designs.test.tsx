@@ -8,8 +8,19 @@ import { currentPlan } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
 import { asFile, flatPicture } from '@/testing/pictures';
 
+import {
+  choose,
+  drafts,
+  left,
+  open,
+  planOf,
+  press,
+  pressLabel,
+  restart,
+  saved,
+} from './editorSteps';
+// After the steps, which put a stand-in for the painter in place.
 import { previews } from '../designs/previews';
-import { choose, drafts, open, planOf, press, pressLabel, restart } from './editorSteps';
 
 const SLOW = { timeout: 20_000 };
 const offer = async (...colors) =>
@@ -19,6 +30,11 @@ const picture = async () => (await drafts())[0]?.draft.parts[0].composition;
 async function shows(design) {
   await waitFor(async () => expect((await picture())?.design).toEqual(design), SLOW);
   return picture();
+}
+
+async function save() {
+  await press('editor-save');
+  await left();
 }
 
 test('Seamless opens the picker, and each design, take and Blank is one step', async () => {
@@ -44,6 +60,8 @@ test('Seamless opens the picker, and each design, take and Blank is one step', a
   await open('/seamless');
   expect(await screen.findByTestId('design-mosaic')).toBeChecked();
   expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+  await save();
+  expect(saved(0)).toEqual([first]);
 });
 
 test('a cancelled picker leaves the way to photos, and a lone photo waits for a second', async () => {
@@ -56,6 +74,7 @@ test('a cancelled picker leaves the way to photos, and a lone photo waits for a 
   await offer('blue');
   await choose('Add photos');
   expect(cellsOf(await shows({ name: 'mosaic', seed: 0 }))).toHaveLength(2);
+  await save();
 });
 
 test('a template is kept without its photos, refilled with others, and deleted', async () => {
@@ -82,6 +101,8 @@ test('a template is kept without its photos, refilled with others, and deleted',
   await choose('Delete');
   await waitFor(() => expect(screen.queryByText('My template 1')).toBeNull());
   expect(currentPlan().template.size).toBe(0);
+  await save();
+  expect(cellsOf(saved(0)[0])).toHaveLength(5);
 });
 
 test('a carousel that is changed to Seamless is arranged', async () => {
