@@ -124,6 +124,10 @@ test('a toast takes room from the scrolling part, and moves no control', async (
   await openWithPosts(page, { planned: 30 });
   await tile(page, 'p4').tap();
   await expectRoomFor(tap('toggle-posted'), 'post-page', ['save-slides', 'slide-pager']);
+  // A post that is posted has fewer rows, so this toast is about something that leaves them be.
+  await button(page, 'Undo').tap();
+  await page.getByTestId('pin-post').tap();
+  await expect(page.getByTestId('toast')).toBeVisible();
   await page.getByTestId('post-page').evaluate(({ firstChild }) => (firstChild.scrollTop = 9999));
   const atTheEnd = await boxOf('delete-post');
   await button(page, 'Undo').tap();

@@ -37,6 +37,7 @@ test('on every screen, nothing goes to another origin and nothing typed is sent'
       'post_created(gridPost)',
       'grid_post_created(2h)',
       'post_created(framed)',
+      'post_created(carousel)',
       'pro_purchased',
       'desktop_paired',
       'app_open',
