@@ -1,4 +1,4 @@
-// Some piece of the draft, as a control sees it.
+// Some value in the draft, as a control sees it.
 import type { Edit } from '@/lib/canvas/composition';
 
 export interface Editable<Value> {
@@ -7,12 +7,12 @@ export interface Editable<Value> {
   change: (edit: Edit<Value>, run?: string) => void;
 }
 
-/** `lift` turns an edit of the piece into an edit of the whole. */
-export const pieceOf = <Whole, Piece>(
+/** `lift` turns an edit of the value into an edit of the whole. */
+export const editableIn = <Whole, Value>(
   whole: Editable<Whole>,
-  value: Piece,
-  lift: (edit: Edit<Piece>) => Edit<Whole>,
-): Editable<Piece> => ({
+  value: Value,
+  lift: (edit: Edit<Value>) => Edit<Whole>,
+): Editable<Value> => ({
   value,
   preview: (edit) => whole.preview(lift(edit)),
   change: (edit, run) => whole.change(lift(edit), run),

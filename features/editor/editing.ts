@@ -1,23 +1,22 @@
-// What every part of the editor's screen reads: the draft, and the selected pieces of it.
+// What every part of the editor's screen reads: the draft, and what is selected in it.
 import { clamp } from 'es-toolkit';
 import { createContext, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
-import type { Layer, Photo } from '@/lib/canvas/composition';
-import { inCell } from '@/lib/canvas/edits';
+import type { Layer } from '@/lib/canvas/composition';
 import { rectOf, type Size } from '@/lib/canvas/geometry';
 import { inLayer } from '@/lib/canvas/layers';
 import { layoutOf } from '@/lib/canvas/layouts';
-import { type Cell, cellsOf, extentOf, placesFreely, sizeOf } from '@/lib/canvas/placement';
+import { cellsOf, extentOf, placesFreely, sizeOf } from '@/lib/canvas/placement';
 import { type Draft, type DraftPart, inEveryPart, inPart } from '@/lib/plan/draft';
 
-import { type Editable, pieceOf } from './editable';
+import { type Editable, editableIn } from './editable';
 import type { Editor } from './openEditor';
 import type { Selection } from './selection';
-import { sheetsOf } from './stage/sheets';
+import { stagedPartsOf } from './stage/stagedParts';
 
-export interface Surroundings {
+interface Surroundings {
   editor: Editor;
   selection: Selection;
   /** How far along the stage the middle of the view is. */
@@ -30,7 +29,7 @@ export function editingOf(draft: Draft, part: DraftPart, surroundings: Surroundi
   const { editor, selection, middle } = surroundings;
   const { composition, key } = part;
   const post: Editable<Draft> = { ...editor.history, value: draft };
-  const picture = pieceOf(post, composition, (edit) => inPart(key, edit));
+  const picture = editableIn(post, composition, (edit) => inPart(key, edit));
   const layer = composition.layers.find(
     ({ id }) => key === selection.key && id === selection.layerId,
   );
@@ -45,19 +44,18 @@ export function editingOf(draft: Draft, part: DraftPart, surroundings: Surroundi
     family: layoutOf(composition).family,
     picture,
     /** The selected part, or all of them if the person has asked for that. */
-    pictures: selection.isForAll ? pieceOf(post, composition, inEveryPart) : picture,
+    pictures: selection.isForAll ? editableIn(post, composition, inEveryPart) : picture,
     layer,
     cells,
     /** The selected photo's, or the only one that there is. */
     cell,
-    layerPiece: <Kind extends Layer>(own: Kind) =>
-      pieceOf(picture, own, (edit) => inLayer(own, edit)),
-    photoPiece: (own: Cell, photo: Photo) => pieceOf(picture, photo, (edit) => inCell(own, edit)),
+    editableLayer: <Kind extends Layer>(own: Kind) =>
+      editableIn(picture, own, (edit) => inLayer(own, edit)),
     /** A slide's worth of the part, about the middle of the view. New layers go there. */
     areaInView() {
       const whole = rectOf(sizeOf(composition));
       if (layoutOf(composition).family === 'banner') return whole;
-      const left = sheetsOf(draft).find((sheet) => sheet.key === key)?.x ?? 0;
+      const left = stagedPartsOf(draft).find((each) => each.key === key)?.x ?? 0;
       const last = (extentOf(composition).columns - 1) * SLIDE_WIDTH;
       return {
         ...whole,

@@ -104,7 +104,7 @@ export function holdingArrangement(before: Composition, edit: Edit<Composition>)
 const SAME_SHAPE = 0.01;
 const shapeOf = ({ width, height }: Size) => width / height;
 
-export const hasShapeOf = (photo: PhotoFiles, other: PhotoFiles) =>
+const hasShapeOf = (photo: PhotoFiles, other: PhotoFiles) =>
   Math.abs(shapeOf(photo.media) / shapeOf(other.media) - 1) < SAME_SHAPE;
 
 /** A photo of the same shape keeps the crop and the colour: it may be the same one, found again. */

@@ -1,6 +1,6 @@
 import { type Background, type Composition, type Frame, WHITE } from './composition';
 
-export interface FramePreset {
+interface FramePreset {
   name: string;
   frame?: Frame;
   background: Background;

@@ -76,7 +76,7 @@ export const inEveryPart =
   });
 
 /** The slides of a carousel have one shape. */
-export const inOneRatio: Edit<Draft> = (draft) => {
+const inOneRatio: Edit<Draft> = (draft) => {
   if (draft.parts.length < 2) return draft;
   const ratio = sharedRatio(draft.parts.map(({ composition }) => composition));
   return inEveryPart((composition) => withRatio(composition, ratio))(draft);

@@ -200,7 +200,7 @@ test('a whole drag runs on the UI thread, with nothing but worklets', async () =
     ]),
   );
   const pose = { box: BOX };
-  const grip = {
+  const dragged = {
     kind: 'move',
     layerId: 'a',
     pose,
@@ -210,7 +210,7 @@ test('a whole drag runs on the UI thread, with nothing but worklets', async () =
   };
   const view = { scale: 1, width: 1080, height: 1350, top: 0, least: 540, most: 2700 };
   const [pan] = stageGesture(
-    [{ area: pose, comesFirst: true, drag: grip }],
+    [{ area: pose, comesFirst: true, drag: dragged }],
     view,
     values,
     {},

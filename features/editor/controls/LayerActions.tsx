@@ -12,7 +12,7 @@ import { useEditing } from '../editing';
 export function LayerActions({ layer }: { layer: Layer }) {
   const editing = useEditing();
   const { editor, composition, picture, selection } = editing;
-  const own = editing.layerPiece(layer);
+  const own = editing.editableLayer(layer);
   const isFree = placesFreely(composition);
   // A layout's cells lie under every placed layer, wherever they are in the list.
   const stack = composition.layers.filter((each) =>

@@ -11,7 +11,7 @@ import { photosToArrange } from '@/lib/canvas/designs/arrange';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { useEditing } from '../editing';
-import { sheetsOf } from '../stage/sheets';
+import { stagedPartsOf } from '../stage/stagedParts';
 import { arrangeBy, arrangeNewPhotos, startBlank } from './arranging';
 import { type Choice, choicesFor } from './choices';
 import { DesignRow } from './DesignRow';
@@ -32,7 +32,7 @@ export function DesignPanel() {
   async function arrange(choice: Choice) {
     await arrangeBy(editor, part, choice);
     middle.set(
-      (sheetsOf(post.value).find(({ key }) => key === part.key)?.x ?? 0) + SLIDE_WIDTH / 2,
+      (stagedPartsOf(post.value).find(({ key }) => key === part.key)?.x ?? 0) + SLIDE_WIDTH / 2,
     );
   }
 

@@ -10,7 +10,7 @@ import { currentPlan } from '@/lib/storage/planStore';
 // Loaded with this module, at launch, so that it hears the browser's Back before the router does.
 import '../useBrowserBack';
 
-export type DraftHome = Pick<StoredDraft, 'way' | 'profileId' | 'postIds'>;
+type DraftHome = Pick<StoredDraft, 'way' | 'profileId' | 'postIds'>;
 
 const drafts = localRecord(DRAFTS_KEY, z.array(storedDraftSchema), []);
 

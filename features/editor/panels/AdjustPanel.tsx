@@ -19,7 +19,7 @@ import { photosOf, withEveryPhoto } from '@/lib/canvas/layers';
 import { inEveryPart } from '@/lib/plan/draft';
 import { isSame } from '@/lib/plan/isSame';
 
-import { control, type Editable, pieceOf } from '../editable';
+import { control, type Editable, editableIn } from '../editable';
 import { useEditing } from '../editing';
 
 const PAGES = ['presets', ...SLIDER_NAMES, 'straighten'] as const;
@@ -70,7 +70,7 @@ export function AdjustPanel() {
   const own = cell?.layer.photo;
   if (!cell || !own) return <Typography color="secondary">Tap a photo to adjust it.</Typography>;
 
-  const photo = pieceOf(picture, own, (edit) => inOwnPhoto(cell, edit));
+  const photo = editableIn(picture, own, (edit) => inOwnPhoto(cell, edit));
   const isTouched = !isSame(own, untouched(own));
   const photos = post.value.parts.flatMap(({ composition }) => photosOf(composition));
   const shareColour = inEveryPart((each) => withEveryPhoto(each, adjustedAs(own.adjust)));

@@ -7,7 +7,7 @@ import { withCrop } from '@/lib/canvas/crop';
 import { replacedBy } from '@/lib/canvas/edits';
 
 import { BackgroundColor, ColorSetting } from '../controls/ColorSetting';
-import { control, percent, pieceOf } from '../editable';
+import { control, percent, editableIn } from '../editable';
 import { useEditing } from '../editing';
 
 const KINDS = [
@@ -31,7 +31,7 @@ function kindOf({ photo, isBlurred, gradient }: Background) {
 /** What lies behind every layer, across all of the slides. */
 export function BackgroundPanel() {
   const { editor, picture, composition } = useEditing();
-  const background = pieceOf(picture, composition.background, (edit) => (all) => ({
+  const background = editableIn(picture, composition.background, (edit) => (all) => ({
     ...all,
     background: edit(all.background),
   }));

@@ -3,12 +3,12 @@ import { BORDER_PX, RADIUS_PX } from '@/constants/limits';
 import { guttersOf } from '@/lib/canvas/layouts/grid';
 
 import { BackgroundColor, ColorSetting } from '../controls/ColorSetting';
-import { field, pieceOf } from '../editable';
+import { field, editableIn } from '../editable';
 import { useEditing } from '../editing';
 
 export function BorderPanel() {
   const { picture, composition } = useEditing();
-  const gutters = pieceOf(picture, guttersOf(composition), (edit) => (all) => ({
+  const gutters = editableIn(picture, guttersOf(composition), (edit) => (all) => ({
     ...all,
     gutters: edit(guttersOf(all)),
   }));

@@ -9,7 +9,7 @@ import { BackgroundColor } from '../controls/ColorSetting';
 import { FitChoice } from '../controls/FitChoice';
 import { PresetChoice } from '../controls/PresetChoice';
 import { RatioChoice } from '../controls/RatioChoice';
-import { control, field, pieceOf } from '../editable';
+import { control, field, editableIn } from '../editable';
 import { useEditing } from '../editing';
 import { SaveAsChoice } from '../slides/SaveAsChoice';
 
@@ -20,7 +20,7 @@ export function FramePanel() {
     paddingPx: 0,
     fit: composition.ratio === 'original' ? 'fit' : (cell?.photo?.crop.fit ?? 'fit'),
   };
-  const frame = pieceOf(pictures, own, (edit) => (each) => ({
+  const frame = editableIn(pictures, own, (edit) => (each) => ({
     ...each,
     frame: edit(each.frame ?? own),
   }));

@@ -4,19 +4,18 @@ import { SideScroller } from '@/components/SideScroller';
 import { SliderField } from '@/components/SliderField';
 import { Typography } from '@/components/Typography';
 import { MAX_ZOOM, mirrored, recentred, withCrop } from '@/lib/canvas/crop';
-import { inOwnPhoto, turnedInCell } from '@/lib/canvas/edits';
+import { inCell, inOwnPhoto, turnedInCell } from '@/lib/canvas/edits';
 import { slideSizeOf } from '@/lib/canvas/placement';
 
 import { fillCells } from '../adding';
 import { BackgroundColor } from '../controls/ColorSetting';
 import { FitChoice } from '../controls/FitChoice';
 import { RatioChoice } from '../controls/RatioChoice';
-import { percent } from '../editable';
+import { editableIn, percent } from '../editable';
 import { useEditing } from '../editing';
 
 export function PhotoPanel() {
-  const { editor, part, picture, composition, family, cells, cell, layerPiece, photoPiece } =
-    useEditing();
+  const { editor, part, picture, composition, family, cells, cell, editableLayer } = useEditing();
   if (!cell)
     return <Typography color="secondary">Tap a photo to crop, turn or replace it.</Typography>;
   const replace = (
@@ -29,7 +28,7 @@ export function PhotoPanel() {
     />
   );
   if (!cell.photo) return replace;
-  const photo = photoPiece(cell, cell.photo);
+  const photo = editableIn(picture, cell.photo, (edit) => inCell(cell, edit));
   const { crop } = cell.photo;
   const setCrop = (key: 'x' | 'y' | 'zoom') =>
     percent(photo, crop[key], (value) => (own) => withCrop(own, { [key]: value }));
@@ -67,7 +66,9 @@ export function PhotoPanel() {
             label="Clear"
             aria-label="Clear cell"
             icon="trash-outline"
-            onPress={() => layerPiece(cell.layer).change((own) => ({ ...own, photo: undefined }))}
+            onPress={() =>
+              editableLayer(cell.layer).change((own) => ({ ...own, photo: undefined }))
+            }
           />
         )}
       </SideScroller>

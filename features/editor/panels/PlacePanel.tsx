@@ -26,7 +26,7 @@ export function PlacePanel() {
 }
 
 function PoseFields({ layer }: { layer: Layer }) {
-  const { part, composition, layerPiece, blockOf } = useEditing();
+  const { part, composition, editableLayer, blockOf } = useEditing();
   const [typedOn, setTypedOn] = useState<{ run: string; layer: Layer; box: Rect }>();
   const box =
     layer.kind === 'text' ? poseOfText(layer, blockOf(part.key, layer.id)).box : layer.box;
@@ -40,7 +40,7 @@ function PoseFields({ layer }: { layer: Layer }) {
     (edit: (from: Layer, box: Rect, value: number) => Layer) => (value: number, run: string) => {
       const from = typedOn?.run === run ? typedOn : { run, layer, box };
       setTypedOn(from);
-      layerPiece(layer).change(() => edit(from.layer, from.box, value), run);
+      editableLayer(layer).change(() => edit(from.layer, from.box, value), run);
     };
   const moving = (move: (value: number, from: Rect) => Partial<Move>) =>
     typing((from, own, value) =>

@@ -18,9 +18,9 @@ const MASKS = [
 ] as const;
 
 export function StylePanel() {
-  const { layer, layerPiece } = useEditing();
+  const { layer, editableLayer } = useEditing();
   if (!layer) return null;
-  const opacity = percent(layerPiece(layer), layer.opacity ?? 1, (value) => (own) => ({
+  const opacity = percent(editableLayer(layer), layer.opacity ?? 1, (value) => (own) => ({
     ...own,
     opacity: value < 1 ? value : undefined,
   }));
@@ -34,7 +34,7 @@ export function StylePanel() {
 }
 
 function Corners({ layer }: { layer: PhotoLayer | ShapeLayer }) {
-  const radius = field(useEditing().layerPiece(layer), 'radius');
+  const radius = field(useEditing().editableLayer(layer), 'radius');
   return (
     <SliderField
       label="Corners"
@@ -47,7 +47,7 @@ function Corners({ layer }: { layer: PhotoLayer | ShapeLayer }) {
 }
 
 function PhotoStyle({ layer }: { layer: PhotoLayer }) {
-  const photo = useEditing().layerPiece(layer);
+  const photo = useEditing().editableLayer(layer);
   const { border = { width: 0, color: WHITE } } = layer;
   const shape = layer.mask ?? (layer.radius ? 'rounded' : 'square');
   const mask = control(photo, shape as (typeof MASKS)[number]['value'], (value) => (own) => ({
@@ -87,7 +87,7 @@ function ShapeStyle({ layer }: { layer: ShapeLayer }) {
       <ColorSetting
         label="Colour"
         testID="shape-color"
-        {...field(useEditing().layerPiece(layer), 'color')}
+        {...field(useEditing().editableLayer(layer), 'color')}
       />
       {layer.shape === 'rectangle' && <Corners layer={layer} />}
     </>

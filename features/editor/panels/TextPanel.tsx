@@ -53,8 +53,8 @@ export function TextPanel() {
 }
 
 function TextControls({ layer }: { layer: TextLayer }) {
-  const { post, part, composition, layerPiece, blockOf } = useEditing();
-  const text = layerPiece(layer);
+  const { post, part, composition, editableLayer, blockOf } = useEditing();
+  const text = editableLayer(layer);
   const align = control(
     text,
     layer.align,

@@ -12,9 +12,9 @@ import { PictureCanvas } from '@/features/media/PictureCanvas';
 import { centreOf, rectAround, rectOf } from '@/lib/canvas/geometry';
 
 import { useEditing } from '../editing';
-import { keptWithin } from './grips';
-import { seamPass, sheetPasses } from './passes';
-import { sheetsOf, stageSizeOf } from './sheets';
+import { keptWithin } from './dragging';
+import { seamPass, partPasses } from './passes';
+import { stagedPartsOf, stageSizeOf } from './stagedParts';
 import { selectPartAt } from './useStageEvents';
 import type { Zoom } from './useZoom';
 
@@ -27,7 +27,7 @@ export function Overview({ zoom }: { zoom: Zoom }) {
   const editing = useEditing();
   const { editor, post, middle } = editing;
   const [width, setWidth] = useState(0);
-  const stage = stageSizeOf(sheetsOf(post.value));
+  const stage = stageSizeOf(stagedPartsOf(post.value));
   const scaleFor = (size: typeof stage) => Math.min(width / size.width, HEIGHT / size.height);
   const scale = scaleFor(stage);
   const left = (width - stage.width * scale) / 2;
@@ -35,14 +35,14 @@ export function Overview({ zoom }: { zoom: Zoom }) {
   const most = stage.width - least;
 
   function compose() {
-    const sheets = sheetsOf(editor.history.shown.getState().value);
-    const shown = stageSizeOf(sheets);
+    const parts = stagedPartsOf(editor.history.shown.getState().value);
+    const shown = stageSizeOf(parts);
     const point = 1 / scaleFor(shown);
     const window = rectAround(centreOf(rectOf(shown)), {
       width: width * point,
       height: HEIGHT * point,
     });
-    return { passes: [...sheetPasses(sheets), seamPass(sheets, point / 2)], ground, window };
+    return { passes: [...partPasses(parts), seamPass(parts, point / 2)], ground, window };
   }
 
   const rest = (x: number) => selectPartAt(editing, x);

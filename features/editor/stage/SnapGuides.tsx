@@ -3,7 +3,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { usePalette } from '@/components/theme';
 
-import type { SnapLines } from './grips';
+import type { SnapLines } from './dragging';
 
 /** The lines that a moved layer is resting on. */
 export function SnapGuides({ lines, scale }: { lines: SharedValue<SnapLines>; scale: number }) {

@@ -13,8 +13,8 @@ import { slideSizeOf } from '@/lib/canvas/placement';
 
 import { useEditing } from '../editing';
 import { dividerHandles } from './dividers';
-import { keptWithin, type SnapLines } from './grips';
-import { sheetsOf, stageSizeOf } from './sheets';
+import { keptWithin, type SnapLines } from './dragging';
+import { stagedPartsOf, stageSizeOf } from './stagedParts';
 import { SnapGuides } from './SnapGuides';
 import { stageGesture, type StageValues } from './stageGesture';
 import { StagePicture } from './StagePicture';
@@ -47,11 +47,11 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
   const styles = useStyles();
   const editing = useEditing();
   const { middle, post, selection, family } = editing;
-  const sheets = sheetsOf(post.value);
-  const stage = stageSizeOf(sheets);
+  const parts = stagedPartsOf(post.value);
+  const stage = stageSizeOf(parts);
   const view = viewportOf(stage, room, slidesInView);
   const { scale, least, most, width, top } = view;
-  const targets = sheets.flatMap((sheet) => targetsOf(sheet, editing, scale, most > least));
+  const targets = parts.flatMap((part) => targetsOf(part, editing, scale, most > least));
   const selected = targets.find(({ isSelected }) => isSelected);
 
   const values: StageValues = {
@@ -69,10 +69,10 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
     () => ({ transform: [{ translateX: (width / 2 - motion.get().middle) * scale }] }),
     [width, scale],
   );
-  const { grip, events, tap, wheel } = useStageEvents(editing, targets, view);
+  const { dragged, events, tap, wheel } = useStageEvents(editing, targets, view);
   const handles = [
     ...targets.map(({ area, comesFirst, drag, hold }) => ({ area, comesFirst, drag, hold })),
-    ...sheets.flatMap((sheet) => dividerHandles(sheet, scale)),
+    ...parts.flatMap((part) => dividerHandles(part, scale)),
   ];
   const ref = useWheel(wheel);
   useScrollToSelection(
@@ -81,20 +81,20 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
     selected?.cellIndex === undefined ? selected?.pose : undefined,
   );
 
-  const [cover] = sheets;
+  const [cover] = parts;
   const isLone = targets.length === 1 && most === least && selected?.cellIndex === 0;
   return (
     <View ref={ref} style={styles.room}>
       <GestureDetector gesture={stageGesture(handles, view, values, events)}>
-        <View collapsable={false} testID={grip && 'stage-held'} style={styles.room}>
+        <View collapsable={false} testID={dragged && 'stage-held'} style={styles.room}>
           <StagePicture
-            {...{ room, view, motion, grip }}
+            {...{ room, view, motion, dragged }}
             outlined={isLone ? undefined : selected?.pose}
           />
           <Animated.View
             testID="picture"
             style={[
-              styles.sheets,
+              styles.parts,
               { top: -top * scale, width: stage.width * scale, height: stage.height * scale },
               scrolled,
             ]}
@@ -104,14 +104,14 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
             )}
             {targets.map((target) => (
               <TargetButton
-                key={`${target.sheet.key}/${target.layer.id}`}
+                key={`${target.part.key}/${target.layer.id}`}
                 {...{ target, scale }}
                 onPress={() => tap(target)}
               />
             ))}
             {selected?.layer.kind === 'text' && selection.tool === 'text' && (
               <TextEntry
-                key={`${selected.sheet.key}/${selected.layer.id}`}
+                key={`${selected.part.key}/${selected.layer.id}`}
                 layer={selected.layer}
                 pose={selected.pose}
                 scale={scale}
@@ -136,6 +136,6 @@ const useStyles = themed((colors) =>
       overflow: 'hidden',
       ...Platform.select<object>({ web: { overflow: 'clip' } }),
     },
-    sheets: { position: 'absolute', left: 0 },
+    parts: { position: 'absolute', left: 0 },
   }),
 );

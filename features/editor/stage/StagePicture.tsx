@@ -10,20 +10,20 @@ import type { Motion } from '@/lib/render/frame';
 
 import { useEditing } from '../editing';
 import { knobPass } from './dividers';
-import type { Grip } from './grips';
-import { outlinePass, seamPass, sheetPasses } from './passes';
-import { sheetsOf } from './sheets';
+import type { Draggable } from './dragging';
+import { outlinePass, seamPass, partPasses } from './passes';
+import { stagedPartsOf } from './stagedParts';
 import { type Viewport, windowAt } from './viewport';
 
 interface Props {
   room: Size;
   view: Viewport;
   motion: DerivedValue<Motion>;
-  grip?: Grip;
+  dragged?: Draggable;
   outlined?: Pose;
 }
 
-export function StagePicture({ room, view, motion, grip, outlined }: Props) {
+export function StagePicture({ room, view, motion, dragged, outlined }: Props) {
   const { history } = useEditing().editor;
   const { surround, blue } = usePalette();
   const { width, scale, least, most } = view;
@@ -39,16 +39,16 @@ export function StagePicture({ room, view, motion, grip, outlined }: Props) {
 
   function compose() {
     const { value: draft } = history.shown.getState();
-    const sheets = sheetsOf(draft);
+    const parts = stagedPartsOf(draft);
     // A slider that is being held may have moved what is outlined.
     const outline =
-      outlined && draft === history.get() ? [outlinePass(outlined, blue, 1 / scale, grip)] : [];
+      outlined && draft === history.get() ? [outlinePass(outlined, blue, 1 / scale, dragged)] : [];
     return {
       passes: [
-        ...sheetPasses(sheets, grip),
-        seamPass(sheets, 1 / scale),
+        ...partPasses(parts, dragged),
+        seamPass(parts, 1 / scale),
         ...outline,
-        knobPass(sheets, blue, 1 / scale),
+        knobPass(parts, blue, 1 / scale),
       ],
       ground: surround,
       window: windowAt(view, Math.min(most, least + page * width)),

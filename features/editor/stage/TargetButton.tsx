@@ -8,9 +8,9 @@ import { nameOfLayer } from '../layerNames';
 import type { Target } from './targets';
 import { over } from './viewport';
 
-function labelOf({ sheet, layer, cellIndex }: Target, isEmpty: boolean) {
+function labelOf({ part, layer, cellIndex }: Target, isEmpty: boolean) {
   if (layer.kind === 'text') return `Text on the picture: ${nameOfText(layer)}`;
-  if (cellIndex === undefined) return `${nameOfLayer(sheet.composition, layer)} on the picture`;
+  if (cellIndex === undefined) return `${nameOfLayer(part.composition, layer)} on the picture`;
   return `Cell ${cellIndex + 1}${isEmpty ? ', empty' : ''}`;
 }
 

@@ -28,7 +28,7 @@ interface Props {
 
 /** A field over the painted text, of which only the caret shows. */
 export function TextEntry({ layer, pose: { box, angle = 0 }, scale }: Props) {
-  const { composition, layerPiece } = useEditing();
+  const { composition, editableLayer } = useEditing();
   const { run, leave } = useVisit();
   const fontFamily = useFace(layer.font, layer.bold);
   const { sizePt, align, color } = layer;
@@ -58,7 +58,7 @@ export function TextEntry({ layer, pose: { box, angle = 0 }, scale }: Props) {
       cursorColor={color}
       value={layer.text}
       onChangeText={(text) =>
-        layerPiece(layer).change((own) => ({ ...anchoredByAlignment(own, box), text }), run)
+        editableLayer(layer).change((own) => ({ ...anchoredByAlignment(own, box), text }), run)
       }
       onBlur={leave}
       style={[

@@ -7,40 +7,40 @@ import { withDividerAt } from '@/lib/canvas/layouts/uneven';
 import { dividersOf } from '@/lib/canvas/placement';
 import type { Mark, Pass } from '@/lib/canvas/scene';
 
-import type { Handle } from './grips';
-import type { Sheet } from './sheets';
+import type { Handle } from './dragging';
+import type { StagedPart } from './stagedParts';
 
 const lengthOf = ({ axis, span }: Divider) => (axis === 'x' ? span.width : span.height);
 
 /** On the stage, halfway along the divider. */
-function knobOf(sheet: Sheet, divider: Divider): Point {
+function knobOf(part: StagedPart, divider: Divider): Point {
   const { axis, span, share } = divider;
   const knob: Point = { ...centreOf(span), [axis]: span[axis] + lengthOf(divider) * share };
-  return { ...knob, x: sheet.x + knob.x };
+  return { ...knob, x: part.x + knob.x };
 }
 
-export const dividerHandles = (sheet: Sheet, scale: number) =>
-  dividersOf(sheet.composition).map((divider, index): Handle => {
+export const dividerHandles = (part: StagedPart, scale: number) =>
+  dividersOf(part.composition).map((divider, index): Handle => {
     const area = {
-      box: rectAround(knobOf(sheet, divider), {
+      box: rectAround(knobOf(part, divider), {
         width: TOUCH_TARGET / scale,
         height: TOUCH_TARGET / scale,
       }),
     };
-    const within = { box: { ...divider.span, x: sheet.x + divider.span.x } };
+    const within = { box: { ...divider.span, x: part.x + divider.span.x } };
     const still = { scales: { min: 1, max: 1 }, guides: [], layerId: '' };
     return {
       area,
       comesFirst: true,
-      drag: { kind: 'divide', index, key: sheet.key, pose: area, within, ...still },
+      drag: { kind: 'divide', index, key: part.key, pose: area, within, ...still },
     };
   });
 
-export function dividedAt(sheet: Sheet, composition: Composition, index: number, to: Point) {
+export function dividedAt(part: StagedPart, composition: Composition, index: number, to: Point) {
   const dividers = dividersOf(composition);
   const divider = dividers[index];
   if (!divider) return composition;
-  const along = divider.axis === 'x' ? to.x - sheet.x : to.y;
+  const along = divider.axis === 'x' ? to.x - part.x : to.y;
   return withDividerAt(
     composition,
     dividers,
@@ -50,10 +50,10 @@ export function dividedAt(sheet: Sheet, composition: Composition, index: number,
 }
 
 /** `point` is the size of one. */
-export const knobPass = (sheets: Sheet[], color: string, point: number): Pass => ({
+export const knobPass = (parts: StagedPart[], color: string, point: number): Pass => ({
   at: ORIGIN,
-  marks: sheets.flatMap((sheet) =>
-    dividersOf(sheet.composition).flatMap((divider) =>
+  marks: parts.flatMap((part) =>
+    dividersOf(part.composition).flatMap((divider) =>
       [
         { color: '#ffffff', grown: 3 },
         { color, grown: 0 },
@@ -63,7 +63,7 @@ export const knobPass = (sheets: Sheet[], color: string, point: number): Pass =>
           divider.axis === 'x' ? { width: thick, height: long } : { width: long, height: thick };
         return {
           kind: 'fill',
-          rect: rectAround(knobOf(sheet, divider), size),
+          rect: rectAround(knobOf(part, divider), size),
           radius: thick,
           ...paint,
         };

@@ -1,4 +1,4 @@
-// What the stage draws: the sheets, with seams and an outline over them, and what a finger holds.
+// What the stage draws: the parts, with seams and an outline over them, and what a finger holds.
 import { partition } from 'es-toolkit';
 
 import { centreOf, ORIGIN, type Rect, rectAround } from '@/lib/canvas/geometry';
@@ -7,15 +7,15 @@ import type { Pose } from '@/lib/canvas/pose';
 import { type Mark, type Pass, passOf, type PhotoMark } from '@/lib/canvas/scene';
 import { sceneOf } from '@/lib/canvas/sceneOf';
 
-import type { Grip } from './grips';
-import type { Sheet } from './sheets';
+import type { Draggable } from './dragging';
+import type { StagedPart } from './stagedParts';
 
 const CROPPED_AWAY_OPACITY = 0.3;
 const CARRIED_OPACITY = 0.85;
 
 /** White edged with black, whatever the theme, so that it shows on any photo. `point` is one's size. */
-export function seamPass(sheets: Sheet[], point: number): Pass {
-  const slides = sheets.flatMap(({ composition, x }) =>
+export function seamPass(parts: StagedPart[], point: number): Pass {
+  const slides = parts.flatMap(({ composition, x }) =>
     windowsOf(composition).map((slide) => ({ ...slide, x: slide.x + x })),
   );
   const lines = slides.flatMap(({ x, y, width, height }): Rect[] => [
@@ -37,14 +37,14 @@ export function outlinePass(
   { box, angle = 0 }: Pose,
   color: string,
   point: number,
-  grip?: Grip,
+  dragged?: Draggable,
 ): Pass {
   const about = centreOf(box);
   const rect = rectAround(about, { width: box.width + 4 * point, height: box.height + 4 * point });
   const marks: Mark[] = [
     { kind: 'fill', rect, color, stroke: 2 * point, turn: { degrees: angle, about } },
   ];
-  return { at: ORIGIN, marks, follows: grip?.kind === 'move' };
+  return { at: ORIGIN, marks, follows: dragged?.kind === 'move' };
 }
 
 /** All of a photo, wherever its box would cut it. */
@@ -59,7 +59,7 @@ function uncut({ turn, straighten = 0, ...mark }: PhotoMark): PhotoMark {
   };
 }
 
-function heldPasses(pass: Pass, sheet: Sheet, { kind, layerId }: Grip): Pass[] {
+function heldPasses(pass: Pass, part: StagedPart, { kind, layerId }: Draggable): Pass[] {
   const { marks, at } = pass;
   const isHeld = (mark: Mark) =>
     mark.layerId === layerId && (kind === 'move' || mark.kind === 'photo');
@@ -74,7 +74,7 @@ function heldPasses(pass: Pass, sheet: Sheet, { kind, layerId }: Grip): Pass[] {
   ];
   if (kind === 'carry')
     return [...around([]), { at, marks: [{ ...first, opacity: CARRIED_OPACITY }], follows: true }];
-  const cell = cellsOf(sheet.composition).find(({ layer }) => layer.id === layerId);
+  const cell = cellsOf(part.composition).find(({ layer }) => layer.id === layerId);
   if (kind === 'move' || first.kind !== 'photo' || !cell)
     return around([{ ...pass, marks: held, follows: true }]);
   const { mask, radius, turn } = first;
@@ -84,8 +84,8 @@ function heldPasses(pass: Pass, sheet: Sheet, { kind, layerId }: Grip): Pass[] {
   ]);
 }
 
-export const sheetPasses = (sheets: Sheet[], grip?: Grip) =>
-  sheets.flatMap((sheet) => {
-    const pass = passOf(sceneOf(sheet.composition), { x: sheet.x, y: 0 });
-    return grip?.key === sheet.key ? heldPasses(pass, sheet, grip) : pass;
+export const partPasses = (parts: StagedPart[], dragged?: Draggable) =>
+  parts.flatMap((part) => {
+    const pass = passOf(sceneOf(part.composition), { x: part.x, y: 0 });
+    return dragged?.key === part.key ? heldPasses(pass, part, dragged) : pass;
   });

@@ -11,15 +11,15 @@ import type { Motion } from '@/lib/render/frame';
 
 import {
   allowed,
-  type Grip,
-  gripFor,
+  type Draggable,
+  draggableAt,
   type Handle,
   handlesAt,
   keptWithin,
   snapped,
   type SnapLines,
   startOf,
-} from './grips';
+} from './dragging';
 import { onStage, type Viewport } from './viewport';
 
 /** How far a finger may stray, in points, and still be resting. */
@@ -38,12 +38,12 @@ interface Fingers {
   degrees: number;
 }
 
-export interface Touch {
+interface Touch {
   origin: Point;
   fingers: Fingers;
   isMoving?: boolean;
   lastStep?: number;
-  held?: { grip: Grip; wanted: Move; shown: Move };
+  held?: { dragged: Draggable; wanted: Move; shown: Move };
 }
 
 export interface StageValues {
@@ -54,11 +54,11 @@ export interface StageValues {
 }
 
 export interface StageEvents {
-  /** Without a grip, a scroll has begun. */
-  onGrab: (grip?: Grip) => void;
+  /** With nothing to drag, a scroll has begun. */
+  onGrab: (dragged?: Draggable) => void;
   /** A divider reshapes every cell, so each of its steps is drawn anew. */
-  onDivide: (grip: Grip, move: Move) => void;
-  onDrop: (grip: Grip, move: Move, finger: Point) => void;
+  onDivide: (dragged: Draggable, move: Move) => void;
+  onDrop: (dragged: Draggable, move: Move, finger: Point) => void;
   onRest: (middle: number) => void;
   onDoubleTap: (point: Point) => void;
 }
@@ -76,7 +76,7 @@ function fingersOf(points: Point[]): Fingers {
 
 /** Whatever was under the fingers stays under them. */
 export function carriedAlong(
-  grip: Grip,
+  dragged: Draggable,
   move: Move,
   from: Point,
   to: Point,
@@ -84,12 +84,12 @@ export function carriedAlong(
   turn: number,
 ) {
   'worklet';
-  const scale = keptWithin(move.scale * growth, grip.scales.min, grip.scales.max);
-  const degrees = grip.kind === 'move' ? turn - 360 * Math.round(turn / 360) : 0;
+  const scale = keptWithin(move.scale * growth, dragged.scales.min, dragged.scales.max);
+  const degrees = dragged.kind === 'move' ? turn - 360 * Math.round(turn / 360) : 0;
   const { x, y } = turnedAbout(from, move.centre, degrees);
   const grown = scale / move.scale;
   const centre = { x: to.x + (x - from.x) * grown, y: to.y + (y - from.y) * grown };
-  return allowed(grip, { centre, scale, angle: move.angle + degrees });
+  return allowed(dragged, { centre, scale, angle: move.angle + degrees });
 }
 
 export function stageGesture(
@@ -107,34 +107,34 @@ export function stageGesture(
     return onStage(view, middle.get(), point);
   };
 
-  const grab = (begun: Touch, grip?: Grip): Touch => {
+  const grab = (begun: Touch, dragged?: Draggable): Touch => {
     'worklet';
     shift.set(null);
-    scheduleOnRN(onGrab, grip);
+    scheduleOnRN(onGrab, dragged);
     return {
       ...begun,
       isMoving: true,
-      held: grip && { grip, wanted: startOf(grip), shown: startOf(grip) },
+      held: dragged && { dragged, wanted: startOf(dragged), shown: startOf(dragged) },
     };
   };
 
   const follow = (
-    { grip, wanted: before }: NonNullable<Touch['held']>,
+    { dragged, wanted: before }: NonNullable<Touch['held']>,
     from: Fingers,
     to: Fingers,
   ) => {
     'worklet';
     const growth = from.spread > 0 && to.spread > 0 ? to.spread / from.spread : 1;
     const wanted = carriedAlong(
-      grip,
+      dragged,
       before,
       pointAt(from.centre),
       pointAt(to.centre),
       growth,
       to.degrees - from.degrees,
     );
-    const { move: shown, lines: now } = snapped(grip, wanted, SNAP_POINTS / scale);
-    const [start, were] = [startOf(grip), lines.get()];
+    const { move: shown, lines: now } = snapped(dragged, wanted, SNAP_POINTS / scale);
+    const [start, were] = [startOf(dragged), lines.get()];
     shift.set({
       from: start.centre,
       to: shown.centre,
@@ -144,8 +144,8 @@ export function stageGesture(
     const changed = (['x', 'y', 'angle'] as const).filter((axis) => now[axis] !== were[axis]);
     if (changed.length > 0) lines.set(now);
     if (changed.some((axis) => now[axis] !== undefined)) scheduleOnRN(feelSnap);
-    if (grip.kind === 'divide') scheduleOnRN(onDivide, grip, shown);
-    return { grip, wanted, shown };
+    if (dragged.kind === 'divide') scheduleOnRN(onDivide, dragged, shown);
+    return { dragged, wanted, shown };
   };
 
   const land = (points: Point[]) => {
@@ -176,7 +176,7 @@ export function stageGesture(
       isSideways: Math.abs(dx) * 2 > Math.abs(dy),
       canScroll: most > least,
     };
-    const now = before.isMoving ? before : grab(before, gripFor(handles, start));
+    const now = before.isMoving ? before : grab(before, draggableAt(handles, start));
     if (now.held)
       return touch.set({ ...now, fingers, held: follow(now.held, before.fingers, fingers) });
     cancelAnimation(middle);
@@ -191,7 +191,12 @@ export function stageGesture(
     if (!ended?.isMoving) return;
     if (ended.held) {
       lines.set({});
-      return scheduleOnRN(onDrop, ended.held.grip, ended.held.shown, pointAt(ended.fingers.centre));
+      return scheduleOnRN(
+        onDrop,
+        ended.held.dragged,
+        ended.held.shown,
+        pointAt(ended.fingers.centre),
+      );
     }
     const aim = middle.get() + (ended.lastStep ?? 0) * GLIDE_STEPS;
     const rest = keptWithin(Math.round(aim / RESTS_EVERY) * RESTS_EVERY, least, most);
@@ -204,9 +209,9 @@ export function stageGesture(
     const resting = touch.get();
     if (resting?.fingers.count !== 1 || resting.isMoving) return;
     const under = handlesAt(handles, pointAt(resting.origin));
-    const grip = (under.find(({ comesFirst }) => comesFirst) ?? under[0])?.hold;
-    if (!grip) return;
-    touch.set(grab(resting, grip));
+    const dragged = (under.find(({ comesFirst }) => comesFirst) ?? under[0])?.hold;
+    if (!dragged) return;
+    touch.set(grab(resting, dragged));
     scheduleOnRN(feelSnap);
   };
 

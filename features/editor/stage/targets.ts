@@ -29,11 +29,11 @@ import { slideGuides } from '@/lib/canvas/snapping';
 
 import type { Editing } from '../editing';
 import { dividedAt } from './dividers';
-import type { Grip, Handle } from './grips';
-import type { Sheet } from './sheets';
+import type { Draggable, Handle } from './dragging';
+import type { StagedPart } from './stagedParts';
 
 export interface Target extends Handle {
-  sheet: Sheet;
+  part: StagedPart;
   layer: Layer;
   pose: Pose;
   isSelected: boolean;
@@ -47,19 +47,19 @@ const along = <Place extends Point>(place: Place, by: number): Place => ({
 });
 
 /** A rectangle that turns with its cell, as it lies on the stage. */
-const poseIn = (sheet: Sheet, { box, angle }: Cell, rect: Rect): Pose => ({
-  box: along(rectAround(turnedAbout(centreOf(box), centreOf(rect), angle), rect), sheet.x),
+const poseIn = (part: StagedPart, { box, angle }: Cell, rect: Rect): Pose => ({
+  box: along(rectAround(turnedAbout(centreOf(box), centreOf(rect), angle), rect), part.x),
   angle,
 });
 
-function cropGrip(sheet: Sheet, cell: Cell): Grip | undefined {
+function croppable(part: StagedPart, cell: Cell): Draggable | undefined {
   const { photo, opening, layer } = cell;
   if (!photo) return undefined;
   const { zoom } = photo.crop;
   return {
-    ...{ kind: 'crop', key: sheet.key, layerId: layer.id, guides: [] },
-    pose: poseIn(sheet, cell, placePhoto(photo, opening)),
-    within: poseIn(sheet, cell, opening),
+    ...{ kind: 'crop', key: part.key, layerId: layer.id, guides: [] },
+    pose: poseIn(part, cell, placePhoto(photo, opening)),
+    within: poseIn(part, cell, opening),
     scales: { min: 1 / zoom, max: MAX_ZOOM / zoom },
   };
 }
@@ -72,12 +72,12 @@ function scalesFor(composition: Composition, layer: Layer, { box }: Pose) {
 
 /** Back to front. `scale` is points for each pixel of the export. */
 export function targetsOf(
-  sheet: Sheet,
-  { selection, blockOf, part, cell: current }: Editing,
+  part: StagedPart,
+  { selection, blockOf, part: open, cell: current }: Editing,
   scale: number,
   canScroll: boolean,
 ) {
-  const { composition, key } = sheet;
+  const { composition, key } = part;
   const cells = cellsOf(composition);
   const isFree = placesFreely(composition);
   const least = TOUCH_TARGET / scale;
@@ -87,7 +87,7 @@ export function targetsOf(
     const size = { width: Math.max(box.width, least), height: Math.max(box.height, least) };
     const isSelected = key === selection.key && layer.id === selection.layerId;
     return {
-      sheet,
+      part,
       layer,
       pose,
       isSelected,
@@ -97,17 +97,17 @@ export function targetsOf(
   }
 
   const laid = (isFree ? [] : cells).map((cell, cellIndex): Target => {
-    const own = target(cell.layer, poseIn(sheet, cell, cell.box));
-    const drag = cropGrip(sheet, cell);
-    const shown = cell.photo && poseIn(sheet, cell, photoMark(cell.photo, cell.box).clip);
-    const hold: Grip | undefined =
+    const own = target(cell.layer, poseIn(part, cell, cell.box));
+    const drag = croppable(part, cell);
+    const shown = cell.photo && poseIn(part, cell, photoMark(cell.photo, cell.box).clip);
+    const hold: Draggable | undefined =
       drag && shown && cells.length > 1
         ? { ...drag, kind: 'carry', pose: shown, scales: { min: 1, max: 1 } }
         : undefined;
     const isCropping =
-      selection.tool === 'photo' && key === part.key && cell.layer === current?.layer;
+      selection.tool === 'photo' && key === open.key && cell.layer === current?.layer;
     // A lone photo answers to the whole picture, frame included.
-    const area = cells.length === 1 ? { box: along(rectOf(sheet), sheet.x) } : own.pose;
+    const area = cells.length === 1 ? { box: along(rectOf(part), part.x) } : own.pose;
     return {
       ...own,
       area,
@@ -127,23 +127,23 @@ export function targetsOf(
           ? layer
           : cell;
     return pose
-      ? { ...target(layer, { box: along(pose.box, sheet.x), angle: pose.angle }), cell }
+      ? { ...target(layer, { box: along(pose.box, part.x), angle: pose.angle }), cell }
       : [];
   });
   const guides = [
-    ...slideGuides(composition, isFree ? 0 : TEXT_MARGIN).map((guide) => along(guide, sheet.x)),
+    ...slideGuides(composition, isFree ? 0 : TEXT_MARGIN).map((guide) => along(guide, part.x)),
     ...placed.map(({ layer, pose }) => ({ ...boundsOf(pose), layerId: layer.id })),
   ];
   const movable = placed.map(({ cell, ...own }): Target => {
     const { layer, pose } = own;
     if (layer.isLocked) return { ...own, comesFirst: false };
-    const within = { box: along(rectOf(sheet), sheet.x) };
+    const within = { box: along(rectOf(part), part.x) };
     const scales = scalesFor(composition, layer, pose);
-    const move: Grip = { kind: 'move', key, layerId: layer.id, pose, within, scales, guides };
+    const move: Draggable = { kind: 'move', key, layerId: layer.id, pose, within, scales, guides };
     const isCropping = cell && own.isSelected && selection.tool === 'photo';
     return {
       ...own,
-      drag: isCropping ? cropGrip(sheet, cell) : move,
+      drag: isCropping ? croppable(part, cell) : move,
       hold: isCropping ? undefined : move,
     };
   });
@@ -151,22 +151,22 @@ export function targetsOf(
 }
 
 /** The cell that a carried photo is let go over. */
-export const cellAt = (sheet: Sheet, finger: Point) =>
-  cellsOf(sheet.composition).find(({ box }) => contains(box, along(finger, -sheet.x)));
+export const cellAt = (part: StagedPart, finger: Point) =>
+  cellsOf(part.composition).find(({ box }) => contains(box, along(finger, -part.x)));
 
 export const dropped =
   (
-    sheet: Sheet,
-    { kind, layerId, index = 0, pose, within }: Grip,
+    part: StagedPart,
+    { kind, layerId, index = 0, pose, within }: Draggable,
     move: Move,
     finger: Point,
   ): Edit<Composition> =>
   (composition) => {
-    if (kind === 'divide') return dividedAt(sheet, composition, index, move.centre);
+    if (kind === 'divide') return dividedAt(part, composition, index, move.centre);
     const layer = composition.layers.find(({ id }) => id === layerId);
     const cell = cellsOf(composition).find((each) => each.layer === layer);
     if (kind === 'carry')
-      return withPhotosSwapped(composition, layerId, cellAt(sheet, finger)?.layer.id ?? layerId);
+      return withPhotosSwapped(composition, layerId, cellAt(part, finger)?.layer.id ?? layerId);
     if (kind === 'crop' && cell) {
       const [from, to] = [centreOf(within.box), centreOf(cell.opening)];
       const { x, y } = turnedAbout(from, move.centre, -move.angle);
@@ -175,6 +175,6 @@ export const dropped =
         composition,
       );
     }
-    const there = { ...move, centre: along(move.centre, -sheet.x) };
+    const there = { ...move, centre: along(move.centre, -part.x) };
     return layer ? inLayer(layer, (own) => moved(own, pose, there))(composition) : composition;
   };

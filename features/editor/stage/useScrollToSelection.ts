@@ -6,7 +6,7 @@ import { SLIDE_WIDTH } from '@/constants/instagram';
 import { boundsOf, type Pose } from '@/lib/canvas/pose';
 
 import type { Editing } from '../editing';
-import { sheetsOf } from './sheets';
+import { stagedPartsOf } from './stagedParts';
 import type { Viewport } from './viewport';
 
 /** Brings the selected layer, or else the selected part, into view when it is out of it. */
@@ -15,8 +15,8 @@ export function useScrollToSelection(
   view: Viewport,
   pose?: Pose,
 ) {
-  const sheet = sheetsOf(post.value).find(({ key }) => key === part.key);
-  const { x = 0, width = 0 } = (pose ? boundsOf(pose) : sheet) ?? {};
+  const staged = stagedPartsOf(post.value).find(({ key }) => key === part.key);
+  const { x = 0, width = 0 } = (pose ? boundsOf(pose) : staged) ?? {};
   const { least, most } = view;
 
   const reveal = useEffectEvent(() => {

@@ -43,7 +43,7 @@ export const LAYOUTS = new Map<string, Layout>([
   ],
 ]);
 
-export const MADE_BY_NEWER =
+const MADE_BY_NEWER =
   'A newer version of Feed Planner made this picture. Update the app to edit it.';
 
 export function layoutOf({ layout }: Composition) {

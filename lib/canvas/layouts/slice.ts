@@ -9,7 +9,7 @@ import { slideSize } from '../slideSize';
 import type { Layout } from './layout';
 
 /** The slide count whose strip is nearest in shape to the photo, and so crops least. */
-export function bestCount(composition: Composition) {
+function bestCount(composition: Composition) {
   const [photo] = photosOf(composition);
   const slide = slideSize(composition.ratio);
   const { width, height } = photo ? turnedSize(photo) : slide;

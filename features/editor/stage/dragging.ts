@@ -12,7 +12,7 @@ import { covers, type Move, type Pose } from '@/lib/canvas/pose';
 import { snapAlong, snapAngle } from '@/lib/canvas/snapping';
 
 /** Everything is measured on the stage. */
-export interface Grip {
+export interface Draggable {
   /** `crop` moves a photo inside its box, and `carry` takes it to another cell. */
   kind: 'move' | 'crop' | 'carry' | 'divide';
   /** Of the divider. */
@@ -20,7 +20,7 @@ export interface Grip {
   key: string;
   layerId: string;
   pose: Pose;
-  /** A cropped photo's box, or the sheet that a moved layer's middle stays on. */
+  /** A cropped photo's box, or the part that a moved layer's middle stays on. */
   within: Pose;
   scales: { min: number; max: number };
   guides: (Rect & { layerId?: string })[];
@@ -31,8 +31,8 @@ export interface Handle {
   area: Pose;
   /** It takes a drag that would otherwise scroll the stage. */
   comesFirst: boolean;
-  drag?: Grip;
-  hold?: Grip;
+  drag?: Draggable;
+  hold?: Draggable;
 }
 
 /** The library's own can't be called from a worklet. */
@@ -54,7 +54,7 @@ interface Start {
 }
 
 /** Nothing, if the touch should scroll. Scrolling never moves a layer that is not selected. */
-export function gripFor(handles: Handle[], { point, isPinch, isSideways, canScroll }: Start) {
+export function draggableAt(handles: Handle[], { point, isPinch, isSideways, canScroll }: Start) {
   'worklet';
   const under = handlesAt(handles, point);
   // A small layer has no room for two fingers.
@@ -67,13 +67,13 @@ export function gripFor(handles: Handle[], { point, isPinch, isSideways, canScro
   return (isPinch && photo) || under[0]?.drag;
 }
 
-export function startOf({ pose }: Grip): Move {
+export function startOf({ pose }: Draggable): Move {
   'worklet';
   return { centre: centreOf(pose.box), scale: 1, angle: pose.angle ?? 0 };
 }
 
-/** Keeps a move to what the grip allows. A photo can't leave a gap in a box that it fills. */
-export function allowed({ kind, pose, within, scales }: Grip, wanted: Move): Move {
+/** Keeps a move to what is allowed. A photo can't leave a gap in a box that it fills. */
+export function allowed({ kind, pose, within, scales }: Draggable, wanted: Move): Move {
   'worklet';
   const scale = keptWithin(wanted.scale, scales.min, scales.max);
   if (kind === 'carry') return { ...wanted, scale, angle: 0 };
@@ -96,7 +96,7 @@ export function allowed({ kind, pose, within, scales }: Grip, wanted: Move): Mov
 
 /** Where a moved layer rests, and the lines that hold it. `reach` is how near they must be. */
 export function snapped(
-  { kind, pose, guides, layerId }: Grip,
+  { kind, pose, guides, layerId }: Draggable,
   move: Move,
   reach: number,
 ): { move: Move; lines: SnapLines } {

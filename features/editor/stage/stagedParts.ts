@@ -6,17 +6,17 @@ import { sizeOf } from '@/lib/canvas/placement';
 import type { Draft, DraftPart } from '@/lib/plan/draft';
 
 /** A part, and where on the stage it lies. */
-export type Sheet = DraftPart & Size & { x: number };
+export type StagedPart = DraftPart & Size & { x: number };
 
-export function sheetsOf({ parts }: Draft): Sheet[] {
+export function stagedPartsOf({ parts }: Draft): StagedPart[] {
   const sized = parts.map((part) => ({ ...part, ...sizeOf(part.composition) }));
-  return sized.map((sheet, index) => ({
-    ...sheet,
+  return sized.map((part, index) => ({
+    ...part,
     x: sumBy(sized.slice(0, index), ({ width }) => width),
   }));
 }
 
-export const stageSizeOf = (sheets: Sheet[]): Size => ({
-  width: sumBy(sheets, ({ width }) => width),
-  height: Math.max(1, ...sheets.map(({ height }) => height)),
+export const stageSizeOf = (parts: StagedPart[]): Size => ({
+  width: sumBy(parts, ({ width }) => width),
+  height: Math.max(1, ...parts.map(({ height }) => height)),
 });
