@@ -1,6 +1,3 @@
-// testing/format1 is what the first release wrote on a phone and in its cloud. It never changes.
-import fs from 'node:fs';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { openEditor } from '@/features/editor/openEditor';
@@ -17,29 +14,18 @@ import { startUpkeep } from '@/lib/storage/upkeep';
 import { createSyncEngine } from '@/lib/sync/engine';
 import { entryAt } from '@/lib/plan/plan';
 import { thisPhone } from '@/lib/sync/thisPhone';
+import { blankComposition } from '@/lib/canvas/composition';
+import { withStyle } from '@/lib/canvas/look';
 import { spreadOf } from '@/lib/canvas/sceneOf';
 import { formatOneScenes, withoutLayerIds } from '@/testing/format1Scenes';
 import { failWhen } from '@/testing/failingDisk';
-import cloudFolder from '@/testing/format1/cloud.json';
-import records from '@/testing/format1/records.json';
+import { PICTURE_FOLDERS, released } from '@/testing/released';
 import { loadStored } from '@/testing/storedPlan';
-import { memoryCloud, memoryPhone } from '@/testing/syncPhones';
+import { memoryPhone } from '@/testing/syncPhones';
 
 import '../services';
 
-const FOLDERS = ['media', 'originals'];
-const namesIn = (folder) => fs.readdirSync(`testing/format1/${folder}`).sort();
-const fileIn = (folder, name) =>
-  new Uint8Array(fs.readFileSync(`testing/format1/${folder}/${name}`));
-
-function releasedCloud() {
-  const cloud = memoryCloud();
-  for (const [name, text] of Object.entries(cloudFolder.plans)) {
-    cloud.files.plans.set(name, new TextEncoder().encode(text));
-  }
-  for (const name of cloudFolder.media) cloud.files.media.set(name, fileIn('media', name));
-  return cloud;
-}
+const { records, cloudFolder, namesIn, storePictures, openCloud } = released(1);
 
 const scenesOf = (parts) =>
   parts.map(({ composition }) => withoutLayerIds(spreadOf(composition).scene));
@@ -51,8 +37,15 @@ function expectWhole(plan) {
     );
     const { kind, value } = entryAt(plan, key);
     expect({ kind, value }).toMatchObject({ kind: key.split(':')[0], value: fields });
-    if (kind === 'look')
-      expect({ ...value.style.gutters, bgColor: value.style.background.color }).toEqual(grid);
+    if (kind === 'look') {
+      const [onGrid, onFrame] = ['4', 'single'].map((layout) =>
+        withStyle(blankComposition(layout), value.style),
+      );
+      const { color: bgColor, isBlurred: bgBlur = false } = onFrame.background;
+      expect({ ...onGrid.gutters, bgColor: onGrid.background.color }).toEqual(grid);
+      expect({ ...onFrame.frame, bgColor, bgBlur }).toMatchObject(frame);
+      expect(value.style.texts[0]).toEqual(text);
+    }
     if (!parts) continue;
     expect(slidesOf(value)).toEqual(slidesOf({ parts }));
     expect(scenesOf(value.parts)).toEqual(
@@ -81,12 +74,11 @@ function expectWhole(plan) {
 beforeEach(() => loadStored(Object.entries(records)));
 
 test('the plan opens whole, with its settings, and keeps every file', async () => {
-  for (const folder of FOLDERS) {
-    for (const name of namesIn(folder)) await files.write(folder, name, fileIn(folder, name));
-  }
+  await storePictures();
   await startUpkeep();
   expectWhole(currentPlan());
-  for (const folder of FOLDERS) expect((await files.list(folder)).sort()).toEqual(namesIn(folder));
+  for (const folder of PICTURE_FOLDERS)
+    expect((await files.list(folder)).sort()).toEqual(namesIn(folder));
   expect([activeProfile().handle, isPro(), usageSetting.get()]).toEqual([
     'film_diary',
     true,
@@ -133,14 +125,14 @@ test.each(['carousel', 'crop', 'frame', 'grid-post', 'slicer'])(
 );
 
 test('a new phone gets the whole plan from the cloud folder, with its pictures', async () => {
-  const phone = memoryPhone('new', releasedCloud());
+  const phone = memoryPhone('new', openCloud());
   expect(await phone.sync()).toMatchObject({ state: 'synced', damaged: 0, picturesDue: 0 });
   expectWhole(phone.plan);
   expect([...phone.pictures.keys()].sort()).toEqual([...cloudFolder.media].sort());
 });
 
 test('the phone carries on syncing with its folder', async () => {
-  const cloud = releasedCloud();
+  const cloud = openCloud();
   const engine = createSyncEngine(thisPhone);
   expect(await engine.sync(cloud)).toMatchObject({ state: 'synced', damaged: 0 });
   expectWhole(currentPlan());
