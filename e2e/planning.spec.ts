@@ -1,5 +1,6 @@
 import { asFile, flatPicture, pixelsOf } from '../testing/pictures';
 import { downloadsFrom, pickWith, tileOrder, tiles } from './support/actions';
+import { openEditor, saveEditor } from './support/editors';
 import { chooseFromMenu, dragTile, expectOrder, storedOrder, tile } from './support/grid';
 import { openWithPosts } from './support/storage';
 import { expect, test } from './support/test';
@@ -61,6 +62,26 @@ test('undo scrolls to a change that is off screen', async ({ page }) => {
   await expect(tile(page, 'p89')).toBeInViewport();
   await page.getByTestId('grid-undo').tap();
   await expect(tile(page, 'p0')).toBeInViewport();
+});
+
+test('a new banner is dragged as one, and its last tile comes up first', async ({ page }) => {
+  await openWithPosts(page, { planned: 3, posted: 1 });
+  await openEditor(page, 'banner');
+  await pickWith(
+    page.getByTestId('choose-photo'),
+    await asFile('wide.jpg', flatPicture('teal', 3240, 1440)),
+  );
+  await page.getByTestId('banner-rows-1').tap();
+  await saveEditor(page);
+  await expect(tiles(page)).toHaveCount(7);
+  const banner = (await tileOrder(page)).slice(0, 3);
+
+  await dragTile(page, banner[1], 'p1');
+  await expectOrder(page, ['p0', 'p1', 'p2', ...banner, 'p3']);
+  await expect(tile(page, banner[2])).toHaveAccessibleName('Post 6, next up, banner tile 3');
+  await dragTile(page, 'p0', banner[2]);
+  await expectOrder(page, ['p1', 'p2', ...banner, 'p0', 'p3']);
+  await expect(page.getByText('Add 1 post above it')).toBeVisible();
 });
 
 test('publishing the next post saves it, copies its caption and moves no tile', async ({

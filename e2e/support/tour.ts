@@ -75,6 +75,7 @@ export const TOUR = [
     await expect(page.getByTestId('import-progress')).toBeHidden();
   }),
   stop('Grid tools', '(tabs)/index', 'try-layout', (page) => tap(page, 'grid-menu')),
+  stop('Placeholder', '(tabs)/index', 'placeholder-save', (page) => tap(page, 'add-placeholder')),
   stop('Try a layout', '(tabs)/index', /^Keep$/, async (page) => {
     await closeSheet(page);
     await chooseFromMenu(page, 'try-layout');
@@ -85,11 +86,17 @@ export const TOUR = [
     await chooseFromMenu(page, 'select-posts');
     for (const index of [0, 1]) await tiles(page).nth(index).tap();
   }),
+  stop('Tray', '(tabs)/index', 'tray', async (page) => {
+    await chooseFromMenu(page, 'set-aside');
+    await tap(page, 'open-tray');
+  }),
   stop('Preview', '(tabs)/index', 'preview-header', async (page) => {
-    await page.keyboard.press('Escape');
+    await tap(page, 'grid-undo');
     await tap(page, 'preview-toggle');
   }),
+  stop('Edit profile', '(tabs)/index', 'bio-input', (page) => tap(page, 'edit-profile')),
   stop('Profiles', '(tabs)/index', 'profile-add', async (page) => {
+    await closeSheet(page);
     await tap(page, 'preview-toggle');
     await tap(page, 'profile-switcher');
   }),

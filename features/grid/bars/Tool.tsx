@@ -25,5 +25,5 @@ export function Tool({ icon, label, color = 'ink', style, ...rest }: ToolProps) 
 }
 
 const styles = StyleSheet.create({
-  tool: { flexGrow: 1, flexBasis: 0, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  tool: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
 });

@@ -81,5 +81,5 @@ export function LayoutChoices({ feed, shown, chosen, onTrial }: Props) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'column', alignItems: 'stretch', gap: 6, paddingHorizontal: 8 },
   choices: { flexDirection: 'row' },
-  choice: { minHeight: 50, borderRadius: RADIUS },
+  choice: { flexBasis: 0, minHeight: 50, borderRadius: RADIUS },
 });

@@ -115,5 +115,5 @@ export function SelectionActions({ feed, posts, onDone }: Props) {
 
 const styles = StyleSheet.create({
   sections: { justifyContent: 'space-evenly' },
-  bar: { paddingHorizontal: 4 },
+  bar: { flexWrap: 'wrap', paddingHorizontal: 4 },
 });
