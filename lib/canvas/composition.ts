@@ -190,6 +190,14 @@ export const compositionSchema = z.object({
   gutters: guttersSchema.optional(),
   /** The design, or the id of the template, that last arranged the layers. */
   design: z.object({ name: z.string(), seed: z.int().nonnegative() }).optional(),
+  /** What that design drew, and where in the stack, while another layout is in use. */
+  shelf: z
+    .object({
+      ratio: ratioSchema,
+      places: z.array(z.int()),
+      layers: z.array(z.discriminatedUnion('kind', [textLayerSchema, shapeLayerSchema])),
+    })
+    .optional(),
   /** Where the person has put the dividers of a layout, by its name. */
   dividers: z.record(z.string(), z.array(fraction)).optional(),
   /** Back to front. */

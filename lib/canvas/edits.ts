@@ -22,6 +22,7 @@ import {
   framedArea,
   sizeOf,
 } from './placement';
+import { withDesignRestored, withDesignShelved } from './shelf';
 
 /** Edits the photo in a cell as the person sees it there, which makes its fit its own. */
 export const inCell = ({ layer, photo: seen }: Cell, edit: Edit<Photo>) =>
@@ -56,14 +57,17 @@ export function withLayout(composition: Composition, layout: string): Compositio
   const changed = { ...composition, layout };
   const boxes = layoutOf(changed).cells?.(changed, framedArea(changed));
   if (!boxes) {
-    return cellsOf(composition).reduce<Composition>(
+    const freed = cellsOf(composition).reduce<Composition>(
       (all, { layer, box }) => inLayer(layer, (each) => ({ box, ...each }))(all),
       { columns: extentOf(composition).columns, ...changed },
+    );
+    return withDesignRestored(freed, (shelved) =>
+      holdingArrangement(shelved, (each) => withRatio(each, freed.ratio)),
     );
   }
   const lacking = boxes.slice(photoLayersOf(composition).length);
   const empty = lacking.map(() => photoLayer());
-  return { ...changed, layers: joinLayers(composition.layers, empty) };
+  return withDesignShelved({ ...changed, layers: joinLayers(composition.layers, empty) });
 }
 
 /** Writes down the slide count that the layout had chosen, so that it no longer follows the photo. */

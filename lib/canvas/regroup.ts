@@ -9,6 +9,7 @@ import { inCell } from './edits';
 import { joinLayers, photoLayersOf, photosOf } from './layers';
 import { familyOf, requireComposition } from './layouts';
 import { cellsOf, slideCountOf } from './placement';
+import { withDesignShelved } from './shelf';
 
 const leftOf = (layer: Layer) => (layer.kind === 'text' ? layer.x : (layer.box?.x ?? 0));
 
@@ -53,7 +54,8 @@ export const gathered = (first: Composition, others: Composition[]) =>
   }, first);
 
 /** A slide for each photo, up to `room`. Each text goes to the slide that it lay on. */
-export function scattered(composition: Composition, room: number): Composition[] {
+export function scattered(whole: Composition, room: number): Composition[] {
+  const { shelf, ...composition } = withDesignShelved(whole);
   const photos = photoLayersOf(composition).filter(isFilled);
   const count = clamp(photos.length, 1, Math.max(1, room));
   const slideOf = (layer: Layer) =>
@@ -61,6 +63,7 @@ export function scattered(composition: Composition, room: number): Composition[]
   const { photo: _, ...bare } = composition.background;
   return Array.from({ length: count }, (_, index) => ({
     ...composition,
+    ...(shelf && index === 0 && { shelf }),
     layout: 'single',
     background: index === 0 ? composition.background : bare,
     layers: composition.layers

@@ -7,6 +7,7 @@ import type { Composition, Layer, Photo } from '../composition';
 import { joinLayers, photoLayer, photoLayersOf, textLayersOf, withLayersAdded } from '../layers';
 import { placesFreely, slideCountOf } from '../placement';
 import { shifted, slideUnder } from '../regroup';
+import { isDesigned } from '../shelf';
 import { type DesignName, DESIGNS } from '.';
 import { compose } from './engine/compose';
 import type { Sight } from './engine/design';
@@ -48,10 +49,7 @@ export function needsArranging(composition: Composition) {
   return placesFreely(composition) && wanted >= DESIGN_PHOTOS.min && placed < wanted;
 }
 
-export const isOwn = (layer: Layer) =>
-  layer.kind === 'text'
-    ? layer.text !== layer.suggested
-    : layer.kind === 'shape' && !layer.isDesigned;
+export const isOwn = (layer: Layer) => layer.kind !== 'photo' && !isDesigned(layer);
 
 export interface Take<Name = DesignName> {
   name: Name;

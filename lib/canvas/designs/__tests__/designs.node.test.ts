@@ -3,9 +3,11 @@ import fc from 'fast-check';
 
 import { blankComposition, compositionSchema } from '../../composition';
 import { withCrop } from '../../crop';
+import { holdingArrangement, withLayout, withRatio } from '../../edits';
 import { freePhoto, newShape } from '../../freeLayers';
 import { photosOf, textLayersOf, withLayersAdded } from '../../layers';
 import { cellsOf, waitingLayersOf, windowsOf } from '../../placement';
+import { gathered, scattered } from '../../regroup';
 import { newText } from '../../text';
 import { DESIGN_NAMES, FIRST_DESIGN } from '..';
 import { arranged, needsArranging, photosToArrange, withOnlyPhotos } from '../arrange';
@@ -92,6 +94,21 @@ test('a photo that is added to a design comes last in the next, and the cover st
   const fuller = withLayersAdded(shuffled, [freePhoto(photoShaped(1, 3), windowsOf(shuffled)[0])]);
   expect(hashes(photosOf(arranged(fuller, take(FIRST_DESIGN))))).toEqual(hashes(some(4)));
 });
+
+test.each(['film', 'magazine', 'instant'])(
+  'what %s draws stays off other layouts, and comes back',
+  (name) => {
+    const made = arranged(holding(some(4)), take(name));
+    const grid = withLayout(made, '4');
+    const slides = scattered(made, 20);
+    for (const { layers } of [grid, ...slides])
+      expect(layers.filter(({ kind }) => kind !== 'photo')).toEqual([]);
+    expect(withLayout(grid, 'free')).toEqual(made);
+    expect(withLayout(gathered(slides[0], slides.slice(1)), 'free')).toEqual(made);
+    const square = (each) => holdingArrangement(each, (all) => withRatio(all, '1:1'));
+    expect(withLayout(square(grid), 'free').layers).toEqual(square(made).layers);
+  },
+);
 
 test('photos past the thirtieth wait, and ask for no more arranging', () => {
   const before = holding(some(33));
