@@ -7,5 +7,5 @@ export default defineConfig(tests, {
   testMatch: 'readme.ts',
   outputDir: '../../test-results/screenshots',
   timeout: 300_000,
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, actionTimeout: 30_000 },
 });

@@ -4,10 +4,9 @@ import sharp from 'sharp';
 import { asFile } from '../../testing/pictures';
 import { addFirstProfile, pickWith, tileOrder, tiles } from '../support/actions';
 import { button, openEditor, saveEditor } from '../support/editors';
+import { chooseFromMenu, dragTile, menuRow, tile } from '../support/grid';
 import { expect, test } from '../support/test';
-import { centreOf, touchScreen } from '../support/touch';
 import { landscape } from './scenery';
-import { chooseFromMenu, menuRow } from '../support/grid';
 
 const STATUS_BAR = 24;
 const SCREEN = { width: 780, height: 1688 + STATUS_BAR };
@@ -55,62 +54,78 @@ test('the README’s screenshots', async ({ page }) => {
     await expect(page.getByTestId('import-progress')).toBeHidden();
   }
 
-  await addFirstProfile(page, 'demo.feed');
+  const tap = (testId) => page.getByTestId(testId).tap();
+  const wide = async (...shape) => [await asFile('wide.jpg', landscape(...shape))];
+
+  await addFirstProfile(page, 'far.ridges');
   await pickWith(await menuRow(page, 'add-posted'), await photos(20, 6));
   await button(page, 'Picked order').tap();
   await imported(6);
-  await pickWith(page.getByTestId('add-photos'), await photos(0, 5));
-  await imported(11);
+  await pickWith(page.getByTestId('add-photos'), await photos(2, 3));
+  await imported(9);
 
-  await page.getByTestId('tab-create').tap();
+  await tap('tab-create');
   const create = await screen();
 
-  await openEditor(page, 'slicer');
-  await pickWith(page.getByTestId('choose-photo'), [
-    await asFile('wide.jpg', landscape(0, 4860, 2025)),
-  ]);
-  await page.getByTestId('slide-count').waitFor();
-  const slicer = await screen();
+  await openEditor(page, 'banner');
+  await pickWith(page.getByTestId('choose-photo'), await wide(6, 3240, 1440));
+  await tap('banner-rows-1');
   await saveEditor(page);
 
   await openEditor(page, 'grid-post');
-  await page.getByTestId('layout-4').tap();
-  await pickWith(page.getByTestId('fill-cells'), await photos(9, 4));
-  await button(page, 'Replace photos').waitFor();
+  await tap('layout-1-by-2');
+  await pickWith(page.getByTestId('fill-cells'), await photos(9, 3));
+  await button(page, 'Replace all').waitFor();
   const collage = await screen();
   await saveEditor(page);
 
-  await openEditor(page, 'frame');
-  await pickWith(page.getByTestId('choose-photo'), await photos(16, 1));
-  await page.getByText('Instant print').tap();
-  const frame = await screen();
+  await tap('tab-create');
+  await pickWith(page.getByTestId('create-seamless'), await photos(11, 7));
+  await tap('design-prints');
+  await tap('stage-zoom');
+  const seamless = await screen();
   await saveEditor(page);
 
-  await screen();
-  const [first, , , fourth] = await tileOrder(page);
-  const touch = await touchScreen(page);
-  await touch.down(await centreOf(page.getByTestId(`tile-${fourth}`)));
-  await page.getByTestId('lifted-tile').waitFor();
-  await touch.moveTo({ x: 225, y: 325 });
-  const dragging = await screen();
-  await touch.up();
+  await openEditor(page, 'slicer');
+  await pickWith(page.getByTestId('choose-photo'), await wide(4, 4860, 2025));
+  await page.getByTestId('slide-count').waitFor();
+  await tap('stage-zoom');
+  const slicer = await screen();
+  await saveEditor(page);
 
-  await chooseFromMenu(page, 'try-layout');
-  await page.getByRole('radio', { name: 'Checkerboard' }).tap();
-  const layout = await screen();
-  await button(page, 'Keep').tap();
+  await chooseFromMenu(page, 'open-rhythm');
+  for (const weekday of [1, 3, 5]) await tap(`weekday-${weekday}`);
+  await tap('rhythm-save');
+
+  await screen();
+  const ids = await tileOrder(page);
+  await dragTile(page, ids[0], ids[2]);
+  await tile(page, ids[8]).tap();
+  await page.getByTestId('caption-input').fill('First light on the pass.');
+  await page.getByTestId('caption-input').blur();
+  await button(page, 'Back').tap();
+  const grid = await screen();
+
+  await tile(page, ids[8]).tap();
+  const post = await screen();
+  await button(page, 'Back').tap();
+
+  await chooseFromMenu(page, 'select-posts');
+  await button(page, 'All planned').tap();
+  await chooseFromMenu(page, 'adjust-colour');
+  await tap('preset-film');
+  const colour = await screen();
+  await button(page, 'Cancel').tap();
 
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.reload();
-  await page.getByTestId('preview-toggle').tap();
+  await page.goto('/');
+  await tap('preview-toggle');
+  await pickWith(button(page, 'Add a profile photo'), await photos(0, 1));
+  await tap('edit-profile');
+  await page.getByTestId('bio-input').fill('Hills, early and late.');
+  await tap('profile-save');
   const preview = await screen();
 
-  await page.getByTestId(`tile-${first}`).tap();
-  await page.getByTestId('caption-ideas').tap();
-  await page.getByTestId('keywords-input').fill('mountain, first light');
-  await page.getByTestId('generate-ideas').tap();
-  const ideas = await screen();
-
-  await saveRow('planning', [dragging, slicer, layout, preview]);
-  await saveRow('creating', [create, collage, frame, ideas]);
+  await saveRow('planning', [grid, colour, post, preview]);
+  await saveRow('creating', [create, slicer, seamless, collage]);
 });

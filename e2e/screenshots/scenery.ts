@@ -24,6 +24,23 @@ function ridge(seed: number, depth: number, width: number, height: number) {
   return `0,${height} ${points.join(' ')} ${width},${height}`;
 }
 
+/** A row of firs along the foot, tallest at one side. */
+function firs(seed: number, width: number, height: number) {
+  const count = Math.ceil((width / height) * 16);
+  return Array.from({ length: count }, (_, index) => {
+    const x = ((index + Math.sin(index * 12.9 + seed) * 0.4) / (count - 1)) * width;
+    const tall =
+      height * (0.17 + 0.1 * Math.sin(index * 0.3 + seed) + 0.04 * Math.sin(index * 7.7));
+    return [0, 1, 2, 3, 4, 5].map((tier) => {
+      const [top, reach] = [height - tall * (1 - tier * 0.13), tall * (0.06 + tier * 0.03)];
+      const foot = top + tall * (0.2 + tier * 0.03);
+      return `<polygon points="${x},${top} ${x + reach},${foot} ${x - reach},${foot}"/>`;
+    });
+  })
+    .flat()
+    .join('');
+}
+
 export function landscape(seed: number, width = 1500, height = 2000) {
   const [top, horizon, sun, far, near] = MOODS[seed % MOODS.length] ?? MOODS[0];
   const ridges = Array.from({ length: RIDGES }, (_, depth) => {
@@ -35,6 +52,8 @@ export function landscape(seed: number, width = 1500, height = 2000) {
     <rect width="100%" height="100%" fill="url(#sky)"/>
     <circle cx="${25 + ((seed * 37 + 22) % 50)}%" cy="${22 + ((seed * 13 + 9) % 14)}%" r="${height * 0.06}" fill="${sun}"/>
     ${ridges.join('')}
+    <g fill="${near}">${firs(seed, width, height)}</g>
+    <g opacity="0.45">${firs(seed, width, height)}</g>
   </svg>`;
   return sharp(Buffer.from(svg));
 }
