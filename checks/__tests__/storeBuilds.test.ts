@@ -36,7 +36,8 @@ const HERMES_BUILD = { darwin: 'osx-bin', linux: process.arch === 'x64' && 'linu
 // The bundles are exported as text, since Hermes has no compiler for Linux on Arm.
 (HERMES_BUILD ? test : test.skip).each(['ios', 'android'])('Hermes compiles for %s', (platform) => {
   const compiler = `node_modules/hermes-compiler/hermesc/${HERMES_BUILD}/hermesc`;
-  const flags = ['-w', '-O0', '-emit-binary', '-out', '/dev/null', '-'];
+  // Never /dev/null: the compiler replaces its output by a rename, and root may do that to a device.
+  const flags = ['-w', '-O0', '-emit-binary', '-out', `dist/phone/${platform}.hbc`, '-'];
   const { status, stderr } = spawnSync(compiler, flags, { input: bundleOf(platform) });
   expect([status, String(stderr)]).toEqual([0, '']);
 });
