@@ -16,9 +16,11 @@ interface Props {
   onBack?: (() => unknown) | null;
   /** Controls at the right. */
   children?: ReactNode;
+  /** With large text, the controls need the room more than the title does. */
+  isCrowded?: boolean;
 }
 
-export function Header({ title, onBack = goBack, children }: Props) {
+export function Header({ title, onBack = goBack, children, isCrowded }: Props) {
   const [controlsWidth, setControlsWidth] = useState(0);
   return (
     <View style={styles.header}>
@@ -26,7 +28,14 @@ export function Header({ title, onBack = goBack, children }: Props) {
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
       <View style={[styles.balance, { maxWidth: Math.max(0, controlsWidth - TOUCH_TARGET) }]} />
-      <Typography role="heading" variant="title" color="title" centered style={styles.title}>
+      <Typography
+        role="heading"
+        variant="title"
+        color="title"
+        centered
+        style={styles.title}
+        {...(isCrowded && { numberOfLines: 1, maxFontSizeMultiplier: 1 })}
+      >
         {title}
       </Typography>
       <View style={[styles.side, styles.end]}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
@@ -21,8 +21,9 @@ interface Props {
 export function NumberField({ label, range, testID, ...options }: Props) {
   const read = (typed: string) => readNumber(typed, range);
   const { input, error } = useTypedValue({ label, read, ...options });
+  const flexBasis = (error ? 140 : 50) * Math.min(useWindowDimensions().fontScale, 2);
   return (
-    <View style={[styles.field, !!error && styles.alone]}>
+    <View style={[styles.field, { flexBasis }]}>
       <Typography aria-hidden variant="small" color="secondary" centered>
         {label}
       </Typography>
@@ -40,7 +41,6 @@ export function NumberField({ label, range, testID, ...options }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 56, gap: 2 },
-  alone: { flexBasis: 140 },
+  field: { flexGrow: 1, gap: 2 },
   number: { width: '100%', minHeight: TOUCH_TARGET, paddingHorizontal: 0, textAlign: 'center' },
 });

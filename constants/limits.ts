@@ -15,7 +15,7 @@ export const BORDER_PX = { min: 0, max: 40 };
 export const RADIUS_PX = { min: 0, max: 30 };
 export const PADDING_PX = { min: 0, max: 300 };
 export const TEXT_PT = { min: 12, max: 120 };
-/** Where layers are placed freely. */
+/** Where layers are placed freely, and on a banner. */
 export const TITLE_PT = { min: 12, max: 900 };
 export const MAX_TEXT_LENGTH = 2200;
 export const MAX_LAYERS = 100;

@@ -1,11 +1,13 @@
 import { cropped, frameOf, textAt } from '../testing/compositions';
 import { differenceOf } from '../testing/painting';
-import { flatPicture, pixelsOf } from '../testing/pictures';
+import { asFile, flatPicture, pixelsOf } from '../testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '../testing/plans';
-import { exportFirstPost, saveEditor } from './support/editors';
+import { addFirstProfile, pickWith } from './support/actions';
+import { exportFirstPost, openEditor, openTool, saveEditor } from './support/editors';
 import { previewIsDrawn } from './support/slicer';
 import { seedStorage } from './support/storage';
 import { expect, test } from './support/test';
+import { centreOf } from './support/touch';
 
 const LINE = 180;
 
@@ -84,4 +86,30 @@ test('emoji, symbols and other scripts are drawn, from fonts fetched when needed
   expect(differenceOf(inkByColumn(2).slice(-letter.length), letter).mean).toBeLessThan(5);
   // Arabic letters join, which missing glyphs would not.
   expect(inkByColumn(3).length).toBeLessThan(inkByColumn(4).length * 0.9);
+});
+
+test('a long line stays on a panorama and in view as it is typed, and Return keeps the caret in view', async ({
+  page,
+}) => {
+  await addFirstProfile(page);
+  await openEditor(page, 'slicer');
+  await pickWith(
+    page.getByTestId('choose-photo'),
+    await asFile('wide.png', flatPicture('#fff', 2400, 1000)),
+  );
+  await openTool(page, 'text');
+  await page.getByTestId('add-text').tap();
+  const field = page.getByTestId('text-input');
+  await field.pressSequentially('Morning over the tea hills, in the first week of June');
+  const words = page.getByRole('button', { name: /^Text on the picture/ });
+  await expect(words).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/runs off/)).toBeHidden();
+
+  await field.fill('\n\nJune\n');
+  await expect
+    .poll(() => field.evaluate((node) => node.scrollHeight - node.clientHeight))
+    .toBeLessThan(2);
+  await expect
+    .poll(async () => (await centreOf(words)).y - (await centreOf(field)).y)
+    .toBeCloseTo(11.6, -0.5);
 });

@@ -16,6 +16,7 @@ import { type FieldProblem, FieldProblems } from '@/components/useTypedValue';
 import { addParts } from './adding';
 import { ChoosePhoto } from './ChoosePhoto';
 import { type Editor, openEditor } from './openEditor';
+import { changedBetween } from './selection';
 import { useEditor } from './useEditor';
 import { type WayName, WAYS } from './ways';
 import { Workbench } from './Workbench';
@@ -58,16 +59,14 @@ function OpenEditor({ editor }: { editor: Editor }) {
     problem.focus();
   }
 
-  /** Shows the slide that a step changes. */
   const travel = (step: () => void) => () => {
     step();
-    const changed = history.get().parts.filter((part) => !draft.parts.includes(part));
-    if (changed.length === 1) editor.select({ key: changed[0]?.key });
+    editor.select(changedBetween(draft, history.get()));
   };
 
   return (
     <Screen background="surface">
-      <Header title={WAYS[way].title}>
+      <Header title={WAYS[way].title} isCrowded>
         <IconButton
           repeatable
           icon="arrow-undo-outline"

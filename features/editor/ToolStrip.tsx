@@ -4,18 +4,29 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
+import { contains } from '@/lib/canvas/geometry';
+import { textLayersOf } from '@/lib/canvas/layers';
 
-import { useEditing } from './editing';
+import { type Editing, useEditing } from './editing';
 import type { ToolName } from './selection';
 import type { Tool } from './tools';
+import { useKeptInView } from './useKeptInView';
+
+/** Text opens on a text in view. A text that stayed selected would take the photo's pinches. */
+function layerFor(tool: ToolName, { composition, family, layer, areaInView }: Editing) {
+  if (tool !== 'text') return layer?.kind === 'text' && family !== 'free' ? undefined : layer;
+  if (layer?.kind === 'text') return layer;
+  return textLayersOf(composition).find((text) => contains(areaInView(), text)) ?? layer;
+}
 
 export function ToolStrip({ tools, open }: { tools: Tool[]; open?: ToolName }) {
   const styles = useStyles();
-  const { editor, layer, family } = useEditing();
-  // A text that stayed selected would take the pinches that are meant for the photo.
-  const dropsText = layer?.kind === 'text' && family !== 'free';
+  const editing = useEditing();
+  const { editor, part } = editing;
+  const { scroller, onLayoutOf } = useKeptInView(open);
   return (
     <ScrollView
+      {...scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -31,11 +42,9 @@ export function ToolStrip({ tools, open }: { tools: Tool[]; open?: ToolName }) {
               aria-selected={name === open}
               testID={`tool-${name}`}
               style={styles.tool}
+              onLayout={onLayoutOf(name)}
               onPress={() =>
-                editor.select({
-                  tool: name,
-                  ...(dropsText && name !== 'text' && { layerId: undefined }),
-                })
+                editor.select({ tool: name, key: part.key, layerId: layerFor(name, editing)?.id })
               }
             >
               <Icon name={icon} size={22} color={color} />

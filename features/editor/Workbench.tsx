@@ -18,13 +18,15 @@ import { Overview } from './stage/Overview';
 import { Stage } from './stage/Stage';
 import { useTextBlocks } from './stage/useTextBlocks';
 import { useZoom } from './stage/useZoom';
-import { toolsFor } from './tools';
+import { openToolOf, toolsFor } from './tools';
 import { ToolStrip } from './ToolStrip';
 
 /** What is under the stage has one height, so that nothing in it moves the picture. */
 const benchHeight = (windowHeight: number) => Math.max(166, windowHeight * 0.31 - 10);
 /** Holds the tallest field, even above the keyboard of a small phone. */
 const TYPING_HEIGHT = 110;
+/** On a lower window, text that is typed on the picture needs that room too. */
+const ROOMY_WINDOW = 700;
 
 interface Props {
   editor: Editor;
@@ -40,10 +42,11 @@ export function Workbench({ editor, draft, first }: Props) {
   const part = draft.parts.find(({ key }) => key === selection.key) ?? first;
   const editing = editingOf(draft, part, { editor, selection, middle, blockOf });
   const tools = toolsFor(editing);
-  const tool = tools.find(({ name }) => name === selection.tool) ?? tools[0];
+  const tool = openToolOf(tools, selection.tool);
   const zoom = useZoom(editing);
-  const isTyping = useIsKeyboardUp();
+  const isKeyboardUp = useIsKeyboardUp();
   const { height } = useWindowDimensions();
+  const typingHeight = selection.isTyping && height < ROOMY_WINDOW ? 0 : TYPING_HEIGHT;
   useArranging(editor, draft);
 
   useEffect(() => {
@@ -61,15 +64,15 @@ export function Workbench({ editor, draft, first }: Props) {
   return (
     <EditingContext value={editing}>
       <Stage slidesInView={zoom.slidesInView} />
-      <View style={{ height: isTyping ? TYPING_HEIGHT : benchHeight(height) }}>
-        {!isTyping && zoom.hasChoice && <Overview zoom={zoom} />}
-        {!isTyping && <NoteLine slidesInView={zoom.slidesInView} />}
+      <View style={{ height: isKeyboardUp ? typingHeight : benchHeight(height) }}>
+        {!isKeyboardUp && zoom.hasChoice && <Overview zoom={zoom} />}
+        {!isKeyboardUp && <NoteLine slidesInView={zoom.slidesInView} />}
         <View style={styles.panel}>
           <Controls key={tool?.name}>{tool && <tool.Panel key={part.key} />}</Controls>
         </View>
         <ToastRoom />
       </View>
-      {!isTyping && <ToolStrip tools={tools} open={tool?.name} />}
+      {!isKeyboardUp && <ToolStrip tools={tools} open={tool?.name} />}
     </EditingContext>
   );
 }

@@ -12,6 +12,7 @@ import {
   withLayersAdded,
 } from '@/lib/canvas/layers';
 import { type Cell, spansSlides } from '@/lib/canvas/placement';
+import { textSizesIn } from '@/lib/canvas/pose';
 import { newText } from '@/lib/canvas/text';
 import { type DraftPart, inPart, slidesIn, withPartsAdded } from '@/lib/plan/draft';
 
@@ -65,7 +66,12 @@ export function addText(editing: Editing) {
   const last = texts.at(-1);
   const inherited = last && { font: last.font, bold: last.bold, sizePt: last.sizePt };
   const style = selection.textStyles?.[texts.length] ?? inherited;
-  addLayers(editing, [newText(composition, editing.areaInView(), style)], 'text');
+  const text = newText(composition, editing.areaInView(), style);
+  addLayers(
+    editing,
+    [{ ...text, sizePt: Math.min(text.sizePt, textSizesIn(composition).max) }],
+    'text',
+  );
 }
 
 export async function addFreePhotos(editing: Editing) {

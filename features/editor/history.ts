@@ -42,6 +42,9 @@ export function createHistory<Value>(first: Value) {
       const value = edit(before);
       if (isSame(value, before)) return shown.setState({ value: before });
       const continues = run !== undefined && run === lastRun;
+      // A run that ends where it began, as a refused number does, leaves no step.
+      if (continues && isSame(value, past.at(-1)))
+        return set({ value, past: past.slice(0, -1), run: undefined });
       set({
         value,
         past: continues ? past : [...past, before].slice(-UNDO_STEPS),

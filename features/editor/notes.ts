@@ -1,4 +1,6 @@
 // The line under the picture: the one thing that is most worth knowing about it.
+import { range } from 'es-toolkit';
+
 import { countOf } from '@/components/wording';
 import { IMPORT_LONG_EDGE, SLICE_COUNT } from '@/constants/limits';
 import type { Composition, Layer } from '@/lib/canvas/composition';
@@ -7,9 +9,17 @@ import { inCell } from '@/lib/canvas/edits';
 import { areaOf, overlapOf, rectOf } from '@/lib/canvas/geometry';
 import { textLayersOf } from '@/lib/canvas/layers';
 import { familyOf } from '@/lib/canvas/layouts';
-import { type Cell, cellsOf, placesFreely, sizeOf, waitingLayersOf } from '@/lib/canvas/placement';
+import {
+  type Cell,
+  cellsOf,
+  extentOf,
+  placesFreely,
+  sizeOf,
+  waitingLayersOf,
+} from '@/lib/canvas/placement';
 import { boundsOf, poseOfText } from '@/lib/canvas/pose';
 import { cropFacts, isShrunkCopy, slicedPhotoOf } from '@/lib/canvas/sharpness';
+import { isBlank } from '@/lib/canvas/text';
 
 import type { Editing } from './editing';
 import { slideFaultOf } from './saving/checks';
@@ -27,16 +37,19 @@ export function narrowWarning(composition: Composition) {
   const sliced = slicedPhotoOf(composition);
   if (!sliced?.isNarrow) return undefined;
   const { columns, widthNeeded, width, cell, photo } = sliced;
-  let fewer = familyOf(composition) === 'slice' ? columns - 1 : 0;
-  while (fewer >= SLICE_COUNT.min && !isWideEnough({ ...composition, columns: fewer })) fewer--;
+  const isBanner = familyOf(composition) === 'banner';
+  const [key, least] = isBanner ? (['rows', 1] as const) : (['columns', SLICE_COUNT.min] as const);
+  const fewer = range(least, extentOf(composition)[key]).findLast((count) =>
+    isWideEnough({ ...composition, [key]: count }),
+  );
   const remedies = [
     isShrunkCopy(photo) &&
       `This is a ${IMPORT_LONG_EDGE} px copy: replace it with the full-size photo.`,
     isWideEnough(inCell(cell, recentred)(composition)) && 'Zoom out.',
-    fewer >= SLICE_COUNT.min && `Try ${fewer} slides.`,
+    fewer && `Try ${isBanner ? `${fewer * columns} tiles` : `${fewer} slides`}.`,
   ];
   const remedy = remedies.find(Boolean) ?? 'Use a larger photo.';
-  return `Too narrow: ${columns} slides need ${widthNeeded} px, and this crop has ${width} px. ${remedy}`;
+  return `Too narrow: ${columns} ${isBanner ? 'tiles across' : 'slides'} need ${widthNeeded} px, and this crop has ${width} px. ${remedy}`;
 }
 
 /** Of the selected photo, or else of a layout's cells. */
@@ -72,16 +85,24 @@ function waitingNote(composition: Composition) {
     const { length } = waiting.filter((layer) => layer.kind === kind);
     return length > 0 ? countOf(length, `more ${kind}`) : [];
   });
-  return counts.length > 0 ? `${counts.join(' and ')} kept for a layout with room.` : undefined;
+  const where = placesFreely(composition)
+    ? 'off the slides, in Layers'
+    : 'kept for a layout with room';
+  return counts.length > 0 ? `${counts.join(' and ')} ${where}.` : undefined;
 }
+
+const MOVING_HINT = 'Drag it. Its corner scales and turns it.';
 
 function hintFor({ family, cells, cell, layer, selection }: Editing, isScrolling: boolean) {
   if (layer?.isLocked) return 'This layer is locked.';
-  if (layer?.kind === 'text') return 'Tap the text to type. Drag or pinch it.';
+  if (layer?.kind === 'text' && isBlank(layer.text)) return 'Type on the picture.';
+  if (layer?.kind === 'text' && selection.tool === 'text' && !selection.isTyping)
+    return 'Tap the text to type. Drag to move it.';
+  if (layer && layer.kind !== 'photo') return MOVING_HINT;
   if (family === 'free') {
     if (cells.length === 0 && !layer) return undefined;
     if (cell && selection.tool === 'photo') return 'Drag or pinch the photo inside its box.';
-    return layer ? 'Drag it. Pinch to scale and turn it.' : 'Tap a layer to move it.';
+    return layer ? MOVING_HINT : 'Tap a layer to move it.';
   }
   if (family === 'words') return undefined;
   if (cells.every(({ photo }) => !photo)) return 'Tap a cell, or fill them all.';

@@ -76,8 +76,13 @@ export function openEditor(way: WayName, params: { post?: string; combine?: stri
     hold,
     hasChanges,
     close,
-    /** Changing what is selected calls off a swap. */
-    select: (next: Partial<Selection>) => selection.setState({ isSwapping: false, ...next }),
+    /** It calls off a swap. Another part's layers have the same ids, and are not meant. */
+    select: (next: Partial<Selection>) =>
+      selection.setState(({ key, layerId }) => ({
+        isSwapping: false,
+        layerId: (next.key ?? key) === key ? layerId : undefined,
+        ...next,
+      })),
     /** Whether leaving now would walk away from changes that nobody has decided about. */
     mustAsk: () => state !== 'closed' && hasChanges(),
     /** Another editor or another phone has changed a picture that Save would replace. */

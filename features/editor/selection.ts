@@ -3,7 +3,8 @@ import type { Composition, Layer, TextStyle } from '@/lib/canvas/composition';
 import { textLayersOf } from '@/lib/canvas/layers';
 import { familyOf } from '@/lib/canvas/layouts';
 import { cellsOf, placesFreely } from '@/lib/canvas/placement';
-import type { DraftPart } from '@/lib/plan/draft';
+import type { Draft, DraftPart } from '@/lib/plan/draft';
+import { isSame } from '@/lib/plan/isSame';
 
 export type ToolName =
   | 'design'
@@ -28,6 +29,8 @@ export interface Selection {
   layerId?: string;
   /** The next photo that is tapped changes places with the selected one. */
   isSwapping?: boolean;
+  /** The caret is in the selected text. */
+  isTyping?: boolean;
   /** Frames and looks go on every slide. */
   isForAll?: boolean;
   /** From the last look that was applied, for texts that are added after it. */
@@ -43,11 +46,26 @@ export const openingOn = (part?: DraftPart): Partial<Selection> => ({
       : undefined,
 });
 
+/** What shows a step of Undo or Redo: the one part that it changed, and a placed layer of it. */
+export function changedBetween(before: Draft, after: Draft): Partial<Selection> {
+  const earlier = (key: string) => before.parts.find((part) => part.key === key)?.composition;
+  const [part, ...others] = after.parts.filter(
+    ({ key, composition }) => !isSame(composition, earlier(key)),
+  );
+  if (!part || others.length > 0) return {};
+  const { key, composition } = part;
+  const [layer, ...more] = composition.layers.filter((own) => !earlier(key)?.layers.includes(own));
+  return layer && more.length === 0 && placesFreely(composition)
+    ? { key, layerId: layer.id }
+    : { key };
+}
+
 /** The tool to open when a layer is tapped. One that works on it already stays open. */
 export function toolFor(composition: Composition, { kind }: Layer, open: ToolName): ToolName {
-  if (placesFreely(composition) && (open === 'place' || open === 'style')) return open;
+  const isPlaced = kind === 'shape' || placesFreely(composition);
+  if (isPlaced && (open === 'place' || open === 'style')) return open;
   if (kind === 'photo' && open === 'adjust') return open;
   if (kind === 'text') return 'text';
-  if (kind === 'shape' || placesFreely(composition)) return 'place';
+  if (isPlaced) return 'place';
   return cellsOf(composition).length > 1 || open === 'text' ? 'photo' : open;
 }

@@ -1,4 +1,5 @@
 // The editor's tools, in the order of their strip.
+import { union, without } from 'es-toolkit';
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/Icon';
@@ -51,14 +52,23 @@ const looks = tool('looks', 'Looks', 'bookmark-outline', LooksPanel);
 
 export function toolsFor({ family, composition, layer, cell }: Editing): Tool[] {
   const forLayer = [...(layer ? [place, style] : []), ...(cell ? [photo, adjust] : [])];
-  const tools = {
+  const own = {
     photo: [photo, adjust, frame, text, slides, looks, layout],
     slice: [slides, photo, adjust, text, frame, looks, layout],
     grid: [layout, border, photo, adjust, text, frame, slides, looks],
     free: [design, layers, ...forLayer, text, background, slides, layout],
     banner: [rows, photo, adjust, text, frame, looks],
-    words: [text, background, slides],
+    words: [text, background, slides, looks],
   }[family];
-  const isReelCover = composition.ratio === '9:16';
-  return tools.filter((each) => !isReelCover || (each !== slides && each !== layout));
+  // What came along from another layout can still be changed, or taken away.
+  const { gradient, photo: backdrop } = composition.background;
+  const tools = union(own, [
+    ...(layer?.kind === 'shape' ? [place, style] : []),
+    ...(gradient || backdrop ? [background] : []),
+  ]);
+  return composition.ratio === '9:16' ? without(tools, slides, layout) : tools;
 }
+
+/** When a layer goes and takes its tools with it, the list of layers opens. */
+export const openToolOf = (tools: Tool[], wanted: ToolName) =>
+  tools.find(({ name }) => name === wanted) ?? (tools.includes(layers) ? layers : tools[0]);

@@ -1,25 +1,16 @@
-import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
+import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
-import { type Frame, type Motion, playFrame } from '@/lib/render/frame';
-import { createPreview, type Drawing, type Preview } from '@/lib/render/preview';
+import { type Frame, type Motion, playFrame, recordPicture } from '@/lib/render/frame';
+import { createPreview, type Preview } from '@/lib/render/preview';
 
 export type OpenPreview = Pick<Preview, 'show' | 'retry'>;
 
 export interface PreviewViewProps {
   onReady: (preview: OpenPreview) => void;
   motion?: DerivedValue<Motion>;
-}
-
-function record(draw: Drawing) {
-  'worklet';
-  const recorder = Skia.PictureRecorder();
-  draw(recorder.beginRecording());
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
 }
 
 /** A frame is only recorded here. The UI thread puts it where the finger is, and the GPU draws it. */
@@ -30,7 +21,10 @@ export function PreviewView({ onReady, motion }: PreviewViewProps) {
   useEffect(() => {
     // The UI thread may still be playing an old picture, so the collector frees those.
     const preview = createPreview((frame) => {
-      const passes = frame.passes.map((pass) => ({ ...pass, drawing: record(pass.drawing) }));
+      const passes = frame.passes.map((pass) => ({
+        ...pass,
+        drawing: recordPicture(pass.drawing),
+      }));
       recorded.set({ ...frame, passes });
     });
     onReady(preview);
@@ -39,7 +33,7 @@ export function PreviewView({ onReady, motion }: PreviewViewProps) {
 
   const picture = useDerivedValue(() => {
     const [frame, now] = [recorded.get(), motion?.get()];
-    return record((canvas) => {
+    return recordPicture((canvas) => {
       canvas.scale(points, points);
       if (frame) playFrame(canvas, frame, now, (drawing) => canvas.drawPicture(drawing));
     });

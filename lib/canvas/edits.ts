@@ -58,7 +58,7 @@ export function withLayout(composition: Composition, layout: string): Compositio
   const boxes = layoutOf(changed).cells?.(changed, framedArea(changed));
   if (!boxes) {
     const freed = cellsOf(composition).reduce<Composition>(
-      (all, { layer, box }) => inLayer(layer, (each) => ({ box, ...each }))(all),
+      (all, { layer, box }) => inLayer(layer, (each) => ({ ...each, box: each.box ?? box }))(all),
       { columns: extentOf(composition).columns, ...changed },
     );
     return withDesignRestored(freed, (shelved) =>
@@ -98,9 +98,11 @@ export function holdingArrangement(before: Composition, edit: Edit<Composition>)
       return { ...layer, y: isCaption && line ? line : layer.y * stretch };
     }
     const { box } = layer;
-    return box
-      ? { ...layer, box: { ...box, y: box.y * stretch, height: box.height * stretch } }
-      : layer;
+    if (!box) return layer;
+    // A circle stays round, and a line as thick as it was.
+    const keepsSize = layer.kind === 'shape' && layer.shape !== 'rectangle';
+    const height = keepsSize ? box.height : box.height * stretch;
+    return { ...layer, box: { ...box, y: centreOf(box).y * stretch - height / 2, height } };
   });
   return { ...after, layers };
 }

@@ -1,7 +1,7 @@
 // A look is the style of a picture without its contents, to give to other pictures.
 import { z } from 'zod';
 
-import { BORDER_PX, TEXT_PT } from '@/constants/limits';
+import { BORDER_PX } from '@/constants/limits';
 
 import {
   adjustmentsSchema,
@@ -16,7 +16,8 @@ import { withRatio } from './edits';
 import { textLayersOf, withEveryPhoto } from './layers';
 import { familyOf } from './layouts';
 import { guttersOf } from './layouts/grid';
-import { cellsOf, placesFreely } from './placement';
+import { cellsOf } from './placement';
+import { textSizesIn } from './pose';
 
 export const styleSchema = z.object({
   ratio: ratioSchema.optional(),
@@ -75,7 +76,7 @@ export function withStyle(composition: Composition, style: Style): Composition {
   const layers = composition.layers.map((layer) => {
     const text = layer.kind === 'text' && style.texts[texts.indexOf(layer)];
     if (!text) return layer;
-    const sizePt = placesFreely(composition) ? text.sizePt : Math.min(text.sizePt, TEXT_PT.max);
+    const sizePt = Math.min(text.sizePt, textSizesIn(composition).max);
     return { ...layer, ...text, sizePt, isAutoColor: undefined };
   });
   const { photo } = composition.background;

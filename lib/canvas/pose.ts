@@ -14,6 +14,7 @@ import {
   type Size,
   turnedAbout,
 } from './geometry';
+import { familyOf } from './layouts';
 import { placesFreely } from './placement';
 
 /** Of a photo's or a shape's long edge. */
@@ -33,8 +34,9 @@ export function covers({ box, angle = 0 }: Pose, point: Point) {
 export const boundsOf = ({ box, angle }: Pose) =>
   rectAround(centreOf(box), boundsWhenTurned(box, angle));
 
+/** A banner is seen at a third of a slide's size, so it takes titles too. */
 export const textSizesIn = (composition: Composition) =>
-  placesFreely(composition) ? TITLE_PT : TEXT_PT;
+  placesFreely(composition) || familyOf(composition) === 'banner' ? TITLE_PT : TEXT_PT;
 
 const alongLine = (from: Point, distance: number, angle?: number) =>
   turnedAbout(from, { x: from.x + distance, y: from.y }, angle);

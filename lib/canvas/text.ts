@@ -1,6 +1,7 @@
 // The rules of text layers.
 import { colord } from 'colord';
 
+import { SLIDE_WIDTH } from '@/constants/instagram';
 import { MAX_TEXT_LENGTH } from '@/constants/limits';
 
 import { type Composition, type TextLayer, type TextStyle, WHITE } from './composition';
@@ -15,10 +16,14 @@ const NAME_LENGTH = 18;
 const INK = '#2b2b2b';
 /** Mid-tones take white, as is usual on a photo, though ink would stand out a little more. */
 const PALEST_UNDER_WHITE = 0.3;
-const FIRST_STYLE = { font: 'sans', bold: false, sizePt: 56, align: 'center' } as const;
+const FIRST_PT = 56;
+const FIRST_STYLE = { font: 'sans', bold: false, align: 'center' } as const;
 
 export const isBlank = (text: string) =>
   /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u.test(text);
+
+/** These are not drawn, since a stray Return would move the text off its place. */
+export const BLANK_LINES = { before: /^\s*\n/, after: /\n\s*$/ };
 
 export function textProblem(text: string) {
   if (isBlank(text)) return 'Text can’t be empty. Type something, or delete it.';
@@ -57,6 +62,7 @@ export function newText(
   const line = length === 0 ? captionLine(composition) : undefined;
   return {
     ...FIRST_STYLE,
+    sizePt: Math.round((FIRST_PT * slide.width) / SLIDE_WIDTH),
     ...style,
     id: freeLayerId(composition.layers),
     kind: 'text',

@@ -1,5 +1,5 @@
 // What the editor edits: a post's pictures before they are drawn.
-import { minBy, sumBy, uniq } from 'es-toolkit';
+import { minBy, pick, sumBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MAX_SLIDES, SLIDE_HEIGHTS, SLIDE_WIDTH } from '@/constants/instagram';
@@ -12,13 +12,14 @@ import {
   type Ratio,
   type TextLayer,
 } from '@/lib/canvas/composition';
-import { refitted } from '@/lib/canvas/crop';
+import { refitted, withCrop } from '@/lib/canvas/crop';
 import { holdingArrangement, withRatio } from '@/lib/canvas/edits';
 import { photosOf, textLayersOf, withEveryPhoto, withLayersAdded } from '@/lib/canvas/layers';
 import { captionLine, slideCountOf, slideSizeOf } from '@/lib/canvas/placement';
 import { gathered, rejoined, scattered } from '@/lib/canvas/regroup';
 import { POST_RATIOS } from '@/lib/canvas/slideSize';
 
+import { isSame } from './isSame';
 import type { Post } from './records';
 
 const draftPartSchema = z.object({
@@ -150,7 +151,13 @@ export function withWholePhotoSlide(
   );
 }
 
-/** A panorama's whole-photo slide follows its photo: the file, the turn and the colour. */
+/** All of a picture's photo but its pan and zoom. */
+function wholePhotoIn(composition: Composition) {
+  const [photo] = photosOf(composition);
+  return photo && refitted(photo, undefined);
+}
+
+/** A panorama's whole-photo slide follows a change of its photo: the file, the turn or the colour. */
 export const inPart =
   (key: string, edit: Edit<Composition>): Edit<Draft> =>
   (draft) => {
@@ -158,15 +165,14 @@ export const inPart =
     if (!before) return draft;
     const composition = holdingArrangement(before.composition, edit);
     const follower = wholePhotoSlideOf(draft, before);
-    const [photo] = photosOf(composition);
+    const photo = wholePhotoIn(composition);
     const parts = draft.parts.map((part) => {
       if (part === before) return { ...part, composition };
-      if (part !== follower || !photo) return part;
-      const { quarterTurns, flipped, straighten } = photo.crop;
-      const followed = withEveryPhoto(part.composition, ({ crop }) => ({
-        ...photo,
-        crop: { ...crop, quarterTurns, flipped, straighten },
-      }));
+      if (part !== follower || !photo || isSame(photo, wholePhotoIn(before.composition)))
+        return part;
+      const followed = withEveryPhoto(part.composition, ({ crop }) =>
+        withCrop(photo, pick(crop, ['x', 'y', 'zoom', 'fit'])),
+      );
       return { ...part, composition: followed };
     });
     return { ...draft, parts };

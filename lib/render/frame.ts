@@ -3,7 +3,10 @@ import type { NonUniformRRect, SkCanvas } from '@shopify/react-native-skia';
 
 import type { Point, Rect } from '@/lib/canvas/geometry';
 import type { Mark } from '@/lib/canvas/scene';
-import { ClipOp } from '@/lib/device/skia';
+import { ClipOp, Skia } from '@/lib/device/skia';
+
+/** What follows a finger may come into view from anywhere. */
+export const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 
 export interface Motion {
   /** How far along the picture the middle of the view has been scrolled. */
@@ -23,6 +26,16 @@ export interface Frame<Drawing> {
     clip?: { shape: NonUniformRRect; turn: Mark['turn'] };
     follows?: boolean;
   }[];
+}
+
+/** Without bounds, a picture would count as lying right of x = 0, and vanish once that is out of view. */
+export function recordPicture(draw: (canvas: SkCanvas) => void) {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording(EVERYWHERE));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
 }
 
 /** On a phone this runs on the UI thread, over pictures that were recorded beforehand. */

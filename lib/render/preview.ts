@@ -8,7 +8,7 @@ import { Skia } from '@/lib/device/skia';
 import { drawnSize } from '@/lib/photo/photoSource';
 
 import { adjustedCopies } from './adjustedCopies';
-import type { Frame } from './frame';
+import { EVERYWHERE, type Frame } from './frame';
 import { frameCache } from './frameCache';
 import { shapeOf, skShape } from './outline';
 import { inkBoxOf, paintColor, paintPhoto, paintWords } from './paint';
@@ -16,8 +16,6 @@ import { boxOf, hasArea, showsIn } from './reach';
 import { layOutText } from './text';
 
 const ABSENT_PHOTO = 'rgba(128, 128, 128, 0.35)';
-/** What follows a finger may come into view from anywhere. */
-const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 
 export interface Shot {
   /** Back to front. */

@@ -1,5 +1,6 @@
 // Which font files draw which stretch of a text. The result is plain data.
 import type { TextStyle } from '@/lib/canvas/composition';
+import { BLANK_LINES } from '@/lib/canvas/text';
 
 import { bundledFaces } from './faces';
 import { emojiFaces } from './typefaces';
@@ -27,8 +28,8 @@ const tidied = (text: string) =>
     .replace(/(?![\n\t])[\p{Cc}\uFFFC]/gu, '')
     // Skia wants one file for a letter and its mark. These two stand alone, as in "✧･ﾟ".
     .replace(/[\uFF9E\uFF9F]/g, '\u2060$&')
-    // A stray Return would move the text off its place.
-    .replace(/^\s*\n|\n\s*$/g, '');
+    .replace(BLANK_LINES.before, '')
+    .replace(BLANK_LINES.after, '');
 
 /** A line that runs the other way is isolated, or "18 posts" under an Arabic name reads "posts 18". */
 const withOwnDirections = (text: string, isRightToLeft: boolean) =>

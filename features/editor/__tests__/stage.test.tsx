@@ -161,6 +161,81 @@ test('fields place a layer, a typed width is not spoilt on its way, and layers h
   ).toBeVisible();
 });
 
+test('a corner scales and turns a layer, Undo shows what it changed, and a tap beside lets go', async () => {
+  await openSeamless(print('a', BOX));
+  await press('target-a');
+  await drag([[400, 500]], [[-150, 600]]);
+  expect((await drafted())[0].layers[0]).toMatchObject({
+    angle: 90,
+    box: { x: expect.closeTo(-50), width: expect.closeTo(600) },
+  });
+  // A press that comes straight after a drag is no tap.
+  await waitFor(() => {
+    fireEvent.press(screen.getByTestId('stage-ground', { includeHiddenElements: true }));
+    expect(screen.getByTestId('tool-layers')).toBeSelected();
+  });
+  await pressLabel('Undo');
+  expect(screen.getByTestId('layer-width')).toHaveDisplayValue('300');
+});
+
+test('a drag between two keystrokes is kept', async () => {
+  await openSeamless(print('a', BOX));
+  await press('target-a');
+  await type('layer-width', '30');
+  await drag([[240, 290]], [[640, 890]]);
+  await type('layer-width', '300');
+  expect(centreOf((await drafted())[0].layers[0].box)).toEqual({ x: 650, y: 900 });
+});
+
+test('what changes nothing makes no step: a trembling hold, a refused number, a photo with no play', async () => {
+  await openSeamless(print('a', { ...BOX, x: 10.5 }));
+  await send('pan', 'onTouchesDown', [200, 300]);
+  await send('hold', 'onStart');
+  await send('pan', 'onTouchesMove', [203, 302]);
+  await send('pan', 'onFinalize');
+  for (const text of ['36', '361']) await type('layer-angle', text);
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+  await press('editor-save');
+  expect(await screen.findByText(/^Angle: Enter a whole number/)).toBeVisible();
+  await choose('OK');
+
+  screen.unmount();
+  await launchApp(planOf(1));
+  await open('/crop?post=mine');
+  await drag([[500, 500]], [[700, 500]]);
+  await act(async () => getByGestureTestId('double-tap').handlers.onStart({ x: 140, y: 200 }));
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+});
+
+test('a second finger that only rests on a scroll does not deaden later taps', async () => {
+  await openSeamless(print('a', BOX));
+  await send('pan', 'onTouchesDown', [900, 900]);
+  await send('pan', 'onTouchesMove', [860, 900]);
+  await send('pan', 'onTouchesDown', [860, 900], [500, 900]);
+  await send('pan', 'onFinalize');
+  await waitFor(async () => {
+    await press('target-a');
+    expect(screen.getByTestId('layer-x')).toBeVisible();
+  });
+});
+
+test('a shape and a gradient can be taken away in another layout, and no empty cell is counted in Seamless', async () => {
+  const shape = { id: 's', kind: 'shape', shape: 'ellipse', color: '#000000', box: BOX };
+  await openSeamless(print('a', BOX), shape);
+  await tool('background');
+  await choose('Gradient');
+  await tool('layout');
+  await choose('Grid post');
+  await press('target-s');
+  await press('layer-delete');
+  await tool('background');
+  await choose('Colour');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Seamless' })));
+  await save();
+  expect(saved(0)[0]).toMatchObject({ layout: 'free', layers: [{ id: 'a' }, { kind: 'photo' }] });
+  expect(saved(0)[0].background).toEqual({ color: '#ffffff' });
+});
+
 test('left-aligned text keeps its left edge, and a typed colour comes back as recent', async () => {
   await launchApp(planOf(1));
   await open('/frame?post=mine');
@@ -206,11 +281,10 @@ test('a whole drag runs on the UI thread, with nothing but worklets', async () =
     pose,
     within: { box: { ...BOX, width: 3000 } },
     scales: { min: 0.1, max: 9 },
-    guides: [BOX],
   };
   const view = { scale: 1, width: 1080, height: 1350, top: 0, least: 540, most: 2700 };
   const [pan] = stageGesture(
-    [{ area: pose, comesFirst: true, drag: dragged }],
+    { handles: [{ area: pose, comesFirst: true, drag: dragged }], guides: [BOX] },
     view,
     values,
     {},

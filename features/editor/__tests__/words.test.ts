@@ -33,6 +33,7 @@ const sliced = (media, columns, crop = {}) =>
 
 test.each([
   ['Try 3 slides.', sliced(sized(1700, 1000), 5)],
+  ['Try 3 tiles.', canvasOf('banner', [cropped(sized(2000, 800))], { ratio: '3:4', rows: 3 })],
   ['Zoom out.', sliced(sized(2000, 800), 3, { zoom: 2 })],
   // Each slide takes the same few pixels of a low photo, however many there are.
   ['Use a larger photo.', sliced(sized(2000, 300), 4)],

@@ -28,6 +28,12 @@ export function LayerActions({ layer }: { layer: Layer }) {
     };
   };
 
+  function duplicate() {
+    const copy = { ...layer, isLocked: undefined };
+    const isAtEdge = waitingLayersOf({ ...composition, layers: [nudged(copy)] }).length > 0;
+    addLayers(editing, [nudged(copy, isAtEdge ? -1 : 1)], selection.tool);
+  }
+
   function remove() {
     picture.change((all) => withoutLayer(all, layer.id));
     editor.select({ layerId: undefined });
@@ -49,13 +55,7 @@ export function LayerActions({ layer }: { layer: Layer }) {
         disabled={layer.isLocked}
         onPress={remove}
       />
-      <Chip
-        label="Duplicate"
-        icon="copy-outline"
-        onPress={() =>
-          addLayers(editing, [nudged({ ...layer, isLocked: undefined })], selection.tool)
-        }
-      />
+      <Chip label="Duplicate" icon="copy-outline" onPress={duplicate} />
       <Chip
         label="Lock"
         icon="lock-closed-outline"

@@ -32,14 +32,6 @@ export function LayoutPanel() {
   return (
     <>
       {family === 'grid' && <LayoutChoice />}
-      {hasBetter && (
-        <Chip
-          icon="sparkles-outline"
-          label={`Crops least: ${LAYOUTS.get(best)?.label}`}
-          testID="suggested-layout"
-          onPress={() => picture.change((all) => withLayout(all, best))}
-        />
-      )}
       {family === 'grid' && (
         <ControlRow>
           <Chip
@@ -50,6 +42,14 @@ export function LayoutPanel() {
           />
           <RatioChoice />
         </ControlRow>
+      )}
+      {hasBetter && (
+        <Chip
+          icon="sparkles-outline"
+          label={`Crops least: ${LAYOUTS.get(best)?.label}`}
+          testID="suggested-layout"
+          onPress={() => picture.change((all) => withLayout(all, best))}
+        />
       )}
       {dividers.map(({ share }, index) => (
         <SliderField

@@ -6,6 +6,7 @@ import type { Layer } from '@/lib/canvas/composition';
 import { centreOf, type Rect, rectAround } from '@/lib/canvas/geometry';
 import { sizeOf } from '@/lib/canvas/placement';
 import { LAYER_PX, type Move, moved, poseOfText } from '@/lib/canvas/pose';
+import { isSame } from '@/lib/plan/isSame';
 
 import { LayerActions } from '../controls/LayerActions';
 import { useEditing } from '../editing';
@@ -27,7 +28,7 @@ export function PlacePanel() {
 
 function PoseFields({ layer }: { layer: Layer }) {
   const { part, composition, editableLayer, blockOf } = useEditing();
-  const [typedOn, setTypedOn] = useState<{ run: string; layer: Layer; box: Rect }>();
+  const [typedOn, setTypedOn] = useState<{ run: string; layer: Layer; box: Rect; made: Layer }>();
   const box =
     layer.kind === 'text' ? poseOfText(layer, blockOf(part.key, layer.id)).box : layer.box;
   if (!box) return null;
@@ -35,12 +36,14 @@ function PoseFields({ layer }: { layer: Layer }) {
   const centre = centreOf(box);
   const angle = layer.angle ?? 0;
 
-  /** Each keystroke starts from the layer as the field found it, so "5" on the way to "500" costs nothing. */
+  /** A keystroke starts from the layer as it was before the typing, so "5" on the way to "500" costs nothing. */
   const typing =
     (edit: (from: Layer, box: Rect, value: number) => Layer) => (value: number, run: string) => {
-      const from = typedOn?.run === run ? typedOn : { run, layer, box };
-      setTypedOn(from);
-      editableLayer(layer).change(() => edit(from.layer, from.box, value), run);
+      const from =
+        typedOn?.run === run && isSame(typedOn.made, layer) ? typedOn : { run, layer, box };
+      const made = edit(from.layer, from.box, value);
+      setTypedOn({ ...from, made });
+      editableLayer(layer).change(() => made, run);
     };
   const moving = (move: (value: number, from: Rect) => Partial<Move>) =>
     typing((from, own, value) =>

@@ -102,7 +102,7 @@ function TextControls({ layer }: { layer: TextLayer }) {
       />
       <ColorSetting label="Text colour" testID="text-color" {...color} />
       <LayerActions layer={layer} />
-      {post.value.parts.length > 1 && (
+      {post.value.parts.length > 1 && !textProblem(layer.text) && (
         <Chip label="Copy to every slide" icon="albums-outline" onPress={copyToAll} />
       )}
     </>

@@ -7,7 +7,7 @@ import { MAX_SLIDES } from '@/constants/instagram';
 import type { Composition } from '@/lib/canvas/composition';
 import { textLayersOf } from '@/lib/canvas/layers';
 import { familyOf } from '@/lib/canvas/layouts';
-import { cellsOf } from '@/lib/canvas/placement';
+import { cellsOf, placesFreely } from '@/lib/canvas/placement';
 import { blankSlideCount } from '@/lib/canvas/sharpness';
 import { textProblem } from '@/lib/canvas/text';
 import { type Draft, slidesIn } from '@/lib/plan/draft';
@@ -17,8 +17,9 @@ import type { Selection } from '../selection';
 
 type Fault = Partial<Selection> & { words: string };
 
+/** Where layers are placed freely, a grid's empty cells only wait for the way back. */
 const emptyCellsOf = (composition: Composition) =>
-  cellsOf(composition).filter(({ photo }) => !photo);
+  placesFreely(composition) ? [] : cellsOf(composition).filter(({ photo }) => !photo);
 
 /** The faults that the editor points out before Save is tapped. */
 export function slideFaultOf({ parts, isSeparate }: Draft): Fault | undefined {

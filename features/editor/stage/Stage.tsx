@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -15,11 +15,12 @@ import { useEditing } from '../editing';
 import { dividerHandles } from './dividers';
 import { keptWithin, type SnapLines } from './dragging';
 import { stagedPartsOf, stageSizeOf } from './stagedParts';
+import { cornerHandles } from './outline';
 import { SnapGuides } from './SnapGuides';
 import { stageGesture, type StageValues } from './stageGesture';
 import { StagePicture } from './StagePicture';
 import { TargetButton } from './TargetButton';
-import { targetsOf } from './targets';
+import { guidesOf, targetsOf } from './targets';
 import { TextEntry } from './TextEntry';
 import { TileGuide } from './TileGuide';
 import { useScrollToSelection } from './useScrollToSelection';
@@ -69,11 +70,16 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
     () => ({ transform: [{ translateX: (width / 2 - motion.get().middle) * scale }] }),
     [width, scale],
   );
-  const { dragged, events, tap, wheel } = useStageEvents(editing, targets, view);
+  const { dragged, events, tap, tapBeside, wheel } = useStageEvents(editing, targets, view);
+  const isLone = targets.length === 1 && most === least && selected?.cellIndex === 0;
+  // An empty text has no size.
+  const outlined = selected && !isLone && selected.pose.box.width > 0 ? selected : undefined;
   const handles = [
     ...targets.map(({ area, comesFirst, drag, hold }) => ({ area, comesFirst, drag, hold })),
     ...parts.flatMap((part) => dividerHandles(part, scale)),
+    ...(outlined ? cornerHandles(outlined, 1 / scale) : []),
   ];
+  const touchables = { handles, guides: guidesOf(parts, targets), isTyping: selection.isTyping };
   const ref = useWheel(wheel);
   useScrollToSelection(
     editing,
@@ -82,14 +88,17 @@ function MeasuredStage({ room, slidesInView }: { room: Size; slidesInView: numbe
   );
 
   const [cover] = parts;
-  const isLone = targets.length === 1 && most === least && selected?.cellIndex === 0;
   return (
     <View ref={ref} style={styles.room}>
-      <GestureDetector gesture={stageGesture(handles, view, values, events)}>
+      <GestureDetector gesture={stageGesture(touchables, view, values, events)}>
         <View collapsable={false} testID={dragged && 'stage-held'} style={styles.room}>
-          <StagePicture
-            {...{ room, view, motion, dragged }}
-            outlined={isLone ? undefined : selected?.pose}
+          <StagePicture {...{ room, view, motion, dragged, outlined }} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="stage-ground"
+            style={StyleSheet.absoluteFill}
+            onPress={tapBeside}
           />
           <Animated.View
             testID="picture"
@@ -136,6 +145,6 @@ const useStyles = themed((colors) =>
       overflow: 'hidden',
       ...Platform.select<object>({ web: { overflow: 'clip' } }),
     },
-    parts: { position: 'absolute', left: 0 },
+    parts: { position: 'absolute', left: 0, pointerEvents: 'box-none' },
   }),
 );

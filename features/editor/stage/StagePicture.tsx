@@ -5,14 +5,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '@/components/theme';
 import { PictureCanvas } from '@/features/media/PictureCanvas';
 import type { Size } from '@/lib/canvas/geometry';
-import type { Pose } from '@/lib/canvas/pose';
 import type { Motion } from '@/lib/render/frame';
 
 import { useEditing } from '../editing';
 import { knobPass } from './dividers';
 import type { Draggable } from './dragging';
-import { outlinePass, seamPass, partPasses } from './passes';
+import { outlinePass } from './outline';
+import { seamPass, partPasses } from './passes';
 import { stagedPartsOf } from './stagedParts';
+import type { Target } from './targets';
 import { type Viewport, windowAt } from './viewport';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
   view: Viewport;
   motion: DerivedValue<Motion>;
   dragged?: Draggable;
-  outlined?: Pose;
+  outlined?: Target;
 }
 
 export function StagePicture({ room, view, motion, dragged, outlined }: Props) {

@@ -1,22 +1,19 @@
 import { colord } from 'colord';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { useVisit } from '@/components/useVisit';
 import type { TextLayer } from '@/lib/canvas/composition';
-import { centreOf, rectAround, turnedAbout } from '@/lib/canvas/geometry';
+import { inLayer } from '@/lib/canvas/layers';
 import { sizeOf } from '@/lib/canvas/placement';
-import { ANCHORS, anchoredByAlignment, type Pose } from '@/lib/canvas/pose';
-import { textMark } from '@/lib/canvas/sceneOf';
+import { anchoredByAlignment, type Pose } from '@/lib/canvas/pose';
 import { LINE_HEIGHT } from '@/lib/canvas/text';
+import { inPart } from '@/lib/plan/draft';
 
 import { useEditing } from '../editing';
 import { useFace } from '../useFace';
+import { FIELD_SIZE, fieldStyleOf, pushInto } from './textField';
 
-/** The field is set at one size and scaled, since a phone's browser zooms in on small type. */
-const FIELD_SIZE = 32;
-/** In letters: room for the next one, which the painter has not measured yet, and for the placeholder. */
-const SPARE = 2;
-const LEAST = 7;
 /** Android takes a colour with no opacity at all for no colour, and shows black. */
 const UNSEEN = 'rgba(128, 128, 128, 0.01)';
 
@@ -27,23 +24,37 @@ interface Props {
 }
 
 /** A field over the painted text, of which only the caret shows. */
-export function TextEntry({ layer, pose: { box, angle = 0 }, scale }: Props) {
-  const { composition, editableLayer } = useEditing();
+export function TextEntry({ layer, pose, scale }: Props) {
+  const { editor, part, composition, editableLayer } = useEditing();
   const { run, leave } = useVisit();
   const fontFamily = useFace(layer.font, layer.bold);
-  const { sizePt, align, color } = layer;
+  const canvas = sizeOf(composition);
+  const { box } = pose;
+  /** Typing pushes no text off the picture. One that was put over the edge stays there. */
+  const wasInside = useRef(false);
 
-  const { maxWidth } = textMark(layer, sizeOf(composition));
-  const width = Math.min(maxWidth, Math.max(box.width + SPARE * sizePt, LEAST * sizePt));
-  const height = Math.max(box.height, sizePt * LINE_HEIGHT);
-  const middle = centreOf(box);
-  const offset = { ...middle, x: middle.x + (0.5 - ANCHORS[align]) * (width - box.width) };
-  const { x, y } = turnedAbout(middle, offset, angle);
-  const shrink = FIELD_SIZE / sizePt;
-  const field = rectAround(
-    { x: x * scale, y: y * scale },
-    { width: width * shrink, height: height * shrink },
-  );
+  const isMidTyping = () => editor.history.steps.getState().run === run;
+
+  function type(text: string) {
+    if (!isMidTyping()) wasInside.current = Math.abs(pushInto(canvas, layer, box)) < 1;
+    editableLayer(layer).change((own) => ({ ...anchoredByAlignment(own, box), text }), run);
+  }
+
+  const onMeasured = useEffectEvent(() => {
+    const by = isMidTyping() && wasInside.current ? pushInto(canvas, layer, box) : 0;
+    if (by)
+      editor.history.amend(
+        inPart(
+          part.key,
+          inLayer(layer, (own) => ({ ...own, x: own.x + by })),
+        ),
+      );
+  });
+  useEffect(() => onMeasured(), [box.width]);
+
+  const setTyping = (isTyping: boolean) => editor.selection.setState({ isTyping });
+  // A field that goes while it has the caret says nothing.
+  useLayoutEffect(() => () => editor.selection.setState({ isTyping: false }), [editor]);
 
   return (
     <TextInput
@@ -52,27 +63,23 @@ export function TextEntry({ layer, pose: { box, angle = 0 }, scale }: Props) {
       multiline
       scrollEnabled={false}
       allowFontScaling={false}
+      spellCheck={false}
       autoFocus={layer.text === ''}
       placeholder="Type here"
-      placeholderTextColor={colord(color).alpha(0.6).toRgbString()}
-      cursorColor={color}
+      placeholderTextColor={colord(layer.color).alpha(0.6).toRgbString()}
+      cursorColor={layer.color}
       value={layer.text}
-      onChangeText={(text) =>
-        editableLayer(layer).change((own) => ({ ...anchoredByAlignment(own, box), text }), run)
-      }
-      onBlur={leave}
+      onChangeText={type}
+      onFocus={() => setTyping(true)}
+      onBlur={() => {
+        leave();
+        setTyping(false);
+      }}
       style={[
         styles.field,
-        {
-          left: field.x,
-          top: field.y,
-          width: field.width,
-          height: field.height,
-          fontFamily,
-          textAlign: align,
-        },
-        { transform: [{ rotate: `${angle}deg` }, { scale: scale / shrink }] },
-        Platform.select<object>({ web: { caretColor: color } }),
+        { fontFamily },
+        fieldStyleOf(layer, pose, canvas, scale),
+        Platform.select<object>({ web: { caretColor: layer.color } }),
       ]}
     />
   );
@@ -82,7 +89,6 @@ const styles = StyleSheet.create({
   field: {
     position: 'absolute',
     padding: 0,
-    paddingTop: 0,
     fontSize: FIELD_SIZE,
     lineHeight: FIELD_SIZE * LINE_HEIGHT,
     color: UNSEEN,

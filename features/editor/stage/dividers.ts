@@ -1,6 +1,5 @@
 // The handles on a grid post's dividers.
 import { TOUCH_TARGET } from '@/constants/theme';
-import type { Composition } from '@/lib/canvas/composition';
 import { centreOf, ORIGIN, type Point, rectAround } from '@/lib/canvas/geometry';
 import type { Divider } from '@/lib/canvas/layouts/layout';
 import { withDividerAt } from '@/lib/canvas/layouts/uneven';
@@ -28,7 +27,7 @@ export const dividerHandles = (part: StagedPart, scale: number) =>
       }),
     };
     const within = { box: { ...divider.span, x: part.x + divider.span.x } };
-    const still = { scales: { min: 1, max: 1 }, guides: [], layerId: '' };
+    const still = { scales: { min: 1, max: 1 }, layerId: '' };
     return {
       area,
       comesFirst: true,
@@ -36,11 +35,11 @@ export const dividerHandles = (part: StagedPart, scale: number) =>
     };
   });
 
-export function dividedAt(part: StagedPart, composition: Composition, index: number, to: Point) {
+export function dividedAt({ composition, x }: StagedPart, index: number, to: Point) {
   const dividers = dividersOf(composition);
   const divider = dividers[index];
   if (!divider) return composition;
-  const along = divider.axis === 'x' ? to.x - part.x : to.y;
+  const along = divider.axis === 'x' ? to.x - x : to.y;
   return withDividerAt(
     composition,
     dividers,

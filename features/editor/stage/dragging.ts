@@ -11,6 +11,8 @@ import {
 import { covers, type Move, type Pose } from '@/lib/canvas/pose';
 import { snapAlong, snapAngle } from '@/lib/canvas/snapping';
 
+import type { Fingers } from './fingers';
+
 /** Everything is measured on the stage. */
 export interface Draggable {
   /** `crop` moves a photo inside its box, and `carry` takes it to another cell. */
@@ -23,8 +25,12 @@ export interface Draggable {
   /** A cropped photo's box, or the part that a moved layer's middle stays on. */
   within: Pose;
   scales: { min: number; max: number };
-  guides: (Rect & { layerId?: string })[];
+  /** One finger then scales and turns it about its middle. */
+  isByCorner?: boolean;
 }
+
+/** Something in the part `key` that a moved layer can rest on. */
+export type Guide = Rect & { key: string; layerId?: string };
 
 export interface Handle {
   /** Where a finger finds it. */
@@ -72,8 +78,20 @@ export function startOf({ pose }: Draggable): Move {
   return { centre: centreOf(pose.box), scale: 1, angle: pose.angle ?? 0 };
 }
 
+/** To within what rounding leaves of a finger that came back. */
+export function isAtStart(dragged: Draggable, { centre, scale, angle }: Move) {
+  const start = startOf(dragged);
+  const gaps = [
+    centre.x - start.centre.x,
+    centre.y - start.centre.y,
+    scale - 1,
+    angle - start.angle,
+  ];
+  return gaps.every((gap) => Math.abs(gap) < 1e-6);
+}
+
 /** Keeps a move to what is allowed. A photo can't leave a gap in a box that it fills. */
-export function allowed({ kind, pose, within, scales }: Draggable, wanted: Move): Move {
+function allowed({ kind, pose, within, scales }: Draggable, wanted: Move): Move {
   'worklet';
   const scale = keptWithin(wanted.scale, scales.min, scales.max);
   if (kind === 'carry') return { ...wanted, scale, angle: 0 };
@@ -94,10 +112,27 @@ export function allowed({ kind, pose, within, scales }: Draggable, wanted: Move)
   };
 }
 
+/** Whatever was under the fingers stays under them. */
+export function carriedAlong(dragged: Draggable, move: Move, from: Fingers, to: Fingers) {
+  'worklet';
+  const growth = from.spread > 0 && to.spread > 0 ? to.spread / from.spread : 1;
+  const turn = dragged.kind === 'move' ? to.degrees - from.degrees : 0;
+  const degrees = turn - 360 * Math.round(turn / 360);
+  const scale = keptWithin(move.scale * growth, dragged.scales.min, dragged.scales.max);
+  const { x, y } = turnedAbout(from.centre, move.centre, degrees);
+  const grown = scale / move.scale;
+  const centre = {
+    x: to.centre.x + (x - from.centre.x) * grown,
+    y: to.centre.y + (y - from.centre.y) * grown,
+  };
+  return allowed(dragged, { centre, scale, angle: move.angle + degrees });
+}
+
 /** Where a moved layer rests, and the lines that hold it. `reach` is how near they must be. */
 export function snapped(
-  { kind, pose, guides, layerId }: Draggable,
+  { kind, pose, key, layerId, isByCorner }: Draggable,
   move: Move,
+  guides: Guide[],
   reach: number,
 ): { move: Move; lines: SnapLines } {
   'worklet';
@@ -105,7 +140,9 @@ export function snapped(
   const angle = move.angle === (pose.angle ?? 0) ? move.angle : snapAngle(move.angle);
   const size = { width: pose.box.width * move.scale, height: pose.box.height * move.scale };
   const bounds = rectAround(move.centre, boundsWhenTurned(size, angle));
-  const others = guides.filter((guide) => guide.layerId !== layerId);
+  const others = guides.filter(
+    (guide) => !isByCorner && guide.key === key && guide.layerId !== layerId,
+  );
   const [x, y] = [snapAlong('x', bounds, others, reach), snapAlong('y', bounds, others, reach)];
   const isSquare = angle !== move.angle && angle % 90 === 0;
   return {

@@ -1,9 +1,8 @@
-// What the stage draws: the parts, with seams and an outline over them, and what a finger holds.
+// What the stage draws: the parts, with seams over them, and what a finger holds.
 import { partition } from 'es-toolkit';
 
 import { centreOf, ORIGIN, type Rect, rectAround } from '@/lib/canvas/geometry';
 import { cellsOf, windowsOf } from '@/lib/canvas/placement';
-import type { Pose } from '@/lib/canvas/pose';
 import { type Mark, type Pass, passOf, type PhotoMark } from '@/lib/canvas/scene';
 import { sceneOf } from '@/lib/canvas/sceneOf';
 
@@ -31,20 +30,6 @@ export function seamPass(parts: StagedPart[], point: number): Pass {
     at: ORIGIN,
     marks: [...drawn(2 * point, 'rgba(0, 0, 0, 0.25)'), ...drawn(point, '#ffffff')],
   };
-}
-
-export function outlinePass(
-  { box, angle = 0 }: Pose,
-  color: string,
-  point: number,
-  dragged?: Draggable,
-): Pass {
-  const about = centreOf(box);
-  const rect = rectAround(about, { width: box.width + 4 * point, height: box.height + 4 * point });
-  const marks: Mark[] = [
-    { kind: 'fill', rect, color, stroke: 2 * point, turn: { degrees: angle, about } },
-  ];
-  return { at: ORIGIN, marks, follows: dragged?.kind === 'move' };
 }
 
 /** All of a photo, wherever its box would cut it. */

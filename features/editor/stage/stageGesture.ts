@@ -5,14 +5,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { feelSnap } from '@/lib/device/haptics';
-import { type Point, turnedAbout } from '@/lib/canvas/geometry';
+import type { Point } from '@/lib/canvas/geometry';
 import type { Move } from '@/lib/canvas/pose';
 import type { Motion } from '@/lib/render/frame';
 
 import {
-  allowed,
+  carriedAlong,
   type Draggable,
   draggableAt,
+  type Guide,
   type Handle,
   handlesAt,
   keptWithin,
@@ -20,6 +21,7 @@ import {
   type SnapLines,
   startOf,
 } from './dragging';
+import { fingersOf } from './fingers';
 import { onStage, type Viewport } from './viewport';
 
 /** How far a finger may stray, in points, and still be resting. */
@@ -30,20 +32,22 @@ const HOLD_MS = 350;
 const GLIDE_STEPS = 10;
 const RESTS_EVERY = SLIDE_WIDTH / 2;
 
-/** On the screen, in points. */
-interface Fingers {
-  count: number;
-  centre: Point;
-  spread: number;
-  degrees: number;
-}
-
 interface Touch {
+  /** On the screen, in points. */
   origin: Point;
-  fingers: Fingers;
+  points: Point[];
+  /** JavaScript has heard of it, and so must hear of its end. */
+  isGrabbed?: boolean;
   isMoving?: boolean;
   lastStep?: number;
   held?: { dragged: Draggable; wanted: Move; shown: Move };
+}
+
+export interface Touchables {
+  handles: Handle[];
+  guides: Guide[];
+  /** Holds and double taps then belong to the text field, which selects and pastes by them. */
+  isTyping?: boolean;
 }
 
 export interface StageValues {
@@ -63,37 +67,8 @@ export interface StageEvents {
   onDoubleTap: (point: Point) => void;
 }
 
-function fingersOf(points: Point[]): Fingers {
-  'worklet';
-  const [one = { x: 0, y: 0 }, two = one] = points;
-  return {
-    count: points.length,
-    centre: { x: (one.x + two.x) / 2, y: (one.y + two.y) / 2 },
-    spread: Math.hypot(two.x - one.x, two.y - one.y),
-    degrees: (Math.atan2(two.y - one.y, two.x - one.x) * 180) / Math.PI,
-  };
-}
-
-/** Whatever was under the fingers stays under them. */
-export function carriedAlong(
-  dragged: Draggable,
-  move: Move,
-  from: Point,
-  to: Point,
-  growth: number,
-  turn: number,
-) {
-  'worklet';
-  const scale = keptWithin(move.scale * growth, dragged.scales.min, dragged.scales.max);
-  const degrees = dragged.kind === 'move' ? turn - 360 * Math.round(turn / 360) : 0;
-  const { x, y } = turnedAbout(from, move.centre, degrees);
-  const grown = scale / move.scale;
-  const centre = { x: to.x + (x - from.x) * grown, y: to.y + (y - from.y) * grown };
-  return allowed(dragged, { centre, scale, angle: move.angle + degrees });
-}
-
 export function stageGesture(
-  handles: Handle[],
+  { handles, guides, isTyping }: Touchables,
   view: Viewport,
   values: StageValues,
   events: StageEvents,
@@ -113,27 +88,25 @@ export function stageGesture(
     scheduleOnRN(onGrab, dragged);
     return {
       ...begun,
-      isMoving: true,
+      isGrabbed: true,
       held: dragged && { dragged, wanted: startOf(dragged), shown: startOf(dragged) },
     };
   };
 
   const follow = (
     { dragged, wanted: before }: NonNullable<Touch['held']>,
-    from: Fingers,
-    to: Fingers,
+    from: Point[],
+    to: Point[],
   ) => {
     'worklet';
-    const growth = from.spread > 0 && to.spread > 0 ? to.spread / from.spread : 1;
-    const wanted = carriedAlong(
-      dragged,
-      before,
-      pointAt(from.centre),
-      pointAt(to.centre),
-      growth,
-      to.degrees - from.degrees,
-    );
-    const { move: shown, lines: now } = snapped(dragged, wanted, SNAP_POINTS / scale);
+    const pivot = dragged.isByCorner ? before.centre : undefined;
+    const read = (points: Point[]) =>
+      fingersOf(
+        points.map((point) => pointAt(point)),
+        pivot,
+      );
+    const wanted = carriedAlong(dragged, before, read(from), read(to));
+    const { move: shown, lines: now } = snapped(dragged, wanted, guides, SNAP_POINTS / scale);
     const [start, were] = [startOf(dragged), lines.get()];
     shift.set({
       from: start.centre,
@@ -150,25 +123,22 @@ export function stageGesture(
 
   const land = (points: Point[]) => {
     'worklet';
-    const [fingers, before] = [fingersOf(points), touch.get()];
+    const before = points.length > 1 ? touch.get() : null;
     // Two fingers mean the cell between them, which may be too small to hold either.
+    const origin = fingersOf(points).centre;
     touch.set(
-      before?.held && points.length > 1
-        ? { ...before, fingers }
-        : { origin: fingers.centre, fingers },
+      before?.held ? { ...before, points } : { origin, points, isGrabbed: before?.isGrabbed },
     );
   };
 
   const move = (points: Point[]) => {
     'worklet';
-    const [fingers, before] = [fingersOf(points), touch.get()];
-    if (!before || fingers.count === 0) return;
-    if (fingers.count !== before.fingers.count) return touch.set({ ...before, fingers });
-    const [dx, dy] = [
-      fingers.centre.x - before.fingers.centre.x,
-      fingers.centre.y - before.fingers.centre.y,
-    ];
-    const isPinch = fingers.count > 1;
+    const before = touch.get();
+    if (!before || points.length === 0) return;
+    if (points.length !== before.points.length) return touch.set({ ...before, points });
+    const [from, to] = [fingersOf(before.points).centre, fingersOf(points).centre];
+    const [dx, dy] = [to.x - from.x, to.y - from.y];
+    const isPinch = points.length > 1;
     if (!before.isMoving && !isPinch && Math.hypot(dx, dy) < SLOP) return;
     const start = {
       point: pointAt(before.origin),
@@ -176,27 +146,24 @@ export function stageGesture(
       isSideways: Math.abs(dx) * 2 > Math.abs(dy),
       canScroll: most > least,
     };
-    const now = before.isMoving ? before : grab(before, draggableAt(handles, start));
-    if (now.held)
-      return touch.set({ ...now, fingers, held: follow(now.held, before.fingers, fingers) });
+    const begun =
+      before.isMoving || before.held ? before : grab(before, draggableAt(handles, start));
+    const now = { ...begun, points, isMoving: true };
+    if (now.held) return touch.set({ ...now, held: follow(now.held, before.points, points) });
     cancelAnimation(middle);
     middle.set(keptWithin(middle.get() - dx / scale, least, most));
-    touch.set({ ...now, fingers, lastStep: -dx / scale });
+    touch.set({ ...now, lastStep: -dx / scale });
   };
 
   const lift = () => {
     'worklet';
     const ended = touch.get();
     touch.set(null);
-    if (!ended?.isMoving) return;
+    if (!ended?.isGrabbed) return;
     if (ended.held) {
       lines.set({});
-      return scheduleOnRN(
-        onDrop,
-        ended.held.dragged,
-        ended.held.shown,
-        pointAt(ended.fingers.centre),
-      );
+      const finger = pointAt(fingersOf(ended.points).centre);
+      return scheduleOnRN(onDrop, ended.held.dragged, ended.held.shown, finger);
     }
     const aim = middle.get() + (ended.lastStep ?? 0) * GLIDE_STEPS;
     const rest = keptWithin(Math.round(aim / RESTS_EVERY) * RESTS_EVERY, least, most);
@@ -207,7 +174,7 @@ export function stageGesture(
   const hold = () => {
     'worklet';
     const resting = touch.get();
-    if (resting?.fingers.count !== 1 || resting.isMoving) return;
+    if (resting?.points.length !== 1 || resting.isGrabbed) return;
     const under = handlesAt(handles, pointAt(resting.origin));
     const dragged = (under.find(({ comesFirst }) => comesFirst) ?? under[0])?.hold;
     if (!dragged) return;
@@ -228,11 +195,13 @@ export function stageGesture(
       .onFinalize(() => lift()),
     Gesture.LongPress()
       .withTestId('hold')
+      .enabled(!isTyping)
       .minDuration(HOLD_MS)
       .maxDistance(SLOP)
       .onStart(() => hold()),
     Gesture.Tap()
       .withTestId('double-tap')
+      .enabled(!isTyping)
       .numberOfTaps(2)
       .maxDelay(300)
       .maxDistance(3 * SLOP)

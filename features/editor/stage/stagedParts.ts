@@ -1,7 +1,7 @@
 // The stage: a draft's parts side by side, in pixels of the export.
 import { sumBy } from 'es-toolkit';
 
-import type { Size } from '@/lib/canvas/geometry';
+import type { Point, Size } from '@/lib/canvas/geometry';
 import { sizeOf } from '@/lib/canvas/placement';
 import type { Draft, DraftPart } from '@/lib/plan/draft';
 
@@ -15,6 +15,11 @@ export function stagedPartsOf({ parts }: Draft): StagedPart[] {
     x: sumBy(sized.slice(0, index), ({ width }) => width),
   }));
 }
+
+export const along = <Place extends Point>(place: Place, by: number): Place => ({
+  ...place,
+  x: place.x + by,
+});
 
 export const stageSizeOf = (parts: StagedPart[]): Size => ({
   width: sumBy(parts, ({ width }) => width),

@@ -1,36 +1,23 @@
-// Everything on the stage that can be tapped or taken hold of, and what letting go of it does.
+// Everything on the stage that can be tapped or taken hold of.
 import { TOUCH_TARGET } from '@/constants/theme';
-import type { Composition, Edit, Layer } from '@/lib/canvas/composition';
-import { MAX_ZOOM, photoMark, placePhoto, zoomedAbout } from '@/lib/canvas/crop';
-import { inCell } from '@/lib/canvas/edits';
+import type { Composition, Layer } from '@/lib/canvas/composition';
+import { MAX_ZOOM, photoMark, placePhoto } from '@/lib/canvas/crop';
 import {
   centreOf,
-  contains,
   longEdgeOf,
-  type Point,
   type Rect,
   rectAround,
   rectOf,
   turnedAbout,
 } from '@/lib/canvas/geometry';
-import { inLayer, withPhotosSwapped } from '@/lib/canvas/layers';
 import { type Cell, cellsOf, placesFreely } from '@/lib/canvas/placement';
-import {
-  boundsOf,
-  LAYER_PX,
-  type Move,
-  moved,
-  type Pose,
-  poseOfText,
-  textSizesIn,
-} from '@/lib/canvas/pose';
+import { boundsOf, LAYER_PX, type Pose, poseOfText, textSizesIn } from '@/lib/canvas/pose';
 import { TEXT_MARGIN } from '@/lib/canvas/sceneOf';
 import { slideGuides } from '@/lib/canvas/snapping';
 
 import type { Editing } from '../editing';
-import { dividedAt } from './dividers';
-import type { Draggable, Handle } from './dragging';
-import type { StagedPart } from './stagedParts';
+import type { Draggable, Guide, Handle } from './dragging';
+import { along, type StagedPart } from './stagedParts';
 
 export interface Target extends Handle {
   part: StagedPart;
@@ -40,11 +27,6 @@ export interface Target extends Handle {
   /** Set for a layout's cell, as against a layer that the person places. */
   cellIndex?: number;
 }
-
-const along = <Place extends Point>(place: Place, by: number): Place => ({
-  ...place,
-  x: place.x + by,
-});
 
 /** A rectangle that turns with its cell, as it lies on the stage. */
 const poseIn = (part: StagedPart, { box, angle }: Cell, rect: Rect): Pose => ({
@@ -57,7 +39,9 @@ function croppable(part: StagedPart, cell: Cell): Draggable | undefined {
   if (!photo) return undefined;
   const { zoom } = photo.crop;
   return {
-    ...{ kind: 'crop', key: part.key, layerId: layer.id, guides: [] },
+    kind: 'crop',
+    key: part.key,
+    layerId: layer.id,
     pose: poseIn(part, cell, placePhoto(photo, opening)),
     within: poseIn(part, cell, opening),
     scales: { min: 1 / zoom, max: MAX_ZOOM / zoom },
@@ -130,16 +114,12 @@ export function targetsOf(
       ? { ...target(layer, { box: along(pose.box, part.x), angle: pose.angle }), cell }
       : [];
   });
-  const guides = [
-    ...slideGuides(composition, isFree ? 0 : TEXT_MARGIN).map((guide) => along(guide, part.x)),
-    ...placed.map(({ layer, pose }) => ({ ...boundsOf(pose), layerId: layer.id })),
-  ];
   const movable = placed.map(({ cell, ...own }): Target => {
     const { layer, pose } = own;
     if (layer.isLocked) return { ...own, comesFirst: false };
     const within = { box: along(rectOf(part), part.x) };
     const scales = scalesFor(composition, layer, pose);
-    const move: Draggable = { kind: 'move', key, layerId: layer.id, pose, within, scales, guides };
+    const move: Draggable = { kind: 'move', key, layerId: layer.id, pose, within, scales };
     const isCropping = cell && own.isSelected && selection.tool === 'photo';
     return {
       ...own,
@@ -150,31 +130,15 @@ export function targetsOf(
   return [...laid, ...movable];
 }
 
-/** The cell that a carried photo is let go over. */
-export const cellAt = (part: StagedPart, finger: Point) =>
-  cellsOf(part.composition).find(({ box }) => contains(box, along(finger, -part.x)));
-
-export const dropped =
-  (
-    part: StagedPart,
-    { kind, layerId, index = 0, pose, within }: Draggable,
-    move: Move,
-    finger: Point,
-  ): Edit<Composition> =>
-  (composition) => {
-    if (kind === 'divide') return dividedAt(part, composition, index, move.centre);
-    const layer = composition.layers.find(({ id }) => id === layerId);
-    const cell = cellsOf(composition).find((each) => each.layer === layer);
-    if (kind === 'carry')
-      return withPhotosSwapped(composition, layerId, cellAt(part, finger)?.layer.id ?? layerId);
-    if (kind === 'crop' && cell) {
-      const [from, to] = [centreOf(within.box), centreOf(cell.opening)];
-      const { x, y } = turnedAbout(from, move.centre, -move.angle);
-      const centre = { x: to.x + x - from.x, y: to.y + y - from.y };
-      return inCell(cell, (photo) => zoomedAbout(photo, cell.opening, move.scale, centre))(
-        composition,
-      );
-    }
-    const there = { ...move, centre: along(move.centre, -part.x) };
-    return layer ? inLayer(layer, (own) => moved(own, pose, there))(composition) : composition;
-  };
+/** One list for all of the targets, since a phone copies it to its UI thread at every render. */
+export const guidesOf = (parts: StagedPart[], targets: Target[]): Guide[] => [
+  ...parts.flatMap(({ key, x, composition }) =>
+    slideGuides(composition, placesFreely(composition) ? 0 : TEXT_MARGIN).map((guide) => ({
+      ...along(guide, x),
+      key,
+    })),
+  ),
+  ...targets
+    .filter(({ cellIndex }) => cellIndex === undefined)
+    .map(({ part, layer, pose }) => ({ ...boundsOf(pose), key: part.key, layerId: layer.id })),
+];

@@ -9,9 +9,9 @@ import type { Editing } from '../editing';
 import { stagedPartsOf } from './stagedParts';
 import type { Viewport } from './viewport';
 
-/** Brings the selected layer, or else the selected part, into view when it is out of it. */
+/** Brings the selected layer, or else the selected part, into view when it is out of it. A text that is typed shows whole. */
 export function useScrollToSelection(
-  { middle, post, part, layer }: Editing,
+  { middle, post, part, layer, selection }: Editing,
   view: Viewport,
   pose?: Pose,
 ) {
@@ -22,10 +22,12 @@ export function useScrollToSelection(
   const reveal = useEffectEvent(() => {
     const now = clamp(middle.get(), least, most);
     const reach = pose ? least : 0;
-    const isInView = x <= now + reach && x + width >= now - reach;
+    const isInView = selection.isTyping
+      ? x >= now - reach && x + width <= now + reach
+      : x <= now + reach && x + width >= now - reach;
     const aim = x + (pose ? width : SLIDE_WIDTH) / 2;
     if (!isInView) middle.set(withTiming(clamp(aim, least, most), { duration: 220 }));
     else if (now !== middle.get()) middle.set(now);
   });
-  useEffect(() => reveal(), [part.key, layer?.id, x, least, most]);
+  useEffect(() => reveal(), [part.key, layer?.id, x, width, least, most, selection.isTyping]);
 }

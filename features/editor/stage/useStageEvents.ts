@@ -3,20 +3,21 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { recentred } from '@/lib/canvas/crop';
-import { inCell } from '@/lib/canvas/edits';
+import { inOwnPhoto } from '@/lib/canvas/edits';
 import type { Point } from '@/lib/canvas/geometry';
 import { withPhotosSwapped } from '@/lib/canvas/layers';
 import { cellsOf } from '@/lib/canvas/placement';
-import { covers, type Move } from '@/lib/canvas/pose';
-import { type Draft, inPart } from '@/lib/plan/draft';
+import { covers } from '@/lib/canvas/pose';
+import { inPart } from '@/lib/plan/draft';
 
 import { fillCells } from '../adding';
 import type { Editing } from '../editing';
 import { toolFor } from '../selection';
-import { type Draggable, draggableAt, keptWithin, startOf } from './dragging';
+import { carriedAlong, type Draggable, draggableAt, keptWithin, startOf } from './dragging';
+import { cellAt, dropped } from './drops';
 import { stagedPartsOf } from './stagedParts';
-import { carriedAlong, type StageEvents } from './stageGesture';
-import { cellAt, dropped, type Target } from './targets';
+import type { StageEvents } from './stageGesture';
+import type { Target } from './targets';
 import { onStage, type Viewport } from './viewport';
 
 /** Letting go of a mouse drag or a pinch also presses whatever it began on. That is no tap. */
@@ -27,8 +28,7 @@ export function selectPartAt({ editor, post, part }: Editing, x: number) {
   const inView = stagedPartsOf(post.value).filter(
     (each) => x >= each.x && x <= each.x + each.width,
   );
-  if (!inView.some(({ key }) => key === part.key))
-    editor.select({ key: inView[0]?.key, layerId: undefined });
+  if (!inView.some(({ key }) => key === part.key)) editor.select({ key: inView[0]?.key });
 }
 
 export function useStageEvents(editing: Editing, targets: Target[], view: Viewport) {
@@ -42,11 +42,6 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
   const select = ({ part: { key, composition }, layer }: Target) =>
     editor.select({ key, layerId: layer.id, tool: toolFor(composition, layer, selection.tool) });
 
-  const editOf = (held: Draggable, move: Move, finger: Point) => (draft: Draft) => {
-    const part = stagedPartsOf(draft).find(({ key }) => key === held.key);
-    return part ? inPart(held.key, dropped(part, held, move, finger))(draft) : draft;
-  };
-
   const events: StageEvents = {
     onGrab(held) {
       isDragging.current = true;
@@ -54,11 +49,11 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
       const target = targetOf(held);
       if (target && held?.kind === 'move') select(target);
     },
-    onDivide: (held, move) => post.preview(editOf(held, move, move.centre)),
+    onDivide: (held, move) => post.preview(dropped(held, move, move.centre)),
     onDrop(held, move, finger) {
       endDrag();
       setDragged(undefined);
-      post.change(editOf(held, move, finger));
+      post.change(dropped(held, move, finger));
       const target = targetOf(held);
       if (!target || held.kind === 'move') return;
       const landing = held.kind === 'carry' ? cellAt(target.part, finger)?.layer.id : undefined;
@@ -76,7 +71,7 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
     onDoubleTap(point) {
       const target = targets.findLast(({ area }) => covers(area, point));
       const cell = target && cellsOf(target.part.composition)[target.cellIndex ?? -1];
-      if (cell?.photo && target) post.change(inPart(target.part.key, inCell(cell, recentred)));
+      if (cell?.photo && target) post.change(inPart(target.part.key, inOwnPhoto(cell, recentred)));
     },
   };
 
@@ -103,9 +98,18 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
       : select(target);
   }
 
+  function tapBeside() {
+    if (isDragging.current) return;
+    Keyboard.dismiss();
+    editor.select({ layerId: undefined });
+  }
+
   const wheel = {
-    scroll: (points: number) =>
-      middle.set(keptWithin(middle.get() + points / view.scale, view.least, view.most)),
+    scroll(points: number) {
+      const x = keptWithin(middle.get() + points / view.scale, view.least, view.most);
+      middle.set(x);
+      selectPartAt(editing, x);
+    },
     zoom(growth: number, at: Point, run: string) {
       const point = onStage(view, middle.get(), at);
       const held = draggableAt(targets, {
@@ -114,12 +118,13 @@ export function useStageEvents(editing: Editing, targets: Target[], view: Viewpo
         isSideways: false,
         canScroll: true,
       });
-      const move = held && carriedAlong(held, startOf(held), point, point, growth, 0);
-      if (held && move) post.change(editOf(held, move, point), run);
+      const pinch = (spread: number) => ({ centre: point, spread, degrees: 0 });
+      const move = held && carriedAlong(held, startOf(held), pinch(1), pinch(growth));
+      if (held && move) post.change(dropped(held, move, point), run);
     },
   };
 
-  return { dragged, events, tap, wheel };
+  return { dragged, events, tap, tapBeside, wheel };
 }
 
 export type Wheel = ReturnType<typeof useStageEvents>['wheel'];

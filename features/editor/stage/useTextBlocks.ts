@@ -32,10 +32,10 @@ export function useTextBlocks(draft: Draft) {
       const measured = Object.fromEntries(
         results.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : [])),
       );
-      if (isCurrent && !isSame(measured, blocks)) setBlocks(measured);
+      if (isCurrent) setBlocks((known) => (isSame(measured, known) ? known : measured));
     });
     return () => void (isCurrent = false);
-  }, [draft, blocks]);
+  }, [draft]);
 
   return (key: string, layerId: string) => blocks[`${key}/${layerId}`] ?? UNMEASURED;
 }

@@ -22,7 +22,7 @@ import {
 } from '@/testing/compositions';
 
 import { bestGrid, GRID_LAYOUTS } from '../bestGrid';
-import { mirrored, placePhoto, turned, zoomedAbout } from '../crop';
+import { mirrored, placePhoto, turned, withCrop, zoomedAbout } from '../crop';
 import { croppedTo, holdingArrangement, inCell, turnedInCell, withFit, withLayout } from '../edits';
 import { FRAME_PRESETS, withFramePreset } from '../framePresets';
 import { areaOf, overlapOf } from '../geometry';
@@ -113,6 +113,23 @@ test('turning a panorama twice keeps its slide count, and its whole-photo slide 
   }
 });
 
+test('a whole-photo slide keeps its own turn while its panorama is panned', () => {
+  const slice = canvasOf('slice', [cropped(sized(6000, 1500))], { columns: 3 });
+  const bare = draftOf([{ composition: slice }]);
+  const both = withWholePhotoSlide(bare, bare.parts[0], 'last');
+  const own = inPart('1', turnedInCell(cellsOf(both.parts[1].composition)[0]))(both);
+  const panned = inPart(
+    '0',
+    inCell(cellsOf(slice)[0], (photo) => withCrop(photo, { x: 0 })),
+  )(own);
+  expect(panned.parts[1]).toEqual(own.parts[1]);
+});
+
+test('a photo that was turned is still in view when it is set free', () => {
+  const single = canvasOf('single', [cropped(sized(2000, 1000))]);
+  expect(waitingLayersOf(withLayout(turnedInCell(cellsOf(single)[0])(single), 'free'))).toEqual([]);
+});
+
 test('turning and flipping keep the same part of the photo in view', () => {
   const box = { x: 0, y: 0, width: 500, height: 500 };
   const photo = cropped(sized(2000, 1000), { x: 0 });
@@ -144,6 +161,20 @@ test('a caption stays on its line in another ratio', () => {
   };
   const square = holdingArrangement(captioned, (each) => croppedTo(each, '1:1'));
   expect([textLayersOf(square)[0].y, captionLine(square)]).toEqual([920, 920]);
+});
+
+test('in another ratio a circle stays round, and a full-height photo full', () => {
+  const circle = {
+    id: 'c',
+    kind: 'shape',
+    shape: 'ellipse',
+    box: { x: 0, y: 475, width: 400, height: 400 },
+  };
+  const strip = withLayout(canvasOf('single', [cropped(sized(9, 9))], { texts: [circle] }), 'free');
+  expect(holdingArrangement(strip, (each) => croppedTo(each, '1:1')).layers).toMatchObject([
+    { box: { y: 0, height: 1080 } },
+    { box: { y: 340, height: 400 } },
+  ]);
 });
 
 test('a look keeps each text’s own style, and every setting that it was kept with', () => {

@@ -14,7 +14,8 @@ import { paintSpread } from '../paintSpread';
 import { renderPart, renderScene } from '../render';
 import { spreadOf } from '@/lib/canvas/sceneOf';
 import { seamSample, withQuietSeams } from '@/lib/canvas/seams';
-import { slicedPhotoOf } from '@/lib/canvas/sharpness';
+import { withFit } from '@/lib/canvas/edits';
+import { blankSlideCount, slicedPhotoOf } from '@/lib/canvas/sharpness';
 import { canvasOf, cropped } from '@/testing/compositions';
 import { boundsOf, slidesOf } from './fixtures';
 
@@ -155,4 +156,12 @@ test('nudging moves a seam off a plain subject, within the free play, and then r
   expect(seamInPhoto).toBeLessThan(365 - 5);
   expect(seamInPhoto).toBeGreaterThan(365 - 30);
   expect((await nudged(slice)).layers[0].photo.crop.x).toBeCloseTo(slice.layers[0].photo.crop.x, 1);
+});
+
+test('nudging a fitted photo looks at the photo alone, and blanks no slide', async () => {
+  const slice = withFit('fit')(await sliceOf(patternPicture(300, 300), { columns: 2 }));
+  const sliced = slicedPhotoOf(slice);
+  const sample = seamSample(sliced);
+  expect(sample.width).toBeCloseTo(sample.height, -1);
+  expect(blankSlideCount(withQuietSeams(slice, sliced, await renderScene(sample, 'rgba')))).toBe(0);
 });

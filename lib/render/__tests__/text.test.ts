@@ -6,6 +6,7 @@ import { differenceOf } from '@/testing/painting';
 import { flatPicture, pixelsOf } from '@/testing/pictures';
 
 import { FACES } from '../faces';
+import { withReadableText } from '../readableText';
 import { renderScene } from '../render';
 import { measureBlock } from '../text';
 import { cropped, frameOf, textAt } from '@/testing/compositions';
@@ -132,4 +133,15 @@ test('a line keeps its own direction under a right-to-left one', async () => {
     ),
   );
   expect(differenceOf(underArabic, underLatin).largest).toBe(0);
+});
+
+test('new text is dark on a white photo and white on a dark one, whatever the frame’s colour', async () => {
+  const inkOver = async (shade, color) => {
+    const photo = cropped(await stored(flatPicture(shade, 200, 200)));
+    const texts = [textAt('June', { color: '#808080', isAutoColor: true })];
+    const { layers } = await withReadableText(frameOf(photo, {}, { texts, background: { color } }));
+    return layers[1].color;
+  };
+  expect(await inkOver('#fff', '#141414')).toBe('#2b2b2b');
+  expect(await inkOver('#123', '#ffffff')).toBe('#ffffff');
 });
