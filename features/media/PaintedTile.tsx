@@ -18,21 +18,11 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const CHUNK = 8192;
-
-function addressOf(jpeg: Uint8Array) {
-  let text = '';
-  for (let at = 0; at < jpeg.length; at += CHUNK) {
-    text += Reflect.apply(String.fromCharCode, null, jpeg.subarray(at, at + CHUNK));
-  }
-  return `data:image/jpeg;base64,${btoa(text)}`;
-}
-
 async function paint({ composition, slide = 0, size }: Props) {
   const { x = 0, y = 0 } = windowsOf(composition)[slide] ?? {};
   const tile = tileWindow(slideSizeOf(composition));
   const window = { ...tile, x: x + tile.x, y: y + tile.y };
-  return addressOf(await painter.paintTile({ scene: sceneOf(composition), window }, size));
+  return painter.paintTile({ scene: sceneOf(composition), window }, size);
 }
 
 let mounted = 0;

@@ -6,6 +6,7 @@ import { SLIDE_JPEG_QUALITY } from '@/constants/export';
 import { rgbaOf } from './rgba';
 import type { Media } from '@/lib/canvas/composition';
 
+import { canvasOf } from './browser/opaqueCanvas';
 import { inPhotoWorker } from './browser/photoWorkers';
 
 export async function encodeImage(image: SkImage, format: Media['format']) {
@@ -13,4 +14,21 @@ export async function encodeImage(image: SkImage, format: Media['format']) {
   return inPhotoWorker((worker) =>
     worker.encode(transfer(rgba, [rgba.buffer]), width, format, SLIDE_JPEG_QUALITY),
   );
+}
+
+/** A small image takes less time to encode here than a worker takes to start. */
+export async function jpegAddressOf(image: SkImage) {
+  const canvas = canvasOf(
+    new ImageData(new Uint8ClampedArray(rgbaOf(image).buffer), image.width()),
+  );
+  const jpeg = await canvas.convertToBlob({
+    type: 'image/jpeg',
+    quality: SLIDE_JPEG_QUALITY / 100,
+  });
+  return new Promise<string>((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(jpeg);
+  });
 }

@@ -1,47 +1,61 @@
-// A window onto a scene as a small file, for a tile whose picture is only being tried.
+// A window onto a scene as a small image, for a tile whose picture is only being tried.
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { inWholePixels, type Rect, type Size } from '@/lib/canvas/geometry';
-import type { Mark, Scene } from '@/lib/canvas/scene';
+import { inWholePixels, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
+import type { Mark, PhotoMark, Scene } from '@/lib/canvas/scene';
 import { Skia } from '@/lib/device/skia';
 import { layeringSurface } from '@/lib/device/skiaLayering';
 import { withImage } from '@/lib/device/skiaObjects';
 import { buildImage } from '@/lib/device/skiaSurface';
 import { drawOn } from '@/lib/device/skiaThread';
-import { encodeImage } from '@/lib/photo/pictureEncoder';
+import { jpegAddressOf } from '@/lib/photo/pictureEncoder';
 
 import { adjustedPatch } from './adjustedPatch';
 import { paintColor, paintPhoto, paintWords } from './paint';
 import { regionShown } from './reach';
 import { layOutText } from './text';
-import { tilePatch } from './tilePatch';
+import { scaled, tilePatch } from './tilePatch';
 
 export interface TileView {
   scene: Scene;
   window: Rect;
 }
 
-/** A JPEG. */
-export function paintTile({ scene, window: exact }: TileView, size: Size) {
-  const window = inWholePixels(exact);
-  const zoom = size.width / window.width;
+/** Skia copies whole, unscaled pixels hundreds of times faster than it filters any others. */
+function inTilePixels(mark: PhotoMark, window: Rect, size: Size): PhotoMark {
+  const place = (rect: Rect) =>
+    scaled({ ...rect, x: rect.x - window.x, y: rect.y - window.y }, window, size);
+  const { rect, clip, radius, turn } = mark;
+  return {
+    ...mark,
+    rect: inWholePixels(place(rect)),
+    clip: inWholePixels(place(clip)),
+    radius: radius && (radius * size.width) / window.width,
+    turn: turn && { ...turn, about: place({ ...clip, ...turn.about }) },
+  };
+}
 
+async function paintSmallPhoto(canvas: SkCanvas, mark: PhotoMark, size: Size) {
+  const region = regionShown(mark, rectOf(size));
+  if (!region) return;
+  const patch = await adjustedPatch(await tilePatch(mark, region), mark);
+  await drawOn(canvas, (on) => paintPhoto(on, mark, patch, 1)).finally(() => patch.image.dispose());
+}
+
+/** Resolves to an address that an image view can show. */
+export function paintTile({ scene, window }: TileView, size: Size) {
   async function paintMark(canvas: SkCanvas, mark: Mark) {
+    if (mark.kind === 'photo')
+      return paintSmallPhoto(canvas, inTilePixels(mark, window, size), size);
     const draw = (paint: (on: SkCanvas) => void) =>
       drawOn(canvas, (on) => {
-        on.scale(zoom, size.height / window.height);
+        on.scale(size.width / window.width, size.height / window.height);
         on.translate(-window.x, -window.y);
         paint(on);
       });
-    if (mark.kind === 'text') {
-      const paragraph = await layOutText(mark);
-      return draw((on) => paintWords(on, mark, paragraph)).finally(() => paragraph.dispose());
-    }
-    if (mark.kind !== 'photo') return draw((on) => paintColor(on, mark));
-    const region = regionShown(mark, window);
-    if (!region) return;
-    const patch = await adjustedPatch(await tilePatch(mark, region, zoom), mark);
-    await draw((on) => paintPhoto(on, mark, patch, zoom)).finally(() => patch.image.dispose());
+    if (mark.kind !== 'text') return draw((on) => paintColor(on, mark));
+    const paragraph = await layOutText(mark);
+    await draw((on) => paintWords(on, mark, paragraph)).finally(() => paragraph.dispose());
   }
 
   async function paintScene(canvas: SkCanvas) {
@@ -49,7 +63,5 @@ export function paintTile({ scene, window: exact }: TileView, size: Size) {
     for (const mark of scene.marks) await paintMark(canvas, mark);
   }
 
-  return withImage(buildImage(size, paintScene, layeringSurface), (image) =>
-    encodeImage(image, 'jpg'),
-  );
+  return withImage(buildImage(size, paintScene, layeringSurface), jpegAddressOf);
 }

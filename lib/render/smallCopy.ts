@@ -3,7 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { openPhoto } from '@/lib/photo/photoPixels';
 import { FilterMode, MipmapMode, Skia, TileMode } from '@/lib/device/skia';
 
-import { rectOf } from '@/lib/canvas/geometry';
+import { rectOf, type Size } from '@/lib/canvas/geometry';
 import { paintImage } from '@/lib/device/skiaSurface';
 import { paintPhoto } from './paint';
 import type { PhotoFile } from '@/lib/canvas/scene';
@@ -12,12 +12,9 @@ import type { PhotoFile } from '@/lib/canvas/scene';
 const BLUR_SHORT_EDGE = 160;
 const BLUR_SIGMA = 6;
 
-/** The whole photo at `scale`, well filtered. The caller disposes of the image. */
-export async function smallCopy(file: PhotoFile, scale: number): Promise<SkImage> {
-  const rect = rectOf({
-    width: Math.ceil(file.width * Math.min(1, scale)),
-    height: Math.ceil(file.height * Math.min(1, scale)),
-  });
+/** The whole photo at a size, well filtered. The caller disposes of the image. */
+export async function copyAt(file: PhotoFile, size: Size): Promise<SkImage> {
+  const rect = rectOf(size);
   const source = await openPhoto(file, rect);
   try {
     const patch = await source.patch(rect);
@@ -29,6 +26,12 @@ export async function smallCopy(file: PhotoFile, scale: number): Promise<SkImage
     source.close();
   }
 }
+
+export const smallCopy = (file: PhotoFile, scale: number) =>
+  copyAt(file, {
+    width: Math.ceil(file.width * Math.min(1, scale)),
+    height: Math.ceil(file.height * Math.min(1, scale)),
+  });
 
 export async function blurredCopy(file: PhotoFile): Promise<SkImage> {
   const sharp = await smallCopy(file, BLUR_SHORT_EDGE / Math.min(file.width, file.height));

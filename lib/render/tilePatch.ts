@@ -12,7 +12,7 @@ import { drawnSize, type Patch } from '@/lib/photo/photoSource';
 import { imageOf, pixelsOf } from '@/lib/photo/rgba';
 
 import { grownBy } from './reach';
-import { blurredCopy, smallCopy } from './smallCopy';
+import { blurredCopy, copyAt } from './smallCopy';
 
 const MOST_BYTES = 48e6;
 /** A crop that is off by no more than this share of its width is the thumbnail's own. */
@@ -49,7 +49,7 @@ async function readThumbnail(file: PhotoFile) {
   );
 }
 
-const scaled = ({ x, y, width, height }: Rect, from: Size, to: Size): Rect => {
+export const scaled = ({ x, y, width, height }: Rect, from: Size, to: Size): Rect => {
   const [across, down] = [to.width / from.width, to.height / from.height];
   return { x: x * across, y: y * down, width: width * across, height: height * down };
 };
@@ -71,8 +71,8 @@ function cropped({ rgba, width }: Pixels, crop: Rect) {
   return imageOf({ ...crop, rgba: rows });
 }
 
-/** Gives at least `region` of the photo as it was taken. The caller disposes of the image. */
-export async function tilePatch(mark: PhotoMark, region: Rect, zoom: number): Promise<Patch> {
+/** Gives at least `region` of the photo as it was taken, if it can at the mark's own size. The caller disposes of the image. */
+export async function tilePatch(mark: PhotoMark, region: Rect): Promise<Patch> {
   const { file, isBlurred } = mark;
   if (!isBlurred && isThumbnailOf(mark, region)) {
     // Without one, the photo itself will do.
@@ -80,9 +80,10 @@ export async function tilePatch(mark: PhotoMark, region: Rect, zoom: number): Pr
     if (small) return { image: imageOf(small), covers: region };
   }
   const drawn = drawnSize(mark);
-  const width = Math.min(file.width, Math.round(drawn.width * zoom));
-  const copy = await remembered(`${file.sha256} ${isBlurred ? 'blurred' : width}`, () =>
-    withImage(isBlurred ? blurredCopy(file) : smallCopy(file, width / file.width), pixelsOf),
+  const size = drawn.width < file.width ? drawn : file;
+  const key = `${file.sha256} ${isBlurred ? 'blurred' : `${size.width}x${size.height}`}`;
+  const copy = await remembered(key, () =>
+    withImage(isBlurred ? blurredCopy(file) : copyAt(file, size), pixelsOf),
   );
   const needed = grownBy(inWholePixels(scaled(region, drawn, copy)), FILTER_REACH);
   const crop = overlapOf(needed, rectOf(copy));

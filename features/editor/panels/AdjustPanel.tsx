@@ -7,6 +7,7 @@ import { ControlRow } from '@/components/Controls';
 import { IconButton } from '@/components/IconButton';
 import { SliderField } from '@/components/SliderField';
 import { TextTabs } from '@/components/TextTabs';
+import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { PAGE_PADDING } from '@/constants/theme';
 import { ColourPresets } from '@/features/media/ColourPresets';
@@ -65,6 +66,7 @@ function PageControl({ page, photo }: { page: Page; photo: Editable<Photo> }) {
 
 /** One control at a time, under a row of names. */
 export function AdjustPanel() {
+  const styles = useStyles();
   const { post, picture, cell } = useEditing();
   const { page } = usePage();
   const own = cell?.layer.photo;
@@ -88,6 +90,7 @@ export function AdjustPanel() {
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
           contentContainerStyle={styles.names}
         >
           <TextTabs
@@ -124,15 +127,18 @@ export function AdjustPanel() {
   );
 }
 
-const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    marginTop: -10,
-    marginBottom: -6,
-    marginLeft: -PAGE_PADDING,
-    marginRight: -PAGE_PADDING / 2,
-  },
-  names: { paddingLeft: PAGE_PADDING / 2 },
-  // Turning back, where the Photo tool's Rotate turns on.
-  reset: { transform: [{ scaleX: -1 }] },
-});
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    head: {
+      flexDirection: 'row',
+      marginTop: -10,
+      marginBottom: -6,
+      marginLeft: -PAGE_PADDING,
+      marginRight: -PAGE_PADDING / 2,
+    },
+    names: { paddingLeft: PAGE_PADDING / 2 },
+    scroller: { borderRightWidth: 1, borderRightColor: colors.rule },
+    // Turning back, where the Photo tool's Rotate turns on.
+    reset: { transform: [{ scaleX: -1 }] },
+  }),
+);

@@ -7,7 +7,9 @@ import { runJob } from '@/components/JobDialog';
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
 import { commitWithUndo } from '@/features/undo/commitWithUndo';
-import type { Composition, Part } from '@/lib/canvas/composition';
+import type { Composition, Media, Part } from '@/lib/canvas/composition';
+import { photoCodec } from '@/lib/photo/photoCodec';
+import { thumbnailUri } from '@/lib/photo/thumbnails';
 import { alreadyDrawn, looksTheSame } from '@/lib/plan/alreadyDrawn';
 import { feedOf } from '@/lib/plan/feed';
 import {
@@ -26,6 +28,9 @@ import { currentPlan } from '@/lib/storage/planStore';
 import { describeSkipped, reasonToSkip, skippedAmong } from './skipping';
 
 type Job = Parameters<typeof renderParts>[1];
+
+/** Of the progress bar. */
+const DRAWING_SHARE = 0.8;
 
 /** A cancelled Keep deletes its files, which the next one may be about to write again. */
 const oneAtATime = pLimit(1);
@@ -56,12 +61,28 @@ async function redraw(parts: Part[], treat: Treatment, job: Job) {
   return { replace, slides: fresh.map(({ slides }) => slides) };
 }
 
+/** Without their thumbnails the tiles would go blank for a moment. */
+async function prepareTiles(covers: Media[], { signal, onProgress }: Job) {
+  let done = 0;
+  await pLimit(photoCodec.lanes).map(covers, async (cover) => {
+    if (!signal?.aborted) await Promise.allSettled([thumbnailUri(cover)]);
+    onProgress?.(DRAWING_SHARE + ((1 - DRAWING_SHARE) * ++done) / covers.length);
+  });
+}
+
 async function keep(batches: Batch[], treat: Treatment, job: Job) {
   const reasons: (SkipReason | undefined)[] = [];
   for (const batch of batches) reasons.push(await reasonToSkip(batch, treat));
   const able = batches.filter((_, index) => !reasons[index]);
   const parts = able.flat().flatMap((post) => post.parts);
-  const { replace, slides } = await redraw(parts, treat, job);
+  const { replace, slides } = await redraw(parts, treat, {
+    signal: job.signal,
+    onProgress: (fraction) => job.onProgress?.(fraction * DRAWING_SHARE),
+  });
+  await prepareTiles(
+    able.flat().map(({ parts: [first] }) => replace(first).slides[0]),
+    job,
+  );
 
   const plan = currentPlan();
   const [ready, edited] = partition(able, (batch) => isUnchanged(plan, batch));

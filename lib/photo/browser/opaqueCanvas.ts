@@ -7,3 +7,9 @@ export function opaqueCanvas({ width, height }: Size) {
   if (!context) throw new Error('There isn’t enough memory to draw this picture.');
   return context;
 }
+
+export function canvasOf(pixels: ImageData) {
+  const context = opaqueCanvas(pixels);
+  context.putImageData(pixels, 0, 0);
+  return context.canvas;
+}

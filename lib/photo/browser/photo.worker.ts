@@ -15,18 +15,12 @@ import {
 } from '../codec';
 import type { Bytes } from '@/lib/device/fileStore';
 import { decodeBitmap } from './decodeBitmap';
-import { opaqueCanvas } from './opaqueCanvas';
+import { canvasOf, opaqueCanvas } from './opaqueCanvas';
 import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';
 import { WorkerLoadError } from './workerCalls';
 
 /** A 12-megapixel photo makes four bands. */
 const BAND_PIXELS = 3.2e6;
-
-function canvasOf(pixels: ImageData) {
-  const context = opaqueCanvas(pixels);
-  context.putImageData(pixels, 0, 0);
-  return context.canvas;
-}
 
 /** Draws the bitmap on white at a size, keeps a region of that, and closes the bitmap. */
 async function shrink(whole: ImageBitmap, drawn: Size, region: Rect) {

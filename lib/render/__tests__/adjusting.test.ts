@@ -72,5 +72,7 @@ test.each([
   const tried = await paintTile({ scene, window: tileWindow(scene) }, THUMBNAIL_SIZE);
   const [slide] = await slidesOf(composition);
   const saved = await sharp(slide).resize(THUMBNAIL_SIZE).removeAlpha().raw().toBuffer();
-  expect(differenceOf((await pixelsOf(tried)).data, saved).mean).toBeLessThan(2);
+  expect(
+    differenceOf((await pixelsOf(Buffer.from(tried.split(',')[1], 'base64'))).data, saved).mean,
+  ).toBeLessThan(2);
 });
