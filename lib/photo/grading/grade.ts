@@ -29,6 +29,8 @@ export const STOPS = {
 const KNEE = 0.75;
 /** White darkens by only this share of a lower exposure, or a bright sky would turn grey. */
 const WHITE_FOLLOWS = 0.4;
+/** A dimmed channel rejoins white along this power. A steeper one would turn a warm sky pink. */
+const RETURN_TO_WHITE = 5;
 const FADED = { black: 0.2, white: 0.05 };
 
 export const lightOf = (level: number) =>
@@ -36,12 +38,12 @@ export const lightOf = (level: number) =>
 export const levelOf = (light: number) =>
   light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055;
 
-/** Multiplies light, but leaves 1 at 1. A gain and its inverse undo each other. */
+/** Multiplies light, but leaves 1 at 1. */
 function amplified(light: number, gain: number) {
-  const bend = 1 / (1 - KNEE) - 1 / (Math.max(gain, 1 / gain) - KNEE);
-  const eased = (value: number, by: number) =>
-    value <= KNEE ? value : KNEE + (value - KNEE) / (1 + (value - KNEE) * by);
-  return gain >= 1 ? eased(light * gain, bend) : eased(light, -bend) * gain;
+  if (gain <= 1) return gain * light + (1 - gain) * light ** RETURN_TO_WHITE;
+  const over = Math.max(0, light * gain - KNEE);
+  const bend = 1 / (1 - KNEE) - 1 / (gain - KNEE);
+  return light * gain - over + over / (1 + over * bend);
 }
 
 // Each of these rises from black to white for any amount from -1 to 1, so tones keep their order.

@@ -27,6 +27,8 @@ const RESTRAINT = {
   warmth: { share: 0.9, most: 36 },
   tint: { share: 0.6, most: 14 },
 };
+/** A photo is dimmed by only this share of that, since its whites turn grey. */
+const DIMMING = 0.5;
 /** How far from grey a grey thing strays under common lights, in steps of the sliders. */
 const GREY_REACH = { warmth: 42, tint: 26 };
 /** With this share of grey, a photo's cast is half believed. */
@@ -59,7 +61,8 @@ const restrained = (own: Reading, wanted: Reading): Light =>
   perLight((name) => {
     const { share, most } = RESTRAINT[name];
     const belief = name === 'exposure' ? own.litShare * wanted.litShare : 1;
-    return most * Math.tanh(((wanted[name] - own[name]) * belief * share) / most);
+    const amount = most * Math.tanh(((wanted[name] - own[name]) * belief * share) / most);
+    return name === 'exposure' && amount < 0 ? amount * DIMMING : amount;
   });
 
 /**
