@@ -27,3 +27,13 @@ test('only a number that more digits could mend counts as unfinished', () => {
   const unfinished = ['', '1', '41', 'x'].map((typed) => readNumber(typed, range).isUnfinished);
   expect(unfinished).toEqual([true, true, false, false]);
 });
+
+test('tenths count only in a range that has them', () => {
+  const whole = { min: -20, max: 20 };
+  const fine = { ...whole, step: 0.1 };
+  expect(['2.5', '−0,4°', '3'].map((typed) => readNumber(typed, fine).value)).toEqual([
+    2.5, -0.4, 3,
+  ]);
+  expect(readNumber('2.55', fine)).toHaveProperty('problem');
+  expect(readNumber('2.5', whole)).toHaveProperty('problem');
+});
