@@ -13,6 +13,21 @@ const untransformed = (packages) => [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+const strictConsole = '<rootDir>/testing/strictConsole.js';
+
+/** These meet no difference between the phones, so they run on the named one only. */
+const ONLY_ON = {
+  ios: `components/useTypedValue desktop/inbox desktop/notAdded desktop/uploads backend/httpBackend
+    editor/designs grid/colour grid/recycling placeholders/placeholders privacy/usageEvents
+    privacy/withoutBackend render/adjusting render/marks`,
+  android: `editor/posts editor/words grid/dragGeometry grid/grid grid/realProfile plan/edits
+    post/relink profiles/profiles render/layers screenshots/screenshots storage/history`,
+};
+const leftToTheOther = (platform) =>
+  ONLY_ON[platform === 'ios' ? 'android' : 'ios']
+    .split(/\s+/)
+    .map((suite) => `/${suite.replace('/', '/__tests__/')}\\.test\\.`);
+
 /** The app's tests run once as an iPhone and once as an Android phone, with real Skia pixels. */
 function phone(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -26,9 +41,10 @@ function phone(platform) {
       '\\.mjs$': preset.transform['\\.[jt]sx?$'],
     },
     testMatch: [`<rootDir>/{components,features,lib}/**/__tests__/*.test?(.${platform}).ts?(x)`],
-    testPathIgnorePatterns: ['\\.node\\.test\\.'],
+    testPathIgnorePatterns: ['\\.node\\.test\\.', ...leftToTheOther(platform)],
     testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/phoneSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/phoneWaits.js', strictConsole],
     moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
     modulePathIgnorePatterns,
     sandboxInjectedGlobals,
@@ -55,6 +71,7 @@ const node = {
   transform: {
     '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
+  setupFilesAfterEnv: [strictConsole],
   transformIgnorePatterns: untransformed(['expo/virtual']),
   moduleNameMapper,
   modulePathIgnorePatterns,

@@ -6,6 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { PAGE_PADDING, TOUCH_TARGET } from '@/constants/theme';
+import { TOAST_MS } from '@/constants/timing';
 
 import { Tappable } from './Tappable';
 import { themed } from './theme';
@@ -75,7 +76,7 @@ function Pill({ notice }: { notice: Notice }) {
   const { message, action } = notice;
 
   useEffect(() => {
-    const timer = setTimeout(hideToast, notice.action ? 7000 : 3000);
+    const timer = setTimeout(hideToast, notice.action ? TOAST_MS.withAction : TOAST_MS.plain);
     return () => clearTimeout(timer);
   }, [notice]);
 

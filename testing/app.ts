@@ -14,7 +14,5 @@ export async function launchApp(records = [], initialUrl = '/', { fakeTimers = f
   renderRouter('app', { initialUrl });
   // The router's test library fakes the timers, and then nothing waits for real files.
   if (!fakeTimers) jest.useRealTimers();
-  await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0), {
-    timeout: 20_000,
-  });
+  await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
 }

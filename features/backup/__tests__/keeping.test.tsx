@@ -44,11 +44,9 @@ const press = async (found) => {
   await act(async () => fireEvent.press(control));
 };
 const tap = (text) => press(screen.findByText(text));
-const tapId = (id) => press(screen.findByTestId(id, {}, { timeout: 20_000 }));
+const tapId = (id) => press(screen.findByTestId(id));
 const toldThat = (message) =>
-  waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message), {
-    timeout: 20_000,
-  });
+  waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message));
 const copies = () =>
   readdirSync(Paths.cache.path, { recursive: true }).filter((name) => /^documents\/.+/.test(name));
 
@@ -73,7 +71,8 @@ test('a shared backup restores from the first screen, even after a full disk sto
   const zip = await new File(uri).bytes();
   await tapId('storage');
   await tapId('delete-copy');
-  expect([copies(), screen.queryByTestId('space-backup')]).toEqual([[], null]);
+  await waitFor(() => expect(screen.queryByTestId('space-backup')).not.toBeOnTheScreen());
+  expect(copies()).toEqual([]);
 
   screen.unmount();
   await launch([], '/');
@@ -161,7 +160,7 @@ test.each([
   await tapId(action);
   await tap(answer);
   await expectSizes(sizes);
-  await waitFor(() => expect(screen.queryByText('Changes not saved')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Changes not saved')).not.toBeOnTheScreen());
   await act(loadPlan);
   expect([currentPlan().post.get('c').caption, currentPlan().kept.size]).toEqual(['Unsaved', left]);
 });

@@ -53,7 +53,7 @@ afterEach(() => jest.restoreAllMocks());
 async function keep() {
   await waitFor(() => expect(screen.getByTestId('adjust-keep')).toBeEnabled());
   await tap('adjust-keep');
-  await waitFor(() => expect(screen.queryByTestId('job-cancel')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('job-cancel')).not.toBeOnTheScreen());
 }
 
 async function tryOn(ids, ...taps) {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
@@ -25,8 +25,6 @@ import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
 jest.mock('@/lib/photo/photoCodec', () => ({
   photoCodec: { ...jest.requireActual('@/lib/photo/photoCodec').photoCodec, lanes: 2 },
 }));
-
-configure({ asyncUtilTimeout: 20_000 });
 
 const OLD = 900;
 const plan = storedPlan(
@@ -163,7 +161,7 @@ test('the picker hands over originals in the order tapped, up to a limit, or say
   expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(expect.objectContaining({ quality: 1 }));
 
   for (const limit of [1, 2]) {
-    willPick(await numberedPhotos(6, 4, 5));
+    willPick(await act(() => numberedPhotos(6, 4, 5)));
     const chosen = await act(() => choosePhotos(limit));
     expect(chosen.map(({ width }) => width)).toEqual([6, 4].slice(0, limit));
     expect(screen.queryByText(/left out/)).toBeNull();
@@ -179,7 +177,7 @@ test('photos picked while Android had closed the app reach the profile they were
   await launchApp([...plan, ['local:picking', '{"profileId":"other","status":"planned"}']]);
   await waitFor(() => expect(numbersOnGrid('other')).toEqual([1, 2]));
 
-  getPendingResultAsync.mockResolvedValueOnce(resultOf(await numberedPhotos(3)));
+  getPendingResultAsync.mockResolvedValueOnce(resultOf(await act(() => numberedPhotos(3))));
   await launchApp(plan);
   expect(await screen.findByText('Choose your photos again')).toBeOnTheScreen();
   expect(numbersOnGrid('demo')).toEqual([OLD]);

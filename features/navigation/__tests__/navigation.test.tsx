@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { askToConfirm, tell, useDialogs } from '@/components/dialogs';
@@ -105,6 +105,7 @@ test('a toast follows the action that changes the screen, and no later change', 
 
 test('a second tap that beats the shield is dropped, unlike a later one or a screen reader’s', async () => {
   await launchApp(plan, '/post?id=a');
+  jest.useFakeTimers();
   const toggle = screen.getByTestId('toggle-posted');
   const press = (nativeEvent) => act(async () => fireEvent.press(toggle, { nativeEvent }));
 
@@ -119,5 +120,7 @@ test('a second tap that beats the shield is dropped, unlike a later one or a scr
     await press(nativeEvent);
     expect(toggle).toHaveTextContent(offered);
   }
-  await waitForElementToBeRemoved(() => screen.getByTestId('tap-shield'), { timeout: 20_000 });
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  expect(!!screen.queryByTestId('tap-shield')).toBe(false);
+  jest.useRealTimers();
 });

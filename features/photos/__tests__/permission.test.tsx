@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
 import {
   Asset,
@@ -16,7 +16,6 @@ import { profileRecord, storedPlan } from '@/testing/plans';
 import { saveToPhotos } from '../saveToPhotos';
 
 jest.mock('@/lib/device/systemSettings', () => ({ openSettings: jest.fn() }));
-configure({ asyncUtilTimeout: 20_000 });
 
 const slides = ['01', '02', '03'].map((number) => ({
   name: `slide-${number}.png`,
@@ -53,7 +52,7 @@ test('allowing access in Settings carries on where the person left off', async (
   const [, onChange] = AppState.addEventListener.mock.lastCall;
   act(() => ['background', 'active'].forEach((state) => onChange(state)));
   await screen.findByText('All set');
-  willPick(await numberedPhotos(1, 2));
+  willPick(await act(() => numberedPhotos(1, 2)));
   fireEvent.press(screen.getByText('Choose photos'));
   await waitFor(() => expect(numbersOnGrid('demo')).toEqual([1, 2]));
 });
@@ -61,7 +60,7 @@ test('allowing access in Settings carries on where the person left off', async (
 // Android has limited access only where the app needs no access at all.
 if (Platform.OS === 'ios') {
   test('limited access lists just the allowed photos, and follows "Allow more"', async () => {
-    const photos = await numberedPhotos(1, 2, 3);
+    const photos = await act(() => numberedPhotos(1, 2, 3));
     library.access = 'limited';
     fireEvent.press(screen.getByTestId('add-photos'));
     await screen.findByText('No photos allowed yet');
@@ -136,7 +135,7 @@ if (Platform.OS === 'android') {
   test('Android 13 picks and saves without any permission', async () => {
     version.mockReturnValue(33);
     library.access = 'none';
-    willPick(await numberedPhotos(1));
+    willPick(await act(() => numberedPhotos(1)));
     fireEvent.press(screen.getByTestId('add-photos'));
     await waitFor(() => expect(numbersOnGrid('demo')).toEqual([1]));
     expect(await saveToPhotos(slides.slice(2))).toBe(true);

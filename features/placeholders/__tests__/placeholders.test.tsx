@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { willPick } from 'expo-image-picker';
 
 import { addSlidesToPhotos } from '@/features/post/postActions';
@@ -11,8 +11,6 @@ import { launchApp } from '@/testing/app';
 import { numberedPhotos } from '@/testing/importing';
 import { pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 const tap = (testID) => fireEvent.press(screen.getByTestId(testID));
 const top = () => feedOf(currentPlan(), 'demo').tiles[0];
@@ -36,7 +34,7 @@ test('a placeholder is added, edited and filled in place, and is never saved or 
   await save(' Pier at  dawn ', 'Navy');
   const { id, place } = top();
   expect(screen.getByTestId(`tile-${id}`)).toHaveAccessibleName(/placeholder Pier at dawn$/);
-  expect(await corner()).toEqual([0x27, 0x40, 0x5c]);
+  expect(await act(corner)).toEqual([0x27, 0x40, 0x5c]);
   await expect(addSlidesToPhotos(top())).rejects.toThrow('Add its photo first');
 
   tap(`tile-${id}`);
@@ -44,9 +42,9 @@ test('a placeholder is added, edited and filled in place, and is never saved or 
   expect(screen.queryByTestId('save-slides')).toBeNull();
   tap('edit-post');
   await save('', 'Black');
-  expect(await corner()).toEqual([0, 0, 0]);
+  expect(await act(corner)).toEqual([0, 0, 0]);
 
-  willPick(await numberedPhotos(7));
+  willPick(await act(() => numberedPhotos(7)));
   tap('fill-placeholder');
   await screen.findByTestId('save-slides');
   expect(top()).toMatchObject({ id, place, caption: 'Worth the alarm' });

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { library } from 'expo-media-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
@@ -17,7 +17,6 @@ import { deleteWithUndo, writeNote } from '../postActions';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 // A screen's first opening compiles it, which is slow on a busy machine.
-configure({ asyncUtilTimeout: 30_000 });
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const grid = () => gridOf(currentPlan(), 'demo');
@@ -110,7 +109,7 @@ test('slides swipe, and are saved last first, 1080 px wide within Instagram’s 
     '-02.png',
     '-01.png',
   ]);
-  const saved = await Promise.all(library.added.map(({ buffer }) => pixelsOf(buffer)));
+  const saved = await act(() => Promise.all(library.added.map(({ buffer }) => pixelsOf(buffer))));
   expect(saved.map(({ width, height }) => [width, height])).toEqual([
     [1080, 566],
     [1080, 1440],

@@ -1,5 +1,5 @@
 import { dialog } from '@react-native-community/datetimepicker';
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { library } from 'expo-media-library';
 import { router } from 'expo-router';
@@ -16,8 +16,6 @@ import { flatPicture } from '@/testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 const press = async (name) => {
   const buttons = await screen.findAllByRole('button', { name });

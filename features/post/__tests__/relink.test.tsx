@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
 
 import { Dialog } from '@/components/Dialog';
@@ -18,8 +18,6 @@ import { loadStored } from '@/testing/storedPlan';
 
 import { MediaImage } from '@/features/media/MediaImage';
 import { relinkPhoto } from '../relink';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 const photo = (color) => asFile(`${color}.png`, flatPicture(color, 80, 40));
 const picked = async (color) => pickedFromBytes(color, new Uint8Array((await photo(color)).buffer));

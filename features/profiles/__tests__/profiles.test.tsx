@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { files } from '@/lib/device/files';
 import { deletePosts } from '@/lib/plan/postEdits';
@@ -11,7 +11,6 @@ import { loadStored } from '@/testing/storedPlan';
 import { deleteProfileForGood } from '../profileActions';
 
 // A screen's first opening compiles it, which is slow on a busy machine.
-configure({ asyncUtilTimeout: 30_000 });
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const openSwitcher = () => fireEvent.press(screen.getByTestId('profile-switcher'));
@@ -46,7 +45,7 @@ test('a bio is saved within Instagram’s limit, shows in Preview, and undoes', 
   saveBio('🌊'.repeat(150));
   expect(await screen.findByText('🌊'.repeat(150))).toBeOnTheScreen();
   press('Undo edit profile');
-  await waitFor(() => expect(screen.queryByText(/🌊/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/🌊/)).not.toBeOnTheScreen());
 });
 
 test('the twentieth profile is the last', async () => {
@@ -66,7 +65,7 @@ test('deleting asks first, and the last profile leaves the welcome screen', asyn
   press('Delete one');
   expect(screen.getByText(/its 1 post from/)).toBeOnTheScreen();
   press('Cancel');
-  await waitFor(() => expect(screen.queryByText('Delete @one?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Delete @one?')).not.toBeOnTheScreen());
   expect(currentPlan().post.size).toBe(1);
   press('Delete one');
   press('Delete profile');

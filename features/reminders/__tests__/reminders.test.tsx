@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { region } from 'expo-localization';
 import { screen as routed } from 'expo-router/testing-library';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
@@ -11,8 +11,6 @@ import { commit } from '@/lib/storage/planStore';
 import { undo } from '@/lib/storage/undo';
 import { launchApp } from '@/testing/app';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 const MONDAY = '2027-01-11';
 const DAILY = { weekdays: [1, 2, 3, 4, 5, 6, 7], time: '18:00' };

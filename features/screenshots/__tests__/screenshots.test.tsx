@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { willPick } from 'expo-image-picker';
 import sharp from 'sharp';
@@ -16,8 +16,6 @@ import { asFile } from '@/testing/pictures';
 import { profileRecord, storedPlan } from '@/testing/plans';
 import { drawnPhoto, drawShot, SCREENS } from '@/testing/profileShots';
 
-configure({ asyncUtilTimeout: 20_000 });
-
 const PHONE = { ...SCREENS.iphone, scale: 1.5 };
 const BADGES = ['pin', undefined, 'carousel', 'reel'];
 const reportUsage = jest.spyOn(usageEvents, 'reportUsage').mockImplementation();
@@ -25,11 +23,14 @@ const tiles = () => feedOf(currentPlan(), 'demo').tiles;
 const press = (name) => fireEvent.press(screen.getByText(name));
 const photoOf = (seed) => drawnPhoto(seed, { lightest: 170 });
 
-async function shotOf(seeds, scroll = 0, device = PHONE) {
-  const posts = seeds.map(async (seed) => ({ photo: await photoOf(seed), badge: BADGES[seed] }));
-  const { picture } = await drawShot(await Promise.all(posts), device, scroll);
-  return asFile(`shot-${scroll}.png`, picture);
-}
+const photoFile = (name, seed) => act(async () => asFile(name, sharp(await photoOf(seed))));
+
+const shotOf = (seeds, scroll = 0, device = PHONE) =>
+  act(async () => {
+    const posts = seeds.map(async (seed) => ({ photo: await photoOf(seed), badge: BADGES[seed] }));
+    const { picture } = await drawShot(await Promise.all(posts), device, scroll);
+    return asFile(`shot-${scroll}.png`, picture);
+  });
 
 function pick(shots) {
   willPick(shots);
@@ -73,7 +74,7 @@ test('reviewed shots arrive as posted in one undo step, with pins, badges and th
 });
 
 test('later shots add only what is new, and offer to mark a planned post posted', async () => {
-  const photo = await asFile('planned.jpg', sharp(await photoOf(20)));
+  const photo = await photoFile('planned.jpg', 20);
   const later = await shotOf([21, 20, ...range(10, 16)], 0, { ...SCREENS.android, scale: 1.5 });
   pick([await shotOf(range(10, 16))]);
   await confirm('Add 6 posts');
@@ -96,7 +97,7 @@ test('later shots add only what is new, and offer to mark a planned post posted'
 
 test('a Reels tab and other files are refused with what to capture', async () => {
   const reels = await shotOf(range(9), 340, { ...PHONE, aspect: 9 / 16, tab: 1 });
-  const photo = await asFile('photo.jpg', sharp(await photoOf(1)));
+  const photo = await photoFile('photo.jpg', 1);
   pick([reels, photo, { name: 'notes.png', buffer: Buffer.from('notes') }]);
   const message = await screen.findByText(/on its first tab/);
   expect(message).toHaveTextContent(/shows Reels.*shows no profile grid.*isn’t a photo/s);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { files } from '@/lib/device/files';
 import { saveMedia } from '@/lib/media/mediaFiles';
@@ -30,7 +30,7 @@ test('the first launch asks for a profile, and takes a pasted handle', async () 
 test('a launch deletes only the files that nothing uses', async () => {
   for (const seed of ['a', 'stray']) await files.write('media', nameOf(seed), Uint8Array.of(1));
   await launchApp(plan);
-  await afterUpkeep();
+  await act(afterUpkeep);
   expect(await files.list('media')).toEqual([nameOf('a')]);
 });
 
@@ -77,7 +77,7 @@ test('a damaged post is set aside with its picture, and reported', async () => {
   await launchApp([...plan, ['post:b', damaged]]);
   expect(await screen.findByText(/1 damaged record had to be set aside/)).toBeOnTheScreen();
   expect(Object.values(AsyncStorage.__INTERNAL_MOCK_STORAGE__)).toContain(damaged);
-  await afterUpkeep();
+  await act(afterUpkeep);
   expect(await files.list('media')).toContain(nameOf('b'));
 });
 

@@ -113,6 +113,7 @@ test('the screen stays awake through a job and an import, which go on if it is r
   expect(await runJob('Saving', async () => held())).toBe(1);
   const importing = importInOrder(
     [await picked(quarteredPicture())],
+    importPhoto,
     new AbortController().signal,
     jest.fn(),
   );

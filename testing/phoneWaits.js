@@ -1,0 +1,7 @@
+const { configure } = require('@testing-library/react-native');
+
+// A wait ends as soon as it is met, so only a test that fails pays for a long one.
+configure({ asyncUtilTimeout: 30_000 });
+
+// A toast stays until it is replaced or left behind, however slowly the test runs.
+jest.mock('@/constants/timing', () => ({ TOAST_MS: { plain: 600_000, withAction: 600_000 } }));
