@@ -12,7 +12,8 @@ interface Steps<Value> {
   run?: string;
 }
 
-export function createHistory<Value>(first: Value) {
+/** `untouched` is the value that nobody has changed. `first` may be a draft of changes to it. */
+export function createHistory<Value>(untouched: Value, first = untouched) {
   const steps = createStore<Steps<Value>>(() => ({ value: first, past: [], future: [] }));
   /** What the picture shows, which is ahead of `steps` while a slider is held. */
   const shown = createStore(() => ({ value: first }));
@@ -52,8 +53,13 @@ export function createHistory<Value>(first: Value) {
         run,
       });
     },
-    /** Completes the last step with what follows from it. */
-    amend: (edit: Edit<Value>) => set({ value: edit(get()) }),
+    /** Completes the last step with what follows from it, which is no change of the person's. */
+    amend(edit: Edit<Value>) {
+      const value = edit(get());
+      if (get() === untouched) untouched = value;
+      set({ value });
+    },
+    untouched: () => untouched,
     startAt: (value: Value) => set({ value, past: [], future: [], run: undefined }),
     undo: () => travel('past', 'future'),
     redo: () => travel('future', 'past'),

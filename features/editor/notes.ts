@@ -105,7 +105,8 @@ function hintFor({ family, cells, cell, layer, selection }: Editing, isScrolling
     return layer ? MOVING_HINT : 'Tap a layer to move it.';
   }
   if (family === 'words') return undefined;
-  if (cells.every(({ photo }) => !photo)) return 'Tap a cell, or fill them all.';
+  if (cells.every(({ photo }) => !photo))
+    return cells.length > 1 ? 'Tap a cell, or fill them all.' : 'Tap + to choose a photo.';
   const how =
     isScrolling && !layer && selection.tool !== 'photo'
       ? 'Tap the photo to move it'

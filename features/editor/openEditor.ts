@@ -32,9 +32,8 @@ export function openEditor(way: WayName, params: { post?: string; combine?: stri
   };
 
   const opened = sources();
-  const initial = firstDraft(way, opened);
   const restored = findDraft(home);
-  const history = createHistory(restored?.draft ?? initial);
+  const history = createHistory(firstDraft(way, opened), restored?.draft);
   const selection = createStore<Selection>(() => ({
     ...openingOn(history.get().parts[0]),
     tool: WAYS[way].tool,
@@ -46,7 +45,7 @@ export function openEditor(way: WayName, params: { post?: string; combine?: stri
   /** The hashes of every file that this visit has had a use for. */
   const held = hashesIn(history.get());
   const hold = (value: unknown) => hashesIn(value).forEach((hash) => held.add(hash));
-  const hasChanges = () => !isSame(history.get(), initial);
+  const hasChanges = () => !isSame(history.get(), history.untouched());
 
   function keepDraft() {
     if (state === 'closed') return;
@@ -62,7 +61,7 @@ export function openEditor(way: WayName, params: { post?: string; combine?: stri
   }
 
   function greet() {
-    const startAfresh = { label: 'Start afresh', onPress: () => history.change(() => initial) };
+    const startAfresh = { label: 'Start afresh', onPress: () => history.change(history.untouched) };
     if (restored) return notify('Draft restored.', startAfresh);
     if (postIds.length > 1) sayWhatIsCropped(history, partsOfPosts(opened));
   }
@@ -71,7 +70,6 @@ export function openEditor(way: WayName, params: { post?: string; combine?: stri
     ...home,
     history,
     selection,
-    isRestored: !!restored,
     sources,
     hold,
     hasChanges,

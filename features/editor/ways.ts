@@ -12,6 +12,7 @@ import {
 import { withLayout } from '@/lib/canvas/edits';
 import { PLAIN_FRAME } from '@/lib/canvas/framePresets';
 import { centreOf, rectOf } from '@/lib/canvas/geometry';
+import { photosOf } from '@/lib/canvas/layers';
 import { sizeOf } from '@/lib/canvas/placement';
 import { newText } from '@/lib/canvas/text';
 import { familyOf } from '@/lib/canvas/layouts';
@@ -58,6 +59,13 @@ const apart =
   (edit: Edit<Composition>): Edit<Draft> =>
   (draft) =>
     inEveryPart((each) => edit({ ...each, ratio: reshaped(each.ratio) }))(onOwnSlides(draft));
+
+/** A post without a photo gets a place for one. */
+const framed: Edit<Draft> = (draft) =>
+  draft.parts.length === 1 &&
+  draft.parts.every(({ composition }) => photosOf(composition).length === 0)
+    ? together(() => 'single', { frame: PLAIN_FRAME })(draft)
+    : apart((each) => ({ ...each, frame: each.frame ?? PLAIN_FRAME }))(draft);
 
 function withFirstText(blank: Composition): Composition {
   const slide = rectOf(sizeOf(blank));
@@ -124,7 +132,7 @@ const ways = {
       hint: 'Pick several to give them all the same frame.',
       most: MAX_SLIDES,
     },
-    adopt: apart((each) => ({ ...each, frame: each.frame ?? PLAIN_FRAME })),
+    adopt: framed,
   },
   seamless: {
     title: 'Seamless',

@@ -1,8 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 
-import { type Rect, rectAround, rectOf, type Size } from '@/lib/canvas/geometry';
-import { passOf, type Scene } from '@/lib/canvas/scene';
+import type { Size } from '@/lib/canvas/geometry';
 import { useMediaArrivals } from '@/lib/media/mediaFiles';
 import type { Shot } from '@/lib/render/preview';
 
@@ -34,21 +33,4 @@ export function PictureCanvas({ width, height, compose, subscribe, motion }: Pro
       <PreviewView onReady={setPreview} motion={motion} />
     </View>
   );
-}
-
-/** Fills its size with the middle of `area`, which is all of the scene by default. */
-export function SceneThumbnail({
-  scene,
-  area,
-  width,
-  height,
-}: Size & { scene: Scene; area?: Rect }) {
-  const { x, y, width: across, height: down } = area ?? rectOf(scene);
-  const compose = useMemo(() => {
-    const scale = Math.min(across / width, down / height);
-    const size = { width: width * scale, height: height * scale };
-    const window = rectAround({ x: x + across / 2, y: y + down / 2 }, size);
-    return () => ({ passes: [passOf(scene)], ground: scene.background, window });
-  }, [scene, x, y, across, down, width, height]);
-  return <PictureCanvas {...{ width, height, compose }} />;
 }

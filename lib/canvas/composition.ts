@@ -115,6 +115,8 @@ export const textStyleSchema = z.object({
   bold: z.boolean(),
   sizePt: within(TITLE_PT),
   color,
+  /** The colour follows what lies under the text, until the person picks one. */
+  isAutoColor: z.boolean().optional(),
   align: z.enum(['left', 'center', 'right']),
 });
 export type TextStyle = z.infer<typeof textStyleSchema>;
@@ -128,8 +130,6 @@ const textLayerSchema = layerBase.extend(textStyleSchema.shape).extend({
   anchor: fraction,
   /** Lines wrap at this width, or else at the canvas's margins. */
   wrap: z.number().positive().optional(),
-  /** The colour follows what lies under the text, until the person picks one. */
-  isAutoColor: z.boolean().optional(),
   /** What a design wrote here. A text that still says it goes when the design does. */
   suggested: z.string().optional(),
 });

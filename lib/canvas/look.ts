@@ -77,7 +77,7 @@ export function withStyle(composition: Composition, style: Style): Composition {
     const text = layer.kind === 'text' && style.texts[texts.indexOf(layer)];
     if (!text) return layer;
     const sizePt = Math.min(text.sizePt, textSizesIn(composition).max);
-    return { ...layer, ...text, sizePt, isAutoColor: undefined };
+    return { ...layer, ...text, sizePt, isAutoColor: text.isAutoColor };
   });
   const { photo } = composition.background;
   const styled = { ...composition, ...edges, background: { ...background, photo }, layers };

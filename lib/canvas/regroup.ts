@@ -57,7 +57,8 @@ export const gathered = (first: Composition, others: Composition[]) =>
 export function scattered(whole: Composition, room: number): Composition[] {
   const { shelf, ...composition } = withDesignShelved(whole);
   const photos = photoLayersOf(composition).filter(isFilled);
-  const count = clamp(photos.length, 1, Math.max(1, room));
+  if (photos.length === 0) return [whole];
+  const count = Math.min(photos.length, room);
   const slideOf = (layer: Layer) =>
     layer.kind === 'photo' ? photos.indexOf(layer) : Math.floor(leftOf(layer) / SLIDE_WIDTH);
   const { photo: _, ...bare } = composition.background;

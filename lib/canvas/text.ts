@@ -68,7 +68,7 @@ export function newText(
     kind: 'text',
     text: '',
     color: style?.color ?? inkOn(composition.background.color),
-    isAutoColor: !style?.color,
+    isAutoColor: style?.isAutoColor ?? !style?.color,
     x: centreOf(slide).x,
     y: line ?? slide.y + slide.height * (0.4 + (length % 5) * 0.1),
     anchor: 0.5,

@@ -105,8 +105,11 @@ test('a template is kept without its photos, refilled with others, and deleted',
   expect(cellsOf(saved(0)[0])).toHaveLength(5);
 });
 
-test('a carousel that is changed to Seamless is arranged', async () => {
+test('a carousel that is changed to Seamless is arranged, and that alone makes no draft', async () => {
   await launchApp(planOf(4));
   await open('/seamless?post=mine');
-  expect(cellsOf(await shows({ name: 'mosaic', seed: 0 }))).toHaveLength(4);
+  await screen.findByLabelText('Photo 4 on the picture');
+  expect(await drafts()).toEqual([]);
+  await save();
+  expect(cellsOf(saved(1)[0])).toHaveLength(4);
 });

@@ -31,8 +31,8 @@ jest.mock('@/lib/render/painter', () => ({
 }));
 jest.mock('@/features/media/PictureCanvas', () => ({
   PictureCanvas: () => null,
-  SceneThumbnail: () => null,
 }));
+jest.mock('@/features/media/PaintedTile', () => ({ PaintedTile: () => null }));
 jest.mock('@/lib/photo/tone', () => ({
   ...jest.requireActual('@/lib/photo/tone'),
   paletteOf: () => new Promise(() => {}),

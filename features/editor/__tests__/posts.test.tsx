@@ -8,7 +8,7 @@ import { slidesOf, typeOf } from '@/lib/plan/queries';
 import { commit } from '@/lib/storage/planStore';
 import { undo } from '@/lib/storage/undo';
 import { launchApp } from '@/testing/app';
-import { canvasOf, cropped, frameOf, sized } from '@/testing/compositions';
+import { canvasOf, cropped, frameOf, sized, textAt } from '@/testing/compositions';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
 import {
@@ -214,6 +214,16 @@ test('a post becomes a reel cover and comes back, and an uneven grid reports an 
   await choose('Save anyway');
   await left();
   expect(events()).toEqual(['post_created(gridPost)', 'grid_post_created(6)']);
+});
+
+test('a text post stays one in a carousel, and gets a place for a photo in a frame', async () => {
+  await launchWith({ id: 'a', parts: [drawn(canvasOf('words', [], { texts: [textAt('Hi')] }))] });
+  await open('/carousel?post=a');
+  await save();
+  expect(saved(0)).toMatchObject([{ layout: 'words' }]);
+  await open('/frame?post=a');
+  await pick('cell-0', 'red');
+  expect((await drafted())[0].layers).toMatchObject([{ text: 'Hi' }, { photo: {} }]);
 });
 
 test('a picture from a newer release is shown, and not edited', async () => {

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -8,9 +7,8 @@ import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
-import { SceneThumbnail } from '@/features/media/PictureCanvas';
+import { PaintedTile } from '@/features/media/PaintedTile';
 import { readComposition } from '@/lib/canvas/layouts';
-import { sceneOf } from '@/lib/canvas/sceneOf';
 import type { StoredDraft } from '@/lib/plan/draft';
 import { useActiveProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
@@ -18,7 +16,8 @@ import { usePlan } from '@/lib/storage/planStore';
 import { openInEditor, WAY_NAMES, WAYS } from '../ways';
 import { profileOfDraft, useStoredDrafts } from './storedDrafts';
 
-const THUMBNAIL = { width: 56, height: 56 };
+const THUMBNAIL = { width: 48, height: 64 };
+const PIXELS = { width: 144, height: 192 };
 
 /** The profile's unsaved work, newest first. It is empty while there is none. */
 export function DraftList() {
@@ -39,15 +38,12 @@ function DraftRow({ way: name, postIds, draft, savedAt }: StoredDraft) {
   const styles = useStyles();
   const living = usePlan(({ post }) => postIds.filter((id) => post.has(id)).length);
   const way = WAY_NAMES.find((each) => each === name) ?? 'carousel';
-  const scene = useMemo(() => {
-    const composition = draft.parts[0] && readComposition(draft.parts[0].composition);
-    return composition && sceneOf(composition);
-  }, [draft]);
+  const cover = draft.parts[0] && readComposition(draft.parts[0].composition);
   const subject = ['New post', 'Changes to a post'][living] ?? `Combines ${living} posts`;
   return (
     <Tappable style={styles.row} onPress={() => openInEditor(way, postIds)}>
       <View testID="draft-thumbnail" style={styles.thumbnail}>
-        {scene && <SceneThumbnail scene={scene} {...THUMBNAIL} />}
+        {cover && <PaintedTile composition={cover} size={PIXELS} style={THUMBNAIL} />}
       </View>
       <View style={styles.words}>
         <Typography>{WAYS[way].type} draft</Typography>

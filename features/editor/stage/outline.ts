@@ -8,6 +8,7 @@ import type { Draggable, Handle } from './dragging';
 import type { Target } from './targets';
 
 const KNOB_POINTS = 14;
+const CARET_ROOM = 5;
 
 /** Below and to the right of the bottom right corner, by `beyond`. */
 function cornerOf({ box, angle }: Pose, beyond: number): Point {
@@ -26,7 +27,7 @@ export function cornerHandles({ drag, area }: Target, point: number): Handle[] {
 
 /** Edged with white, so that it shows on any photo. */
 export function outlinePass(
-  { pose, area, drag }: Target,
+  { pose, area, drag, layer }: Target,
   color: string,
   point: number,
   dragged?: Draggable,
@@ -34,14 +35,15 @@ export function outlinePass(
   const isMovable = drag?.kind === 'move';
   const { box, angle = 0 } = isMovable ? area : pose;
   const turn = { degrees: angle, about: centreOf(box) };
+  const gap = layer.kind === 'text' ? CARET_ROOM : 1;
   const line = (ink: string, thickness: number): Mark => {
-    const grown = (2 + thickness) * point;
+    const grown = (2 * gap + thickness) * point;
     const rect = rectAround(turn.about, { width: box.width + grown, height: box.height + grown });
     return { kind: 'fill', rect, color: ink, stroke: thickness * point, turn };
   };
   const dot = (ink: string, points: number): Mark => ({
     kind: 'fill',
-    rect: squareAt(cornerOf(area, point), points * point),
+    rect: squareAt(cornerOf(area, gap * point), points * point),
     color: ink,
     mask: 'ellipse',
   });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Size } from '@/lib/canvas/geometry';
 import { textLayersOf } from '@/lib/canvas/layers';
@@ -14,6 +14,9 @@ const UNMEASURED: Size = { width: 0, height: 0 };
 /** Has the painter measure every text. Until it answers, a text keeps the size that it had. */
 export function useTextBlocks(draft: Draft) {
   const [blocks, setBlocks] = useState<Record<string, Size>>({});
+  const onMeasured = useEffectEvent((measured: typeof blocks) => {
+    if (!isSame(measured, blocks)) setBlocks(measured);
+  });
 
   useEffect(() => {
     let isCurrent = true;
@@ -32,7 +35,7 @@ export function useTextBlocks(draft: Draft) {
       const measured = Object.fromEntries(
         results.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : [])),
       );
-      if (isCurrent) setBlocks((known) => (isSame(measured, known) ? known : measured));
+      if (isCurrent) onMeasured(measured);
     });
     return () => void (isCurrent = false);
   }, [draft]);

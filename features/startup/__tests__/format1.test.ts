@@ -120,7 +120,7 @@ test.each(['carousel', 'crop', 'frame', 'grid-post', 'slicer'])(
     expect(scenesOf(editor.history.get().parts)).toEqual(
       (pictures ?? value.frames ?? [value]).flatMap(formatOneScenes),
     );
-    expect([editor.isRestored, editor.isBehind()]).toEqual([true, false]);
+    expect([editor.hasChanges(), editor.isBehind()]).toEqual([true, false]);
   },
 );
 

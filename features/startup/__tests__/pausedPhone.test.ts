@@ -62,7 +62,7 @@ test('its drafts open, on the pictures that they were made from', async () => {
   const editors = JSON.parse(records['draft:editors']).map(({ home }) =>
     openEditor(home.route.slice(1), home.params),
   );
-  expect(editors.map((editor) => [editor.isRestored, editor.isBehind()])).toEqual(
+  expect(editors.map((editor) => [editor.hasChanges(), editor.isBehind()])).toEqual(
     Array(4).fill([true, false]),
   );
   expect(JSON.stringify(editors.at(-1).history.get())).toContain('Unsaved words');

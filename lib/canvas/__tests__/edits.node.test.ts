@@ -198,6 +198,13 @@ test('a look keeps each text’s own style, and every setting that it was kept w
   ]);
 });
 
+test('a look does not fix a colour that was only chosen to suit the picture under it', () => {
+  const [picked, suited] = [textAt('A'), textAt('B', { isAutoColor: true })];
+  const style = styleOf(canvasOf('words', [], { texts: [picked, suited] }));
+  const styled = withStyle(canvasOf('words', [], { texts: [suited, picked] }), style);
+  expect(textLayersOf(styled).map(({ isAutoColor }) => !!isAutoColor)).toEqual([false, true]);
+});
+
 test('adding or removing a slide holds the arrangement, and what lay on a removed one waits', () => {
   const at = (x) => ({
     id: `${x}`,
