@@ -8,7 +8,8 @@ import { panBy, placePhoto, withCrop } from './crop';
 import { inCell } from './edits';
 import { joinLayers, photoLayersOf, photosOf } from './layers';
 import { familyOf, requireComposition } from './layouts';
-import { cellsOf, slideCountOf } from './placement';
+import { cellsOf, sizeOf, slideCountOf } from './placement';
+import { textMark } from './sceneOf';
 import { withDesignShelved } from './shelf';
 
 const leftOf = (layer: Layer) => (layer.kind === 'text' ? layer.x : (layer.box?.x ?? 0));
@@ -75,7 +76,12 @@ export function scattered(whole: Composition, room: number): Composition[] {
 
 /** Some slides in a row of a wider canvas, as a canvas of their own with everything where it was. */
 function narrowed(wide: Composition, first: number, columns: number): Composition {
-  const layers = wide.layers.map((layer) => shifted(layer, -first));
+  // A text keeps the lines that it had.
+  const layers = wide.layers
+    .map((layer) =>
+      layer.kind === 'text' ? { ...layer, wrap: textMark(layer, sizeOf(wide)).maxWidth } : layer,
+    )
+    .map((layer) => shifted(layer, -first));
   const narrow = { ...wide, columns, layers };
   const before = cellsOf(wide);
   return cellsOf(narrow).reduce<Composition>((all, cell, index) => {

@@ -2,8 +2,9 @@ import { Chip } from '@/components/Chip';
 import { SideScroller } from '@/components/SideScroller';
 import type { Layer } from '@/lib/canvas/composition';
 import { broughtTo, nudged } from '@/lib/canvas/freeLayers';
+import { centreOf, contains, rectOf } from '@/lib/canvas/geometry';
 import { withLayerAt, withoutLayer } from '@/lib/canvas/layers';
-import { placesFreely, waitingLayersOf } from '@/lib/canvas/placement';
+import { placesFreely, sizeOf, waitingLayersOf } from '@/lib/canvas/placement';
 
 import { addLayers } from '../adding';
 import { useEditing } from '../editing';
@@ -30,7 +31,9 @@ export function LayerActions({ layer }: { layer: Layer }) {
 
   function duplicate() {
     const copy = { ...layer, isLocked: undefined };
-    const isAtEdge = waitingLayersOf({ ...composition, layers: [nudged(copy)] }).length > 0;
+    const below = nudged(copy);
+    const middle = below.kind === 'text' ? below : below.box && centreOf(below.box);
+    const isAtEdge = middle && !contains(rectOf(sizeOf(composition)), middle);
     addLayers(editing, [nudged(copy, isAtEdge ? -1 : 1)], selection.tool);
   }
 

@@ -139,7 +139,10 @@ test('turning and flipping keep the same part of the photo in view', () => {
 });
 
 test('some slices that are split and combined again still join in another ratio', () => {
-  const composition = canvasOf('slice', [cropped(sized(6000, 1500))], { columns: 4 });
+  const composition = canvasOf('slice', [cropped(sized(6000, 1500))], {
+    columns: 4,
+    texts: [textAt('Long')],
+  });
   const slides = [1, 2, 3, 4].map((at) => sized(1080, 1350 + at));
   const posts = splitParts({ id: 'a', parts: [{ composition, slides }] }).map((part, at) => ({
     id: `${at}`,
@@ -150,6 +153,7 @@ test('some slices that are split and combined again still join in another ratio'
     (each) => sceneOf(each).marks[0].rect,
   );
   expect([others, only.from, after]).toEqual([[], ['1', '2'], { ...before, x: before.x - 1080 }]);
+  expect(sceneOf(only.composition).marks[1].maxWidth).toBe(sceneOf(composition).marks[1].maxWidth);
   expect(sizeOf(croppedTo(only.composition, '1:1'))).toEqual({ width: 2160, height: 1080 });
 });
 
