@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import { resample, tapsFor } from '@/lib/photo/lanczos';
+import { tapsFor } from '@/lib/photo/lanczos';
 import { sceneOf } from '@/lib/canvas/sceneOf';
-import { aliasingOf, differenceOf, joined, zonePlate } from '../testing/painting';
+import { aliasingOf, differenceOf, joined, resampled, zonePlate } from '../testing/painting';
 import { cameraJpeg, cornerError, P3_HEIC } from '../testing/photoFiles';
 import { asFile, flatPicture, patternPicture, pixelsOf } from '../testing/pictures';
 import { addFirstProfile, downloadsFrom, pickWith, tileOrder, tiles } from './support/actions';
@@ -172,7 +172,7 @@ test('the slices of a scaled, panned photo are one strip drawn whole', async ({ 
   const down = tapsFor(source.height, rect.height, -rect.y, height);
   const read = { left: across.from, top: down.from, width: across.span, height: down.span };
   const rgba = new Uint8Array(await pattern().extract(read).ensureAlpha().raw().toBuffer());
-  const strip = sharp(resample(rgba.buffer, across, down), { raw: { width, height, channels: 4 } });
+  const strip = sharp(resampled(rgba, across, down), { raw: { width, height, channels: 4 } });
   const whole = await strip.removeAlpha().raw().toBuffer();
   expect(differenceOf(data, whole).largest).toBeLessThanOrEqual(1);
 });

@@ -1,6 +1,8 @@
 // Pictures for testing the painter, and ways to measure what it made.
 import sharp from 'sharp';
 
+import { resample } from '@/lib/photo/lanczos';
+
 import { pixelsOf } from './pictures';
 
 /** Rings that get finer outwards, until they are two pixels apart at the edges. */
@@ -28,6 +30,14 @@ export function aliasingOf({ at, width, height }, scale) {
     }
   }
   return Math.sqrt(sum / count);
+}
+
+/** The RGBA pixels that the taps describe, from just those that they read. */
+export function resampled({ buffer }, across, down, isBlueFirst = false) {
+  const pixels = new Int32Array(across.count * down.count);
+  const source = { pixels: new Int32Array(buffer), stride: across.span, isBlueFirst };
+  resample(source, across, down, { pixels, stride: across.count, isBlueFirst: false });
+  return new Uint8Array(pixels.buffer);
 }
 
 /** The pixels of slides laid side by side. */

@@ -12,8 +12,10 @@ interface Taps {
   /** The run of source pixels that is read. */
   from: number;
   span: number;
-  perPixel: number;
-  starts: Int32Array;
+  count: number;
+  /** Neighbours read nearly the same pixels, so they go in pairs, whose weights alternate. */
+  perPair: number;
+  pairStarts: Int32Array;
   weights: Float64Array;
 }
 
@@ -38,23 +40,25 @@ export function spanFor(...[sourceLength, drawnLength, offset, count]: Run) {
 export function tapsFor(...run: Run): Taps {
   const { from, span, perPixel, stretch, centreOf, startOf } = spanFor(...run);
   const [, , , count] = run;
-  const starts = new Int32Array(count);
-  const weights = new Float64Array(count * perPixel);
+  const perPair = perPixel + Math.ceil(stretch);
+  const pairStarts = new Int32Array(Math.ceil(count / 2));
+  const weights = new Float64Array(pairStarts.length * perPair * 2);
+  const exact = new Float64Array(perPixel);
   for (let index = 0; index < count; index++) {
-    const start = startOf(index);
-    const own = weights.subarray(index * perPixel, (index + 1) * perPixel);
+    const [start, pair, side] = [startOf(index), index >> 1, index & 1];
+    if (side === 0) pairStarts[pair] = start - from;
+    const first = (pair * perPair + start - from - pairStarts[pair]!) * 2 + side;
     let sum = 0;
     for (let tap = 0; tap < perPixel; tap++) {
-      sum += own[tap] = kernel((start + tap - centreOf(index)) / stretch);
+      sum += exact[tap] = kernel((start + tap - centreOf(index)) / stretch);
     }
     // Each weight makes up for the last one's rounding, so flat and smooth areas stay exact.
     for (let tap = 0, owed = 0; tap < perPixel; tap++) {
-      owed += (own[tap]! / sum) * ONE;
-      owed -= own[tap] = Math.round(owed);
+      owed += (exact[tap]! / sum) * ONE;
+      owed -= weights[first + tap * 2] = Math.round(owed);
     }
-    starts[index] = start - from;
   }
-  return { from, span, perPixel, starts, weights };
+  return { from, span, count, perPair, pairStarts, weights };
 }
 
 // A double has room for the sums of all three channels, so one multiplication serves a pixel.
@@ -67,58 +71,88 @@ const CLAMPED = Uint8Array.from({ length: LANE / ONE }, (_, at) => clamp(at - OV
 const inLanes = (pixel: number) =>
   ((pixel & 0xff) | ((pixel & 0xff00) << 9)) + (pixel & 0xff0000) * 2 ** 18;
 
-function toPixel(sum: number) {
+/** The lowest lane moves up by `shift` bits, and the highest down: 16 swaps red and blue. */
+function toPixel(sum: number, shift: number) {
   const high = (sum * 2 ** -25) | 0;
-  const low = (sum - high * 2 ** 25) | 0;
   return (
-    CLAMPED[(low >> BITS) & 511]! |
+    (CLAMPED[((sum | 0) >> BITS) & 511]! << shift) |
     (CLAMPED[high & 511]! << 8) |
-    (CLAMPED[high >> 17]! << 16) |
+    (CLAMPED[high >> 17]! << (16 - shift)) |
     (255 << 24)
   );
 }
 
+/** Opaque pixels, one number each, whose rows are `stride` apart. */
+export interface Rows {
+  pixels: Int32Array;
+  stride: number;
+  isBlueFirst: boolean;
+}
+
+// Kept between calls, to spare the garbage collector.
+let lanes = new Float64Array();
+let halfway = new Int32Array();
+
 /**
- * Resamples each row and writes it as a column, so that doing it twice covers both axes. Four rows
- * share each weight that is read, and the last row stands in for any that a four lacks.
+ * Resamples each row and writes it as a column, so that doing it twice covers both axes. Five rows
+ * and two columns share what is read, and the last row stands in for any that a five lacks.
  */
-function resampleRows(source: Int32Array, { span, perPixel, starts, weights }: Taps) {
-  const rows = source.length / span;
-  const count = starts.length;
-  const result = new Int32Array(rows * count);
-  const lanes = new Float64Array(span * 4);
-  for (let a = 0; a < rows; a += 4) {
+function resampleRows(source: Rows, rows: number, taps: Taps, target: Rows) {
+  const { span, count, perPair, pairStarts, weights } = taps;
+  const [{ pixels, stride }, result, line] = [source, target.pixels, lanes];
+  const shift = source.isBlueFirst === target.isBlueFirst ? 0 : 16;
+  for (let a = 0; a < rows; a += 5) {
     const b = Math.min(a + 1, rows - 1);
     const c = Math.min(a + 2, rows - 1);
     const d = Math.min(a + 3, rows - 1);
+    const e = Math.min(a + 4, rows - 1);
     for (let x = 0, at = 0; x < span; x++) {
-      lanes[at++] = inLanes(source[a * span + x]!);
-      lanes[at++] = inLanes(source[b * span + x]!);
-      lanes[at++] = inLanes(source[c * span + x]!);
-      lanes[at++] = inLanes(source[d * span + x]!);
+      line[at++] = inLanes(pixels[a * stride + x]!);
+      line[at++] = inLanes(pixels[b * stride + x]!);
+      line[at++] = inLanes(pixels[c * stride + x]!);
+      line[at++] = inLanes(pixels[d * stride + x]!);
+      line[at++] = inLanes(pixels[e * stride + x]!);
     }
-    for (let index = 0, weightAt = 0; index < count; index++) {
-      let sumA = EMPTY_SUM;
-      let sumB = EMPTY_SUM;
-      let sumC = EMPTY_SUM;
-      let sumD = EMPTY_SUM;
-      for (let at = starts[index]! << 2, end = at + (perPixel << 2); at < end; at += 4) {
-        const weight = weights[weightAt++]!;
-        sumA += lanes[at]! * weight;
-        sumB += lanes[at + 1]! * weight;
-        sumC += lanes[at + 2]! * weight;
-        sumD += lanes[at + 3]! * weight;
+    for (let index = 0, weightAt = 0; index < count; index += 2) {
+      // prettier-ignore
+      let a0 = EMPTY_SUM, b0 = a0, c0 = a0, d0 = a0, e0 = a0, a1 = a0, b1 = a0, c1 = a0, d1 = a0, e1 = a0;
+      for (let at = pairStarts[index >> 1]! * 5, end = at + perPair * 5; at < end; at += 5) {
+        const left = weights[weightAt++]!;
+        const right = weights[weightAt++]!;
+        a0 += line[at]! * left;
+        a1 += line[at]! * right;
+        b0 += line[at + 1]! * left;
+        b1 += line[at + 1]! * right;
+        c0 += line[at + 2]! * left;
+        c1 += line[at + 2]! * right;
+        d0 += line[at + 3]! * left;
+        d1 += line[at + 3]! * right;
+        e0 += line[at + 4]! * left;
+        e1 += line[at + 4]! * right;
       }
-      const column = index * rows;
-      result[column + a] = toPixel(sumA);
-      result[column + b] = toPixel(sumB);
-      result[column + c] = toPixel(sumC);
-      result[column + d] = toPixel(sumD);
+      let column = index * target.stride;
+      result[column + a] = toPixel(a0, shift);
+      result[column + b] = toPixel(b0, shift);
+      result[column + c] = toPixel(c0, shift);
+      result[column + d] = toPixel(d0, shift);
+      result[column + e] = toPixel(e0, shift);
+      if (index + 1 === count) break;
+      column += target.stride;
+      result[column + a] = toPixel(a1, shift);
+      result[column + b] = toPixel(b1, shift);
+      result[column + c] = toPixel(c1, shift);
+      result[column + d] = toPixel(d1, shift);
+      result[column + e] = toPixel(e1, shift);
     }
   }
-  return result;
 }
 
-/** Takes the opaque RGBA pixels that the taps read, and gives the pixels that they describe. */
-export const resample = (rgba: ArrayBuffer, across: Taps, down: Taps) =>
-  new Uint8Array(resampleRows(resampleRows(new Int32Array(rgba), across), down).buffer);
+/** Takes the pixels that the taps read, and writes the pixels that they describe. */
+export function resample(source: Rows, across: Taps, down: Taps, target: Rows) {
+  const longest = 5 * Math.max(across.span + across.perPair, down.span + down.perPair);
+  if (lanes.length < longest) lanes = new Float64Array(longest);
+  if (halfway.length < down.span * across.count) halfway = new Int32Array(down.span * across.count);
+  const turned = { pixels: halfway, stride: down.span, isBlueFirst: false };
+  resampleRows(source, down.span, across, turned);
+  resampleRows(turned, across.count, down, target);
+}

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 
-import { aliasingOf, differenceOf, zonePlate } from '@/testing/painting';
+import { aliasingOf, differenceOf, resampled, zonePlate } from '@/testing/painting';
 import { patternPicture, pixelsOf } from '@/testing/pictures';
 
-import { resample, tapsFor } from '../lanczos';
+import { tapsFor } from '../lanczos';
 
 async function resampler(picture) {
   const { data, info } = await picture.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return (drawn, region = { x: 0, y: 0, ...drawn }) => {
     const across = tapsFor(info.width, drawn.width, region.x, region.width);
     const down = tapsFor(info.height, drawn.height, region.y, region.height);
-    return resample(cut(data, info.width, spanOf(across, down)).buffer, across, down);
+    return resampled(cut(data, info.width, spanOf(across, down)), across, down);
   };
 }
 
@@ -50,6 +50,11 @@ test('an unscaled photo is untouched', async () => {
   const draw = await resampler(patternPicture(61, 37));
   const source = await patternPicture(61, 37).ensureAlpha().raw().toBuffer();
   expect(differenceOf(draw({ width: 61, height: 37 }), source).largest).toBe(0);
+});
+
+test('pixels that lie blue first come out red first', () => {
+  const taps = tapsFor(1, 1, 0, 1);
+  expect([...resampled(Uint8Array.of(10, 20, 30, 0), taps, taps, true)]).toEqual([30, 20, 10, 255]);
 });
 
 test('the hardest edges in one channel never spill into the others, at any scale', async () => {

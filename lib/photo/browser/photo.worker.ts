@@ -26,7 +26,7 @@ const BAND_PIXELS = 3.2e6;
 async function shrink(whole: ImageBitmap, drawn: Size, region: Rect) {
   const bitmap = await halveTowards(whole, drawn);
   try {
-    return canvasOf(resampleRegion(uncut(bitmap), drawn, region));
+    return canvasOf(await resampleRegion(uncut(bitmap), drawn, region));
   } finally {
     bitmap.close();
   }
@@ -119,8 +119,8 @@ const api = {
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),
   pixels: (bytes: Bytes, longEdges: number[]) =>
     decodeBitmap(bytes).then((bitmap) => pixelsOf(bitmap, longEdges), asUndecodable),
-  resample(cutting: Cutting, drawn: Size, region: Rect) {
-    const { buffer } = resampleRegion(cutting, drawn, region).data;
+  async resample(cutting: Cutting, drawn: Size, region: Rect) {
+    const { buffer } = (await resampleRegion(cutting, drawn, region)).data;
     cutting.bitmap.close();
     return transfer(new Uint8Array(buffer), [buffer]);
   },

@@ -3,6 +3,7 @@ import type { Point, Rect, Size } from '@/lib/canvas/geometry';
 import { resample, spanFor, tapsFor } from '../lanczos';
 
 import { opaqueCanvas } from './opaqueCanvas';
+import { pixelReader } from './pixelReader';
 
 /** A photo is read in squares of about this many pixels a side, which stay in the CPU's cache. */
 const TILE_EDGE = 512;
@@ -24,7 +25,7 @@ function runsOf(sourceLength: number, drawnLength: number, offset: number, count
   return Array.from({ length: Math.ceil(count / most) }, (_, index) => {
     const start = index * most;
     const length = Math.min(most, count - start);
-    return { start, length, ...tapsFor(sourceLength, drawnLength, offset + start, length) };
+    return { start, ...tapsFor(sourceLength, drawnLength, offset + start, length) };
   });
 }
 
@@ -65,22 +66,23 @@ export function cuttingFor(photo: ImageBitmap, drawn: Size, region: Rect): Cutti
 }
 
 /** A region of the photo, as drawn on white at a size. */
-export function resampleRegion({ bitmap, at, whole }: Cutting, drawn: Size, region: Rect) {
+export async function resampleRegion({ bitmap, at, whole }: Cutting, drawn: Size, region: Rect) {
   const columns = runsOf(whole.width, drawn.width, region.x, region.width);
   const rows = runsOf(whole.height, drawn.height, region.y, region.height);
   const longest = (runs: typeof rows) => Math.max(...runs.map(({ span }) => span));
   const tile = opaqueCanvas({ width: longest(columns), height: longest(rows) });
+  const read = pixelReader(tile);
 
   const result = new ImageData(region.width, region.height);
   for (const down of rows) {
     for (const across of columns) {
       drawOnWhite(tile, bitmap, at.x - across.from, at.y - down.from);
-      const { buffer } = tile.getImageData(0, 0, across.span, down.span).data;
-      const pixels = resample(buffer, across, down);
-      for (let y = 0; y < down.length; y++) {
-        const line = pixels.subarray(y * across.length * 4, (y + 1) * across.length * 4);
-        result.data.set(line, ((down.start + y) * region.width + across.start) * 4);
-      }
+      const pixels = new Int32Array(
+        result.data.buffer,
+        (down.start * region.width + across.start) * 4,
+      );
+      const source = await read({ width: across.span, height: down.span });
+      resample(source, across, down, { pixels, stride: region.width, isBlueFirst: false });
     }
   }
   return result;
