@@ -4,9 +4,9 @@ import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { ask } from '@/components/dialogs';
-import { painter } from '@/lib/render/painter';
 
 import type { Editor } from './openEditor';
+import { useHeadStart } from './saving/useHeadStart';
 import { useBrowserBack } from './useBrowserBack';
 
 const askAboutDraft = () =>
@@ -26,8 +26,7 @@ export function useEditor(editor: Editor) {
   const hasChanges = useStore(editor.history.steps, editor.hasChanges);
   const isAsking = useRef(false);
 
-  // It loads while the person is still picking photos.
-  useEffect(() => painter.warmUp(), []);
+  useHeadStart(editor);
   useEffect(() => editor.start(), [editor]);
   useFocusEffect(editor.resume);
 

@@ -1,11 +1,11 @@
 // The browser decodes, and patches arrive at their drawn size: Skia's WebAssembly is slow at both.
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import type { Size } from '@/lib/canvas/geometry';
-import { bytesOf, DAMAGED_PHOTO, type PhotoSource } from './photoSource';
+import type { PhotoSource } from './photoSource';
 import { imageOf } from './rgba';
 import type { PhotoFile } from '@/lib/canvas/scene';
 
-import { decodeBitmap } from './browser/decodeBitmap';
+import { borrowDecoded } from './browser/decodedPhotos';
 import { resampleInWorker, warmUpWorkers } from './browser/photoWorkers';
 import { cuttingFor, halveTowards } from './browser/resampleBitmap';
 
@@ -14,15 +14,13 @@ export const LOOK_AHEAD = 3;
 
 export async function openPhoto(file: PhotoFile, drawn: Size): Promise<PhotoSource> {
   warmUpWorkers(Math.ceil(drawn.width / SLIDE_WIDTH));
-  const decoded = await decodeBitmap(await bytesOf(file)).catch((cause: unknown) => {
-    throw new Error(DAMAGED_PHOTO, { cause });
-  });
-  const bitmap = await halveTowards(decoded, drawn);
+  const { bitmap: whole, giveBack } = await borrowDecoded(file);
+  const bitmap = await halveTowards(whole, drawn, giveBack);
   return {
     async patch(region) {
       const rgba = await resampleInWorker(cuttingFor(bitmap, drawn, region), drawn, region);
       return { image: imageOf({ ...region, rgba }), covers: region };
     },
-    close: () => bitmap.close(),
+    close: bitmap === whole ? giveBack : () => bitmap.close(),
   };
 }

@@ -1,7 +1,17 @@
+import type { Original } from '@/lib/canvas/composition';
+
 import { paintSpread } from './paintSpread';
 import { paintTile } from './paintTile';
 import { measureBlock } from './text';
 import { forgetTiles } from './tilePatch';
 
 /** On a phone Skia is native, and paints here in short steps. */
-export const painter = { paintSpread, paintTile, forgetTiles, measureBlock, warmUp() {} };
+export const painter = {
+  paintSpread,
+  paintTile,
+  forgetTiles,
+  measureBlock,
+  warmUp() {},
+  /** Names the original that the next Save will read first, if any. A phone has no room to keep it. */
+  keepDecoded(_original?: Original) {},
+};

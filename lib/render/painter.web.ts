@@ -34,6 +34,8 @@ export const painter: typeof phonePainter = {
   paintTile: async (view, size) => (await painterWorker()).remote.paintTile(view, size),
   forgetTiles: () => void Promise.allSettled([started?.then(({ remote }) => remote.forgetTiles())]),
   measureBlock: async (mark) => (await painterWorker()).remote.measureBlock(mark),
+  keepDecoded: (original) =>
+    void Promise.allSettled([painterWorker().then(({ remote }) => remote.keepDecoded(original))]),
   // A failure is reported by whatever needs the painter next.
   warmUp: () => void Promise.allSettled([painterWorker()]),
 };

@@ -1,4 +1,5 @@
 import { expose, transfer } from 'comlink';
+import { once } from 'es-toolkit';
 
 import { overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
 import type { Media } from '@/lib/canvas/composition';
@@ -106,6 +107,13 @@ async function convertWhole(whole: ImageBitmap): Promise<ImportedPhoto> {
   return { ...size, source, ...(await filesOf(await shrink(whole, size, rectOf(size)))) };
 }
 
+/** The browser compiles the resampler for speed only after it has run for a while. */
+async function rehearse() {
+  const drawn = { width: 301, height: 301 };
+  const blank = opaqueCanvas({ width: 400, height: 400 }).canvas.transferToImageBitmap();
+  await shrink(blank, drawn, rectOf(drawn));
+}
+
 function asUndecodable(error: unknown) {
   if (error instanceof WorkerLoadError) throw error;
   return null;
@@ -113,7 +121,7 @@ function asUndecodable(error: unknown) {
 
 const api = {
   convertWhole: (bytes: Bytes) => decodeBitmap(bytes).then(convertWhole, asUndecodable),
-  warmUp() {},
+  warmUp: once(rehearse),
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),

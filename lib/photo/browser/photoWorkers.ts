@@ -24,6 +24,15 @@ function retire(worker: Connection) {
   worker.end();
 }
 
+let holds = 0;
+
+function rest(worker: Connection) {
+  idle.set(
+    worker,
+    setTimeout(() => (holds > 0 ? rest(worker) : retire(worker)), IDLE_MS),
+  );
+}
+
 export const inPhotoWorker = <Result>(work: (api: Remote<PhotoWorker>) => Promise<Result>) =>
   inTurn(async () => {
     const [worker = startWorker()] = idle.keys();
@@ -31,7 +40,7 @@ export const inPhotoWorker = <Result>(work: (api: Remote<PhotoWorker>) => Promis
     idle.delete(worker);
     try {
       const result = await worker.call(work);
-      idle.set(worker, setTimeout(retire, IDLE_MS, worker));
+      rest(worker);
       return result;
     } catch (error) {
       retire(worker);
@@ -43,6 +52,12 @@ export const inPhotoWorker = <Result>(work: (api: Remote<PhotoWorker>) => Promis
 export function warmUpWorkers(count: number) {
   const warmUp = () => inPhotoWorker((worker) => worker.warmUp());
   void Promise.allSettled(range(Math.min(count, WORKER_COUNT)).map(warmUp));
+}
+
+/** Keeps every worker ready until what it returns is called. */
+export function holdWorkers() {
+  if (holds++ === 0) warmUpWorkers(WORKER_COUNT);
+  return () => void holds--;
 }
 
 /** The RGBA pixels of a region of a photo that is drawn at a size. It uses up the cutting. */

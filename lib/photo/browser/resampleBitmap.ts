@@ -9,14 +9,14 @@ import { pixelReader } from './pixelReader';
 const TILE_EDGE = 512;
 
 /** Halving is quick, and harmless while it leaves twice the pixels that are needed. */
-export async function halveTowards(bitmap: ImageBitmap, drawn: Size) {
+export async function halveTowards(bitmap: ImageBitmap, drawn: Size, letGo = () => bitmap.close()) {
   const halvings = Math.floor(Math.log2(bitmap.width / drawn.width / 2));
   if (halvings < 1) return bitmap;
   return createImageBitmap(bitmap, {
     resizeWidth: Math.max(1, bitmap.width >> halvings),
     resizeHeight: Math.max(1, bitmap.height >> halvings),
     resizeQuality: 'high',
-  }).finally(() => bitmap.close());
+  }).finally(letGo);
 }
 
 /** Splits `count` drawn pixels from `offset` into runs that each read one tile's edge. */

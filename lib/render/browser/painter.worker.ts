@@ -6,9 +6,18 @@ import { measureBlock } from '../text';
 import { forgetTiles } from '../tilePatch';
 
 import { loadSkia } from '@/lib/device/skia.web';
+import { keepDecoded } from '@/lib/photo/browser/decodedPhotos';
 import { servePreview } from './servePreview';
 
-const painterWorker = { loadSkia, paintSpread, paintTile, forgetTiles, measureBlock, servePreview };
+const painterWorker = {
+  loadSkia,
+  paintSpread,
+  paintTile,
+  forgetTiles,
+  measureBlock,
+  servePreview,
+  keepDecoded,
+};
 
 export type PainterWorker = typeof painterWorker;
 
