@@ -20,7 +20,7 @@ async function locate(media: Media, size: MediaSize) {
 
 /** The address is undefined while it is looked up, and null while the file is missing. */
 export function useMediaUri(media: Media, size: MediaSize) {
-  const arrivals = useMediaArrivals((counts) => counts[media.sha256] ?? 0);
+  const arrivals = useMediaArrivals(({ countOf }) => countOf(media.sha256));
   const key = `${media.sha256}/${size}/${arrivals}`;
   const [, refresh] = useReducer((count: number) => count + 1, 0);
   const uri = addresses.get(key);

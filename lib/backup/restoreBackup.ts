@@ -1,4 +1,5 @@
 // Files first, then every record in one write: stopped at any point, the plan is as it was.
+import { sortBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import { files } from '@/lib/device/files';
@@ -34,7 +35,9 @@ async function copySteps({ media, originals }: Backup, stored: Set<string>) {
     return true;
   }
   return inRounds(
-    media.filter((one) => !here.has(fileNameOf(one.media))).map((one) => () => copyMedia(one)),
+    sortBy(media, [({ file }) => file.offset])
+      .filter((one) => !here.has(fileNameOf(one.media)))
+      .map((one) => () => copyMedia(one)),
     originals.filter(({ hash }) => !here.has(hash)).map((one) => () => copyOriginal(one)),
   );
 }

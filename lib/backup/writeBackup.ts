@@ -55,6 +55,9 @@ async function picturesOf(records: BackupRecord[]) {
   );
 }
 
+const readRound = (round: Awaited<ReturnType<typeof picturesOf>>[number]) =>
+  Promise.all(round.map(async ({ name, read }) => ({ name, bytes: await read() })));
+
 /** Writes a plan, or one of its profiles. Resolves to how many pictures it had to leave out. */
 export async function writeBackup(
   document: OutgoingDocument,
@@ -81,9 +84,15 @@ export async function writeBackup(
 
   const rounds = await picturesOf(records);
   let leftOut = 0;
+  let ahead: ReturnType<typeof readRound> | undefined;
   for (const [index, round] of rounds.entries()) {
-    const pictures = round.map(async ({ name, read }) => ({ name, bytes: await read() }));
-    for (const { name, bytes } of await Promise.all(pictures)) {
+    const pictures = await (ahead ?? readRound(round));
+    // Small files are read while the last are written. An original, alone in its round, waits.
+    const next = rounds[index + 1] ?? [];
+    ahead = next.length > 1 ? readRound(next) : undefined;
+    // A failure is reported when that round's turn comes.
+    void Promise.allSettled([ahead]);
+    for (const { name, bytes } of pictures) {
       if (bytes) await zip.add(name, bytes);
       else leftOut++;
     }

@@ -4,6 +4,7 @@ import type { FileEntry } from '@zip.js/zip.js';
 import type { IncomingDocument, OutgoingDocument } from '@/lib/device/documentTypes';
 import type { Bytes } from '@/lib/device/fileStore';
 
+import { inBlocks } from './inBlocks';
 import { MAX_FILE_BYTES, MAX_FILES, requireWithinLimits } from './layout';
 import { loadZipLibrary } from './zipLibrary';
 
@@ -12,8 +13,13 @@ export const NOT_A_BACKUP = 'This file isn’t a Feed Planner backup.';
 /** Stored, Deflate and Deflate64. */
 const METHODS = [0, 8, 9];
 
+async function readerOf(size: number, readUint8Array: IncomingDocument['read']) {
+  const { Reader } = await loadZipLibrary();
+  return Object.assign(new Reader(undefined), { size, readUint8Array });
+}
+
 export async function writeZip(document: OutgoingDocument, signal: AbortSignal) {
-  const { Uint8ArrayReader, ZipWriter } = await loadZipLibrary();
+  const { ZipWriter } = await loadZipLibrary();
   // Pictures don't compress.
   const options = { level: 0, useWebWorkers: false, signal };
   const zip = new ZipWriter(new WritableStream({ write: document.append }), options);
@@ -23,7 +29,10 @@ export async function writeZip(document: OutgoingDocument, signal: AbortSignal) 
       total.files++;
       total.bytes += bytes.length;
       requireWithinLimits({ ...total, fileBytes: bytes.length });
-      await zip.add(name, new Uint8ArrayReader(bytes));
+      await zip.add(
+        name,
+        await readerOf(bytes.length, async (at, length) => bytes.subarray(at, at + length)),
+      );
     },
     async finish() {
       await zip.close();
@@ -35,6 +44,8 @@ export async function writeZip(document: OutgoingDocument, signal: AbortSignal) 
 export interface ZippedFile {
   /** Unpacked. Reading stops there, whatever the data says. */
   size: number;
+  /** Files are quickest to read in this order. */
+  offset: number;
   /** Null if it is damaged. A phone is slow at the checksum, so skip it if there is a better one. */
   read(options?: { checkCrc32: boolean }): Promise<Bytes | null>;
 }
@@ -45,12 +56,11 @@ async function whyUnreadable(document: IncomingDocument) {
 }
 
 async function entriesOf(document: IncomingDocument, signal: AbortSignal) {
-  const { Reader, ZipReader } = await loadZipLibrary();
-  const reader = Object.assign(new Reader(document), {
-    size: document.size,
-    readUint8Array: (offset: number, length: number) =>
-      document.read(offset, Math.min(length, MAX_FILE_BYTES)),
-  });
+  const { ZipReader } = await loadZipLibrary();
+  const read = inBlocks(document);
+  const reader = await readerOf(document.size, (offset, length) =>
+    read(offset, Math.min(length, MAX_FILE_BYTES)),
+  );
   // No name is ever used as a path, so none can do harm.
   const zip = new ZipReader(reader, { useWebWorkers: false, filenameValidation: 'tolerant' });
   const entries: FileEntry[] = [];
@@ -73,6 +83,7 @@ export async function readZip(document: IncomingDocument, signal: AbortSignal) {
   const { Uint8ArrayWriter } = await loadZipLibrary();
   const zipped = (entry: FileEntry): ZippedFile => ({
     size: entry.uncompressedSize,
+    offset: entry.offset,
     async read(options = { checkCrc32: true }) {
       if (entry.encrypted) throw new Error('This ZIP has a password. Zip it again without one.');
       if (!METHODS.includes(entry.compressionMethod)) {

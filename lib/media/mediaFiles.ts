@@ -8,8 +8,12 @@ import type { Media } from '@/lib/canvas/composition';
 export const fileNameOf = ({ sha256, format }: Pick<Media, 'sha256' | 'format'>) =>
   `${sha256}.${format}`;
 
+// Changed in place: a copy for each file would slow a large restore more and more.
+const arrivals = new Map<string, number>();
 /** How often each hash has been stored since launch, so that a placeholder notices its file. */
-export const useMediaArrivals = create<Record<string, number>>(() => ({}));
+export const useMediaArrivals = create(() => ({
+  countOf: (sha256: string) => arrivals.get(sha256) ?? 0,
+}));
 
 let storesBegun = 0;
 export const countStoresBegun = () => storesBegun;
@@ -20,7 +24,8 @@ export async function saveMedia(bytes: Bytes, picture: Omit<Media, 'sha256'>): P
   const { format, width, height } = picture;
   const media = { sha256: await sha256Of(bytes), format, width, height };
   if (!(await mediaUri(media))) await files.write('media', fileNameOf(media), bytes);
-  useMediaArrivals.setState((counts) => ({ [media.sha256]: (counts[media.sha256] ?? 0) + 1 }));
+  arrivals.set(media.sha256, (arrivals.get(media.sha256) ?? 0) + 1);
+  useMediaArrivals.setState({});
   return media;
 }
 

@@ -86,7 +86,7 @@ test('a new phone gets the plan, and then a picture that is late', async () => {
   expect(screen.getByText(`Synced with ${cloud.name}`)).toBeOnTheScreen();
   expect(screen.getAllByText('Today, 09:30')).toHaveLength(2);
   expect(Buffer.from(await files.read('media', pictureNameOf('a'))).toString()).toBe('a');
-  expect(useMediaArrivals.getState()[mediaOf('a').sha256]).toBeGreaterThan(0);
+  expect(useMediaArrivals.getState().countOf(mediaOf('a').sha256)).toBeGreaterThan(0);
   expect(await AsyncStorage.getItem('post:b')).not.toBeNull();
 });
 
