@@ -52,18 +52,27 @@ test('real files arrive upright, in sRGB and bare, and bad ones are named', asyn
     file('IMG_2.HIF', PQ_HEIC),
     file('scan.tif', await flatPicture('teal', 9, 9).tiff().toBuffer()),
     file('long.jpg', await cameraJpeg(7, 9000, 400)),
+    file(
+      'wide P3.jpg',
+      await sharp(await cameraJpeg(1, 2600, 334))
+        .withIccProfile('p3')
+        .jpeg()
+        .toBuffer(),
+    ),
+    file('sweep.jpg', await sweep(4032, 16).toColourspace('srgb').jpeg({ quality: 98 }).toBuffer()),
     scrambled,
   ]);
   await expect(page.getByText('“scrambled.heic” is damaged')).toBeVisible();
   await expect(page.getByText(/“scan.tif” is a TIFF.*Export it as a JPEG/)).toBeVisible();
   expect(hasLoaded('/heic')).toBe(true);
 
-  await expect.poll(async () => (await storedCovers(page)).length).toBe(good.length + 5);
-  const [clear, swept, heic, hdr, long, ...rest] = await storedCovers(page);
+  await expect.poll(async () => (await storedCovers(page)).length).toBe(good.length + 7);
+  const [clear, swept, heic, hdr, long, wideP3, sweptJpeg, ...rest] = await storedCovers(page);
   expect((await pixelsOf(clear)).at(30, 40)).toEqual([255, 255, 255]);
   expect(await cornerError(heic)).toBeLessThan(6);
   expect(await cornerError(hdr, HDR_CORNERS)).toBeLessThan(6);
   expect(await cornerError(long)).toBeLessThan(6);
+  expect(await cornerError(wideP3)).toBeLessThan(6);
   for (const [index, stored] of rest.entries()) {
     const { width, height, exif } = await sharp(stored).metadata();
     const found = { name: good[index].name, width, height, exif, error: await cornerError(stored) };
@@ -76,12 +85,13 @@ test('real files arrive upright, in sRGB and bare, and bad ones are named', asyn
   }
 
   // Stripes that 2160 px can hold keep their contrast, and finer ones become plain grey.
-  const { at, width } = await pixelsOf(swept);
-  const swing = (from) =>
-    Math.max(...Array.from({ length: 200 }, (_, x) => Math.abs(at(from + x, 4)[0] - 128)));
-  expect(width).toBe(2160);
-  expect(swing(600)).toBeGreaterThan(110);
-  expect(swing(1700)).toBeLessThan(8);
+  for (const { at, width } of [await pixelsOf(swept), await pixelsOf(sweptJpeg)]) {
+    const swing = (from) =>
+      Math.max(...Array.from({ length: 200 }, (_, x) => Math.abs(at(from + x, 4)[0] - 128)));
+    expect(width).toBe(2160);
+    expect(swing(600)).toBeGreaterThan(110);
+    expect(swing(1700)).toBeLessThan(8);
+  }
 });
 
 test('cancelling keeps the posts that have arrived, and no other file', async ({ page }) => {

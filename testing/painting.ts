@@ -2,6 +2,7 @@
 import sharp from 'sharp';
 
 import { resample } from '@/lib/photo/lanczos';
+import { rowsOf } from '@/lib/photo/lanes';
 
 import { pixelsOf } from './pictures';
 
@@ -32,12 +33,12 @@ export function aliasingOf({ at, width, height }, scale) {
   return Math.sqrt(sum / count);
 }
 
-/** The RGBA pixels that the taps describe, from just those that they read. */
-export function resampled({ buffer }, across, down, isBlueFirst = false) {
-  const pixels = new Int32Array(across.count * down.count);
-  const source = { pixels: new Int32Array(buffer), stride: across.span, isBlueFirst };
-  resample(source, across, down, { pixels, stride: across.count, isBlueFirst: false });
-  return new Uint8Array(pixels.buffer);
+/** The RGBA pixels, or the plane, that the taps describe, from just the samples that they read. */
+export function resampled({ buffer }, across, down, layout = 'rgb') {
+  const result = new Uint8Array(across.count * down.count * (layout === 'plane' ? 1 : 4));
+  const target = rowsOf(result.buffer, across.count, layout === 'plane' ? layout : 'rgb');
+  resample(rowsOf(buffer, across.span, layout), across, down, target);
+  return result;
 }
 
 /** The pixels of slides laid side by side. */

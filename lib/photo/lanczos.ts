@@ -2,10 +2,9 @@
 // that are resampled apart join without a seam.
 import { clamp } from 'es-toolkit';
 
+import { EMPTY_SUM, LINES, ONE, packingOf, type Rows, rowsOf } from './lanes';
+
 const LOBES = 3;
-/** Weights are fixed-point numbers with this many fractional bits. */
-const BITS = 8;
-const ONE = 1 << BITS;
 
 /** For a run of output pixels along one axis: which source pixels each one mixes, and how. */
 interface Taps {
@@ -61,98 +60,70 @@ export function tapsFor(...run: Run): Taps {
   return { from, span, count, perPair, pairStarts, weights };
 }
 
-// A double has room for the sums of all three channels, so one multiplication serves a pixel.
-const LANE = 2 ** 17;
-/** Ringing takes a sum up to this many levels below black, or above white. */
-const OVERSHOOT = 128;
-const EMPTY_SUM = (OVERSHOOT + 0.5) * ONE * (1 + LANE + LANE * LANE);
-const CLAMPED = Uint8Array.from({ length: LANE / ONE }, (_, at) => clamp(at - OVERSHOOT, 0, 255));
-
-const inLanes = (pixel: number) =>
-  ((pixel & 0xff) | ((pixel & 0xff00) << 9)) + (pixel & 0xff0000) * 2 ** 18;
-
-/** The lowest lane moves up by `shift` bits, and the highest down: 16 swaps red and blue. */
-function toPixel(sum: number, shift: number) {
-  const high = (sum * 2 ** -25) | 0;
-  return (
-    (CLAMPED[((sum | 0) >> BITS) & 511]! << shift) |
-    (CLAMPED[high & 511]! << 8) |
-    (CLAMPED[high >> 17]! << (16 - shift)) |
-    (255 << 24)
-  );
-}
-
-/** Opaque pixels, one number each, whose rows are `stride` apart. */
-export interface Rows {
-  pixels: Int32Array;
-  stride: number;
-  isBlueFirst: boolean;
-}
-
 // Kept between calls, to spare the garbage collector.
-let lanes = new Float64Array();
-let halfway = new Int32Array();
+let lines = new Float64Array();
+let sums = new Float64Array();
+let halfway = new Uint8Array();
 
-/**
- * Resamples each row and writes it as a column, so that doing it twice covers both axes. Five rows
- * and two columns share what is read, and the last row stands in for any that a five lacks.
- */
-function resampleRows(source: Rows, rows: number, taps: Taps, target: Rows) {
-  const { span, count, perPair, pairStarts, weights } = taps;
-  const [{ pixels, stride }, result, line] = [source, target.pixels, lanes];
-  const shift = source.isBlueFirst === target.isBlueFirst ? 0 : 16;
-  for (let a = 0; a < rows; a += 5) {
-    const b = Math.min(a + 1, rows - 1);
-    const c = Math.min(a + 2, rows - 1);
-    const d = Math.min(a + 3, rows - 1);
-    const e = Math.min(a + 4, rows - 1);
-    for (let x = 0, at = 0; x < span; x++) {
-      line[at++] = inLanes(pixels[a * stride + x]!);
-      line[at++] = inLanes(pixels[b * stride + x]!);
-      line[at++] = inLanes(pixels[c * stride + x]!);
-      line[at++] = inLanes(pixels[d * stride + x]!);
-      line[at++] = inLanes(pixels[e * stride + x]!);
+/** Resamples the five interleaved lines. They and two neighbouring results share what is read. */
+function mix(from: Float64Array, { perPair, pairStarts, weights }: Taps, to: Float64Array) {
+  for (let pair = 0, weightAt = 0, sumAt = 0; pair < pairStarts.length; pair++) {
+    // prettier-ignore
+    let a0 = EMPTY_SUM, b0 = a0, c0 = a0, d0 = a0, e0 = a0, a1 = a0, b1 = a0, c1 = a0, d1 = a0, e1 = a0;
+    for (let at = pairStarts[pair]! * 5, end = at + perPair * 5; at < end; at += 5) {
+      const left = weights[weightAt++]!;
+      const right = weights[weightAt++]!;
+      a0 += from[at]! * left;
+      a1 += from[at]! * right;
+      b0 += from[at + 1]! * left;
+      b1 += from[at + 1]! * right;
+      c0 += from[at + 2]! * left;
+      c1 += from[at + 2]! * right;
+      d0 += from[at + 3]! * left;
+      d1 += from[at + 3]! * right;
+      e0 += from[at + 4]! * left;
+      e1 += from[at + 4]! * right;
     }
-    for (let index = 0, weightAt = 0; index < count; index += 2) {
-      // prettier-ignore
-      let a0 = EMPTY_SUM, b0 = a0, c0 = a0, d0 = a0, e0 = a0, a1 = a0, b1 = a0, c1 = a0, d1 = a0, e1 = a0;
-      for (let at = pairStarts[index >> 1]! * 5, end = at + perPair * 5; at < end; at += 5) {
-        const left = weights[weightAt++]!;
-        const right = weights[weightAt++]!;
-        a0 += line[at]! * left;
-        a1 += line[at]! * right;
-        b0 += line[at + 1]! * left;
-        b1 += line[at + 1]! * right;
-        c0 += line[at + 2]! * left;
-        c1 += line[at + 2]! * right;
-        d0 += line[at + 3]! * left;
-        d1 += line[at + 3]! * right;
-        e0 += line[at + 4]! * left;
-        e1 += line[at + 4]! * right;
-      }
-      let column = index * target.stride;
-      result[column + a] = toPixel(a0, shift);
-      result[column + b] = toPixel(b0, shift);
-      result[column + c] = toPixel(c0, shift);
-      result[column + d] = toPixel(d0, shift);
-      result[column + e] = toPixel(e0, shift);
-      if (index + 1 === count) break;
-      column += target.stride;
-      result[column + a] = toPixel(a1, shift);
-      result[column + b] = toPixel(b1, shift);
-      result[column + c] = toPixel(c1, shift);
-      result[column + d] = toPixel(d1, shift);
-      result[column + e] = toPixel(e1, shift);
+    to[sumAt++] = a0;
+    to[sumAt++] = b0;
+    to[sumAt++] = c0;
+    to[sumAt++] = d0;
+    to[sumAt++] = e0;
+    to[sumAt++] = a1;
+    to[sumAt++] = b1;
+    to[sumAt++] = c1;
+    to[sumAt++] = d1;
+    to[sumAt++] = e1;
+  }
+}
+
+/** Resamples each row and writes it as a column, so that doing it twice covers both axes. */
+function resampleRows(source: Rows, rows: number, taps: Taps, target: Rows) {
+  const { rowsALine, load, store } = packingOf(source);
+  const swaps = source.layout !== target.layout;
+  for (let top = 0; top < rows; top += LINES * rowsALine) {
+    const used = Math.min(LINES, Math.ceil((rows - top) / rowsALine));
+    for (let line = 0; line < used; line++) {
+      load(source, top + line * rowsALine, rows - 1, lines, line, taps.span);
+    }
+    mix(lines, taps, sums);
+    for (let line = 0; line < used; line++) {
+      store(target, top + line * rowsALine, rows - 1, sums, line, taps.count, swaps);
     }
   }
 }
 
-/** Takes the pixels that the taps read, and writes the pixels that they describe. */
+/** Takes the samples that the taps read, and writes those that they describe. */
 export function resample(source: Rows, across: Taps, down: Taps, target: Rows) {
-  const longest = 5 * Math.max(across.span + across.perPair, down.span + down.perPair);
-  if (lanes.length < longest) lanes = new Float64Array(longest);
-  if (halfway.length < down.span * across.count) halfway = new Int32Array(down.span * across.count);
-  const turned = { pixels: halfway, stride: down.span, isBlueFirst: false };
+  const longest = Math.max(
+    ...[across, down].map(({ span, perPair, count }) => span + perPair + count),
+  );
+  if (lines.length < longest * LINES) {
+    [lines, sums] = [new Float64Array(longest * LINES), new Float64Array(longest * LINES)];
+  }
+  if (halfway.length < 4 * down.span * across.count)
+    halfway = new Uint8Array(4 * down.span * across.count);
+  const turned = rowsOf(halfway.buffer, down.span, source.layout);
   resampleRows(source, down.span, across, turned);
   resampleRows(turned, across.count, down, target);
 }

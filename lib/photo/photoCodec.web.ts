@@ -1,8 +1,10 @@
 import { transfer } from 'comlink';
 import pLimit from 'p-limit';
 
+import { IMPORT_LONG_EDGE } from '@/constants/limits';
+
 import { inPhotoWorker, resampleInWorker, WORKER_COUNT } from './browser/photoWorkers';
-import { PHOTO_QUALITY, type PhotoCodec } from './codec';
+import { type EncodedPhoto, PHOTO_QUALITY, type PhotoCodec } from './codec';
 import type { Bytes } from '@/lib/device/fileStore';
 
 // A browser decodes at full size, so several photos this large could take the tab down.
@@ -24,16 +26,22 @@ async function convertInBands(bytes: Bytes) {
 let converting = 0;
 
 /** Every worker helps with a lone photo, so that it shows early. Sharing costs a copy of it. */
-const convert = (bytes: Bytes) =>
+const convertPixels = (bytes: Bytes) =>
   (converting++ === 0
     ? convertInBands(bytes)
     : inPhotoWorker((worker) => worker.convertWhole(bytes))
   ).finally(() => converting--);
 
+async function convert({ bytes, type, width, height }: EncodedPhoto) {
+  const suitsPlanes = type === 'jpg' && Math.max(width, height) > IMPORT_LONG_EDGE;
+  const photo = suitsPlanes && (await inPhotoWorker((worker) => worker.convertPlanes(bytes)));
+  return photo || convertPixels(bytes);
+}
+
 export const photoCodec: PhotoCodec = {
   lanes: WORKER_COUNT,
-  convert: ({ bytes, width, height }) =>
-    width * height > HUGE_PIXELS ? oneAtATime(convert, bytes) : convert(bytes),
+  convert: (file) =>
+    file.width * file.height > HUGE_PIXELS ? oneAtATime(convert, file) : convert(file),
   preview: (bytes) => inPhotoWorker((worker) => worker.preview(bytes)),
   pixels: ({ bytes }, longEdges) => inPhotoWorker((worker) => worker.pixels(bytes, longEdges)),
   encode: ({ rgba, width }) =>

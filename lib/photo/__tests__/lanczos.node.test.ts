@@ -54,7 +54,18 @@ test('an unscaled photo is untouched', async () => {
 
 test('pixels that lie blue first come out red first', () => {
   const taps = tapsFor(1, 1, 0, 1);
-  expect([...resampled(Uint8Array.of(10, 20, 30, 0), taps, taps, true)]).toEqual([30, 20, 10, 255]);
+  expect([...resampled(Uint8Array.of(10, 20, 30, 0), taps, taps, 'bgr')]).toEqual([
+    30, 20, 10, 255,
+  ]);
+});
+
+test('at any size, a plane comes out as a channel of pixels does', async () => {
+  const rgba = new Uint8Array(await patternPicture(61, 37).ensureAlpha().raw().toBuffer());
+  const greenOf = (pixels) => pixels.filter((_, at) => at % 4 === 1);
+  for (let height = 1; height < 40; height++) {
+    const taps = [tapsFor(61, 41 - height, 0, 41 - height), tapsFor(37, height, 0, height)];
+    expect(resampled(greenOf(rgba), ...taps, 'plane')).toEqual(greenOf(resampled(rgba, ...taps)));
+  }
 });
 
 test('the hardest edges in one channel never spill into the others, at any scale', async () => {

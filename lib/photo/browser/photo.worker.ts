@@ -18,6 +18,7 @@ import type { Bytes } from '@/lib/device/fileStore';
 import { decodeBitmap } from './decodeBitmap';
 import { canvasOf, opaqueCanvas } from './opaqueCanvas';
 import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';
+import { shrinkPlanes } from './shrinkPlanes';
 import { WorkerLoadError } from './workerCalls';
 
 /** A 12-megapixel photo makes four bands. */
@@ -114,12 +115,20 @@ async function rehearse() {
   await shrink(blank, drawn, rectOf(drawn));
 }
 
+async function convertPlanes(jpeg: Bytes): Promise<ImportedPhoto | undefined> {
+  const shrunk = await shrinkPlanes(jpeg);
+  if (!shrunk) return undefined;
+  const { source, canvas } = shrunk;
+  return { width: canvas.width, height: canvas.height, source, ...(await filesOf(canvas)) };
+}
+
 function asUndecodable(error: unknown) {
   if (error instanceof WorkerLoadError) throw error;
   return null;
 }
 
 const api = {
+  convertPlanes,
   convertWhole: (bytes: Bytes) => decodeBitmap(bytes).then(convertWhole, asUndecodable),
   warmUp: once(rehearse),
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),

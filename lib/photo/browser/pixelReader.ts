@@ -1,6 +1,6 @@
 import { rectOf, type Size } from '@/lib/canvas/geometry';
 
-import type { Rows } from '../lanczos';
+import { type Rows, rowsOf } from '../lanes';
 
 const FOUR_BYTES_A_PIXEL = /^(RGB|BGR)[AX]$/;
 
@@ -10,7 +10,7 @@ const FOUR_BYTES_A_PIXEL = /^(RGB|BGR)[AX]$/;
  */
 export function pixelReader(context: OffscreenCanvasRenderingContext2D) {
   const { canvas } = context;
-  const kept = new Int32Array(canvas.width * canvas.height);
+  const kept = new ArrayBuffer(canvas.width * canvas.height * 4);
 
   async function copyAsTheyLie(size: Size) {
     const frame = new VideoFrame(canvas, { timestamp: 0 });
@@ -18,7 +18,7 @@ export function pixelReader(context: OffscreenCanvasRenderingContext2D) {
       const format = frame.format ?? '';
       if (!FOUR_BYTES_A_PIXEL.test(format)) return undefined;
       const [plane] = await frame.copyTo(kept, { rect: rectOf(size) });
-      return plane && { pixels: kept, stride: plane.stride / 4, isBlueFirst: format[0] === 'B' };
+      return plane && rowsOf(kept, plane.stride / 4, format[0] === 'B' ? 'bgr' : 'rgb');
     } finally {
       frame.close();
     }
@@ -26,7 +26,7 @@ export function pixelReader(context: OffscreenCanvasRenderingContext2D) {
 
   function copyInOrder({ width, height }: Size) {
     const { buffer } = context.getImageData(0, 0, width, height).data;
-    return { pixels: new Int32Array(buffer), stride: width, isBlueFirst: false };
+    return rowsOf(buffer, width, 'rgb');
   }
 
   // Not every browser has frames, or makes them from a canvas.

@@ -1,6 +1,7 @@
 // The browser's own scaling is bilinear, which softens detail and turns fine patterns into moiré.
 import type { Point, Rect, Size } from '@/lib/canvas/geometry';
 import { resample, spanFor, tapsFor } from '../lanczos';
+import { rowsOf } from '../lanes';
 
 import { opaqueCanvas } from './opaqueCanvas';
 import { pixelReader } from './pixelReader';
@@ -20,7 +21,7 @@ export async function halveTowards(bitmap: ImageBitmap, drawn: Size, letGo = () 
 }
 
 /** Splits `count` drawn pixels from `offset` into runs that each read one tile's edge. */
-function runsOf(sourceLength: number, drawnLength: number, offset: number, count: number) {
+export function runsOf(sourceLength: number, drawnLength: number, offset: number, count: number) {
   const most = Math.ceil(TILE_EDGE * Math.min(1, drawnLength / sourceLength));
   return Array.from({ length: Math.ceil(count / most) }, (_, index) => {
     const start = index * most;
@@ -77,12 +78,9 @@ export async function resampleRegion({ bitmap, at, whole }: Cutting, drawn: Size
   for (const down of rows) {
     for (const across of columns) {
       drawOnWhite(tile, bitmap, at.x - across.from, at.y - down.from);
-      const pixels = new Int32Array(
-        result.data.buffer,
-        (down.start * region.width + across.start) * 4,
-      );
       const source = await read({ width: across.span, height: down.span });
-      resample(source, across, down, { pixels, stride: region.width, isBlueFirst: false });
+      const start = down.start * region.width + across.start;
+      resample(source, across, down, rowsOf(result.data.buffer, region.width, 'rgb', start));
     }
   }
   return result;
