@@ -49,7 +49,9 @@ test('each slider does what its name says', () => {
   const leaning = (adjust) => grey(128, adjust).map((level) => Math.sign(level - 128));
   expect(leaning({ warmth: 50 })).toEqual([1, -1, -1]);
   expect(leaning({ tint: 50 })).toEqual([1, -1, 1]);
-  expect(grey(255, { warmth: 100, tint: -100 })).toEqual([255, 255, 255]);
+  const lostBlue = (level) => level - grey(level, { warmth: 100 })[2];
+  expect(lostBlue(255)).toBeLessThan(lostBlue(200) * 0.6);
+  expect(grey(255, { highlights: -100 })).toEqual([206, 206, 206]);
   expect(new Set(colourOf([200, 90, 30], { saturation: -100 })).size).toBe(1);
   expect(grey(0, { fade: 100 })).toEqual([51, 51, 51]);
 });

@@ -25,12 +25,12 @@ export const STOPS = {
   tint: [0.4, -0.25, 0.4],
 } satisfies Partial<Record<SliderName, Rgb>>;
 
-/** Above this much light a gain eases off, so that highlights keep their detail and white its colour. */
-const KNEE = 0.75;
-/** White darkens by only this share of a lower exposure, or a bright sky would turn grey. */
-const WHITE_FOLLOWS = 0.4;
+/** Above this much light a gain eases off, so that highlights keep their detail. */
+const KNEE = 0.9;
+/** How far white itself dims, so that a burnt-out sky can be brought back without turning grey. */
+const WHITE_FOLLOWS = { exposure: 0.25, cast: 0.4, highlights: 0.7 };
 /** A dimmed channel rejoins white along this power. A steeper one would turn a warm sky pink. */
-const RETURN_TO_WHITE = 5;
+const RETURN_TO_WHITE = 9;
 const FADED = { black: 0.2, white: 0.05 };
 
 export const lightOf = (level: number) =>
@@ -68,8 +68,12 @@ export function curveOf(adjust: Adjustments, channel: Channel) {
   const bounded = (name: SliderName, toning?: number) => clamp(amountOf(name, toning), -1, 1);
   const stopsOf = (name: keyof typeof STOPS) => amountOf(name) * STOPS[name][channel];
 
-  const white = 2 ** (Math.min(0, stopsOf('exposure')) * WHITE_FOLLOWS);
-  const gain = 2 ** (stopsOf('exposure') + stopsOf('warmth') + stopsOf('tint')) / white;
+  const [exposure, cast] = [stopsOf('exposure'), stopsOf('warmth') + stopsOf('tint')];
+  const dimming =
+    Math.min(0, exposure) * WHITE_FOLLOWS.exposure +
+    Math.min(0, cast) * WHITE_FOLLOWS.cast +
+    Math.min(0, bounded('highlights')) * WHITE_FOLLOWS.highlights;
+  const [white, gain] = [2 ** dimming, 2 ** (exposure + cast - dimming)];
   const shadows = bounded('shadows', recipe.toning?.shadows[channel]);
   const highlights = bounded('highlights', recipe.toning?.highlights[channel]);
   const [contrast, fade] = [bounded('contrast'), bounded('fade')];
