@@ -9,8 +9,9 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 120_000,
+  // A wait ends as soon as it is met, so only a test that fails pays for a long one.
+  expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { ...phone, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { ...phone, launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
 });

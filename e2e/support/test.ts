@@ -15,9 +15,13 @@ export const test = base.extend({
   ],
   baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use) => {
-    const uncaught = [];
-    page.on('pageerror', (error) => uncaught.push(error.stack));
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    page.on('console', (message) => {
+      // The browser's own reports, such as a request that failed, have no arguments.
+      if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+    });
     await use(page);
-    expect(uncaught).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });

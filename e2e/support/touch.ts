@@ -31,12 +31,15 @@ export async function touchScreen(page) {
   };
 }
 
+/** By the page's own timers, so that the app's shorter ones have fired however busy it is. */
+const rest = (page, ms) => page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), ms);
+
 export async function drag(page, from, to, { holdMs = 0 } = {}) {
   const touch = await touchScreen(page);
   await touch.down(from);
-  await page.waitForTimeout(holdMs);
+  await rest(page, holdMs);
   await touch.moveTo(to);
-  await page.waitForTimeout(100);
+  await rest(page, 100);
   await touch.up();
 }
 

@@ -48,6 +48,8 @@ const stop = (name, route, shows, go) => ({
     await go(page);
     const proof = typeof shows === 'string' ? page.getByTestId(shows) : page.getByText(shows);
     await expect(proof.first()).toBeVisible();
+    // A sheet that led to another may still be sliding away.
+    await expect(button(page, 'Close').nth(1)).toBeHidden();
   },
 });
 
