@@ -39,7 +39,8 @@ async function convert({ bytes, type, width, height }: EncodedPhoto) {
 }
 
 export const photoCodec: PhotoCodec = {
-  lanes: WORKER_COUNT,
+  // Two more are being read or stored meanwhile, so that no worker waits.
+  lanes: WORKER_COUNT + 2,
   convert: (file) =>
     file.width * file.height > HUGE_PIXELS ? oneAtATime(convert, file) : convert(file),
   preview: (bytes) => inPhotoWorker((worker) => worker.preview(bytes)),

@@ -7,6 +7,7 @@ import type { Scene, Spread, TextMark } from '@/lib/canvas/scene';
 import type { Bytes } from '@/lib/device/fileStore';
 import { Skia } from '@/lib/device/skia';
 import { drawOn } from '@/lib/device/skiaThread';
+import { LOOK_AHEAD } from '@/lib/photo/photoPixels';
 import { encodeImage } from '@/lib/photo/pictureEncoder';
 import { rgbaOf } from '@/lib/photo/rgba';
 
@@ -18,7 +19,7 @@ import { layOutText } from './text';
 import { undrawableIn } from './typefaces';
 
 /** Slides that may still be on their way to a file while the next is drawn. */
-const MOST_UNSAVED = 3;
+const MOST_UNSAVED = LOOK_AHEAD + 2;
 
 export type Output = Media['format'] | 'rgba';
 
