@@ -61,6 +61,9 @@ const over = (size: Size, by: Size) => ({
   height: size.height / by.height,
 });
 
+// Kept between photos, which a worker takes one at a time: fresh memory is slow to fill.
+let samples = new ArrayBuffer(0);
+
 async function shrinkFrame(frame: Frame, jpeg: Bytes) {
   const { format, visibleRect, rotation, flip = false } = frame;
   const sharing = SHARING[format ?? ''];
@@ -68,7 +71,8 @@ async function shrinkFrame(frame: Frame, jpeg: Bytes) {
   const colorSize = over(visibleRect, sharing);
   if (colorSize.width % 1 || colorSize.height % 1) return undefined;
 
-  const samples = new ArrayBuffer(frame.allocationSize());
+  if (samples.byteLength < frame.allocationSize())
+    samples = new ArrayBuffer(frame.allocationSize());
   const layouts = await frame.copyTo(samples);
   const size = importSizeOf({ width: visibleRect.width, height: visibleRect.height });
   const planes = layouts.map(({ offset, stride }, index) => {
