@@ -100,18 +100,21 @@ test('cancelling keeps the posts that have arrived, and no other file', async ({
       asFile(`${index}.jpg`, flatPicture('teal', 9 + index, 9)),
     ),
   );
-  // The HEIC holds up everything picked after it, for as long as its decoder is kept back.
-  let letThrough;
-  const held = new Promise((resolve) => (letThrough = resolve));
-  await page.context().route('**/heic-*.js', (route) => held.then(() => route.continue()));
-  photos[2] = file('slow.heic', P3_HEIC);
+  // The third photo holds up everything picked after it, for as long as its bytes are kept back.
+  await page.addInitScript(() => {
+    const held = new Promise((resolve) => (window.letThrough = resolve));
+    File.prototype.arrayBuffer = async function () {
+      if (this.name === '2.jpg') await held;
+      return Blob.prototype.arrayBuffer.call(this);
+    };
+  });
 
   await addFirstProfile(page);
   await pickWith(page.getByTestId('add-photos'), photos);
   await expect(page.getByText('Adding 3 of 12')).toBeVisible();
   await page.getByTestId('import-cancel').tap();
   await expect(page.getByTestId('import-progress')).toBeHidden();
-  letThrough();
+  await page.evaluate(() => window.letThrough());
 
   const media = async () =>
     Object.keys(await storedFiles(page)).filter((key) => /^media/.test(key));
