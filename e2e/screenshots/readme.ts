@@ -124,6 +124,8 @@ test('the README’s screenshots', async ({ page }) => {
   await tap('edit-profile');
   await page.getByTestId('bio-input').fill('Hills, early and late.');
   await tap('profile-save');
+  await page.getByTestId('bio-input').waitFor({ state: 'detached' });
+  await tap('tab-grid');
   const preview = await screen();
 
   await saveRow('planning', [grid, colour, post, preview]);
