@@ -78,8 +78,10 @@ export function curveOf(adjust: Adjustments, channel: Channel) {
   const highlights = bounded('highlights', recipe.toning?.highlights[channel]);
   const [contrast, fade] = [bounded('contrast'), bounded('fade')];
   return (level: number) => {
-    const exposed = levelOf(white * amplified(lightOf(level / 255), gain));
-    const toned = withHighlights(withShadows(exposed, shadows), highlights);
+    const exposed = levelOf(amplified(lightOf(level / 255), gain));
+    const toned = levelOf(
+      white * lightOf(withHighlights(withShadows(exposed, shadows), highlights)),
+    );
     return 255 * clamp(withFade(withContrast(toned, contrast), fade), 0, 1);
   };
 }
