@@ -22,6 +22,7 @@ export function inBlocks(document: IncomingDocument, blockBytes = BLOCK_BYTES) {
   return async (offset: number, length: number) => {
     const within = offset % blockBytes;
     if (within + length > blockBytes) return document.read(offset, length);
-    return (await blockAt(offset - within)).subarray(within, within + length);
+    // A copy: the ZIP library keeps each file's header, and a view would keep its whole block.
+    return (await blockAt(offset - within)).slice(within, within + length);
   };
 }

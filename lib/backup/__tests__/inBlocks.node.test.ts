@@ -22,4 +22,5 @@ test('neighbours share a read, and old blocks are let go', async () => {
   const read = inBlocks(document, 10);
   for (const offset of [...range(200), 0]) await read(offset, 1);
   expect(document.read).toHaveBeenCalledTimes(21);
+  expect((await read(3, 2)).buffer.byteLength).toBe(2);
 });
