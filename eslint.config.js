@@ -57,6 +57,10 @@ const DEVICE_MODULES = [
   'react-native-notify-kit',
 ];
 
+const REACT_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => /^react(-hooks)?\//.test(name) && !name.includes('jsx-uses'));
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'test-results', 'expo-env.d.ts', 'ios', 'android']),
   expo,
@@ -112,9 +116,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  // Playwright's fixtures take `({}, use)`.
+  // React's rules are half of ESLint's time, and these hold none of the app's components.
   {
-    files: ['e2e/**', 'bench/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+    files: ['{server,protocol,checks,scripts}/**', ...TESTS],
+    rules: Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
   },
+  // Playwright's fixtures take `({}, use)`.
+  { files: ['e2e/**', 'bench/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

@@ -6,7 +6,7 @@ const modulePathIgnorePatterns = ['<rootDir>/dist/'];
 const sandboxInjectedGlobals = ['Math'];
 const ES_MODULES = ['fractional-indexing', 'image-meta', 'p-limit', 'yocto-queue'];
 const WITHOUT_FLOW =
-  '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/).*\\.m?[jt]sx?$';
+  '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/|react-native/.*/ReactFabric-dev).*\\.m?[jt]sx?$';
 const untransformed = (packages) => [
   `/node_modules/(?!(${[...packages, ...ES_MODULES].join('|')}))`,
   '/node_modules/react-native-reanimated/plugin/',
@@ -31,6 +31,7 @@ const leftToTheOther = (platform) =>
 /** The app's tests run once as an iPhone and once as an Android phone, with real Skia pixels. */
 function phone(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babel = ['<rootDir>/testing/sharedTransform.js', { platform }];
   return {
     ...preset,
     displayName: platform,
@@ -38,7 +39,8 @@ function phone(platform) {
       '\\.(otf|ttf)$': '<rootDir>/testing/phoneFonts.js',
       [WITHOUT_FLOW]: ['<rootDir>/testing/packageTransform.js', { platform }],
       ...preset.transform,
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      '\\.[jt]sx?$': babel,
+      '\\.mjs$': babel,
     },
     testMatch: [`<rootDir>/{components,features,lib}/**/__tests__/*.test?(.${platform}).ts?(x)`],
     testPathIgnorePatterns: ['\\.node\\.test\\.', ...leftToTheOther(platform)],

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, willPick } from 'expo-image-picker';
 
 import { DESIGN_NAMES } from '@/lib/canvas/designs';
@@ -22,13 +22,16 @@ import {
 // After the steps, which put a stand-in for the painter in place.
 import { previews } from '../designs/previews';
 
-const SLOW = { timeout: 20_000 };
 const offer = async (...colors) =>
-  willPick(await Promise.all(colors.map((color) => asFile('a.jpg', flatPicture(color, 90, 60)))));
+  willPick(
+    await act(() =>
+      Promise.all(colors.map((color) => asFile('a.jpg', flatPicture(color, 90, 60)))),
+    ),
+  );
 const picture = async () => (await drafts())[0]?.draft.parts[0].composition;
 
 async function shows(design) {
-  await waitFor(async () => expect((await picture())?.design).toEqual(design), SLOW);
+  await waitFor(async () => expect((await picture())?.design).toEqual(design));
   return picture();
 }
 
@@ -43,7 +46,7 @@ test('Seamless opens the picker, and each design, take and Blank is one step', a
   await open('/seamless');
   const first = await shows({ name: 'mosaic', seed: 0 });
   expect(photosOf(first).filter(({ original }) => original)).toHaveLength(3);
-  await waitFor(() => expect(Object.keys(previews.getState().scenes)).toEqual(DESIGN_NAMES), SLOW);
+  await waitFor(() => expect(Object.keys(previews.getState().scenes)).toEqual(DESIGN_NAMES));
 
   await press('design-film');
   await shows({ name: 'film', seed: 0 });
@@ -70,7 +73,7 @@ test('a cancelled picker leaves the way to photos, and a lone photo waits for a 
   await screen.findByTestId('template-blank');
   await offer('red');
   await choose('Choose photos');
-  await screen.findByText('Add photos', {}, SLOW);
+  await screen.findByText('Add photos');
   await offer('blue');
   await choose('Add photos');
   expect(cellsOf(await shows({ name: 'mosaic', seed: 0 }))).toHaveLength(2);
@@ -93,13 +96,13 @@ test('a template is kept without its photos, refilled with others, and deleted',
   await shows({ name: template.id, seed: 0 });
   await offer('white', 'black', 'grey', 'pink', 'gold');
   await press('design-photos');
-  await waitFor(async () => expect(cellsOf(await picture())).toHaveLength(5), SLOW);
+  await waitFor(async () => expect(cellsOf(await picture())).toHaveLength(5));
   expect((await picture()).design.name).toBe(template.id);
 
   await choose('My templates');
   await pressLabel('Delete My template 1');
   await choose('Delete');
-  await waitFor(() => expect(screen.queryByText('My template 1')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('My template 1')).not.toBeOnTheScreen());
   expect(currentPlan().template.size).toBe(0);
   await save();
   expect(cellsOf(saved(0)[0])).toHaveLength(5);

@@ -92,9 +92,10 @@ export async function keepDraft() {
 
 export async function pick(id, ...colors) {
   const before = await drafts();
-  willPick(await Promise.all(colors.map((color) => asFile('a.jpg', flatPicture(color, 60, 80)))));
+  const photos = colors.map((color) => asFile('a.jpg', flatPicture(color, 60, 80)));
+  willPick(await act(() => Promise.all(photos)));
   await press(id);
-  await waitFor(async () => expect(await drafts()).not.toEqual(before), { timeout: 20_000 });
+  await waitFor(async () => expect(await drafts()).not.toEqual(before));
   await layOutStage();
 }
 

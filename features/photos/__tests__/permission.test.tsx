@@ -85,7 +85,7 @@ test('pictures are saved with add-only access, one at a time, and a picker lists
     expect(Asset.create).toHaveBeenCalledTimes(1);
     return create(uri);
   });
-  expect(await saveToPhotos(slides)).toBe(true);
+  expect(await act(() => saveToPhotos(slides))).toBe(true);
   expect(requestPermissionsAsync.mock.calls).toEqual([[true, []]]);
   expect(library.added).toEqual(
     [2, 1, 0].map((at) => ({ name: slides[at].name, buffer: Buffer.of(at + 1) })),
@@ -138,7 +138,7 @@ if (Platform.OS === 'android') {
     willPick(await act(() => numberedPhotos(1)));
     fireEvent.press(screen.getByTestId('add-photos'));
     await waitFor(() => expect(numbersOnGrid('demo')).toEqual([1]));
-    expect(await saveToPhotos(slides.slice(2))).toBe(true);
+    expect(await act(() => saveToPhotos(slides.slice(2)))).toBe(true);
     expect(requestPermissionsAsync).not.toHaveBeenCalled();
   });
 }

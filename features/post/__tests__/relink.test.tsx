@@ -90,19 +90,19 @@ test('a collage asks for just the photos that are gone, and needs them all', asy
   await lose(slide, photos[0], photos[2]);
   render(<Dialog />, { wrapper: OverlayHost });
   async function relinkWith(colors, lastTap?) {
-    willPick(await Promise.all(colors.map(photo)));
+    willPick(await act(() => Promise.all(colors.map(photo))));
     const relinked = relinkPhoto('a', slide);
     await screen.findByText(/order of their cells: 1, 3/);
     fireEvent.press(screen.getByText('Choose photos'));
     if (lastTap) fireEvent.press(await screen.findByText(lastTap));
-    await relinked;
+    await act(() => relinked);
   }
 
   await relinkWith(['black'], 'OK');
   expect(slidesOf(post())).toEqual([slide]);
 
   await relinkWith(['black', 'white']);
-  const { at } = await pixelsOf(await readMedia(slidesOf(post())[0]));
+  const { at } = await act(async () => pixelsOf(await readMedia(slidesOf(post())[0])));
   const greenOf = (x) => at(x, 500)[1];
   expect([180, 540, 900].map(greenOf)).toEqual([0, 255, 255]);
   expect(at(540, 500)[0]).toBeLessThan(5);
