@@ -17,6 +17,7 @@ jest.mock('@/lib/backend/usageEvents');
 jest.mock('@/lib/render/painter', () => ({
   painter: {
     warmUp() {},
+    keepDecoded() {},
     measureBlock: async ({ text, sizePt }) => ({
       width: (text.length * sizePt) / 2,
       height: sizePt,
