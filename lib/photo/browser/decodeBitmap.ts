@@ -1,6 +1,5 @@
 import { attempt } from 'es-toolkit';
 
-import type { Size } from '@/lib/canvas/geometry';
 import type { Bytes } from '@/lib/device/fileStore';
 import { dissect } from '@/protocol/photoFile';
 import { textAt } from '@/protocol/photoFile/anatomy';
@@ -28,22 +27,17 @@ async function decode(bytes: Bytes, colorSpaceConversion: ColorSpaceConversion) 
   return worker.call((decodeHeic) => decodeHeic(file)).finally(worker.end);
 }
 
-/** Does what was kept from the browser, on white, and closes the picture. */
-export function finish(
-  picture: ImageBitmap | VideoFrame,
-  size: Size,
-  turn: Turn,
-  conversion: Conversion | null,
-) {
-  const { width, height } = turnedSize(size, turn);
+/** Does what was kept from the browser, on white, and closes the bitmap. */
+export function finish(bitmap: ImageBitmap, turn: Turn, conversion: Conversion | null) {
+  const { width, height } = turnedSize(bitmap, turn);
   const context = opaqueCanvas({ width, height });
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.setTransform(
     new DOMMatrix([turn.isMirrored ? -1 : 1, 0, 0, 1, width / 2, height / 2]).rotate(turn.degrees),
   );
-  context.drawImage(picture, -size.width / 2, -size.height / 2);
-  picture.close();
+  context.drawImage(bitmap, -bitmap.width / 2, -bitmap.height / 2);
+  bitmap.close();
   if (conversion) {
     const pixels = context.getImageData(0, 0, width, height);
     convertToSrgb(pixels.data, conversion);
@@ -60,6 +54,6 @@ export async function decodeBitmap(file: Bytes) {
   const { bytes = file, turn } = takeOutTurn(file) ?? {};
   const bitmap = await decode(bytes, conversion ? 'none' : 'default');
   return turn || conversion
-    ? finish(bitmap, bitmap, turn ?? NO_TURN, conversion).transferToImageBitmap()
+    ? finish(bitmap, turn ?? NO_TURN, conversion).transferToImageBitmap()
     : bitmap;
 }

@@ -7,11 +7,13 @@ import { joined } from '@/protocol/photoFile/anatomy';
 
 import { importSizeOf } from '../codec';
 import { conversionFor } from '../color/conversion';
+import { convertToSrgb } from '../color/convertToSrgb';
 import { readProfile } from '../color/iccProfile';
 import { resample } from '../lanczos';
 import { type Rows, rowsOf } from '../lanes';
 import { turnedSize } from '../orientation';
 import { finish } from './decodeBitmap';
+import { canvasOf } from './opaqueCanvas';
 import { runsOf } from './resampleBitmap';
 
 /** How many pixels, across and down, share a sample of colour. */
@@ -88,11 +90,15 @@ async function shrinkFrame(frame: Frame, jpeg: Bytes) {
     colorSpace: JPEG_COLORS,
     timestamp: 0,
   });
+  // Drawing the frame would leave a copy of it behind until the next collection.
+  const pixels = new ImageData(size.width, size.height);
+  await small.copyTo(pixels.data, { format: 'RGBA' }).finally(() => small.close());
+  const conversion = conversionFor(jpeg);
+  if (conversion) convertToSrgb(pixels.data, conversion);
+  const stored = canvasOf(pixels);
   const turn = { degrees: rotation, isMirrored: flip };
-  return {
-    source: turnedSize(visibleRect, turn),
-    canvas: finish(small, size, turn, conversionFor(jpeg)),
-  };
+  const canvas = rotation || flip ? finish(stored.transferToImageBitmap(), turn, null) : stored;
+  return { source: turnedSize(visibleRect, turn), canvas };
 }
 
 /** A JPEG at its imported size, upright and sRGB. Undefined if this browser can't do it this way. */
