@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { RADIUS } from '@/constants/theme';
+
 import { Tappable, type TappableProps } from './Tappable';
 import { themed } from './theme';
-import { RADIUS } from '@/constants/theme';
 
 /** One of a row of choices that are shown as little pictures. */
 export function PictureChoice({ isChosen, style, ...rest }: TappableProps & { isChosen: boolean }) {

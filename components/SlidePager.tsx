@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PageStrip } from './PageStrip';
 import { themed } from './theme';
 import { Typography } from './Typography';
-
-import { PageStrip } from './PageStrip';
 
 /** Pages this far from the one in view are drawn; twenty decoded slides would fill the memory. */
 const DRAWN_AHEAD = 2;

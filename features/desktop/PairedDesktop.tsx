@@ -1,10 +1,10 @@
 import { Button } from '@/components/Button';
 import { askToConfirm } from '@/components/dialogs';
+import { formatMoment } from '@/components/formatMoment';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { countOf } from '@/components/wording';
-import { formatMoment } from '@/components/formatMoment';
 import {
   type DesktopPairing,
   forgetPairing,

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import type { IconName } from '@/components/Icon';
 import { MAX_SLIDES } from '@/constants/instagram';
+import { bestGrid } from '@/lib/canvas/bestGrid';
 import {
   blankComposition,
   type Composition,
@@ -13,10 +14,9 @@ import { withLayout } from '@/lib/canvas/edits';
 import { PLAIN_FRAME } from '@/lib/canvas/framePresets';
 import { centreOf, rectOf } from '@/lib/canvas/geometry';
 import { photosOf } from '@/lib/canvas/layers';
+import { familyOf } from '@/lib/canvas/layouts';
 import { sizeOf } from '@/lib/canvas/placement';
 import { newText } from '@/lib/canvas/text';
-import { familyOf } from '@/lib/canvas/layouts';
-import { bestGrid } from '@/lib/canvas/bestGrid';
 import { bannerOf } from '@/lib/plan/blocks';
 import {
   type Draft,

@@ -5,6 +5,7 @@ import { showError } from '@/components/dialogs';
 import { EmptyState } from '@/components/EmptyState';
 import { goBack, Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { photoRequest } from '@/features/photos/pickPhotos';
 import { onReturnToApp } from '@/lib/device/appActivity';
 import type { PhotoAccess } from '@/lib/device/pickedPhoto';
 import { picker } from '@/lib/device/picker';
@@ -14,7 +15,6 @@ import { activeProfile } from '@/lib/storage/activeProfile';
 
 import { AllowedPhotos } from './AllowedPhotos';
 import { importPosts } from './importPosts';
-import { photoRequest } from '@/features/photos/pickPhotos';
 
 /** Stands in for the system picker while photo access is denied or limited. */
 export function PhotoAccessScreen() {

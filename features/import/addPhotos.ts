@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { ask } from '@/components/dialogs';
+import { pickPhotos } from '@/features/photos/pickPhotos';
 import type { PickedPhoto } from '@/lib/photo/picked';
 import type { PostStatus } from '@/lib/plan/records';
 import { activeProfile } from '@/lib/storage/activeProfile';
 import { localRecord } from '@/lib/storage/localRecord';
 
 import { type Destination, importPosts } from './importPosts';
-import { pickPhotos } from '@/features/photos/pickPhotos';
 
 /** Where the photos being picked will go. Android may close the app while its picker is open. */
 export const pickingFor = localRecord<Destination | null>(

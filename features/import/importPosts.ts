@@ -1,17 +1,16 @@
 // Photos become posts one by one, behind the Grid, which stays usable meanwhile.
 import { create } from 'zustand';
 
+import { importInOrder } from '@/features/photos/importInOrder';
 import { reportUsage } from '@/lib/backend/usageEvents';
-import { newId } from '@/lib/device/crypto';
-import type { PickedPhoto } from '@/lib/photo/picked';
 import { type Media, photoPart } from '@/lib/canvas/composition';
+import { newId } from '@/lib/device/crypto';
+import { importPhoto } from '@/lib/photo/importPhoto';
+import type { PickedPhoto } from '@/lib/photo/picked';
 import { addPosts } from '@/lib/plan/postEdits';
 import type { Post } from '@/lib/plan/records';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan, usePlanStore } from '@/lib/storage/planStore';
-
-import { importPhoto } from '@/lib/photo/importPhoto';
-import { importInOrder } from '@/features/photos/importInOrder';
 
 import { forgetProgress, noteProgress } from './unfinishedImports';
 

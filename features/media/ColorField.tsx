@@ -2,16 +2,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError, InputBox } from '@/components/Field';
+import { SideScroller } from '@/components/SideScroller';
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { useTypedValue } from '@/components/useTypedValue';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { paletteOf } from '@/lib/photo/tone';
 import type { Media } from '@/lib/canvas/composition';
+import { paletteOf } from '@/lib/photo/tone';
 
 import { readColor, rememberColor, SWATCHES, useRecentColors } from './colors';
-import { SideScroller } from '@/components/SideScroller';
 
 const PHOTO_COLOR_COUNT = 9;
 /** Latin letters and digits, whichever script the phone's keyboard is in. */

@@ -1,8 +1,8 @@
 import { useEffect, useReducer } from 'react';
 
-import { thumbnailUri } from '@/lib/photo/thumbnails';
 import type { Media } from '@/lib/canvas/composition';
 import { mediaUri, useMediaArrivals } from '@/lib/media/mediaFiles';
+import { thumbnailUri } from '@/lib/photo/thumbnails';
 
 export type MediaSize = 'thumbnail' | 'full';
 

@@ -1,6 +1,6 @@
 import { describeError, tell } from '@/components/dialogs';
-import { countOf } from '@/components/wording';
 import { withScreenAwake } from '@/components/keepAwake';
+import { countOf } from '@/components/wording';
 import { UnreadablePhotoError } from '@/lib/photo/header';
 import type { PickedPhoto } from '@/lib/photo/picked';
 import { releaseMedia } from '@/lib/storage/cleanUp';

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { RowProps } from '@/components/Row';
 import { MAX_PINS } from '@/constants/instagram';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import { blocksWith, idsOf } from '@/lib/plan/blocks';
 import { feedOf, withWholeBanners } from '@/lib/plan/feed';
 import {
@@ -13,8 +14,6 @@ import {
   unpinPosts,
 } from '@/lib/plan/markEdits';
 import { usePlan } from '@/lib/storage/planStore';
-
-import { commitWithUndo } from '@/features/undo/commitWithUndo';
 
 interface Props {
   profileId: string;

@@ -11,14 +11,13 @@ import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
 import { MediaImage } from '@/features/media/MediaImage';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import { put } from '@/lib/plan/plan';
 import { slidesOf } from '@/lib/plan/queries';
 import { forgetKept, otherVersionsOf, restoreKept } from '@/lib/plan/recentlyDeleted';
 import type { Kept, Post, WorkField } from '@/lib/plan/records';
 import { switchProfile } from '@/lib/storage/activeProfile';
 import { usePlan } from '@/lib/storage/planStore';
-
-import { commitWithUndo } from '@/features/undo/commitWithUndo';
 
 export const WORK_NAMES: Record<WorkField, string> = {
   caption: 'caption',

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Row } from '@/components/Row';
 import { countOf } from '@/components/wording';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
-import { splitParts } from '@/lib/plan/carouselEdits';
 import { bannerOf } from '@/lib/plan/blocks';
+import { splitParts } from '@/lib/plan/carouselEdits';
 import { isPlaceholder } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 

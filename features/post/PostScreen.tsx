@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Controls } from '@/components/Controls';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { ToastSpacer } from '@/components/Toast';
+import { useIsKeyboardUp } from '@/components/useIsKeyboardUp';
 import { FirstComment } from '@/features/captions/FirstComment';
 import { WordsEditor } from '@/features/captions/WordsEditor';
-import { Controls } from '@/components/Controls';
-import { useIsKeyboardUp } from '@/components/useIsKeyboardUp';
 import { returnToGrid } from '@/features/navigation/returnToGrid';
 import { PlaceholderActionRow } from '@/features/placeholders/PlaceholderActionRow';
 import { isPlaceholder } from '@/lib/plan/queries';

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SlidePager } from '@/components/SlidePager';
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { PAGE_PADDING } from '@/constants/theme';
 import { MediaImage } from '@/features/media/MediaImage';
@@ -10,7 +11,6 @@ import { slidesOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { relinkPhoto } from './relink';
-import { SlidePager } from '@/components/SlidePager';
 
 /** What stays in view with the picture: the header, the handle, the dots, the actions and a toast. */
 const AROUND = 236;

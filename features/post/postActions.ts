@@ -4,18 +4,17 @@ import { runJob } from '@/components/JobDialog';
 import { notify } from '@/components/Toast';
 import { countOf } from '@/components/wording';
 import { saveToPhotos } from '@/features/photos/saveToPhotos';
+import { commitWithUndo } from '@/features/undo/commitWithUndo';
 import { newId } from '@/lib/device/crypto';
-import { slideFile } from '@/lib/render/render';
-import { splitParts, splitPost } from '@/lib/plan/carouselEdits';
 import { idsOf, inBanner } from '@/lib/plan/blocks';
+import { splitParts, splitPost } from '@/lib/plan/carouselEdits';
 import { feedOf, withWholeBanners } from '@/lib/plan/feed';
 import { addPosts, deletePosts, setStatus, updatePost } from '@/lib/plan/postEdits';
 import { isPlaceholder, slidesOf } from '@/lib/plan/queries';
 import type { Post, PostStatus } from '@/lib/plan/records';
+import { slideFile } from '@/lib/render/render';
 import { newPost } from '@/lib/storage/newPost';
 import { commit, currentPlan } from '@/lib/storage/planStore';
-
-import { commitWithUndo } from '@/features/undo/commitWithUndo';
 
 /** Every file is made before the first is added, so a missing photo adds nothing to the library. */
 export async function addSlidesToPhotos(post: Post) {

@@ -1,7 +1,6 @@
 import { today } from '@/features/schedule/useToday';
-import { moveToDates } from '@/lib/plan/scheduleEdits';
-
 import { commitWithUndo } from '@/features/undo/commitWithUndo';
+import { moveToDates } from '@/lib/plan/scheduleEdits';
 
 export const putInDateOrder = (profileId: string) =>
   commitWithUndo('move to date', 'The grid is in date order', (plan) =>

@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 
 import { Header } from '@/components/Header';
+import { LinkRow } from '@/components/LinkRow';
 import { Row } from '@/components/Row';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
-import { LinkRow } from '@/components/LinkRow';
 import { PAIRING_IDLE_DAYS, PHONE_AWAY_DAYS } from '@/protocol/desktop';
 import { EVENT_RETENTION_DAYS } from '@/protocol/events';
 

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatMoment } from '@/components/formatMoment';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { RADIUS } from '@/constants/theme';
 import { type LogEntry, usageLog } from '@/lib/backend/usageLog';
-
-import { formatMoment } from '@/components/formatMoment';
 
 const OUTCOMES: Record<LogEntry['outcome'], string> = {
   unanswered: 'Sent, not confirmed',

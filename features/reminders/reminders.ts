@@ -1,5 +1,5 @@
-import { dayAt, instantOf } from '@/lib/plan/days';
 import type { Reminder, TappedReminder } from '@/lib/device/reminderTypes';
+import { dayAt, instantOf } from '@/lib/plan/days';
 import type { Plan } from '@/lib/plan/plan';
 import { scheduleOf, wholeScheduleOf } from '@/lib/plan/schedule';
 

@@ -3,8 +3,8 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 
-import { showError } from '@/components/dialogs';
 import { Chip } from '@/components/Chip';
+import { showError } from '@/components/dialogs';
 import { usePalette } from '@/components/theme';
 import { dayAt, instantOf } from '@/lib/plan/days';
 

@@ -2,18 +2,17 @@ import { StyleSheet } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
+import { LinkRow } from '@/components/LinkRow';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { DeviceCheckSection } from '@/features/deviceCheck/DeviceCheckSection';
 import { countOf } from '@/components/wording';
 import { BackupSection } from '@/features/backup/BackupSection';
+import { DeviceCheckSection } from '@/features/deviceCheck/DeviceCheckSection';
 import { UsageSwitch } from '@/features/privacy/UsageSwitch';
 import { useIsPro } from '@/features/pro/entitlement';
 import { ProSection } from '@/features/pro/ProSection';
 import { SyncSection } from '@/features/sync/SyncSection';
 import { usePlan } from '@/lib/storage/planStore';
-
-import { LinkRow } from '@/components/LinkRow';
 
 export function SettingsScreen() {
   const isPro = useIsPro();

@@ -17,8 +17,8 @@ import { JobDialog } from '@/components/JobDialog';
 import { OverlayHost } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
 import { TapShield } from '@/components/TapShield';
-import { RootStack } from './RootStack';
 
+import { RootStack } from './RootStack';
 import { StorageNotices } from './StorageNotices';
 import { useLaunch } from './useLaunch';
 import { useOfflineCopy } from './useOfflineCopy';

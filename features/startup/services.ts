@@ -1,8 +1,8 @@
-import { startBackupCleanUp } from '@/features/backup/saveBackup';
-import { startDesktop } from '@/features/desktop/startDesktop';
 // Its drafts are read at launch, and it hears the browser's Back before the router does.
 import '@/features/editor/drafts/storedDrafts';
 
+import { startBackupCleanUp } from '@/features/backup/saveBackup';
+import { startDesktop } from '@/features/desktop/startDesktop';
 import { startImportRecovery } from '@/features/import/startImportRecovery';
 import { startPostingRecovery } from '@/features/post/getReady';
 import { startUsageEvents } from '@/features/privacy/startUsageEvents';

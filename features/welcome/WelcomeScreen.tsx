@@ -6,7 +6,6 @@ import { PAGE_PADDING } from '@/constants/theme';
 import { WaysBack } from '@/features/backup/WaysBack';
 import { SlicedPanorama } from '@/features/create/illustrations';
 import { UsageDisclosure } from '@/features/privacy/UsageDisclosure';
-
 import { createProfile } from '@/features/profiles/profileActions';
 import { ProfileForm } from '@/features/profiles/ProfileForm';
 

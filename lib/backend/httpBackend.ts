@@ -12,10 +12,10 @@ import {
 import { deviceSchema } from '@/protocol/device';
 import { deniesAccess, OWN_CHALLENGE, refusalSchema } from '@/protocol/refusals';
 
-import type { Bytes } from '../device/fileStore';
 import { type Backend, BackendError, unreachable } from './backend';
 import { createPieceSender } from './inPieces';
 import { withTimeLimit } from './timeLimit';
+import type { Bytes } from '../device/fileStore';
 
 interface Call<Result> {
   token?: string;

@@ -1,7 +1,7 @@
 import { MIN_PIECE_SIZE } from '@/protocol/desktop';
 
-import type { Bytes } from '../device/fileStore';
 import { BackendError } from './backend';
+import type { Bytes } from '../device/fileStore';
 
 /** Eight of a call's 15 seconds at 256 kbit/s. */
 const FIRST_PIECE_SIZE = 256 * 1024;

@@ -5,8 +5,8 @@ import { IMPORT_LONG_EDGE } from '@/constants/limits';
 import type { Composition, Photo } from './composition';
 import { photoMark, turnedSize } from './crop';
 import { areaOf, contains, longEdgeOf, overlapOf, type Rect } from './geometry';
-import { cellsOf, extentOf, placesFreely, windowsOf } from './placement';
 import { textLayersOf } from './layers';
+import { cellsOf, extentOf, placesFreely, windowsOf } from './placement';
 
 /** Under this many of the photo's pixels across each slide, the slides look blurry. */
 const LEAST_SLIDE_PIXELS = SLIDE_WIDTH / 2;

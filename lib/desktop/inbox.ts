@@ -4,8 +4,8 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import { BackendError } from '@/lib/backend/backend';
-import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { photoPart } from '@/lib/canvas/composition';
+import { importPhoto, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { keyOf } from '@/lib/plan/kinds';
 import { entryAt } from '@/lib/plan/plan';
 import { addPosts } from '@/lib/plan/postEdits';

@@ -2,9 +2,9 @@
 import { difference, intersection, union, without } from 'es-toolkit';
 
 import { refusalCodeOf, type Session } from '@/lib/backend/connection';
-import { slideFile } from '@/lib/render/render';
 import type { Media } from '@/lib/canvas/composition';
 import { newId } from '@/lib/device/crypto';
+import { slideFile } from '@/lib/render/render';
 import { afterDrag, currentPlan } from '@/lib/storage/planStore';
 import { type Manifest, NOTHING_SHARED, shortHash, slidesIn } from '@/protocol/desktop';
 

@@ -1,11 +1,10 @@
 // Google Drive. Nothing here contacts Google until the person connects an account.
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
-import { createDriveFolder } from './drive/driveFolder';
-import { DISCONNECTED } from './drive/driveRequests';
-
 import { withSystemScreen } from './appActivity';
 import type { Cloud, CloudFolder } from './cloudTypes';
+import { createDriveFolder } from './drive/driveFolder';
+import { DISCONNECTED } from './drive/driveRequests';
 
 const SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 

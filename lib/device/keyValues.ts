@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { chunk } from 'es-toolkit';
 import { Platform } from 'react-native';
 
 import type { KeyValueStore, Write } from './keyValueStore';

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
+import type { Media } from '@/lib/canvas/composition';
 import { sha256Of } from '@/lib/device/crypto';
 import { files } from '@/lib/device/files';
 import type { Bytes } from '@/lib/device/fileStore';
-import type { Media } from '@/lib/canvas/composition';
 
 export const fileNameOf = ({ sha256, format }: Pick<Media, 'sha256' | 'format'>) =>
   `${sha256}.${format}`;

@@ -1,7 +1,7 @@
+import type { Original } from '@/lib/canvas/composition';
 import { sha256Of } from '@/lib/device/crypto';
 import { files } from '@/lib/device/files';
 import type { Bytes } from '@/lib/device/fileStore';
-import type { Original } from '@/lib/canvas/composition';
 import { withoutPrivateData } from '@/protocol/photoFile';
 
 /**

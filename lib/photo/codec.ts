@@ -1,7 +1,6 @@
 // What the phone's codec and the browser's both do, and the sizes that they share.
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
 import { longEdgeOf, shrunkBy, type Size, tileWindow } from '@/lib/canvas/geometry';
-
 import type { Bytes } from '@/lib/device/fileStore';
 
 /** The size is as stored, before any turn. */

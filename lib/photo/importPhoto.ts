@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 
-import { photoCodec } from './photoCodec';
 import type { Media, Original } from '@/lib/canvas/composition';
-import { releaseMedia } from '@/lib/storage/cleanUp';
 import { saveMedia } from '@/lib/media/mediaFiles';
+import { saveOriginal } from '@/lib/media/originals';
+import { releaseMedia } from '@/lib/storage/cleanUp';
 
 import { namingFile, readPhotoFile } from './header';
-import { saveOriginal } from '@/lib/media/originals';
+import { photoCodec } from './photoCodec';
 import type { PickedPhoto } from './picked';
 import { savePreviews } from './thumbnails';
 

@@ -4,6 +4,11 @@ import { FilterMode, ImageFormat, MipmapMode, type SkImage } from '@shopify/reac
 
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
 import { rectOf, type Size } from '@/lib/canvas/geometry';
+import { withImage } from '@/lib/device/skiaObjects';
+import { paintImage } from '@/lib/device/skiaSurface';
+import { encodeOffThread } from '@/lib/device/skiaThread';
+import { takeBytes } from '@/lib/device/systemImage';
+import { withTemporaryFile } from '@/lib/device/temporaryFile';
 
 import {
   type EncodedPhoto,
@@ -17,15 +22,10 @@ import {
   THUMBNAIL_QUALITY,
   thumbnailLayoutOf,
 } from './codec';
-import { withImage } from '@/lib/device/skiaObjects';
-import { paintImage } from '@/lib/device/skiaSurface';
-import { encodeOffThread } from '@/lib/device/skiaThread';
 import { inDecoder } from './decoderRoom';
 import { imageOf, rgbaOf } from './rgba';
 import { decodeMedia, decodeSrgb } from './srgb';
-import { takeBytes } from '@/lib/device/systemImage';
 import { loadUpright } from './uprightImage';
-import { withTemporaryFile } from '@/lib/device/temporaryFile';
 
 /** As picked, and as it is mended or kept. */
 const FILE_COPIES = 2;

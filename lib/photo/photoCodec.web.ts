@@ -2,10 +2,10 @@ import { transfer } from 'comlink';
 import pLimit from 'p-limit';
 
 import { IMPORT_LONG_EDGE } from '@/constants/limits';
+import type { Bytes } from '@/lib/device/fileStore';
 
 import { inPhotoWorker, resampleInWorker, WORKER_COUNT } from './browser/photoWorkers';
 import { type EncodedPhoto, PHOTO_QUALITY, type PhotoCodec } from './codec';
-import type { Bytes } from '@/lib/device/fileStore';
 
 // A browser decodes at full size, so several photos this large could take the tab down.
 const HUGE_PIXELS = 50e6;

@@ -1,15 +1,14 @@
 import { attempt } from 'es-toolkit';
 import { imageMeta } from 'image-meta';
 
-import { longEdgeOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
-import { bytesOf, DAMAGED_PHOTO, UNOPENED_PHOTO, uriOf, type PhotoSource } from './photoSource';
-import type { PhotoFile } from '@/lib/canvas/scene';
 import type { Media, Original } from '@/lib/canvas/composition';
-
+import { longEdgeOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
+import type { PhotoFile } from '@/lib/canvas/scene';
 import { cropOf, type SystemImage, takeBytes } from '@/lib/device/systemImage';
 
 import { PhotoMemoryError } from './codec';
 import { inDecoder, isWaiting, keepWaiting, letGo } from './decoderRoom';
+import { bytesOf, DAMAGED_PHOTO, UNOPENED_PHOTO, uriOf, type PhotoSource } from './photoSource';
 import { decodeMedia, decodeSrgb } from './srgb';
 import { loadUpright } from './uprightImage';
 

@@ -1,13 +1,13 @@
 // The browser decodes, and patches arrive at their drawn size: Skia's WebAssembly is slow at both.
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import type { Size } from '@/lib/canvas/geometry';
-import type { PhotoSource } from './photoSource';
-import { imageOf } from './rgba';
 import type { PhotoFile } from '@/lib/canvas/scene';
 
 import { borrowDecoded } from './browser/decodedPhotos';
 import { resampleInWorker, warmUpWorkers } from './browser/photoWorkers';
 import { cuttingFor, halveTowards } from './browser/resampleBitmap';
+import type { PhotoSource } from './photoSource';
+import { imageOf } from './rgba';
 
 /** Patches that workers prepare while an earlier one is drawn. */
 export const LOOK_AHEAD = 3;

@@ -1,10 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { files } from '@/lib/device/files';
-import type { Folder } from '@/lib/device/fileStore';
-
 import type { Rect, Size } from '@/lib/canvas/geometry';
 import type { PhotoFile, PhotoMark } from '@/lib/canvas/scene';
+import { files } from '@/lib/device/files';
+import type { Folder } from '@/lib/device/fileStore';
 
 /** Some of a photo's pixels, and the part of the photo that they cover at its drawn size. */
 export interface Patch {

@@ -2,7 +2,6 @@ import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 
 import { SLIDE_JPEG_QUALITY } from '@/constants/export';
 import type { Media } from '@/lib/canvas/composition';
-
 import { encodeOffThread, offThread } from '@/lib/device/skiaThread';
 
 /** The image must outlive the call. */

@@ -3,11 +3,11 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { transfer } from 'comlink';
 
 import { SLIDE_JPEG_QUALITY } from '@/constants/export';
-import { rgbaOf } from './rgba';
 import type { Media } from '@/lib/canvas/composition';
 
 import { canvasOf } from './browser/opaqueCanvas';
 import { inPhotoWorker } from './browser/photoWorkers';
+import { rgbaOf } from './rgba';
 
 export async function encodeImage(image: SkImage, format: Media['format']) {
   const [rgba, width] = [rgbaOf(image), image.width()];

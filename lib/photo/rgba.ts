@@ -1,10 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Size } from '@/lib/canvas/geometry';
 import type { Bytes } from '@/lib/device/fileStore';
 import { AlphaType, ColorType, Skia } from '@/lib/device/skia';
 import { present, withDisposal } from '@/lib/device/skiaObjects';
-
-import type { Size } from '@/lib/canvas/geometry';
 
 import type { Pixels } from './codec';
 

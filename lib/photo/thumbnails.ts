@@ -1,11 +1,12 @@
 // Thumbnails are a cache: made with an import, or else when first wanted.
 import pLimit from 'p-limit';
 
-import { previewNameOf, type Previews } from './codec';
-import { files } from '@/lib/device/files';
-import { photoCodec } from './photoCodec';
 import type { Media } from '@/lib/canvas/composition';
+import { files } from '@/lib/device/files';
 import { readMedia } from '@/lib/media/mediaFiles';
+
+import { previewNameOf, type Previews } from './codec';
+import { photoCodec } from './photoCodec';
 
 /** A full disk costs only the cache: whoever needs a preview gets it without one. */
 export async function savePreviews(media: Media, previews: Previews) {

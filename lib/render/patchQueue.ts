@@ -1,8 +1,8 @@
-import { LOOK_AHEAD, openPhoto } from '@/lib/photo/photoPixels';
-
 import { rectOf, type Rect } from '@/lib/canvas/geometry';
-import { drawnSize, type PhotoSource, type Patch } from '@/lib/photo/photoSource';
 import type { PhotoMark } from '@/lib/canvas/scene';
+import { LOOK_AHEAD, openPhoto } from '@/lib/photo/photoPixels';
+import { drawnSize, type PhotoSource, type Patch } from '@/lib/photo/photoSource';
+
 import { adjustedPatch } from './adjustedPatch';
 import { blurredCopy } from './smallCopy';
 

@@ -1,12 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { openPhoto } from '@/lib/photo/photoPixels';
-import { FilterMode, MipmapMode, Skia, TileMode } from '@/lib/device/skia';
-
 import { rectOf, type Size } from '@/lib/canvas/geometry';
-import { paintImage } from '@/lib/device/skiaSurface';
-import { paintPhoto } from './paint';
 import type { PhotoFile } from '@/lib/canvas/scene';
+import { FilterMode, MipmapMode, Skia, TileMode } from '@/lib/device/skia';
+import { paintImage } from '@/lib/device/skiaSurface';
+import { openPhoto } from '@/lib/photo/photoPixels';
+
+import { paintPhoto } from './paint';
 
 // A blur has no detail to lose, so it is worked out small and enlarged.
 const BLUR_SHORT_EDGE = 160;

@@ -1,13 +1,13 @@
 import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
 
-import { FontWeight, Skia, TextAlign, TextDirection } from '@/lib/device/skia';
-
-import { familiesFor, fonts } from './fontFamilies';
-import { runsOf } from './textRuns';
 import type { Rect } from '@/lib/canvas/geometry';
 import { ANCHORS } from '@/lib/canvas/pose';
 import type { TextMark } from '@/lib/canvas/scene';
 import { LINE_HEIGHT } from '@/lib/canvas/text';
+import { FontWeight, Skia, TextAlign, TextDirection } from '@/lib/device/skia';
+
+import { familiesFor, fonts } from './fontFamilies';
+import { runsOf } from './textRuns';
 
 /** Android knows no such family, and finds its own emoji by fallback. */
 const SYSTEM_EMOJI = 'Apple Color Emoji';

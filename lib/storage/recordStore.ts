@@ -1,8 +1,8 @@
 // Every stored key passes through here: one load at launch, then one queue of writes.
 import { create } from 'zustand';
 
-import type { Write } from '@/lib/device/keyValueStore';
 import { keyValues } from '@/lib/device/keyValues';
+import type { Write } from '@/lib/device/keyValueStore';
 import { FORMAT } from '@/lib/plan/kinds';
 
 const FORMAT_KEY = 'format';

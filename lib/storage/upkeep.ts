@@ -1,13 +1,13 @@
 // Work that grows with the whole plan, done in slices after launch so that the Grid needn't wait.
 import { chunk, difference, uniq } from 'es-toolkit';
 
+import { countStoresBegun } from '@/lib/media/mediaFiles';
 import { gridOf } from '@/lib/plan/queries';
 import { daysLeft, forgetKept } from '@/lib/plan/recentlyDeleted';
 import type { Post } from '@/lib/plan/records';
 
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
-import { countStoresBegun } from '@/lib/media/mediaFiles';
 import { cleanOldOriginals } from './oldOriginals';
 import { afterDrag, checkPosts, commitWithoutUndo, currentPlan } from './planStore';
 import { compactRecords } from './recordStore';

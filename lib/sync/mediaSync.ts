@@ -1,8 +1,8 @@
 // Pictures travel under their hashes. Picked originals and thumbnails stay on the phone.
 import { z } from 'zod';
 
-import type { CloudFolder } from '@/lib/device/cloudTypes';
 import type { Media } from '@/lib/canvas/composition';
+import type { CloudFolder } from '@/lib/device/cloudTypes';
 import type { Entry } from '@/lib/plan/kinds';
 import { travellingEntries } from '@/lib/plan/plan';
 import { coverOf, hashesIn, hashOfFile, mediaOf } from '@/lib/plan/queries';

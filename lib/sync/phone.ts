@@ -1,7 +1,7 @@
-import type { Bytes } from '@/lib/device/fileStore';
 import type { Media } from '@/lib/canvas/composition';
-import type { Plan } from '@/lib/plan/plan';
+import type { Bytes } from '@/lib/device/fileStore';
 import type { Entry } from '@/lib/plan/kinds';
+import type { Plan } from '@/lib/plan/plan';
 
 /** All that sync needs of the phone that it runs on. */
 export interface Phone {

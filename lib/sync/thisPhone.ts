@@ -1,9 +1,9 @@
 import { newId, sha256Of } from '@/lib/device/crypto';
 import { files } from '@/lib/device/files';
-import { profileNamed } from '@/lib/plan/queries';
-import type { Entry } from '@/lib/plan/kinds';
-import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
 import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/media/mediaFiles';
+import type { Entry } from '@/lib/plan/kinds';
+import { profileNamed } from '@/lib/plan/queries';
+import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
 import { afterDrag, currentPlan, storeEntries } from '@/lib/storage/planStore';
 import { readRecord, recordTexts, saveRecords, useStorageHealth } from '@/lib/storage/recordStore';
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { DesktopUpload, InboxItem, Outcome } from '@/protocol/desktop';
 
+import { inTurn } from './pairings';
+import { sharedWith } from './slides';
 import { padText } from '../database/padding';
 import type { Database } from '../database/tables';
 import { Refusal } from '../http/refusal';
-import { inTurn } from './pairings';
-import { sharedWith } from './slides';
 
 const OUTCOMES_SHOWN = 500;
 

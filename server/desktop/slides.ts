@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 
 import { type Manifest, slidesIn } from '@/protocol/desktop';
 
+import { notPaired } from './pairings';
 import { inChunks } from '../database/inChunks';
 import { padBytes, padText, unpadBytes } from '../database/padding';
 import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
-import { notPaired } from './pairings';
 
 /** Whether each slide of the manifest has been uploaded. */
 async function slideStates(db: Database, pairingId: string) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PictureChoice } from '@/components/PictureChoice';
 import { SideScroller } from '@/components/SideScroller';
 import { themed } from '@/components/theme';
 import { GRID_LAYOUTS } from '@/lib/canvas/bestGrid';
@@ -9,7 +10,6 @@ import { cellsOf, sizeOf } from '@/lib/canvas/placement';
 
 import { useEditing } from '../editing';
 import { over } from '../stage/viewport';
-import { PictureChoice } from '@/components/PictureChoice';
 
 const SCALE = 1 / 30;
 const STRIDE = 56;

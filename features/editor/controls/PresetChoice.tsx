@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PictureChoice } from '@/components/PictureChoice';
 import { SideScroller } from '@/components/SideScroller';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
@@ -11,7 +12,6 @@ import { isSame } from '@/lib/plan/isSame';
 
 import { useEditing } from '../editing';
 import { over } from '../stage/viewport';
-import { PictureChoice } from '@/components/PictureChoice';
 
 const HEIGHT = 46;
 

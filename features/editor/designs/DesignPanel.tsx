@@ -11,12 +11,12 @@ import { photosToArrange } from '@/lib/canvas/designs/arrange';
 import { usePlan } from '@/lib/storage/planStore';
 
 import { useEditing } from '../editing';
-import { stagedPartsOf } from '../stage/stagedParts';
 import { arrangeBy, arrangeNewPhotos, startBlank } from './arranging';
 import { type Choice, choicesFor } from './choices';
 import { DesignRow } from './DesignRow';
 import { FirstPhotos } from './FirstPhotos';
 import { deleteTemplate, keepTemplate, templatesOf } from './templateActions';
+import { stagedPartsOf } from '../stage/stagedParts';
 
 /** The designs and the profile's templates, each a tap away. */
 export function DesignPanel() {

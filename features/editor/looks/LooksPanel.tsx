@@ -6,6 +6,7 @@ import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { SideScroller } from '@/components/SideScroller';
 import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import type { Composition } from '@/lib/canvas/composition';
@@ -14,7 +15,6 @@ import { inEveryPart, inPart } from '@/lib/plan/draft';
 import type { Look } from '@/lib/plan/records';
 import { usePlan } from '@/lib/storage/planStore';
 
-import { SideScroller } from '@/components/SideScroller';
 import { AllSlidesSwitch } from '../controls/AllSlidesSwitch';
 import { useEditing } from '../editing';
 import { deleteLook, freeName, looksOf, MAX_LOOK_NAME_LENGTH, saveLook } from './lookActions';

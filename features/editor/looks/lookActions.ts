@@ -1,9 +1,9 @@
 import { askToConfirm } from '@/components/dialogs';
-import { newId } from '@/lib/device/crypto';
 import type { Composition } from '@/lib/canvas/composition';
 import { styleOf } from '@/lib/canvas/look';
-import type { Look } from '@/lib/plan/records';
+import { newId } from '@/lib/device/crypto';
 import { type Plan, put, remove } from '@/lib/plan/plan';
+import type { Look } from '@/lib/plan/records';
 import { commitWithoutUndo, currentPlan } from '@/lib/storage/planStore';
 
 export const MAX_LOOK_NAME_LENGTH = 40;

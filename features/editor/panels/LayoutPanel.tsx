@@ -2,12 +2,12 @@ import { Chip } from '@/components/Chip';
 import { ControlRow } from '@/components/Controls';
 import { SideScroller } from '@/components/SideScroller';
 import { SliderField } from '@/components/SliderField';
+import { bestGrid } from '@/lib/canvas/bestGrid';
 import { withLayout } from '@/lib/canvas/edits';
 import { photosOf } from '@/lib/canvas/layers';
 import { LAYOUTS } from '@/lib/canvas/layouts';
 import { DIVIDER_SHARES, withDividerAt } from '@/lib/canvas/layouts/uneven';
 import { dividersOf } from '@/lib/canvas/placement';
-import { bestGrid } from '@/lib/canvas/bestGrid';
 
 import { fillCells } from '../adding';
 import { LayoutChoice } from '../controls/LayoutChoice';

@@ -10,8 +10,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useHoldStill } from '@/components/useHoldStill';
-import { feelLift, feelSnap } from '@/lib/device/haptics';
 import type { Point } from '@/lib/canvas/geometry';
+import { feelLift, feelSnap } from '@/lib/device/haptics';
 
 import { type Board, cornerOf, slotAt } from './board';
 

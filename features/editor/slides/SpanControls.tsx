@@ -21,8 +21,8 @@ import { FitChoice } from '../controls/FitChoice';
 import { RatioChoice } from '../controls/RatioChoice';
 import { field } from '../editable';
 import { type Editing, useEditing } from '../editing';
-import { drawParts } from '../saving/drawParts';
 import { SwipePreview } from './SwipePreview';
+import { drawParts } from '../saving/drawParts';
 
 const WHOLE_PHOTO_PLACES = [
   { value: 'none', label: 'Off' },

@@ -4,9 +4,9 @@ import { cancelAnimation, type SharedValue, withTiming } from 'react-native-rean
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
-import { feelSnap } from '@/lib/device/haptics';
 import type { Point } from '@/lib/canvas/geometry';
 import type { Move } from '@/lib/canvas/pose';
+import { feelSnap } from '@/lib/device/haptics';
 import type { Motion } from '@/lib/render/frame';
 
 import {

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { localRecord } from '@/lib/storage/localRecord';
 
-import { useLift } from '../drag/lift';
 import { Notice } from './Notice';
+import { useLift } from '../drag/lift';
 
 const wasShown = localRecord('local:drag-hint', z.boolean(), false);
 

@@ -2,10 +2,10 @@ import { IconButton } from '@/components/IconButton';
 import { countOf } from '@/components/wording';
 import type { Feed } from '@/lib/plan/feed';
 
+import { NextUp } from './NextUp';
 import { SetAsideTarget } from '../tray/SetAsideTarget';
 import { Tray } from '../tray/Tray';
 import { showTray, useIsTrayOpen } from '../tray/trayState';
-import { NextUp } from './NextUp';
 
 /** The next post, or in its place the open tray. */
 export function PlanFoot({ feed: { queue, aside } }: { feed: Feed }) {

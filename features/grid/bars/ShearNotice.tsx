@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { countOf } from '@/components/wording';
 import { type Feed, shearIn } from '@/lib/plan/feed';
 
-import { revealTile } from '../tiles/reveal';
 import { Notice } from './Notice';
+import { revealTile } from '../tiles/reveal';
 
 /** Says that a banner won't join on the profile, and what mends it. */
 export function ShearNotice({ feed }: { feed: Feed }) {

@@ -13,11 +13,11 @@ import type { Feed } from '@/lib/plan/feed';
 import { leadPhotoOf } from '@/lib/plan/recolouring';
 import { usePlan } from '@/lib/storage/planStore';
 
-import { Bar } from '../bars/Bar';
 import { describeSkipped } from './skipping';
 import { asTaken, inLook } from './treatments';
 import { type ColourTool, tryBase, useColourTrial } from './trial';
 import { useTrial } from './useTrial';
+import { Bar } from '../bars/Bar';
 
 const TOOLS = (['presets', 'looks', 'match', 'copy', 'reset'] as const).map((value) => ({
   value,

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { CompareButton } from '@/features/media/CompareButton';
 
-import { Bar } from '../bars/Bar';
-import { ModeTitle } from '../bars/ModeTitle';
 import { keepColour } from './keepColour';
 import { hasChoice, treatmentOf, useColourTrial } from './trial';
+import { Bar } from '../bars/Bar';
+import { ModeTitle } from '../bars/ModeTitle';
 
 export function ColourHeader({ onDone }: { onDone: () => void }) {
   const canKeep = useColourTrial((trial) => hasChoice(trial) && trial.tried.size > 0);

@@ -1,8 +1,8 @@
 // The colours that are being tried on the Grid. None of it is stored until Keep.
 import { create } from 'zustand';
 
-import { notify } from '@/components/Toast';
 import { describeError } from '@/components/dialogs';
+import { notify } from '@/components/Toast';
 import type { Preset } from '@/lib/canvas/adjust';
 import type { Batch, Treatment } from '@/lib/plan/recolouring';
 import { currentPlan } from '@/lib/storage/planStore';

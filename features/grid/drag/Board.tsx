@@ -10,8 +10,8 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Point } from '../tiles/slots';
 import type { GridView } from './load';
+import type { Point } from '../tiles/slots';
 
 interface Shared {
   size: { width: number; height: number };

@@ -4,11 +4,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Post } from '@/lib/plan/records';
 
-import { cornerOf, slotAfterMove, type SlotSize } from '../tiles/slots';
 import { FAINT_OPACITY } from './glide';
 import { Glider } from './Glider';
 import { useHover, useLift } from './lift';
 import { usePacedTile } from './usePacedTile';
+import { cornerOf, slotAfterMove, type SlotSize } from '../tiles/slots';
 
 interface Cells {
   posts: readonly Post[];

@@ -16,12 +16,12 @@ import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { GRID_COLUMNS } from '@/constants/instagram';
 
-import { cornerOf, TILE_GAP } from '../tiles/slots';
-import { TileFace, type TileLook } from '../tiles/TileFace';
 import { useBoard } from './Board';
 import { edgeScroll, hoveredSlot, OVER_TRAY } from './dragGeometry';
 import { GLIDE } from './glide';
 import { hoverOver, type Lift } from './lift';
+import { cornerOf, TILE_GAP } from '../tiles/slots';
+import { TileFace, type TileLook } from '../tiles/TileFace';
 
 /** A banner shrinks as it rises, or it would hide where it is going. */
 const SCALES = { tile: 1.07, banner: 0.9, overTray: 0.4 };

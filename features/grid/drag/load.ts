@@ -3,8 +3,8 @@ import { type Block, blocksWith, idsOf } from '@/lib/plan/blocks';
 import { type Feed, type Section, sectionHolding, SECTIONS } from '@/lib/plan/feed';
 import type { Post } from '@/lib/plan/records';
 
-import { cornerOf, type Point, slotAt, type Span } from '../tiles/slots';
 import { type DragFrame, OVER_TRAY } from './dragGeometry';
+import { cornerOf, type Point, slotAt, type Span } from '../tiles/slots';
 
 export interface Load {
   block: Block;

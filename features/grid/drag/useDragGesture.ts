@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point } from '../tiles/slots';
 import { useBoard } from './Board';
 import { hasMouse } from './hasMouse';
 import { beginLift, dropTile } from './lift';
 import type { GridView, Load } from './load';
+import type { Point } from '../tiles/slots';
 
 const HOLD_MS = 280;
 const MOUSE_SLOP = 6;

@@ -3,9 +3,9 @@ import { runJob } from '@/components/JobDialog';
 import { notify } from '@/components/Toast';
 import type { ProfileColors } from '@/constants/profileColors';
 import { saveToPhotos } from '@/features/photos/saveToPhotos';
-import { renderScene } from '@/lib/render/render';
 import type { Feed } from '@/lib/plan/feed';
 import type { Profile } from '@/lib/plan/records';
+import { renderScene } from '@/lib/render/render';
 
 import { useHeaderMeasures } from './headerLayout';
 import { picturedPosts, planDepthOf, profileScene } from './profileScene';

@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { Activity, type ComponentProps, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useBoard } from '../drag/Board';
 import { TileGrid } from './TileGrid';
+import { useBoard } from '../drag/Board';
 
 interface Props extends ComponentProps<typeof TileGrid> {
   background?: string;

@@ -19,19 +19,19 @@ import { GRID_COLUMNS } from '@/constants/instagram';
 import type { Feed } from '@/lib/plan/feed';
 import type { Post } from '@/lib/plan/records';
 
+import { ListScroller } from './ListScroller';
+import { useReveal } from './reveal';
+import { cornerOf, slotSizeFor, TILE_GAP, within } from './slots';
+import { Tile } from './Tile';
+import type { TileLook } from './TileFace';
+import { useListData } from './useListData';
+import { useTileKeys } from './useTileKeys';
 import { useBoard } from '../drag/Board';
 import { CellContext, GlidingCell } from '../drag/GlidingCell';
 import { abandonLift, isHolding, useLift } from '../drag/lift';
 import { LiftedTile } from '../drag/LiftedTile';
 import { loadFromGrid } from '../drag/load';
 import { useDragGesture } from '../drag/useDragGesture';
-import { ListScroller } from './ListScroller';
-import { useReveal } from './reveal';
-import { cornerOf, slotSizeFor, TILE_GAP, within } from './slots';
-import { Tile } from './Tile';
-import type { TileLook } from './TileFace';
-import { useTileKeys } from './useTileKeys';
-import { useListData } from './useListData';
 
 interface Props {
   feed: Feed;

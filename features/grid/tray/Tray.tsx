@@ -12,6 +12,7 @@ import { MediaImage } from '@/features/media/MediaImage';
 import type { Block } from '@/lib/plan/blocks';
 import { coverOf } from '@/lib/plan/queries';
 
+import { showTray } from './trayState';
 import { useBoard } from '../drag/Board';
 import { FAINT_OPACITY } from '../drag/glide';
 import { isHolding, useHover, useLift } from '../drag/lift';
@@ -20,7 +21,6 @@ import { useDragGesture } from '../drag/useDragGesture';
 import { openPost } from '../gridActions';
 import { describeContent } from '../tiles/describeTile';
 import type { Point } from '../tiles/slots';
-import { showTray } from './trayState';
 
 const HEIGHT = 108;
 const MARGIN = 16;

@@ -3,12 +3,12 @@ import { clamp, omit, pick, sortBy } from 'es-toolkit';
 
 import { DESIGN_PHOTOS } from '@/constants/limits';
 
+import { type DesignName, DESIGNS } from '.';
 import type { Composition, Layer, Photo } from '../composition';
 import { joinLayers, photoLayer, photoLayersOf, textLayersOf, withLayersAdded } from '../layers';
 import { placesFreely, slideCountOf } from '../placement';
 import { shifted, slideUnder } from '../regroup';
 import { isDesigned } from '../shelf';
-import { type DesignName, DESIGNS } from '.';
 import { compose } from './engine/compose';
 import type { Sight } from './engine/design';
 import { subjectOf } from './engine/framing';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { Area, CloudFolder } from '../cloudTypes';
-
 import { createDriveRequests, type DriveOptions } from './driveRequests';
 import { jsonOf, nullIfMissing } from './refusal';
 import { upload } from './upload';

@@ -1,6 +1,5 @@
 // fetch reports nothing while it sends, so a file goes in pieces, each of which shows progress.
 import type { Bytes } from '../fileStore';
-
 import type { Send } from './driveRequests';
 
 /** Every piece but the last must be a multiple of this. */

@@ -1,8 +1,9 @@
 import { expose, transfer } from 'comlink';
 import { once } from 'es-toolkit';
 
-import { overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
 import type { Media } from '@/lib/canvas/composition';
+import { overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
+import type { Bytes } from '@/lib/device/fileStore';
 
 import {
   type ImportedPhoto,
@@ -14,7 +15,6 @@ import {
   THUMBNAIL_QUALITY,
   thumbnailLayoutOf,
 } from '../codec';
-import type { Bytes } from '@/lib/device/fileStore';
 import { decodeBitmap } from './decodeBitmap';
 import { canvasOf, opaqueCanvas } from './opaqueCanvas';
 import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';

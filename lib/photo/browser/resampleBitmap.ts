@@ -1,8 +1,8 @@
 // The browser's own scaling is bilinear, which softens detail and turns fine patterns into moiré.
 import type { Point, Rect, Size } from '@/lib/canvas/geometry';
+
 import { resample, spanFor, tapsFor } from '../lanczos';
 import { rowsOf } from '../lanes';
-
 import { opaqueCanvas } from './opaqueCanvas';
 import { pixelReader } from './pixelReader';
 

@@ -1,9 +1,9 @@
 // Skia can't reach a browser's fonts, so the app serves its own for what the bundled ones lack.
 /// <reference types="expo/types/metro-require" />
+import scriptRanges from '@fontsource/google-sans/unicode.json';
 import japaneseRanges from '@fontsource-variable/noto-sans-jp/unicode.json';
 import simplifiedRanges from '@fontsource-variable/noto-sans-sc/unicode.json';
 import traditionalRanges from '@fontsource-variable/noto-sans-tc/unicode.json';
-import scriptRanges from '@fontsource/google-sans/unicode.json';
 import { once } from 'es-toolkit';
 
 import { FACES, type Fallback } from '../faces';

@@ -1,12 +1,12 @@
 import { expose } from 'comlink';
 
+import { loadSkia } from '@/lib/device/skia.web';
+import { keepDecoded } from '@/lib/photo/browser/decodedPhotos';
+
 import { paintSpread } from '../paintSpread';
 import { paintTile } from '../paintTile';
 import { measureBlock } from '../text';
 import { forgetTiles } from '../tilePatch';
-
-import { loadSkia } from '@/lib/device/skia.web';
-import { keepDecoded } from '@/lib/photo/browser/decodedPhotos';
 import { servePreview } from './servePreview';
 
 const painterWorker = {

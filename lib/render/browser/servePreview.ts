@@ -1,6 +1,5 @@
 import { type Motion, playFrame } from '../frame';
 import { createPreview, type Shot } from '../preview';
-
 import { paintFrame } from './paintFrame';
 
 export type PreviewOrder = Shot | Motion | 'retry' | 'close';

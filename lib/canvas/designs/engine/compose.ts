@@ -3,14 +3,14 @@ import { minBy, omit } from 'es-toolkit';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 
-import type { Composition, PhotoLayer, Ratio } from '../../composition';
-import { inWholePixels } from '../../geometry';
-import { slideSize } from '../../slideSize';
 import { FAULT } from './costs';
 import type { Design, Print, Subject } from './design';
 import { flow } from './flow';
 import { framingOf } from './framing';
 import { randomFrom } from './random';
+import type { Composition, PhotoLayer, Ratio } from '../../composition';
+import { inWholePixels } from '../../geometry';
+import { slideSize } from '../../slideSize';
 
 /** When no way keeps every rule, the search runs again, and then with the photos in other orders. */
 const ATTEMPTS = 14;

@@ -3,6 +3,8 @@ import { clamp, sum } from 'es-toolkit';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 
+import type { Group } from './design';
+import { type Framing, framingOf, outlineOf } from './framing';
 import {
   areaOf,
   boundsWhenTurned,
@@ -12,8 +14,6 @@ import {
   rectAround,
   tileWindow,
 } from '../../geometry';
-import type { Group } from './design';
-import { type Framing, framingOf, outlineOf } from './framing';
 
 export const FAULT = 1000;
 /** Less of a photo than this on a slide looks like a mistake. */

@@ -1,7 +1,7 @@
 // What a design is. It offers groups of photos, and `flow` picks those that sit well on the seams.
+import type { Random } from './random';
 import type { Background, Layer, Photo, PhotoLayer } from '../../composition';
 import type { Point, Rect, Size } from '../../geometry';
-import type { Random } from './random';
 
 /** What was seen in a photo. */
 export interface Sight {

@@ -1,10 +1,10 @@
 // Cropping a photo about its focus.
 import { clamp } from 'es-toolkit';
 
+import type { Print, Sight, Subject } from './design';
 import type { Photo } from '../../composition';
 import { placePhoto, turnedSize, withCrop } from '../../crop';
 import { centreOf, type Point, type Rect, rectAround, turnedAbout } from '../../geometry';
-import type { Print, Sight, Subject } from './design';
 
 /** A photo's busiest part reaches this far from its focus, in lengths of its shorter side. */
 export const FOCUS_REACH = 0.13;

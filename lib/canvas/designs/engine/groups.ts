@@ -3,9 +3,9 @@ import { chunk, clamp, meanBy, minBy, sum, sumBy } from 'es-toolkit';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 
-import type { Size } from '../../geometry';
 import { lostBetween } from './costs';
 import type { Brief, Dress, Group, Next, Print, Subject } from './design';
+import type { Size } from '../../geometry';
 
 /** A level stretch of the strip. */
 export interface Band {

@@ -1,9 +1,9 @@
 // Finding a photo's subject in a few thousand of its pixels.
 import { clamp } from 'es-toolkit';
 
-import type { Size } from '../../geometry';
 import type { Sight } from './design';
 import { FOCUS_REACH } from './framing';
+import type { Size } from '../../geometry';
 
 /** The long edge of the pixels to look at. */
 export const SIGHT_EDGE = 64;

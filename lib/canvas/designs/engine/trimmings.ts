@@ -4,9 +4,9 @@ import { clamp, maxBy } from 'es-toolkit';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 
+import type { Brief, Print } from './design';
 import type { ShapeLayer, TextLayer } from '../../composition';
 import { centreOf, inWholePixels, type Point, type Rect, turnedAbout } from '../../geometry';
-import type { Brief, Print } from './design';
 
 export const TITLE_ID = 'title';
 export const PAPER = '#f7f4ee';
