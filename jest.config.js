@@ -19,9 +19,11 @@ const strictConsole = '<rootDir>/testing/strictConsole.js';
 const ONLY_ON = {
   ios: `components/useTypedValue desktop/inbox desktop/notAdded desktop/uploads backend/httpBackend
     editor/designs grid/colour grid/recycling placeholders/placeholders privacy/usageEvents
-    privacy/withoutBackend render/adjusting render/marks`,
+    privacy/withoutBackend render/adjusting render/marks render/text components/readNumber
+    navigation/navigation startup/format2`,
   android: `editor/posts editor/words grid/dragGeometry grid/grid grid/realProfile plan/edits
-    post/relink profiles/profiles render/layers screenshots/screenshots storage/history`,
+    post/relink profiles/profiles render/layers screenshots/screenshots storage/history
+    render/frame render/painting grid/savePreview startup/pausedPhone`,
 };
 const leftToTheOther = (platform) =>
   ONLY_ON[platform === 'ios' ? 'android' : 'ios']

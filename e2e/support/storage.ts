@@ -3,9 +3,9 @@ import { flatPicture } from '../../testing/pictures';
 import { mediaOf, postRecord, profileRecord, storedPlan } from '../../testing/plans';
 
 /** Puts entries into one of the app's IndexedDB stores (`{ base64 }` becomes a Blob) and reads it. */
-const exchange = (page, name, entries) =>
+const exchange = (page, name, entries, hashesFiles = false) =>
   page.evaluate(
-    async ([name, entries]) => {
+    async ([name, entries, hashesFiles]) => {
       const settled = (request) =>
         new Promise((resolve, reject) => {
           request.onsuccess = () => resolve(request.result);
@@ -23,9 +23,14 @@ const exchange = (page, name, entries) =>
       const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()].map(settled));
       await done;
       database.close();
-      return keys.map((key, index) => [key, values[index]?.size ?? values[index]]);
+      const hashOf = async (blob) =>
+        new Uint8Array(await crypto.subtle.digest('SHA-256', await blob.arrayBuffer())).toHex();
+      const shown = await Promise.all(
+        values.map((value) => (hashesFiles ? hashOf(value) : (value?.size ?? value))),
+      );
+      return keys.map((key, index) => [key, shown[index]]);
     },
-    [name, entries],
+    [name, entries, hashesFiles],
   );
 
 export const storedRows = (page) => exchange(page, 'records', []);
@@ -45,6 +50,9 @@ export const storedPosts = async (page, profileId) =>
 
 /** The size of every stored file, by `folder/name`. */
 export const storedFiles = async (page) => Object.fromEntries(await exchange(page, 'files', []));
+
+export const storedFileHashes = async (page) =>
+  Object.fromEntries(await exchange(page, 'files', [], true));
 
 /** Stores `[key, text]` records and `[folder/name, Buffer]` files before the app first opens. */
 export async function seedStorage(page, records, files = []) {
