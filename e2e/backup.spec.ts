@@ -69,9 +69,10 @@ async function planSeen(page) {
   const posts = await storedPosts(page);
   await expect(tiles(page)).toHaveCount(posts.length);
   const named = JSON.stringify(posts);
+  // A launch's upkeep may be holding a spare copy of an original.
   const hashes = Object.entries(await storedFileHashes(page));
   const files = hashes.filter(([name]) =>
-    named.includes(/^(?:media|originals)\/(\w+)/.exec(name)?.[1]),
+    named.includes(/^(?:media|originals)\/(\w+)(?:\.jpg|\.png)?$/.exec(name)?.[1]),
   );
   return { order: await tileOrder(page), posts, files };
 }

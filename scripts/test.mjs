@@ -8,11 +8,10 @@ const STEPS = [
   ['node scripts/install-with-browser.mjs'],
   // Writes the types of the routes.
   ['expo customize tsconfig.json'],
-  // Only the browser tests read the web build, and only jest the phones' bundles.
-  [
-    'node scripts/build-web.mjs && playwright test',
-    `prettier --check . && eslint --max-warnings 0 . && tsc && ${BUNDLE_FOR_PHONES} && jest`,
-  ],
+  ['prettier --check . && eslint --max-warnings 0 . && tsc', 'node scripts/build-web.mjs'],
+  // Browser tests spend part of their time waiting, and only jest reads the bundles.
+  ['playwright test', BUNDLE_FOR_PHONES],
+  ['jest'],
 ];
 
 for (const commands of STEPS) {
