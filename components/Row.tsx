@@ -11,16 +11,20 @@ export interface RowProps extends Partial<Omit<TappableProps, 'children'>> {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** Stands in the icon's place. */
+  picture?: ReactNode;
   danger?: boolean;
   /** What stands at the right: a value, a chevron, a button. */
   children?: ReactNode;
 }
 
 /** A line of a list, a menu or the settings. It can be tapped if it has `onPress`. */
-export function Row({ label, detail, icon, danger, children, onPress, style, ...rest }: RowProps) {
+export function Row(props: RowProps) {
+  const { label, detail, icon, picture, danger, children, onPress, style, ...rest } = props;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'ink'} />}
+      {picture}
       <View style={styles.words}>
         <Typography color={danger ? 'danger' : 'text'}>{label}</Typography>
         {!!detail && (

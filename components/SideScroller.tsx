@@ -1,30 +1,15 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAGE_PADDING } from '@/constants/theme';
 
-/** Room for the last control of a page to show whole. */
-const PEEK = 70;
-
-interface Props {
-  label: string;
-  role?: 'group' | 'radiogroup';
-  /** Scrolls to show the control that starts this far along the row. */
-  reveal?: number;
-  children: ReactNode;
-}
+type Props = ComponentProps<typeof ScrollView> & { label: string; role?: 'group' | 'radiogroup' };
 
 /** A row of controls that scrolls sideways, out to the page's edges. */
-export function SideScroller({ label, role = 'group', reveal, children }: Props) {
-  const scroller = useRef<ScrollView>(null);
-  const { width } = useWindowDimensions();
-  const page = reveal === undefined ? undefined : Math.floor(reveal / (width - PEEK));
-  useEffect(() => {
-    if (page !== undefined) scroller.current?.scrollTo({ x: page * (width - PEEK) });
-  }, [page, width]);
+export function SideScroller({ label, role = 'group', children, ...scroller }: Props) {
   return (
     <ScrollView
-      ref={scroller}
+      {...scroller}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -8,8 +9,7 @@ import { contains } from '@/lib/canvas/geometry';
 import { textLayersOf } from '@/lib/canvas/layers';
 
 import { type Editing, useEditing } from './editing';
-import type { ToolName } from './selection';
-import type { Tool } from './tools';
+import { type ToolName, TOOLS } from './tools';
 import { useKeptInView } from './useKeptInView';
 
 /** Text opens on a text in view. A text that stayed selected would take the photo's pinches. */
@@ -19,7 +19,7 @@ function layerFor(tool: ToolName, { composition, family, layer, areaInView }: Ed
   return textLayersOf(composition).find((text) => contains(areaInView(), text)) ?? layer;
 }
 
-export function ToolStrip({ tools, open }: { tools: Tool[]; open?: ToolName }) {
+export function ToolStrip({ tools, open }: { tools: ToolName[]; open: ToolName }) {
   const styles = useStyles();
   const editing = useEditing();
   const { editor, part } = editing;
@@ -33,7 +33,7 @@ export function ToolStrip({ tools, open }: { tools: Tool[]; open?: ToolName }) {
       contentContainerStyle={styles.content}
     >
       <View role="tablist" aria-label="Tools" style={styles.tools}>
-        {tools.map(({ name, label, icon }) => {
+        {tools.map((name) => {
           const color = name === open ? 'accent' : 'secondary';
           return (
             <Tappable
@@ -47,9 +47,9 @@ export function ToolStrip({ tools, open }: { tools: Tool[]; open?: ToolName }) {
                 editor.select({ tool: name, key: part.key, layerId: layerFor(name, editing)?.id })
               }
             >
-              <Icon name={icon} size={22} color={color} />
+              <Icon name={TOOLS[name].icon} size={22} color={color} />
               <Typography variant="small" color={color} maxFontSizeMultiplier={1.3}>
-                {label}
+                {capitalize(name)}
               </Typography>
             </Tappable>
           );

@@ -18,7 +18,7 @@ import { Overview } from './stage/Overview';
 import { Stage } from './stage/Stage';
 import { useTextBlocks } from './stage/useTextBlocks';
 import { useZoom } from './stage/useZoom';
-import { openToolOf, toolsFor } from './tools';
+import { openToolOf, TOOLS, toolsFor } from './tools';
 import { ToolStrip } from './ToolStrip';
 
 /** What is under the stage has one height, so that nothing in it moves the picture. */
@@ -43,6 +43,7 @@ export function Workbench({ editor, draft, first }: Props) {
   const editing = editingOf(draft, part, { editor, selection, middle, blockOf });
   const tools = toolsFor(editing);
   const tool = openToolOf(tools, selection.tool);
+  const { Panel } = TOOLS[tool];
   const zoom = useZoom(editing);
   const isKeyboardUp = useIsKeyboardUp();
   const { height } = useWindowDimensions();
@@ -68,11 +69,13 @@ export function Workbench({ editor, draft, first }: Props) {
         {!isKeyboardUp && zoom.hasChoice && <Overview zoom={zoom} />}
         {!isKeyboardUp && <NoteLine slidesInView={zoom.slidesInView} />}
         <View style={styles.panel}>
-          <Controls key={tool?.name}>{tool && <tool.Panel key={part.key} />}</Controls>
+          <Controls key={tool}>
+            <Panel key={part.key} />
+          </Controls>
         </View>
         <ToastRoom />
       </View>
-      {!isKeyboardUp && <ToolStrip tools={tools} open={tool?.name} />}
+      {!isKeyboardUp && <ToolStrip tools={tools} open={tool} />}
     </EditingContext>
   );
 }

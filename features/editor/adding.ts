@@ -19,7 +19,8 @@ import { type DraftPart, inPart, slidesIn, withPartsAdded } from '@/lib/plan/dra
 import type { Editing } from './editing';
 import type { Editor } from './openEditor';
 import { sayWhatIsCropped } from './reshaping';
-import { openingOn, type ToolName } from './selection';
+import { openingOn } from './selection';
+import type { ToolName } from './tools';
 import type { Way } from './ways';
 
 /** Adds slides at the end, as a way into the editor would begin them. */

@@ -29,8 +29,30 @@ export const control = <Whole, Value>(
   onChange: (next: Value, run?: string) => whole.change(set(next), run),
 });
 
+/** One field of an object, as a value of its own. It is `first` until it has been set. */
+export const inside = <Whole, Key extends keyof Whole>(
+  whole: Editable<Whole>,
+  key: Key,
+  first: NonNullable<Whole[Key]>,
+) =>
+  editableIn(whole, whole.value[key] ?? first, (edit) => (all) => ({
+    ...all,
+    [key]: edit(all[key] ?? first),
+  }));
+
 export const field = <Whole, Key extends keyof Whole>(whole: Editable<Whole>, key: Key) =>
   control(whole, whole.value[key], (value) => (before) => ({ ...before, [key]: value }));
+
+/** A length, for a slider. */
+export const pixels = <Key extends string, Whole extends Partial<Record<Key, number>>>(
+  whole: Editable<Whole>,
+  key: Key,
+  range: { min: number; max: number },
+) => ({
+  ...control(whole, Math.round(whole.value[key] ?? 0), (px) => (all) => ({ ...all, [key]: px })),
+  unit: 'px',
+  range,
+});
 
 /** A fraction, for a slider in per cent. */
 export const percent = <Whole>(

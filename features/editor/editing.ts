@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import type { Layer } from '@/lib/canvas/composition';
-import { rectOf, type Size } from '@/lib/canvas/geometry';
+import { rectOf } from '@/lib/canvas/geometry';
 import { inLayer } from '@/lib/canvas/layers';
 import { layoutOf } from '@/lib/canvas/layouts';
 import { cellsOf, extentOf, placesFreely, sizeOf } from '@/lib/canvas/placement';
@@ -15,14 +15,15 @@ import { type Editable, editableIn } from './editable';
 import type { Editor } from './openEditor';
 import type { Selection } from './selection';
 import { stagedPartsOf } from './stage/stagedParts';
+import type { Block } from './stage/useTextBlocks';
 
 interface Surroundings {
   editor: Editor;
   selection: Selection;
   /** How far along the stage the middle of the view is. */
   middle: SharedValue<number>;
-  /** The size of a text's block, as the painter last measured it. */
-  blockOf: (key: string, layerId: string) => Size;
+  /** A text's block, as the painter last measured it. */
+  blockOf: (key: string, layerId: string) => Block;
 }
 
 export function editingOf(draft: Draft, part: DraftPart, surroundings: Surroundings) {

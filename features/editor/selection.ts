@@ -6,21 +6,7 @@ import { cellsOf, placesFreely } from '@/lib/canvas/placement';
 import type { Draft, DraftPart } from '@/lib/plan/draft';
 import { isSame } from '@/lib/plan/isSame';
 
-export type ToolName =
-  | 'design'
-  | 'slides'
-  | 'layout'
-  | 'border'
-  | 'rows'
-  | 'layers'
-  | 'place'
-  | 'style'
-  | 'photo'
-  | 'adjust'
-  | 'frame'
-  | 'text'
-  | 'background'
-  | 'looks';
+import type { ToolName } from './tools';
 
 export interface Selection {
   tool: ToolName;

@@ -1,20 +1,17 @@
 import { loadAsync } from 'expo-font';
-import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
-import type { TextStyle } from '@/lib/canvas/composition';
-import { FACES } from '@/lib/render/faces';
+import { useResolved } from '@/components/useResolved';
 
-/** The name that sets a view's text in one of the painter's faces, once that has loaded. */
-export function useFace(font: TextStyle['font'], isBold = false) {
-  const weight = isBold ? 'bold' : 'regular';
-  const name = `picture-${font}-${weight}`;
-  const [loaded, setLoaded] = useState<string>();
-  useEffect(() => {
-    // Without it the label is still readable, in the app's own font.
-    void loadAsync(name, FACES[font][weight]).then(
-      () => setLoaded(name),
-      () => undefined,
-    );
-  }, [name, font, weight]);
-  return loaded === name ? name : undefined;
+async function load(face: number) {
+  const name = `picture-${String(face).replace(/\W/g, '')}`;
+  await loadAsync(name, face);
+  return name;
+}
+
+/** Sets a view's text in the painter's faces, once they load. A phone takes one, and adds its own. */
+export function useFace(...faces: number[]) {
+  const used = Platform.OS === 'web' ? faces : faces.slice(0, 1);
+  const names = useResolved(used.join(), () => Promise.all(used.map(load)), []);
+  return names.join() || undefined;
 }

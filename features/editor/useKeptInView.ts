@@ -23,7 +23,7 @@ export function useKeptInView(chosen?: string) {
   const onChosen = useEffectEvent(reveal);
   useEffect(() => onChosen(), [chosen]);
 
-  const scrolling: ScrollViewProps = {
+  const scrolling: Pick<ScrollViewProps, 'scrollEventThrottle' | 'onScroll'> = {
     scrollEventThrottle: 50,
     onScroll: ({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.x),
   };

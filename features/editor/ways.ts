@@ -28,7 +28,7 @@ import {
 import { typeOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
-import type { ToolName } from './selection';
+import type { ToolName } from './tools';
 
 export interface Way {
   title: string;

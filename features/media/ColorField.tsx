@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { compact, uniq, zip } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError, InputBox } from '@/components/Field';
@@ -6,6 +7,7 @@ import { SideScroller } from '@/components/SideScroller';
 import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
+import { useResolved } from '@/components/useResolved';
 import { useTypedValue } from '@/components/useTypedValue';
 import { TOUCH_TARGET } from '@/constants/theme';
 import type { Media } from '@/lib/canvas/composition';
@@ -21,22 +23,9 @@ const HEX_KEYBOARD = Platform.select({
 } as const);
 
 /** Each photo's strongest colour first, then each one's second, and so on. */
-function usePhotoColors(photos: Media[]) {
-  const [colors, setColors] = useState<string[]>([]);
-  const hashes = [...new Set(photos.map((photo) => photo.sha256))].sort().join();
-  const readPalettes = useEffectEvent(() => Promise.allSettled(photos.map(paletteOf)));
-  useEffect(() => {
-    let isCurrent = true;
-    void readPalettes().then((results) => {
-      const ranked = results
-        .flatMap((result) => (result.status === 'fulfilled' ? [...result.value.entries()] : []))
-        .sort(([a], [b]) => a - b)
-        .map(([, color]) => color);
-      if (isCurrent) setColors([...new Set(ranked)].slice(0, PHOTO_COLOR_COUNT));
-    });
-    return () => void (isCurrent = false);
-  }, [hashes]);
-  return colors;
+async function colorsOf(photos: Media[]) {
+  const palettes = await Promise.all(photos.map((photo) => paletteOf(photo).catch(() => [])));
+  return uniq(compact(zip(...palettes).flat())).slice(0, PHOTO_COLOR_COUNT);
 }
 
 interface Props {
@@ -68,13 +57,12 @@ export function ColorField({ label, value, onChange, photos, testID }: Props) {
   // Remembered on leaving, so that the swatches never move under a finger.
   useEffect(() => () => void (chosen.current && rememberColor(chosen.current)), []);
 
+  const hashes = uniq(photos.map(({ sha256 }) => sha256)).sort();
+  const photoColors = useResolved(hashes.join(), () => colorsOf(photos), []);
   const groups = [
     { title: 'Classic', swatches: Object.entries(SWATCHES).slice(0, 5) },
     { title: 'Recent', swatches: useRecentColors().map((color) => [color, `Recent ${color}`]) },
-    {
-      title: 'From photos',
-      swatches: usePhotoColors(photos).map((color) => [color, `From photos ${color}`]),
-    },
+    { title: 'From photos', swatches: photoColors.map((color) => [color, `From photos ${color}`]) },
     { title: 'More', swatches: Object.entries(SWATCHES).slice(5) },
   ].filter(({ swatches }) => swatches.length > 0);
 

@@ -7,6 +7,7 @@ import type { TextRun } from './textRuns';
 import { fallbacks } from './typefaces';
 
 interface Family {
+  face: number;
   name: string;
   typeface: SkTypeface;
 }
@@ -24,7 +25,7 @@ async function register(face: number): Promise<Family> {
   if (!typeface) throw new Error('A font could not be read.');
   const name = `face-${face}`;
   fonts().registerFont(typeface, name);
-  return { name, typeface };
+  return { face, name, typeface };
 }
 
 /** Loads a font file once, as a family of its own. A failed load is tried again next time. */
@@ -48,5 +49,5 @@ export async function familiesFor({ text, faces }: TextRun, isBold: boolean) {
     if (missing.length === 0) break;
     loaded.push(...(await Promise.all(facesFor({ text, missing, isBold }).map(familyOf))));
   }
-  return loaded.map(({ name }) => name);
+  return loaded;
 }

@@ -1,4 +1,5 @@
 import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
+import { sortBy, uniq } from 'es-toolkit';
 
 import type { Rect } from '@/lib/canvas/geometry';
 import { ANCHORS } from '@/lib/canvas/pose';
@@ -12,12 +13,17 @@ import { runsOf } from './textRuns';
 /** Android knows no such family, and finds its own emoji by fallback. */
 const SYSTEM_EMOJI = 'Apple Color Emoji';
 
-/** Wraps and shapes the text. The caller disposes of the paragraph. */
-export async function layOutText(mark: TextMark): Promise<SkParagraph> {
+async function loadedRunsOf(mark: TextMark) {
   const { runs, isRightToLeft } = runsOf(mark.text, mark);
   const loaded = await Promise.all(
-    runs.map(async (run) => ({ ...run, names: await familiesFor(run, mark.bold) })),
+    runs.map(async (run) => ({ ...run, families: await familiesFor(run, mark.bold) })),
   );
+  return { loaded, isRightToLeft };
+}
+
+/** Wraps and shapes the text. The caller disposes of the paragraph. */
+export async function layOutText(mark: TextMark): Promise<SkParagraph> {
+  const { loaded, isRightToLeft } = await loadedRunsOf(mark);
   const builder = Skia.ParagraphBuilder.Make(
     {
       textAlign: { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }[
@@ -29,7 +35,8 @@ export async function layOutText(mark: TextMark): Promise<SkParagraph> {
     },
     fonts(),
   );
-  loaded.forEach(({ text, faces, names, isEmoji }) => {
+  loaded.forEach(({ text, faces, families, isEmoji }) => {
+    const names = families.map(({ name }) => name);
     const weight = mark.bold && !isEmoji ? FontWeight.Bold : FontWeight.Normal;
     builder.pushStyle({
       color: Skia.Color(mark.color),
@@ -60,9 +67,11 @@ export function paintText(canvas: SkCanvas, mark: TextMark, paragraph: SkParagra
   paragraph.paint(canvas, x - (mark.maxWidth - width) * ANCHORS[mark.align], Math.round(y));
 }
 
-export async function measureBlock(mark: TextMark): Promise<Rect> {
-  const paragraph = await layOutText(mark);
+/** `faces` are the font files that draw it, the chosen one first. */
+export async function measureBlock(mark: TextMark): Promise<Rect & { faces: number[] }> {
+  const [paragraph, { loaded }] = await Promise.all([layOutText(mark), loadedRunsOf(mark)]);
   const block = blockOf(mark, paragraph);
   paragraph.dispose();
-  return block;
+  const families = sortBy(loaded, ['isEmoji']).flatMap((run) => run.families);
+  return { ...block, faces: uniq(families.map(({ face }) => face)) };
 }

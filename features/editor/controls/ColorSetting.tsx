@@ -1,10 +1,11 @@
 import type { ComponentProps } from 'react';
 
+import { SwitchRow } from '@/components/SwitchRow';
 import { ColorField } from '@/features/media/ColorField';
 import type { Composition } from '@/lib/canvas/composition';
 import { photosOf } from '@/lib/canvas/layers';
 
-import { control, type Editable } from '../editable';
+import { control, type Editable, field, inside } from '../editable';
 import { useEditing } from '../editing';
 
 /** Offers colours from the picture's own photos. */
@@ -14,15 +15,25 @@ export function ColorSetting(props: Omit<ComponentProps<typeof ColorField>, 'pho
   );
 }
 
+type PictureProps = { picture: Editable<Composition> };
+
+export const backgroundOf = (picture: Editable<Composition>) =>
+  inside(picture, 'background', picture.value.background);
+
 /** Picking a colour ends a blur, which would hide it. */
-export function BackgroundColor({ picture }: { picture: Editable<Composition> }) {
-  const color = control(picture, picture.value.background.color, (picked) => (all) => ({
-    ...all,
-    background: {
-      ...all.background,
-      color: picked,
-      isBlurred: all.background.photo && all.background.isBlurred,
-    },
+export function BackgroundColor({ picture }: PictureProps) {
+  const background = backgroundOf(picture);
+  const color = control(background, background.value.color, (picked) => (own) => ({
+    ...own,
+    color: picked,
+    isBlurred: own.photo && own.isBlurred,
   }));
   return <ColorSetting label="Background colour" testID="background-color" {...color} />;
+}
+
+export function BlurSwitch({ label, picture }: PictureProps & { label: string }) {
+  const { value, onChange } = field(backgroundOf(picture), 'isBlurred');
+  return (
+    <SwitchRow label={label} value={!!value} onChange={(isOn) => onChange(isOn || undefined)} />
+  );
 }

@@ -1,33 +1,37 @@
 import { Chip } from '@/components/Chip';
 import { SideScroller } from '@/components/SideScroller';
-import type { Layer } from '@/lib/canvas/composition';
+import type { Composition, Layer } from '@/lib/canvas/composition';
 import { broughtTo, nudged } from '@/lib/canvas/freeLayers';
 import { centreOf, contains, rectOf } from '@/lib/canvas/geometry';
 import { withLayerAt, withoutLayer } from '@/lib/canvas/layers';
 import { placesFreely, sizeOf, waitingLayersOf } from '@/lib/canvas/placement';
 
 import { addLayers } from '../adding';
-import { useEditing } from '../editing';
+import { type Editing, useEditing } from '../editing';
+
+/** The placed layers, back to front. A layout's cells lie under them all, wherever they are listed. */
+export const stackOf = (composition: Composition) =>
+  composition.layers.filter(
+    (layer) => layer.kind !== 'photo' || (placesFreely(composition) && layer.photo),
+  );
+
+/** The props of a button that takes a layer a step up or down the stack. */
+export function restacking({ composition, picture }: Editing, layer: Layer, step: 1 | -1) {
+  const stack = stackOf(composition);
+  const neighbour = stack[stack.indexOf(layer) + step];
+  const index = composition.layers.findIndex((each) => each === neighbour);
+  return {
+    icon: step > 0 ? 'arrow-up-outline' : 'arrow-down-outline',
+    disabled: !neighbour,
+    onPress: () => picture.change((all) => withLayerAt(all, layer.id, index)),
+  } as const;
+}
 
 /** What can be done to a placed layer as a whole. */
 export function LayerActions({ layer }: { layer: Layer }) {
   const editing = useEditing();
   const { editor, composition, picture, selection } = editing;
   const own = editing.editableLayer(layer);
-  const isFree = placesFreely(composition);
-  // A layout's cells lie under every placed layer, wherever they are in the list.
-  const stack = composition.layers.filter((each) =>
-    each.kind === 'photo' ? isFree && each.photo : true,
-  );
-  const moveOver = (step: number) => {
-    const neighbour = stack[stack.indexOf(layer) + step];
-    const index = neighbour ? composition.layers.indexOf(neighbour) : -1;
-    return {
-      repeatable: true,
-      disabled: index < 0,
-      onPress: () => picture.change((all) => withLayerAt(all, layer.id, index)),
-    };
-  };
 
   function duplicate() {
     const copy = { ...layer, isLocked: undefined };
@@ -65,12 +69,17 @@ export function LayerActions({ layer }: { layer: Layer }) {
         chosen={!!layer.isLocked}
         onPress={() => own.change((each) => ({ ...each, isLocked: !each.isLocked || undefined }))}
       />
-      <Chip label="Forward" aria-label="Bring forward" icon="arrow-up-outline" {...moveOver(1)} />
       <Chip
+        repeatable
+        label="Forward"
+        aria-label="Bring forward"
+        {...restacking(editing, layer, 1)}
+      />
+      <Chip
+        repeatable
         label="Backward"
         aria-label="Send backward"
-        icon="arrow-down-outline"
-        {...moveOver(-1)}
+        {...restacking(editing, layer, -1)}
       />
     </SideScroller>
   );

@@ -10,15 +10,16 @@ import { cellsOf, sizeOf } from '@/lib/canvas/placement';
 
 import { useEditing } from '../editing';
 import { over } from '../stage/viewport';
+import { useKeptInView } from '../useKeptInView';
 
 const SCALE = 1 / 30;
-const STRIDE = 56;
 const GUTTER_PX = 60;
 
 /** The layouts of a grid post, each as a little picture of its cells. */
 export function LayoutChoice() {
   const styles = useStyles();
   const { composition, picture } = useEditing();
+  const { scroller, onLayoutOf } = useKeptInView(composition.layout);
   const bare = {
     ...composition,
     frame: undefined,
@@ -26,11 +27,7 @@ export function LayoutChoice() {
   };
   const { width, height } = sizeOf(bare);
   return (
-    <SideScroller
-      label="Layout"
-      role="radiogroup"
-      reveal={GRID_LAYOUTS.findIndex(([name]) => name === composition.layout) * STRIDE}
-    >
+    <SideScroller label="Layout" role="radiogroup" {...scroller}>
       {GRID_LAYOUTS.map(([name, { label }]) => {
         const isChosen = name === composition.layout;
         return (
@@ -40,6 +37,7 @@ export function LayoutChoice() {
             aria-label={label}
             isChosen={isChosen}
             style={styles.choice}
+            onLayout={onLayoutOf(name)}
             onPress={() => picture.change((all) => withLayout(all, name))}
           >
             <View style={{ width: width * SCALE, height: height * SCALE }}>
@@ -59,7 +57,7 @@ export function LayoutChoice() {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    choice: { width: STRIDE - 8 },
+    choice: { width: 48 },
     cell: { borderRadius: 2, backgroundColor: colors.secondary, opacity: 0.5 },
     chosen: { backgroundColor: colors.accent, opacity: 1 },
   }),

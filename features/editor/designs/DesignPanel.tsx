@@ -1,30 +1,28 @@
 import { useMemo, useState } from 'react';
 
 import { Chip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { SideScroller } from '@/components/SideScroller';
 import { SLIDE_WIDTH } from '@/constants/instagram';
 import { DESIGN_PHOTOS } from '@/constants/limits';
 import { photosToArrange } from '@/lib/canvas/designs/arrange';
-import { usePlan } from '@/lib/storage/planStore';
 
 import { useEditing } from '../editing';
+import { SavedStyleRows, useSavedStyles } from '../savedStyles';
 import { arrangeBy, arrangeNewPhotos, startBlank } from './arranging';
 import { type Choice, choicesFor } from './choices';
 import { DesignRow } from './DesignRow';
 import { FirstPhotos } from './FirstPhotos';
-import { deleteTemplate, keepTemplate, templatesOf } from './templateActions';
+import { keepTemplate } from './keepTemplate';
 import { stagedPartsOf } from '../stage/stagedParts';
 
 /** The designs and the profile's templates, each a tap away. */
 export function DesignPanel() {
   const { editor, post, part, composition, middle } = useEditing();
-  const table = usePlan((plan) => plan.template);
-  const templates = useMemo(() => templatesOf(table, editor.profileId), [table, editor]);
+  const templates = useSavedStyles('template', editor.profileId);
   const choices = useMemo(() => choicesFor(templates), [templates]);
   const [isListing, setIsListing] = useState(false);
+  if (isListing && templates.length === 0) setIsListing(false);
   const { length } = photosToArrange(composition);
   const chosen = choices.find(({ name }) => name === composition.design?.name);
 
@@ -59,22 +57,12 @@ export function DesignPanel() {
           label="Keep as my template"
           icon="bookmark-outline"
           testID="template-keep"
-          onPress={() => keepTemplate(editor.profileId, composition)}
+          onPress={() => keepTemplate(editor.profileId, composition, templates)}
         />
         {templates.length > 0 && <Chip label="My templates" onPress={() => setIsListing(true)} />}
       </SideScroller>
       <Sheet title="My templates" isOpen={isListing} onClose={() => setIsListing(false)}>
-        {templates.map((template) => (
-          <Row key={template.id} label={template.name} icon="bookmark-outline">
-            <IconButton
-              icon="trash-outline"
-              label={`Delete ${template.name}`}
-              onPress={async () => {
-                if ((await deleteTemplate(template)) && templates.length === 1) setIsListing(false);
-              }}
-            />
-          </Row>
-        ))}
+        <SavedStyleRows kind="template" styles={templates} />
       </Sheet>
     </>
   );

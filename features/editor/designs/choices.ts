@@ -1,4 +1,4 @@
-// What can arrange a carousel: the profile's own templates, and then the designs.
+// What can arrange a carousel: the profile's own templates, the newest first, and then the designs.
 import dayjs from 'dayjs';
 
 import type { Composition, Ratio } from '@/lib/canvas/composition';
@@ -40,6 +40,6 @@ function templateChoice({ id: name, name: label, composition }: Template): Choic
 }
 
 export const choicesFor = (templates: Template[]) => [
-  ...templates.flatMap(templateChoice),
+  ...templates.flatMap(templateChoice).reverse(),
   ...DESIGN_NAMES.map(designChoice),
 ];

@@ -3,10 +3,9 @@ import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { Tappable } from '@/components/Tappable';
 import { themed } from '@/components/theme';
-import { Typography } from '@/components/Typography';
 import { PaintedTile } from '@/features/media/PaintedTile';
 import { readComposition } from '@/lib/canvas/layouts';
 import type { StoredDraft } from '@/lib/plan/draft';
@@ -41,24 +40,23 @@ function DraftRow({ way: name, postIds, draft, savedAt }: StoredDraft) {
   const cover = draft.parts[0] && readComposition(draft.parts[0].composition);
   const subject = ['New post', 'Changes to a post'][living] ?? `Combines ${living} posts`;
   return (
-    <Tappable style={styles.row} onPress={() => openInEditor(way, postIds)}>
-      <View testID="draft-thumbnail" style={styles.thumbnail}>
-        {cover && <PaintedTile composition={cover} size={PIXELS} style={THUMBNAIL} />}
-      </View>
-      <View style={styles.words}>
-        <Typography>{WAYS[way].type} draft</Typography>
-        <Typography variant="note" color="secondary">
-          {subject}, {dayjs(savedAt).format('D MMM, HH:mm')}
-        </Typography>
-      </View>
+    <Row
+      label={`${WAYS[way].type} draft`}
+      detail={`${subject}, ${dayjs(savedAt).format('D MMM, HH:mm')}`}
+      picture={
+        <View testID="draft-thumbnail" style={styles.thumbnail}>
+          {cover && <PaintedTile composition={cover} size={PIXELS} style={THUMBNAIL} />}
+        </View>
+      }
+      onPress={() => openInEditor(way, postIds)}
+    >
       <Icon name="chevron-forward" size={18} color="secondary" />
-    </Tappable>
+    </Row>
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 6 },
     thumbnail: {
       ...THUMBNAIL,
       borderRadius: 8,
@@ -66,6 +64,5 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.stone,
       boxShadow: `0 0 0 1px ${colors.rule}`,
     },
-    words: { flex: 1 },
   }),
 );

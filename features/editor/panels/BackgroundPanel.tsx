@@ -1,13 +1,12 @@
 import { Chip, ChipChoice } from '@/components/Chip';
 import { ControlRow } from '@/components/Controls';
 import { SliderField } from '@/components/SliderField';
-import { SwitchRow } from '@/components/SwitchRow';
 import type { Background } from '@/lib/canvas/composition';
 import { withCrop } from '@/lib/canvas/crop';
 import { replacedBy } from '@/lib/canvas/edits';
 
-import { BackgroundColor, ColorSetting } from '../controls/ColorSetting';
-import { control, percent, editableIn } from '../editable';
+import { BackgroundColor, backgroundOf, BlurSwitch, ColorSetting } from '../controls/ColorSetting';
+import { field, inside, percent } from '../editable';
 import { useEditing } from '../editing';
 
 const KINDS = [
@@ -30,18 +29,11 @@ function kindOf({ photo, isBlurred, gradient }: Background) {
 
 /** What lies behind every layer, across all of the slides. */
 export function BackgroundPanel() {
-  const { editor, picture, composition } = useEditing();
-  const background = editableIn(picture, composition.background, (edit) => (all) => ({
-    ...all,
-    background: edit(all.background),
-  }));
-  const { photo, isBlurred, gradient = FIRST_GRADIENT } = background.value;
+  const { editor, picture } = useEditing();
+  const background = backgroundOf(picture);
+  const gradient = inside(background, 'gradient', FIRST_GRADIENT);
+  const { photo } = background.value;
   const kind = kindOf(background.value);
-  const inGradient = <Key extends keyof typeof gradient>(key: Key) =>
-    control(background, gradient[key], (value) => (own) => ({
-      ...own,
-      gradient: { ...gradient, [key]: value },
-    }));
 
   async function choosePhoto() {
     const [files] = await editor.pick(1, true);
@@ -51,7 +43,10 @@ export function BackgroundPanel() {
   const choose = (chosen: typeof kind) =>
     chosen === 'photo'
       ? choosePhoto()
-      : background.change(({ color }) => ({ color, ...(chosen === 'gradient' && { gradient }) }));
+      : background.change(({ color }) => ({
+          color,
+          ...(chosen === 'gradient' && { gradient: gradient.value }),
+        }));
 
   return (
     <>
@@ -59,19 +54,13 @@ export function BackgroundPanel() {
       {kind !== 'photo' && <BackgroundColor picture={picture} />}
       {kind === 'gradient' && (
         <>
-          <ColorSetting label="Blends into" testID="gradient-color" {...inGradient('to')} />
-          <ChipChoice label="Direction" options={DIRECTIONS} {...inGradient('direction')} />
+          <ColorSetting label="Blends into" testID="gradient-color" {...field(gradient, 'to')} />
+          <ChipChoice label="Direction" options={DIRECTIONS} {...field(gradient, 'direction')} />
         </>
       )}
       {kind === 'photo' && (
         <>
-          <SwitchRow
-            label="Blurred"
-            value={!!isBlurred}
-            onChange={(isOn) =>
-              background.change((own) => ({ ...own, isBlurred: isOn || undefined }))
-            }
-          />
+          <BlurSwitch label="Blurred" picture={picture} />
           {photo && (
             <SliderField
               label="Down"

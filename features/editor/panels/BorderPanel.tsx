@@ -3,31 +3,21 @@ import { BORDER_PX, RADIUS_PX } from '@/constants/limits';
 import { guttersOf } from '@/lib/canvas/layouts/grid';
 
 import { BackgroundColor, ColorSetting } from '../controls/ColorSetting';
-import { field, editableIn } from '../editable';
+import { field, inside, pixels } from '../editable';
 import { useEditing } from '../editing';
 
 export function BorderPanel() {
   const { picture, composition } = useEditing();
-  const gutters = editableIn(picture, guttersOf(composition), (edit) => (all) => ({
-    ...all,
-    gutters: edit(guttersOf(all)),
-  }));
+  const gutters = inside(picture, 'gutters', guttersOf(composition));
+  const corners = pixels(gutters, 'radiusPx', RADIUS_PX);
   return (
     <>
       <SliderField
         label="Border"
-        unit="px"
-        range={BORDER_PX}
         testID="border-width"
-        {...field(gutters, 'borderPx')}
+        {...pixels(gutters, 'borderPx', BORDER_PX)}
       />
-      <SliderField
-        label="Corners"
-        unit="px"
-        range={RADIUS_PX}
-        testID="corner-radius"
-        {...field(gutters, 'radiusPx')}
-      />
+      <SliderField label="Corners" testID="corner-radius" {...corners} />
       <ColorSetting
         label="Border colour"
         testID="border-color"

@@ -1,33 +1,25 @@
 import { ControlRow } from '@/components/Controls';
 import { SliderField } from '@/components/SliderField';
-import { SwitchRow } from '@/components/SwitchRow';
 import { PADDING_PX, RADIUS_PX } from '@/constants/limits';
 import { PLAIN_FRAME } from '@/lib/canvas/framePresets';
 
 import { AllSlidesSwitch } from '../controls/AllSlidesSwitch';
-import { BackgroundColor } from '../controls/ColorSetting';
+import { BackgroundColor, BlurSwitch } from '../controls/ColorSetting';
 import { FitChoice } from '../controls/FitChoice';
 import { PresetChoice } from '../controls/PresetChoice';
 import { RatioChoice } from '../controls/RatioChoice';
-import { control, field, editableIn } from '../editable';
+import { inside, pixels } from '../editable';
 import { useEditing } from '../editing';
 import { SaveAsChoice } from '../slides/SaveAsChoice';
 
 export function FramePanel() {
   const { pictures, composition, family, cell } = useEditing();
-  const own = composition.frame ?? {
+  const frame = inside(pictures, 'frame', {
     ...PLAIN_FRAME,
     paddingPx: 0,
     fit: composition.ratio === 'original' ? 'fit' : (cell?.photo?.crop.fit ?? 'fit'),
-  };
-  const frame = editableIn(pictures, own, (edit) => (each) => ({
-    ...each,
-    frame: edit(each.frame ?? own),
-  }));
-  const blur = control(pictures, !!composition.background.isBlurred, (isBlurred) => (each) => ({
-    ...each,
-    background: { ...each.background, isBlurred: isBlurred || undefined },
-  }));
+  });
+  const corners = pixels(frame, 'radiusPx', RADIUS_PX);
   return (
     <>
       <PresetChoice />
@@ -37,31 +29,11 @@ export function FramePanel() {
       </ControlRow>
       <SaveAsChoice />
       <AllSlidesSwitch />
-      <SliderField
-        label="Padding"
-        unit="px"
-        range={PADDING_PX}
-        testID="padding"
-        {...field(frame, 'paddingPx')}
-      />
-      <SliderField
-        label="Extra below"
-        unit="px"
-        range={PADDING_PX}
-        testID="foot"
-        {...field(frame, 'footPx')}
-      />
-      {family !== 'grid' && (
-        <SliderField
-          label="Corners"
-          unit="px"
-          range={RADIUS_PX}
-          testID="corner-radius"
-          {...field(frame, 'radiusPx')}
-        />
-      )}
+      <SliderField label="Padding" testID="padding" {...pixels(frame, 'paddingPx', PADDING_PX)} />
+      <SliderField label="Extra below" testID="foot" {...pixels(frame, 'footPx', PADDING_PX)} />
+      {family !== 'grid' && <SliderField label="Corners" testID="corner-radius" {...corners} />}
       <BackgroundColor picture={pictures} />
-      <SwitchRow label="Blur the photo as background" value={blur.value} onChange={blur.onChange} />
+      <BlurSwitch label="Blur the photo as background" picture={pictures} />
     </>
   );
 }

@@ -11,11 +11,11 @@ import { Typography } from '@/components/Typography';
 import { MediaImage } from '@/features/media/MediaImage';
 import type { Layer } from '@/lib/canvas/composition';
 import { newShape } from '@/lib/canvas/freeLayers';
-import { withLayerAt } from '@/lib/canvas/layers';
 import { waitingLayersOf } from '@/lib/canvas/placement';
 import { inkOn } from '@/lib/canvas/text';
 
 import { addFreePhotos, addLayers } from '../adding';
+import { restacking, stackOf } from '../controls/LayerActions';
 import { useEditing } from '../editing';
 import { nameOfLayer } from '../layerNames';
 
@@ -29,9 +29,6 @@ const SHAPES = [
 export function LayersPanel() {
   const editing = useEditing();
   const { composition } = editing;
-  const layers = composition.layers
-    .filter((layer) => layer.kind !== 'photo' || layer.photo)
-    .reverse();
   const waiting = waitingLayersOf(composition);
   return (
     <>
@@ -59,37 +56,21 @@ export function LayersPanel() {
         ))}
       </SideScroller>
       <View>
-        {layers.map((layer, index) => (
-          <LayerRow
-            key={layer.id}
-            layer={layer}
-            above={layers[index - 1]}
-            below={layers[index + 1]}
-            isWaiting={waiting.includes(layer)}
-          />
-        ))}
+        {stackOf(composition)
+          .reverse()
+          .map((layer) => (
+            <LayerRow key={layer.id} layer={layer} isWaiting={waiting.includes(layer)} />
+          ))}
       </View>
     </>
   );
 }
 
-interface RowProps {
-  layer: Layer;
-  above?: Layer;
-  below?: Layer;
-  isWaiting: boolean;
-}
-
-function LayerRow({ layer, above, below, isWaiting }: RowProps) {
+function LayerRow({ layer, isWaiting }: { layer: Layer; isWaiting: boolean }) {
   const styles = useStyles();
-  const { editor, part, picture, composition, layer: selected } = useEditing();
+  const editing = useEditing();
+  const { editor, part, composition, layer: selected } = editing;
   const name = nameOfLayer(composition, layer);
-  const passing = (other?: Layer) => ({
-    disabled: !other,
-    onPress: () =>
-      other &&
-      picture.change((all) => withLayerAt(all, layer.id, composition.layers.indexOf(other))),
-  });
   return (
     <View style={[styles.row, layer === selected && styles.selected]}>
       <Tappable
@@ -112,8 +93,8 @@ function LayerRow({ layer, above, below, isWaiting }: RowProps) {
         </Typography>
         {layer.isLocked && <Icon name="lock-closed" size={16} color="secondary" />}
       </Tappable>
-      <IconButton icon="arrow-up-outline" label={`Bring ${name} forward`} {...passing(above)} />
-      <IconButton icon="arrow-down-outline" label={`Send ${name} backward`} {...passing(below)} />
+      <IconButton label={`Bring ${name} forward`} {...restacking(editing, layer, 1)} />
+      <IconButton label={`Send ${name} backward`} {...restacking(editing, layer, -1)} />
     </View>
   );
 }

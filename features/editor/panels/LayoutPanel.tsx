@@ -51,6 +51,17 @@ export function LayoutPanel() {
           onPress={() => picture.change((all) => withLayout(all, best))}
         />
       )}
+      <SideScroller label="Kind of layout" role="radiogroup">
+        {families.map(({ label, own, layout }) => (
+          <Chip
+            key={own}
+            role="radio"
+            label={label}
+            chosen={own === family}
+            onPress={() => own !== family && picture.change((all) => withLayout(all, layout))}
+          />
+        ))}
+      </SideScroller>
       {dividers.map(({ share }, index) => (
         <SliderField
           key={`${composition.layout} ${index}`}
@@ -63,17 +74,6 @@ export function LayoutPanel() {
           range={{ min: 100 * DIVIDER_SHARES.min, max: 100 * DIVIDER_SHARES.max }}
         />
       ))}
-      <SideScroller label="Kind of layout" role="radiogroup">
-        {families.map(({ label, own, layout }) => (
-          <Chip
-            key={own}
-            role="radio"
-            label={label}
-            chosen={own === family}
-            onPress={() => own !== family && picture.change((all) => withLayout(all, layout))}
-          />
-        ))}
-      </SideScroller>
       <TileGuideSwitch />
     </>
   );

@@ -3,7 +3,7 @@ import { SliderField } from '@/components/SliderField';
 import { type PhotoLayer, type ShapeLayer, WHITE } from '@/lib/canvas/composition';
 
 import { ColorSetting } from '../controls/ColorSetting';
-import { control, field, percent } from '../editable';
+import { control, field, inside, percent, pixels } from '../editable';
 import { useEditing } from '../editing';
 
 const EDGE_PX = { min: 0, max: 80 };
@@ -34,16 +34,8 @@ export function StylePanel() {
 }
 
 function Corners({ layer }: { layer: PhotoLayer | ShapeLayer }) {
-  const radius = field(useEditing().editableLayer(layer), 'radius');
-  return (
-    <SliderField
-      label="Corners"
-      unit="px"
-      range={CORNER_PX}
-      {...radius}
-      value={Math.round(radius.value ?? 0)}
-    />
-  );
+  const radius = pixels(useEditing().editableLayer(layer), 'radius', CORNER_PX);
+  return <SliderField label="Corners" {...radius} />;
 }
 
 function PhotoStyle({ layer }: { layer: PhotoLayer }) {
@@ -59,10 +51,7 @@ function PhotoStyle({ layer }: { layer: PhotoLayer }) {
     ...own,
     border: value > 0 ? { ...border, width: value } : undefined,
   }));
-  const color = control(photo, border.color, (value) => (own) => ({
-    ...own,
-    border: { ...border, color: value },
-  }));
+  const color = field(inside(photo, 'border', border), 'color');
   return (
     <>
       <ChipChoice label="Shape" options={MASKS} {...mask} />

@@ -1,14 +1,17 @@
+import { capitalize } from 'es-toolkit';
+
 import { Chip, ChipChoice } from '@/components/Chip';
 import { ControlRow } from '@/components/Controls';
 import { FieldError } from '@/components/Field';
 import { SideScroller } from '@/components/SideScroller';
 import { SliderField } from '@/components/SliderField';
 import { notify } from '@/components/Toast';
-import type { TextLayer, TextStyle } from '@/lib/canvas/composition';
+import { type TextLayer, type TextStyle, textStyleSchema } from '@/lib/canvas/composition';
 import { textLayersOf } from '@/lib/canvas/layers';
 import { anchoredByAlignment, textSizesIn } from '@/lib/canvas/pose';
 import { nameOfText, textProblem } from '@/lib/canvas/text';
 import { withTextOnEveryPart } from '@/lib/plan/draft';
+import { FACES } from '@/lib/render/faces';
 
 import { addText } from '../adding';
 import { ColorSetting } from '../controls/ColorSetting';
@@ -16,14 +19,6 @@ import { LayerActions } from '../controls/LayerActions';
 import { control, field } from '../editable';
 import { useEditing } from '../editing';
 import { useFace } from '../useFace';
-
-const FONTS: [TextStyle['font'], string][] = [
-  ['sans', 'Sans'],
-  ['serif', 'Serif'],
-  ['mono', 'Mono'],
-  ['display', 'Display'],
-  ['hand', 'Hand'],
-];
 
 const ALIGNMENTS = [
   { value: 'left', label: 'Left' },
@@ -75,13 +70,8 @@ function TextControls({ layer }: { layer: TextLayer }) {
     <>
       {layer.text !== '' && <FieldError message={textProblem(layer.text)} />}
       <SideScroller label="Font" role="radiogroup">
-        {FONTS.map(([font, label]) => (
-          <FontChip
-            key={font}
-            {...{ font, label }}
-            chosen={font === layer.font}
-            onPress={() => field(text, 'font').onChange(font)}
-          />
+        {textStyleSchema.shape.font.options.map((font) => (
+          <FontChip key={font} font={font} {...field(text, 'font')} />
         ))}
       </SideScroller>
       <ControlRow>
@@ -109,14 +99,17 @@ function TextControls({ layer }: { layer: TextLayer }) {
   );
 }
 
-function FontChip({
-  font,
-  ...chip
-}: {
-  font: TextStyle['font'];
-  label: string;
-  chosen: boolean;
-  onPress: () => void;
-}) {
-  return <Chip role="radio" fontFamily={useFace(font)} {...chip} />;
+type Font = TextStyle['font'];
+
+function FontChip(props: { font: Font; value: Font; onChange: (font: Font) => void }) {
+  const { font, value, onChange } = props;
+  return (
+    <Chip
+      role="radio"
+      label={capitalize(font)}
+      fontFamily={useFace(FACES[font].regular)}
+      chosen={font === value}
+      onPress={() => onChange(font)}
+    />
+  );
 }

@@ -9,6 +9,7 @@ import { sizeOf } from '@/lib/canvas/placement';
 import { anchoredByAlignment, type Pose } from '@/lib/canvas/pose';
 import { LINE_HEIGHT } from '@/lib/canvas/text';
 import { inPart } from '@/lib/plan/draft';
+import { bundledFaces } from '@/lib/render/faces';
 
 import { useEditing } from '../editing';
 import { useFace } from '../useFace';
@@ -25,9 +26,10 @@ interface Props {
 
 /** A field over the painted text, of which only the caret shows. */
 export function TextEntry({ layer, pose, scale }: Props) {
-  const { editor, part, composition, editableLayer } = useEditing();
+  const { editor, part, composition, editableLayer, blockOf } = useEditing();
   const { run, leave } = useVisit();
-  const fontFamily = useFace(layer.font, layer.bold);
+  const { faces = bundledFaces('', layer) } = blockOf(part.key, layer.id);
+  const fontFamily = useFace(...faces);
   const canvas = sizeOf(composition);
   const { box } = pose;
   /** Typing pushes no text off the picture. One that was put over the edge stays there. */

@@ -6,12 +6,11 @@ import { SideScroller } from '@/components/SideScroller';
 import { TextTabs } from '@/components/TextTabs';
 import { Typography } from '@/components/Typography';
 import { PAGE_PADDING } from '@/constants/theme';
-import { looksOf } from '@/features/editor/looks/lookActions';
+import { useSavedStyles } from '@/features/editor/savedStyles';
 import { ColourPresets } from '@/features/media/ColourPresets';
 import type { Preset } from '@/lib/canvas/adjust';
 import type { Feed } from '@/lib/plan/feed';
 import { leadPhotoOf } from '@/lib/plan/recolouring';
-import { usePlan } from '@/lib/storage/planStore';
 
 import { describeSkipped } from './skipping';
 import { asTaken, inLook } from './treatments';
@@ -61,10 +60,7 @@ function Presets() {
 }
 
 function Looks({ profileId }: { profileId: string }) {
-  const looks = looksOf(
-    usePlan((plan) => plan.look),
-    profileId,
-  );
+  const looks = useSavedStyles('look', profileId);
   const chosen = useColourTrial(({ base }) => (base?.tool === 'looks' ? base.id : undefined));
   if (looks.length === 0) {
     return <Note>No looks yet. Edit a post, open Looks and tap Keep this look.</Note>;

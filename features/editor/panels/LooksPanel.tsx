@@ -2,33 +2,40 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { askToConfirm } from '@/components/dialogs';
 import { Field } from '@/components/Field';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { SideScroller } from '@/components/SideScroller';
 import { notify } from '@/components/Toast';
 import { Typography } from '@/components/Typography';
 import type { Composition } from '@/lib/canvas/composition';
-import { withRatioOf, withStyle } from '@/lib/canvas/look';
+import { styleOf, withRatioOf, withStyle } from '@/lib/canvas/look';
+import { newId } from '@/lib/device/crypto';
 import { inEveryPart, inPart } from '@/lib/plan/draft';
+import { put } from '@/lib/plan/plan';
 import type { Look } from '@/lib/plan/records';
-import { usePlan } from '@/lib/storage/planStore';
+import { commitWithoutUndo } from '@/lib/storage/planStore';
 
 import { AllSlidesSwitch } from '../controls/AllSlidesSwitch';
 import { useEditing } from '../editing';
-import { deleteLook, freeName, looksOf, MAX_LOOK_NAME_LENGTH, saveLook } from './lookActions';
+import { freeName, SavedStyleRows, useSavedStyles } from '../savedStyles';
+
+const MAX_NAME_LENGTH = 40;
 
 /** The profile's saved looks, each a tap away, and the way to save another. */
 export function LooksPanel() {
   const { editor, post, part, composition, selection } = useEditing();
   const { profileId } = editor;
-  const table = usePlan((plan) => plan.look);
-  const looks = looksOf(table, profileId);
+  const looks = useSavedStyles('look', profileId);
   const [isOpen, setIsOpen] = useState(false);
 
   async function save(name: string) {
-    if (!(await saveLook(profileId, name, composition))) return;
+    const namesake = looks.find((look) => look.name.toLowerCase() === name.toLowerCase());
+    if (namesake && !(await askToConfirm({ title: `Replace “${name}”?`, action: 'Replace' })))
+      return;
+    const { id, createdAt } = namesake ?? { id: newId(), createdAt: Date.now() };
+    const look = { id, profileId, name, createdAt, style: styleOf(composition) };
+    if (!(await commitWithoutUndo(() => [put('look', look)]))) return;
     setIsOpen(false);
     notify('Look saved for this profile.');
   }
@@ -61,39 +68,26 @@ export function LooksPanel() {
         A look gives other posts this frame, colour and text style.
       </Typography>
       <Sheet title="Looks" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <NameForm placeholder={freeName(looks)} onSave={save} />
-        {looks.map((look) => (
-          <Row key={look.id} label={look.name} icon="color-wand-outline">
-            <IconButton
-              icon="trash-outline"
-              label={`Delete ${look.name}`}
-              onPress={() => deleteLook(look)}
-            />
-          </Row>
-        ))}
+        <NameForm placeholder={freeName('Look', looks)} onSave={save} />
+        <SavedStyleRows kind="look" styles={looks} />
       </Sheet>
     </>
   );
 }
 
-function NameForm({
-  placeholder,
-  onSave,
-}: {
-  placeholder: string;
-  onSave: (name: string) => unknown;
-}) {
+function NameForm(props: { placeholder: string; onSave: (name: string) => unknown }) {
+  const { placeholder, onSave } = props;
   const [name, setName] = useState('');
   return (
     <>
       <Field
         label="Name of the look"
         placeholder={placeholder}
-        maxLength={MAX_LOOK_NAME_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         value={name}
         onChangeText={setName}
       />
-      <Button label="Save look" onPress={() => onSave(name)} />
+      <Button label="Save look" onPress={() => onSave(name.normalize().trim() || placeholder)} />
     </>
   );
 }
