@@ -88,7 +88,7 @@ test('emoji, symbols and other scripts are drawn, from fonts fetched when needed
   expect(inkByColumn(3).length).toBeLessThan(inkByColumn(4).length * 0.9);
 });
 
-test('a long line stays on a panorama and in view as it is typed, and Return keeps the caret in view', async ({
+test('a long line stays on a panorama and in view as it is typed, and the caret keeps to its letters', async ({
   page,
 }) => {
   await addFirstProfile(page);
@@ -112,4 +112,16 @@ test('a long line stays on a panorama and in view as it is typed, and Return kee
   await expect
     .poll(async () => (await centreOf(words)).y - (await centreOf(field)).y)
     .toBeCloseTo(11.6, -0.5);
+
+  // The caret ends where the painted letters do, in whichever faces drew them.
+  await field.fill('مرحبا بالعالم 東京の夜 สวัสดี');
+  const typedWidth = (node) => {
+    const pen = new OffscreenCanvas(1, 1).getContext('2d');
+    pen.font = getComputedStyle(node).font;
+    const scale = node.getBoundingClientRect().width / node.offsetWidth;
+    return pen.measureText(node.value).width * scale;
+  };
+  await expect
+    .poll(async () => (await field.evaluate(typedWidth)) - (await words.boundingBox()).width)
+    .toBeCloseTo(0, 0);
 });
