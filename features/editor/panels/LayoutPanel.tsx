@@ -15,9 +15,11 @@ import { RatioChoice } from '../controls/RatioChoice';
 import { percent } from '../editable';
 import { useEditing } from '../editing';
 import { TileGuideSwitch } from '../stage/TileGuide';
+import { useKeptInView } from '../useKeptInView';
 
 export function LayoutPanel() {
   const { editor, part, picture, composition, family, cells } = useEditing();
+  const { scroller, onLayoutOf } = useKeptInView(family);
   const empty = cells.filter(({ photo }) => !photo);
   const best = bestGrid(composition);
   const dividers = dividersOf(composition);
@@ -51,13 +53,14 @@ export function LayoutPanel() {
           onPress={() => picture.change((all) => withLayout(all, best))}
         />
       )}
-      <SideScroller label="Kind of layout" role="radiogroup">
+      <SideScroller label="Kind of layout" role="radiogroup" {...scroller}>
         {families.map(({ label, own, layout }) => (
           <Chip
             key={own}
             role="radio"
             label={label}
             chosen={own === family}
+            onLayout={onLayoutOf(own)}
             onPress={() => own !== family && picture.change((all) => withLayout(all, layout))}
           />
         ))}
