@@ -1,12 +1,20 @@
 import type { Post } from './records';
 
-type Group = ReadonlyMap<string, Post>;
+export type Group = ReadonlyMap<string, Post>;
 
 const NO_POSTS: Group = new Map();
 
 /** Posts by id, kept apart by profile, so that an edit copies only its own profile's. */
 export class PostTable {
-  constructor(readonly groups: ReadonlyMap<string, Group> = new Map()) {}
+  constructor(private readonly byProfile: ReadonlyMap<string, Group> = new Map()) {}
+
+  get groups() {
+    return this.byProfile;
+  }
+
+  profileIds() {
+    return [...this.groups.keys()];
+  }
 
   of(profileId: string) {
     return this.groups.get(profileId) ?? NO_POSTS;

@@ -4,15 +4,16 @@ import { create } from 'zustand';
 import { UNDO_STEPS } from '@/constants/limits';
 import { newId } from '@/lib/device/crypto';
 import { joinSteps, type Step, stepOf } from '@/lib/plan/history';
-import { type Entry, isPlanKey, keyOf, splitKey } from '@/lib/plan/kinds';
+import { type Entry, keyOf, splitKey } from '@/lib/plan/kinds';
 import { type Change, emptyPlan, type Plan, withEntries } from '@/lib/plan/plan';
 import { standInProfile } from '@/lib/plan/profileEdits';
 import { postCountOf } from '@/lib/plan/queries';
 import { stamp } from '@/lib/plan/stamp';
 
 import { readLocalRecords } from './localRecord';
-import { loadRecords, readRecord, recordTexts, saveRecords, useStorageHealth } from './recordStore';
-import { parseEntry, skimEntry, writeOf } from './storedEntries';
+import { readPlan } from './readPlan';
+import { loadRecords, readRecord, saveRecords, useStorageHealth } from './recordStore';
+import { parseEntry, writeOf } from './storedEntries';
 import { upgradeWrites } from './upgrade';
 
 export const usePlanStore = create(() => ({
@@ -48,10 +49,7 @@ export async function loadPlan() {
   writer = newId().slice(0, 8);
   await loadRecords((texts) => upgradeWrites(texts, writer));
   readLocalRecords();
-  const entries = [...recordTexts().keys()]
-    .filter(isPlanKey)
-    .flatMap((key) => readRecord(key, (json) => skimEntry(key, json)) ?? []);
-  usePlanStore.setState({ plan: withEntries(emptyPlan, entries), past: [], future: [] });
+  usePlanStore.setState({ plan: readPlan(), past: [], future: [] });
 
   for (const { kind, id } of useStorageHealth.getState().setAside.map(splitKey)) {
     if (kind !== 'profile' || postCountOf(currentPlan(), id) === 0) continue;
@@ -75,9 +73,10 @@ type History = { past?: Step[]; future?: Step[] };
 
 /** Stores entries as they are, in one write, and resolves to whether they are stored. */
 export function storeEntries(entries: Entry[], historyFor?: (after: Plan) => History) {
-  const saved = saveRecords(entries.map(writeOf));
-  if (entries.length === 0) return saved;
+  if (entries.length === 0) return saveRecords([]);
+  // First, since it reads any unread posts from the texts that the write replaces.
   const plan = withEntries(currentPlan(), entries);
+  const saved = saveRecords(entries.map(writeOf));
   usePlanStore.setState({ plan, ...historyFor?.(plan) });
   return saved;
 }

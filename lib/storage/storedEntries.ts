@@ -23,10 +23,28 @@ export function parseEntry(key: string, json: unknown): Entry {
   return entry;
 }
 
+const PROFILE_FIELD = '"profileId":"';
+
+/** The profile of a live post, where its text leaves no doubt without being parsed. */
+export function profileIdIn(key: string, text: string) {
+  const mayBeUnshown = text.startsWith('{"carried":') || text.includes('"deletedAt":');
+  if (!key.startsWith('post:') || mayBeUnshown) return undefined;
+  // Inside a string, such as a caption, the quotes would be escaped.
+  const field = text.indexOf(PROFILE_FIELD);
+  const start = field + PROFILE_FIELD.length;
+  if (field < 0 || text.includes(PROFILE_FIELD, start)) return undefined;
+  const id = text.slice(start, text.indexOf('"', start));
+  return id.includes('\\') ? undefined : id;
+}
+
 /** As `parseEntry`, but of a post it checks only what a plan needs in order to hold it. */
 export function skimEntry(key: string, json: unknown): Entry {
   const { kind, id } = splitKey(key);
   const post = Object(json) as Post;
-  const isPost = kind === 'post' && post.id === id && Number.isFinite(latestStampOf(post));
+  const isPost =
+    kind === 'post' &&
+    post.id === id &&
+    typeof post.profileId === 'string' &&
+    Number.isFinite(latestStampOf(post));
   return isPost ? { kind, id, value: post } : parseEntry(key, json);
 }

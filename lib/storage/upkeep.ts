@@ -1,16 +1,15 @@
 // Work that grows with the whole plan, done in slices after launch so that the Grid needn't wait.
-import { chunk, difference, uniq } from 'es-toolkit';
+import { chunk, difference, union } from 'es-toolkit';
 
 import { countStoresBegun } from '@/lib/media/mediaFiles';
 import { gridOf } from '@/lib/plan/queries';
 import { daysLeft, forgetKept } from '@/lib/plan/recentlyDeleted';
-import type { Post } from '@/lib/plan/records';
 
 import { activeProfile } from './activeProfile';
 import { deleteUnused, listStoredFiles } from './cleanUp';
 import { cleanOldOriginals } from './oldOriginals';
 import { afterDrag, checkPosts, commitWithoutUndo, currentPlan } from './planStore';
-import { compactRecords } from './recordStore';
+import { compactRecords, recordTexts } from './recordStore';
 
 const POSTS_A_SLICE = 100;
 /** Long enough for the first tiles to appear. */
@@ -21,15 +20,19 @@ const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms)).
 /** The first slice, which is checked before anything is drawn, is the top of the Grid. */
 async function checkAllPosts() {
   const plan = currentPlan();
-  const shown = plan.profile.size > 0 ? gridOf(plan, activeProfile().id) : [];
-  const idsOf = (posts: readonly Post[]) => posts.map(({ id }) => id);
-  const top = idsOf(shown.slice(0, POSTS_A_SLICE));
+  const isLarge = recordTexts().size > POSTS_A_SLICE;
+  const shown = plan.profile.size > 0 ? [activeProfile().id] : [];
+  const top = shown.flatMap((id) => gridOf(plan, id).slice(0, POSTS_A_SLICE)).map(({ id }) => id);
   checkPosts(top);
-  if (plan.post.size > POSTS_A_SLICE) await pause(FIRST_PAUSE_MS);
-  const rest = difference(uniq(idsOf([...shown, ...plan.post.values()])), top);
-  for (const [index, slice] of chunk(rest, POSTS_A_SLICE).entries()) {
-    if (index > 0) await pause(0);
-    checkPosts(slice);
+  if (isLarge) await pause(FIRST_PAUSE_MS);
+  for (const profileId of union(shown, plan.post.profileIds())) {
+    for (const slice of chunk(
+      difference([...plan.post.of(profileId).keys()], top),
+      POSTS_A_SLICE,
+    )) {
+      checkPosts(slice);
+      if (isLarge) await pause(0);
+    }
   }
 }
 

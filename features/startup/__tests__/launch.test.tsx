@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { files } from '@/lib/device/files';
 import { saveMedia } from '@/lib/media/mediaFiles';
-import { currentPlan } from '@/lib/storage/planStore';
+import { updatePost } from '@/lib/plan/postEdits';
+import { gridOf } from '@/lib/plan/queries';
+import { commit, currentPlan, storeEntries } from '@/lib/storage/planStore';
 import { useStorageHealth } from '@/lib/storage/recordStore';
 import { afterUpkeep, startUpkeep } from '@/lib/storage/upkeep';
 import { launchApp } from '@/testing/app';
@@ -53,6 +55,51 @@ test('a damaged post is set aside before it is drawn, or later if it is far down
   await upkeep;
   expect(useStorageHealth.getState().setAside).toEqual(['post:p251', 'post:p1']);
   expect(currentPlan().post.size).toBe(298);
+});
+
+describe('the posts of a profile that a launch does not show', () => {
+  const LATE = 4e12;
+  const profiles = [profileRecord('demo'), profileRecord('other', { sortIndex: 1 })];
+  const posts = [
+    postRecord('a', 'demo'),
+    postRecord('b', 'other', { caption: '"profileId":"demo"', updatedAt: LATE }),
+    { source: { profileId: 'demo' }, ...postRecord('c', 'other') },
+  ];
+  const unshown = [
+    ['post:gone', '{"deletedAt":5,"profileId":"other"}'],
+    ['post:newer', JSON.stringify({ carried: postRecord('newer', 'other', { status: 'new' }) })],
+  ];
+  const stored = [...storedPlan(profiles, posts), ...unshown];
+  const idsOf = (profileId) => gridOf(currentPlan(), profileId).map(({ id }) => id);
+
+  test('are there whenever they are asked for', async () => {
+    await loadStored(stored);
+    expect([...currentPlan().unshown.keys()]).toEqual(['post:gone', 'post:newer']);
+    expect([idsOf('demo'), idsOf('other')]).toEqual([['a'], ['b', 'c']]);
+    await loadStored(stored);
+    expect(currentPlan().post.get('b')).toMatchObject({ profileId: 'other' });
+  });
+
+  test('count in the stamp of the first edit', async () => {
+    await loadStored(stored);
+    await commit('edit caption', (now) => updatePost(now, 'a', { caption: 'First' }));
+    expect(currentPlan().post.get('a').updatedAt).toBe(LATE + 1);
+  });
+
+  test('leave it when a version in another profile arrives', async () => {
+    await loadStored(stored);
+    await storeEntries([{ kind: 'post', id: 'b', value: postRecord('b', 'demo') }]);
+    expect([idsOf('demo'), idsOf('other')]).toEqual([['a', 'b'], ['c']]);
+  });
+
+  test('are set aside by the upkeep if they are damaged', async () => {
+    const cut = JSON.stringify(postRecord('cut', 'other')).slice(0, -9);
+    const stray = JSON.stringify({ id: 'stray', updatedAt: 1, source: { profileId: 'other' } });
+    await loadStored([...stored, ['post:cut', cut], ['post:stray', stray]]);
+    expect(useStorageHealth.getState().setAside).toEqual([]);
+    await startUpkeep();
+    expect(useStorageHealth.getState().setAside).toEqual(['post:cut', 'post:stray']);
+  });
 });
 
 test('the posts of a damaged profile stay in reach', async () => {
