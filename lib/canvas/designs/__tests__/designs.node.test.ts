@@ -13,7 +13,7 @@ import { DESIGN_NAMES, FIRST_DESIGN } from '..';
 import { arranged, needsArranging, photosToArrange, withOnlyPhotos } from '../arrange';
 import { focusOf, UNSEEN } from '../engine/sight';
 import { refilled, templateOf } from '../template';
-import { anyMix, brokenRules, photoShaped } from './rules';
+import { anyMix, brokenRules, HARD_PAIRS, photoShaped } from './rules';
 
 const sights = () => UNSEEN;
 const take = (name, seed = 0) => ({ name, seed, sights, title: 'May 2027' });
@@ -36,7 +36,7 @@ test.each(DESIGN_NAMES)('%s keeps the rules for any mix of photos, and crops lit
       crops.push(...cropped);
       expect(broken).toEqual([]);
     }),
-    { seed: 1080, numRuns: 20, endOnFailure: true },
+    { seed: 1080, numRuns: 20 + HARD_PAIRS.length, examples: HARD_PAIRS, endOnFailure: true },
   );
   expect(mean(crops)).toBeLessThan(0.2);
 });

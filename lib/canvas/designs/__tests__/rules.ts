@@ -52,6 +52,17 @@ export const anyMix = fc
     }),
   );
 
+const pair = (ratio, seed, ...photos) => [
+  { ratio, seed, photos: photos.map(([shape, x, y]) => ({ shape, focus: { x, y } })) },
+];
+
+/** Two photos that fill two slides only at a few widths. */
+export const HARD_PAIRS = [
+  pair('1:1', 4, [9 / 16, 0.62, 0.63], [9 / 16, 0.59, 0.65]),
+  pair('1:1', 4, [9 / 16, 0.51, 0.48], [9 / 16, 0.56, 0.74]),
+  pair('4:5', 2, [16 / 9, 0.71, 0.63], [2 / 3, 0.52, 0.71]),
+];
+
 function printsOf(composition, mix) {
   const marks = sceneOf(composition).marks.filter((mark) => mark.kind === 'photo' && mark.layerId);
   return marks.map(({ file, rect, clip, turn }) => {

@@ -11,6 +11,7 @@ import { reshaped, stretched } from './groups';
 
 const ENDINGS_KEPT = 18;
 const STRETCHES = [1, 0.92, 1.08, 0.84, 1.18, 0.74, 1.32];
+const ODD_STRETCHES = 24;
 const LAST_STRETCH = { least: 0.6, most: 1.7 };
 /** A loose design may leave this much more than its margin at the end. */
 const LOOSE_END = 170;
@@ -94,8 +95,10 @@ export function flow(design: Design, brief: Brief, mayCrop: boolean, mayIdle: bo
       const whim = random.between(0, WHIM);
       const then = placed + group.prints.length;
       const isSized = (then === subjects.length && !isIdle) || (placed === 0 && design.covers);
-      const mayStretch = (isFitted || mayCrop) && !isSized;
-      for (const by of mayStretch ? STRETCHES : [1]) {
+      const usual = (isFitted || mayCrop) && !isSized ? STRETCHES : [1];
+      // Two tall photos fill two slides only at a few widths, which fixed steps can miss.
+      const odd = range(mayIdle ? ODD_STRETCHES : 0).map(() => random.between(0.5, 1.9));
+      for (const by of [...usual, ...odd]) {
         const option = measured(stretched(group, by, gutter), placed === 0, goodSide);
         (placed === 0 ? leads : design.gaps).forEach((gap, rank) => {
           for (const before of befores) {
