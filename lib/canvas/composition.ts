@@ -58,6 +58,7 @@ const slidersSchema = z
     contrast: amount,
     highlights: amount,
     shadows: amount,
+    whites: amount,
     warmth: amount,
     tint: amount,
     saturation: amount,

@@ -29,8 +29,13 @@ export const STOPS = {
 const KNEE = 0.9;
 /** How far white itself dims, so that a burnt-out sky can be brought back without turning grey. */
 const WHITE_FOLLOWS = { exposure: 0.25, cast: 0.4, highlights: 0.7 };
-/** A dimmed channel rejoins white along this power. A steeper one would turn a warm sky pink. */
-const RETURN_TO_WHITE = 9;
+/** At the end of its slider Whites moves white by this many stops, and as many as it was dimmed. */
+const WHITES = 0.35;
+/**
+ * A dimmed channel rejoins white along a power. A steep one would turn a warm sky pink, so it takes
+ * Whites to steepen it: that sets burnt-out pixels apart from those that only need dimming.
+ */
+const RETURN_TO_WHITE = { gentle: 9, steep: 40, byWhitesAndStop: 500 };
 const FADED = { black: 0.2, white: 0.05 };
 
 export const lightOf = (level: number) =>
@@ -39,8 +44,8 @@ export const levelOf = (light: number) =>
   light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055;
 
 /** Multiplies light, but leaves 1 at 1. */
-function amplified(light: number, gain: number) {
-  if (gain <= 1) return gain * light + (1 - gain) * light ** RETURN_TO_WHITE;
+function amplified(light: number, gain: number, power: number) {
+  if (gain <= 1) return gain * light + (1 - gain) * light ** power;
   const over = Math.max(0, light * gain - KNEE);
   const bend = 1 / (1 - KNEE) - 1 / (gain - KNEE);
   return light * gain - over + over / (1 + over * bend);
@@ -69,18 +74,22 @@ export function curveOf(adjust: Adjustments, channel: Channel) {
   const stopsOf = (name: keyof typeof STOPS) => amountOf(name) * STOPS[name][channel];
 
   const [exposure, cast] = [stopsOf('exposure'), stopsOf('warmth') + stopsOf('tint')];
+  const [whites, stopsDown] = [bounded('whites'), Math.max(0, -exposure - cast)];
   const dimming =
     Math.min(0, exposure) * WHITE_FOLLOWS.exposure +
     Math.min(0, cast) * WHITE_FOLLOWS.cast +
-    Math.min(0, bounded('highlights')) * WHITE_FOLLOWS.highlights;
+    Math.min(0, bounded('highlights')) * WHITE_FOLLOWS.highlights +
+    whites * (WHITES + stopsDown);
+  const { gentle, steep, byWhitesAndStop } = RETURN_TO_WHITE;
+  const power = Math.min(steep, gentle + byWhitesAndStop * Math.abs(whites) * stopsDown);
   const [white, gain] = [2 ** dimming, 2 ** (exposure + cast - dimming)];
   const shadows = bounded('shadows', recipe.toning?.shadows[channel]);
   const highlights = bounded('highlights', recipe.toning?.highlights[channel]);
   const [contrast, fade] = [bounded('contrast'), bounded('fade')];
   return (level: number) => {
-    const exposed = levelOf(amplified(lightOf(level / 255), gain));
+    const exposed = levelOf(amplified(lightOf(level / 255), gain, power));
     const toned = levelOf(
-      white * lightOf(withHighlights(withShadows(exposed, shadows), highlights)),
+      Math.min(1, white * lightOf(withHighlights(withShadows(exposed, shadows), highlights))),
     );
     return 255 * clamp(withFade(withContrast(toned, contrast), fade), 0, 1);
   };

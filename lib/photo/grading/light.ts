@@ -7,9 +7,9 @@ import type { Rgb } from './presets';
 /** In steps of the sliders. */
 export type Light = Record<keyof typeof STOPS, number>;
 
-export const RANK_COUNT = 24;
+export const RANK_COUNT = 48;
 export const DARKEST = 12;
-const BRIGHTEST = 248;
+export const BRIGHTEST = 248;
 
 /** A level that is clipped, or lost in noise, says nothing about the light. */
 export const isTelling = (level: number) => level >= DARKEST && level <= BRIGHTEST;

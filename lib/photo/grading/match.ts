@@ -70,9 +70,9 @@ const restrained = (own: Reading, wanted: Reading): Light =>
  * own adjustments, with the light that it needs to resemble the model.
  */
 export function matcherFor(modelSample: Uint8Array, adjust: Adjustments = {}) {
-  const { exposure, warmth, tint, ...style } = adjust;
+  const { exposure, warmth, tint, whites, ...style } = adjust;
   const lit = Uint8Array.from(modelSample);
-  gradePixels(lit, gradeOf({ exposure, warmth, tint }));
+  gradePixels(lit, gradeOf({ exposure, warmth, tint, whites }));
   const model = coloursIn(lit);
   const wanted = readLight(model);
 

@@ -1,21 +1,39 @@
 // Two photos of one scene differ only in their light, so they can be compared tone for tone.
-import { clamp, mean, meanBy, range, sumBy, zip } from 'es-toolkit';
+import { clamp, mapValues, mean, meanBy, range, sumBy, zip } from 'es-toolkit';
 
 import { CHANNELS, curveOf, GREY, levelOf, lightOf } from './grade';
-import { isTelling, lightFor, perChannel, ranksAlong, stopsOf } from './light';
+import {
+  BRIGHTEST,
+  isTelling,
+  type Light,
+  lightFor,
+  perChannel,
+  ranksAlong,
+  stopsOf,
+} from './light';
 import type { Rgb } from './presets';
 
 /** What may remain unexplained by the light, as a share of the photo's own range of colours. */
-const REMAINDER = { surely: 0.1, surelyNot: 0.22 };
+const REMAINDER = { surely: 0.12, surelyNot: 0.21 };
 /** Brightness, and three opposed pairs of hues. */
 const DIRECTIONS: Rgb[] = [GREY, [1, -1, 0], [0, 1, -1], [-1, 0, 1]];
 /** No light is further than this from another, in steps of warmth or tint. */
 const WIDEST_CAST = 100;
 
-const FITTED = ['exposure', 'warmth', 'tint', 'highlights', 'shadows'] as const;
-export type Fit = Record<(typeof FITTED)[number], number>;
-/** What a step of highlights or shadows must gain, in levels, to be worth taking. */
-const TONE_COST = 0.01;
+const TONES = ['highlights', 'shadows', 'whites'] as const;
+export type Fit = Light & Record<(typeof TONES)[number], number>;
+/** What a step of a tone's slider must gain to be worth taking, as a share of the whole difference. */
+const TONE_COST = 0.0003;
+
+/** One step each. Channels clip apart, so each can move alone, by a step of exposure. */
+const MOVES: Partial<Fit>[] = [
+  ...CHANNELS.map((channel) => lightFor(perChannel((each) => (each === channel ? 0.02 : 0)))),
+  ...(['exposure', ...TONES] as const).map((name) => ({ [name]: 1 })),
+  // These leave white where it is.
+  { exposure: -1, whites: 1 },
+  { highlights: -1, whites: 1.4 },
+];
+const STEPS = [16, 16, 8, 8, 8, 4, 4, 4, 2, 2, 2, 1, 1];
 
 type TonePair = [own: number, wanted: number];
 
@@ -55,22 +73,28 @@ function remainderBetween(pixels: Rgb[], others: Rgb[]) {
   return reach > 0 ? sumBy(measures, ({ apart }) => apart) / reach : Infinity;
 }
 
-/** Nudges one slider at a time while that helps, which makes up for eased and clipped highlights. */
+/** Nudges the sliders while that helps, which makes up for eased and clipped highlights. */
 function polished(first: Fit, pairs: readonly TonePair[][]) {
-  function errorOf(fit: Fit) {
+  const stepCost = TONE_COST * meanBy(pairs.flat(), ([own, to]) => Math.abs(own - to));
+  function tried(fit: Fit) {
     const apart = meanBy(CHANNELS, (channel) => {
       const curve = curveOf(fit, channel);
-      return meanBy(pairs[channel] ?? [], ([own, to]) => Math.abs(curve(own) - to));
+      // A JPEG scatters burnt-out pixels over the last few levels.
+      const errorOf = ([own, to]: TonePair) => Math.abs(curve(own > BRIGHTEST ? 255 : own) - to);
+      return meanBy(pairs[channel] ?? [], errorOf);
     });
-    return apart + TONE_COST * (Math.abs(fit.highlights) + Math.abs(fit.shadows));
+    return { fit, error: apart + stepCost * sumBy(TONES, (name) => Math.abs(fit[name])) };
   }
-  let best = { fit: first, error: errorOf(first) };
-  for (const step of [12, 12, 12, 6, 6, 6, 3, 3, 1, 1]) {
-    for (const name of FITTED) {
-      for (const move of [step, -step]) {
-        const fit = { ...best.fit, [name]: clamp(best.fit[name] + move, -100, 100) };
-        const error = errorOf(fit);
-        if (error < best.error) best = { fit, error };
+  let best = tried(first);
+  for (const step of STEPS) {
+    for (const move of MOVES) {
+      for (const by of [step, -step]) {
+        const next = tried(
+          mapValues(best.fit, (value, name) => clamp(value + by * (move[name] ?? 0), -100, 100)),
+        );
+        if (next.error >= best.error) continue;
+        best = next;
+        break;
       }
     }
   }
@@ -86,6 +110,11 @@ export function asOneScene(pixels: Rgb[], model: Rgb[]) {
   const remainder = remainderBetween(pixels, relit(model, stops));
   const isPossible = Math.hypot(light.warmth, light.tint) <= WIDEST_CAST;
   const likeness = isPossible ? clamp((surelyNot - remainder) / (surelyNot - surely), 0, 1) : 0;
-  const first = { ...light, exposure: clamp(light.exposure, -100, 100), highlights: 0, shadows: 0 };
+  const first = {
+    ...mapValues(light, (value) => clamp(value, -100, 100)),
+    highlights: 0,
+    shadows: 0,
+    whites: 0,
+  };
   return { likeness, fit: likeness > 0 ? polished(first, pairs) : first };
 }
