@@ -1,10 +1,11 @@
 import sharp from 'sharp';
 
 import { gradeOf, gradePixels } from '../lib/photo/grading/grade';
-import { differenceOf, joined, sceneryOf } from '../testing/painting';
+import { tapsFor } from '../lib/photo/lanczos';
+import { differenceOf, joined, resampled } from '../testing/painting';
 import { asFile, flatPicture, patternPicture, pixelsOf } from '../testing/pictures';
 import { addFirstProfile, pickWith, tileOrder, tiles } from './support/actions';
-import { keepColour, triedImage, tryColourOnAll } from './support/colour';
+import { keepColour, tilesSettle, triedPixels, tryColourOnAll } from './support/colour';
 import { exportFirstPost, saveEditor } from './support/editors';
 import { tile } from './support/grid';
 import { openSlicerWith, previewIsDrawn } from './support/slicer';
@@ -27,20 +28,23 @@ async function importOne(page, picture) {
   return tile(page, (await tileOrder(page))[0]);
 }
 
-test('the tile that is tried agrees with the file that is kept', async ({ page }) => {
-  const only = await importOne(page, sceneryOf(['#8fb4dd', '#c9a080', '#3b5a30'], 1620, 2160));
+test('each pixel of a tried tile agrees with the file that is kept, once that is shrunk', async ({
+  page,
+}) => {
+  // Sharp edges come out differently if they are shrunk before they are coloured.
+  const only = await importOne(page, patternPicture(1200, 1600));
   await tryColourOnAll(page);
-  const before = await triedImage(only).getAttribute('src');
   await page.getByTestId('preset-film').tap();
-  await expect(triedImage(only)).not.toHaveAttribute('src', before);
-  const tried = await pixelsOf(
-    Buffer.from((await triedImage(only).getAttribute('src')).split(',')[1], 'base64'),
-  );
+  await expect(only.getByTestId('painted-tile').locator('img')).not.toHaveCount(0);
+  await tilesSettle(page);
+  const tried = await triedPixels(only);
   await keepColour(page);
 
   const { slides } = await exportFirstPost(page);
-  const saved = sharp(slides[0]).resize(tried.width, tried.height).removeAlpha().raw();
-  expect(differenceOf(tried.data, await saved.toBuffer()).mean).toBeLessThan(2);
+  const saved = new Uint8Array(await sharp(slides[0]).ensureAlpha().raw().toBuffer());
+  const shrunk = resampled(saved, tapsFor(1080, 432, 0, 432), tapsFor(1440, 576, 0, 576));
+  const rgb = shrunk.filter((_, at) => at % 4 < 3);
+  expect(differenceOf(tried.data, rgb).largest).toBe(0);
 });
 
 test('the editor shows an adjustment, the photo while Compare is held, and Reset undoes it', async ({

@@ -50,6 +50,8 @@ export interface PhotoCodec {
   convert(file: EncodedPhoto): Promise<ImportedPhoto | null>;
   /** Takes the bytes of stored media. */
   preview(bytes: Bytes): Promise<Previews>;
+  /** An address that an image view can show. It uses up the pixels. */
+  losslessThumbnail(picture: Pixels): Promise<string>;
   /** The file's pixels at each of these long edges, or at its own if that is less. Null as above. */
   pixels(file: EncodedPhoto, longEdges: number[]): Promise<Pixels[] | null>;
   /** A JPEG. */

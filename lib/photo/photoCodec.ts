@@ -23,6 +23,7 @@ import {
   thumbnailLayoutOf,
 } from './codec';
 import { inDecoder } from './decoderRoom';
+import { addressOf } from './pictureEncoder';
 import { imageOf, rgbaOf } from './rgba';
 import { decodeMedia, decodeSrgb } from './srgb';
 import { loadUpright } from './uprightImage';
@@ -59,13 +60,16 @@ const scaled = (image: SkImage, drawn: Size, region = rectOf(drawn)) =>
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   });
 
-function previewsOf(image: SkImage): Promise<Previews> {
+function thumbnailOf(image: SkImage) {
   const { drawn, region } = thumbnailLayoutOf(sizeOf(image));
-  return withImage(scaled(image, drawn, region), async (thumbnail) => ({
+  return scaled(image, drawn, region);
+}
+
+const previewsOf = (image: SkImage): Promise<Previews> =>
+  withImage(thumbnailOf(image), async (thumbnail) => ({
     thumbnail: await encodeOffThread(thumbnail, ImageFormat.JPEG, THUMBNAIL_QUALITY),
     sample: await withImage(scaled(thumbnail, SAMPLE_SIZE), rgbaOf),
   }));
-}
 
 export const photoCodec: PhotoCodec = {
   // One photo may take the whole memory budget.
@@ -84,6 +88,10 @@ export const photoCodec: PhotoCodec = {
     }));
   },
   preview: (bytes) => withImage(decodeMedia(bytes), previewsOf),
+  losslessThumbnail: async (picture) =>
+    withImage(withImage(Promise.resolve(imageOf(picture)), thumbnailOf), (thumbnail) =>
+      addressOf(thumbnail, 'png'),
+    ),
   async pixels(file, longEdges) {
     const upright = await readUpright(file, Math.max(...longEdges));
     if (!upright) return null;

@@ -4,9 +4,11 @@ import { SLIDE_JPEG_QUALITY } from '@/constants/export';
 import type { Media } from '@/lib/canvas/composition';
 import { encodeOffThread, offThread } from '@/lib/device/skiaThread';
 
+const FORMATS = { png: ImageFormat.PNG, jpg: ImageFormat.JPEG };
+
 /** The image must outlive the call. */
 export const encodeImage = (image: SkImage, format: Media['format']) =>
-  encodeOffThread(image, format === 'png' ? ImageFormat.PNG : ImageFormat.JPEG, SLIDE_JPEG_QUALITY);
+  encodeOffThread(image, FORMATS[format], SLIDE_JPEG_QUALITY);
 
 function base64Of(image: SkImage, format: ImageFormat, quality: number) {
   'worklet';
@@ -14,5 +16,7 @@ function base64Of(image: SkImage, format: ImageFormat, quality: number) {
 }
 
 /** For a small image that is only shown. The address holds the file, so nothing needs deleting. */
-export const jpegAddressOf = async (image: SkImage) =>
-  `data:image/jpeg;base64,${await offThread(base64Of, image, ImageFormat.JPEG, SLIDE_JPEG_QUALITY)}`;
+export async function addressOf(image: SkImage, format: Media['format']) {
+  const base64 = await offThread(base64Of, image, FORMATS[format], SLIDE_JPEG_QUALITY);
+  return `data:image/${format === 'png' ? 'png' : 'jpeg'};base64,${base64}`;
+}

@@ -5,9 +5,9 @@ import { transfer } from 'comlink';
 import { SLIDE_JPEG_QUALITY } from '@/constants/export';
 import type { Media } from '@/lib/canvas/composition';
 
-import { canvasOf } from './browser/opaqueCanvas';
 import { inPhotoWorker } from './browser/photoWorkers';
-import { rgbaOf } from './rgba';
+import { addressOfPixels } from './browser/pixelsAddress';
+import { pixelsOf, rgbaOf } from './rgba';
 
 export async function encodeImage(image: SkImage, format: Media['format']) {
   const [rgba, width] = [rgbaOf(image), image.width()];
@@ -16,19 +16,4 @@ export async function encodeImage(image: SkImage, format: Media['format']) {
   );
 }
 
-/** A small image takes less time to encode here than a worker takes to start. */
-export async function jpegAddressOf(image: SkImage) {
-  const canvas = canvasOf(
-    new ImageData(new Uint8ClampedArray(rgbaOf(image).buffer), image.width()),
-  );
-  const jpeg = await canvas.convertToBlob({
-    type: 'image/jpeg',
-    quality: SLIDE_JPEG_QUALITY / 100,
-  });
-  return new Promise<string>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(jpeg);
-  });
-}
+export const addressOf = async (image: SkImage) => addressOfPixels(pixelsOf(image));

@@ -1,4 +1,4 @@
-// A window onto a scene as a small image, for a tile whose picture is only being tried.
+// A quick sketch of a tile whose picture isn't saved, from photos that are shrunk before they are coloured.
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { inWholePixels, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
@@ -8,7 +8,7 @@ import { layeringSurface } from '@/lib/device/skiaLayering';
 import { withImage } from '@/lib/device/skiaObjects';
 import { buildImage } from '@/lib/device/skiaSurface';
 import { drawOn } from '@/lib/device/skiaThread';
-import { jpegAddressOf } from '@/lib/photo/pictureEncoder';
+import { addressOf } from '@/lib/photo/pictureEncoder';
 
 import { adjustedPatch } from './adjustedPatch';
 import { paintColor, paintPhoto, paintWords } from './paint';
@@ -63,5 +63,5 @@ export function paintTile({ scene, window }: TileView, size: Size) {
     for (const mark of scene.marks) await paintMark(canvas, mark);
   }
 
-  return withImage(buildImage(size, paintScene, layeringSurface), jpegAddressOf);
+  return withImage(buildImage(size, paintScene, layeringSurface), (tile) => addressOf(tile, 'jpg'));
 }

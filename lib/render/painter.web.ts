@@ -32,7 +32,9 @@ export const painter: typeof phonePainter = {
     await remote.paintSpread(spread, output, proxy(listener));
   },
   paintTile: async (view, size) => (await painterWorker()).remote.paintTile(view, size),
+  pickPixels: async (file) => (await painterWorker()).remote.pickPixels(file),
   forgetTiles: () => void Promise.allSettled([started?.then(({ remote }) => remote.forgetTiles())]),
+  letGoOf: (address) => URL.revokeObjectURL(address),
   measureBlock: async (mark) => (await painterWorker()).remote.measureBlock(mark),
   keepDecoded: (original) =>
     void Promise.allSettled([painterWorker().then(({ remote }) => remote.keepDecoded(original))]),

@@ -12,6 +12,7 @@ import { postedSize } from '@/lib/canvas/slideSize';
 import type { Bytes } from '@/lib/device/fileStore';
 import { saveMedia } from '@/lib/media/mediaFiles';
 import { originalUri } from '@/lib/media/originals';
+import { photoCodec } from '@/lib/photo/photoCodec';
 import { bytesOf } from '@/lib/photo/photoSource';
 import { releaseMedia } from '@/lib/storage/cleanUp';
 
@@ -115,6 +116,14 @@ export const renderScene = (scene: Scene, output: Output, job?: Job) =>
 /** The RGBA pixels of one window onto a scene. */
 export const pixelsIn = (scene: Scene, window: Rect) =>
   paintOne({ scene, windows: [window] }, 'rgba');
+
+/** The address of the thumbnail that one slide would have once it is saved, without loss. */
+export async function savedTileOf(composition: Composition, slide: number, job?: Job) {
+  const { scene, windows } = spreadOf(composition);
+  const window = windows[slide] ?? rectOf(scene);
+  const rgba = await paintOne({ scene, windows: [window] }, 'rgba', job);
+  return photoCodec.losslessThumbnail({ ...window, rgba });
+}
 
 /** A slide as it is posted: 1080 px wide in its own shape, cropped only if Instagram would refuse it. */
 export async function slideFile(media: Media, format: Media['format'] = 'png') {

@@ -1,5 +1,5 @@
 // A photo's pixels at the size of a tile. They are kept for a while, so the next colours come quickly.
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import { inWholePixels, overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
@@ -7,7 +7,7 @@ import type { PhotoFile, PhotoMark } from '@/lib/canvas/scene';
 import { files } from '@/lib/device/files';
 import { Skia } from '@/lib/device/skia';
 import { withDisposal, withImage } from '@/lib/device/skiaObjects';
-import { type Pixels, previewNameOf, thumbnailLayoutOf } from '@/lib/photo/codec';
+import { type Pixels, previewNameOf, SAMPLE_SIZE, thumbnailLayoutOf } from '@/lib/photo/codec';
 import { drawnSize, type Patch } from '@/lib/photo/photoSource';
 import { imageOf, pixelsOf } from '@/lib/photo/rgba';
 
@@ -49,6 +49,19 @@ async function readThumbnail(file: PhotoFile) {
   );
 }
 
+const thumbnailOf = (file: PhotoFile) => remembered(file.sha256, () => readThumbnail(file));
+
+/** Single RGBA pixels from all over a thumbnail. Averages would hide which of them are burnt out. */
+export async function pickPixels(file: PhotoFile) {
+  const { rgba, width, height } = await thumbnailOf(file);
+  const along = (length: number, count: number) =>
+    range(count).map((index) => Math.floor(((index + 0.5) * length) / count));
+  const starts = along(height, SAMPLE_SIZE.height).flatMap((y) =>
+    along(width, SAMPLE_SIZE.width).map((x) => (y * width + x) * 4),
+  );
+  return Uint8Array.from(starts.flatMap((at) => [...rgba.subarray(at, at + 4)]));
+}
+
 export const scaled = ({ x, y, width, height }: Rect, from: Size, to: Size): Rect => {
   const [across, down] = [to.width / from.width, to.height / from.height];
   return { x: x * across, y: y * down, width: width * across, height: height * down };
@@ -76,7 +89,7 @@ export async function tilePatch(mark: PhotoMark, region: Rect): Promise<Patch> {
   const { file, isBlurred } = mark;
   if (!isBlurred && isThumbnailOf(mark, region)) {
     // Without one, the photo itself will do.
-    const small = await remembered(file.sha256, () => readThumbnail(file)).catch(() => null);
+    const small = await thumbnailOf(file).catch(() => null);
     if (small) return { image: imageOf(small), covers: region };
   }
   const drawn = drawnSize(mark);

@@ -13,7 +13,9 @@ export function ColourHeader({ onDone }: { onDone: () => void }) {
 
   async function keep() {
     const trial = useColourTrial.getState();
+    useColourTrial.setState({ isKeeping: true });
     if (await keepColour(trial.batches, treatmentOf(trial), trial.skipped)) onDone();
+    else useColourTrial.setState({ isKeeping: false });
   }
 
   return (

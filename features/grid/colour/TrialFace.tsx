@@ -22,16 +22,19 @@ function TriedPicture({
   const base = useColourTrial((trial) => trial.base);
   const preset = useColourTrial((trial) => trial.preset);
   const isShown = useColourTrial((trial) => hasChoice(trial) && !trial.isComparing);
-  const composition = useMemo(() => {
-    const canvas = canvasOf(part);
-    return canvas && treatmentOf({ base, preset })(canvas);
-  }, [part, base, preset]);
+  const settles = useColourTrial((trial) => hasChoice(trial) && !trial.isKeeping);
+  const canvas = useMemo(() => canvasOf(part), [part]);
+  const composition = useMemo(
+    () => canvas && treatmentOf({ base, preset })(canvas),
+    [canvas, base, preset],
+  );
   if (!composition) return null;
   return (
     <PaintedTile
       composition={composition}
       slide={part.cutFrom?.index}
       size={THUMBNAIL_SIZE}
+      settles={settles}
       style={[StyleSheet.absoluteFill, { opacity: Number(isShown) }]}
     />
   );

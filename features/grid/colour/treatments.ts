@@ -8,10 +8,11 @@ import { holdingArrangement } from '@/lib/canvas/edits';
 import { withEveryPhoto } from '@/lib/canvas/layers';
 import { type Style, withRatioOf, withStyle } from '@/lib/canvas/look';
 import { matcherFor } from '@/lib/photo/grading/match';
-import { readSample } from '@/lib/photo/thumbnails';
+import { readSample, thumbnailUri } from '@/lib/photo/thumbnails';
 import { coverOf, isPlaceholder, mediaOf } from '@/lib/plan/queries';
 import { type Batch, canvasesOf, leadPhotoOf, type Treatment } from '@/lib/plan/recolouring';
 import type { Post } from '@/lib/plan/records';
+import { painter } from '@/lib/render/painter';
 
 const SAMPLES_AT_ONCE = 8;
 
@@ -37,8 +38,12 @@ export function copiedFrom(model: Post) {
   return onEveryPhoto(adjustedAs(adjust));
 }
 
-// A file that can't be read is reported when it is drawn.
-const sampleOf = (media: Media) => readSample(media).catch(() => null);
+// Without a thumbnail the stored averages will do. A file that can't be read is reported when it is drawn.
+const sampleOf = (media: Media) =>
+  thumbnailUri(media)
+    .then(() => painter.pickPixels(media))
+    .catch(() => readSample(media))
+    .catch(() => null);
 
 export async function matchedTo(model: Post, posts: Batch) {
   const { media, adjust } = leadPhotoOf(model) ?? { media: coverOf(model), adjust: undefined };

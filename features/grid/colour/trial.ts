@@ -23,6 +23,7 @@ export interface ColourTrial {
   /** Goes over the base. Null takes off the posts' own. */
   preset?: Preset | null;
   isComparing?: boolean;
+  isKeeping?: boolean;
 }
 
 const NO_TRIAL: ColourTrial = { batches: [], tried: new Set(), skipped: new Map() };

@@ -9,6 +9,7 @@ import {
   type ImportedPhoto,
   importSizeOf,
   PHOTO_QUALITY,
+  type Pixels,
   type Previews,
   SAMPLE_SIZE,
   sizeWithin,
@@ -59,9 +60,13 @@ function pixelsOf(bitmap: ImageBitmap, longEdges: number[]) {
   );
 }
 
-async function preview(bitmap: ImageBitmap): Promise<Previews> {
+function thumbnailOf(bitmap: ImageBitmap) {
   const { drawn, region } = thumbnailLayoutOf(bitmap);
-  const canvas = await shrink(bitmap, drawn, region);
+  return shrink(bitmap, drawn, region);
+}
+
+async function preview(bitmap: ImageBitmap): Promise<Previews> {
+  const canvas = await thumbnailOf(bitmap);
   const sample = rgbaAt(canvas, SAMPLE_SIZE);
   return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
 }
@@ -134,6 +139,11 @@ const api = {
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),
+  async thumbnailPixels({ rgba, width }: Pixels): Promise<Pixels> {
+    const picture = canvasOf(new ImageData(new Uint8ClampedArray(rgba.buffer), width));
+    const small = await thumbnailOf(picture.transferToImageBitmap());
+    return { width: small.width, height: small.height, rgba: rgbaAt(small, small) };
+  },
   pixels: (bytes: Bytes, longEdges: number[]) =>
     decodeBitmap(bytes).then((bitmap) => pixelsOf(bitmap, longEdges), asUndecodable),
   async resample(cutting: Cutting, drawn: Size, region: Rect) {

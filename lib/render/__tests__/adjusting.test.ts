@@ -3,11 +3,14 @@ import sharp from 'sharp';
 
 import { tileWindow } from '@/lib/canvas/geometry';
 import { sceneOf, spreadOf } from '@/lib/canvas/sceneOf';
+import { FilterMode, MipmapMode } from '@/lib/device/skia';
 import { withImage } from '@/lib/device/skiaObjects';
+import { paintImage } from '@/lib/device/skiaSurface';
 import { THUMBNAIL_SIZE } from '@/lib/photo/codec';
 import { gradeOf, gradePixels } from '@/lib/photo/grading/grade';
 import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { imageOf, rgbaOf } from '@/lib/photo/rgba';
+import { decodeMedia } from '@/lib/photo/srgb';
 import { thumbnailUri } from '@/lib/photo/thumbnails';
 import { anyAdjustments, canvasOf, cropped, frameOf, SEEDED } from '@/testing/compositions';
 import { differenceOf, joined, sceneryOf } from '@/testing/painting';
@@ -16,6 +19,7 @@ import { loadStored } from '@/testing/storedPlan';
 
 import { gradedImage } from '../gradedImage';
 import { paintTile } from '../paintTile';
+import { savedTileOf } from '../render';
 import { slidesOf, stored } from './fixtures';
 
 const adjust = { exposure: 20, warmth: -15, shadows: 30, preset: { name: 'film', strength: 80 } };
@@ -61,18 +65,36 @@ test('an adjusted panorama joins, and one with nothing set is painted as if unad
   expect(spreadOf(slice(idle))).toEqual(spreadOf(slice(undefined)));
 });
 
-test.each([
-  ['a plain photo', (photo) => canvasOf('single', [photo], { ratio: '3:4' })],
-  ['a framed one', (photo) => frameOf(photo, {}, { background: { color: '#223355' } })],
-])('the tile that is tried for %s agrees with the saved file', async (_, compose) => {
-  const media = await stored(sceneryOf(['#8fb4dd', '#c9a080', '#3b5a30'], 900, 1200), 'jpg');
-  await thumbnailUri(media);
-  const composition = compose({ ...cropped(media), adjust });
+const pixelsAt = (address) => pixelsOf(Buffer.from(address.split(',')[1], 'base64'));
+
+async function sketchOf(composition) {
   const scene = sceneOf(composition);
-  const tried = await paintTile({ scene, window: tileWindow(scene) }, THUMBNAIL_SIZE);
+  return pixelsAt(await paintTile({ scene, window: tileWindow(scene) }, THUMBNAIL_SIZE));
+}
+
+test('a plain photo’s sketch has its colours', async () => {
+  const colours = ['#8fb4dd', '#c9a080', '#3b5a30'];
+  const media = await stored(sceneryOf(colours, 432, 576), 'jpg');
+  await thumbnailUri(media);
+  const composition = canvasOf('single', [{ ...cropped(media), adjust }], { ratio: '3:4' });
+  const wanted = await expected(sceneryOf(colours, 432, 576), adjust);
+  expect(differenceOf((await sketchOf(composition)).data, wanted).mean).toBeLessThan(2);
+});
+
+test('a tried tile is near the saved file at once, and then the same in each pixel', async () => {
+  const media = await stored(sceneryOf(['#8fb4dd', '#c9a080', '#3b5a30'], 900, 1200), 'jpg');
+  const look = { ratio: '3:4', background: { color: '#223355' } };
+  const composition = frameOf({ ...cropped(media), adjust }, {}, look);
   const [slide] = await slidesOf(composition);
-  const saved = await sharp(slide).resize(THUMBNAIL_SIZE).removeAlpha().raw().toBuffer();
-  expect(
-    differenceOf((await pixelsOf(Buffer.from(tried.split(',')[1], 'base64'))).data, saved).mean,
-  ).toBeLessThan(2);
+  const shrinking = withImage(decodeMedia(slide), (image) =>
+    paintImage(THUMBNAIL_SIZE, (canvas) => {
+      canvas.scale(THUMBNAIL_SIZE.width / image.width(), THUMBNAIL_SIZE.height / image.height());
+      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+    }),
+  );
+  const saved = (await withImage(shrinking, rgbaOf)).filter((_, at) => at % 4 < 3);
+
+  expect(differenceOf((await sketchOf(composition)).data, saved).mean).toBeLessThan(2);
+  const settled = await pixelsAt(await savedTileOf(composition, 0));
+  expect(differenceOf(settled.data, saved).largest).toBe(0);
 });

@@ -6,13 +6,14 @@ import { keepDecoded } from '@/lib/photo/browser/decodedPhotos';
 import { paintSpread } from '../paintSpread';
 import { paintTile } from '../paintTile';
 import { measureBlock } from '../text';
-import { forgetTiles } from '../tilePatch';
+import { forgetTiles, pickPixels } from '../tilePatch';
 import { servePreview } from './servePreview';
 
 const painterWorker = {
   loadSkia,
   paintSpread,
   paintTile,
+  pickPixels,
   forgetTiles,
   measureBlock,
   servePreview,
