@@ -28,7 +28,7 @@ const TOOLS = (['presets', 'looks', 'match', 'copy', 'reset'] as const).map((val
 const ADVICE = {
   match: [
     'Tap the tile that they should resemble.',
-    'Each photo has its own sliders. You can change them in its editor.',
+    'Each has its own sliders, which its editor can change.',
   ],
   copy: ['Tap the post whose adjustments they should take.', 'Tap another post to try its own.'],
   reset: [

@@ -65,6 +65,9 @@ test('each slider does what its name says', () => {
   const underWhites = (whites) => [128, 230, 255].map((level) => grey(level, { whites })[1]);
   expect(underWhites(-100)).toEqual([128, 225, 229]);
   expect(underWhites(100)).toEqual([128, 234, 255]);
+  const burntOut = (level) => grey(level, { exposure: -30, whites: 15 })[1];
+  expect(burntOut(255) - burntOut(240)).toBeGreaterThan(35);
+  expect(burntOut(255) - burntOut(252)).toBeLessThanOrEqual(3);
   expect(new Set(colourOf([200, 90, 30], { saturation: -100 })).size).toBe(1);
   expect(grey(0, { fade: 100 })).toEqual([51, 51, 51]);
 });

@@ -35,7 +35,9 @@ const WHITES = 0.35;
  * A dimmed channel rejoins white along a power. A steep one would turn a warm sky pink, so it takes
  * Whites to steepen it: that sets burnt-out pixels apart from those that only need dimming.
  */
-const RETURN_TO_WHITE = { gentle: 9, steep: 40, byWhitesAndStop: 500 };
+const RETURN_TO_WHITE = { gentle: 9, steeperBy: 31, perWhitesAndStop: 16 };
+/** A steep return ends this much early, or it would turn a JPEG's noise near white into speckles. */
+const WHITE_NOISE = 0.03;
 const FADED = { black: 0.2, white: 0.05 };
 
 export const lightOf = (level: number) =>
@@ -44,8 +46,11 @@ export const levelOf = (light: number) =>
   light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055;
 
 /** Multiplies light, but leaves 1 at 1. */
-function amplified(light: number, gain: number, power: number) {
-  if (gain <= 1) return gain * light + (1 - gain) * light ** power;
+function amplified(light: number, gain: number, steepness: number) {
+  if (gain <= 1) {
+    const power = RETURN_TO_WHITE.gentle + RETURN_TO_WHITE.steeperBy * steepness;
+    return gain * light + (1 - gain) * Math.min(1, light * (1 + WHITE_NOISE * steepness)) ** power;
+  }
   const over = Math.max(0, light * gain - KNEE);
   const bend = 1 / (1 - KNEE) - 1 / (gain - KNEE);
   return light * gain - over + over / (1 + over * bend);
@@ -80,14 +85,13 @@ export function curveOf(adjust: Adjustments, channel: Channel) {
     Math.min(0, cast) * WHITE_FOLLOWS.cast +
     Math.min(0, bounded('highlights')) * WHITE_FOLLOWS.highlights +
     whites * (WHITES + stopsDown);
-  const { gentle, steep, byWhitesAndStop } = RETURN_TO_WHITE;
-  const power = Math.min(steep, gentle + byWhitesAndStop * Math.abs(whites) * stopsDown);
+  const steepness = Math.min(1, RETURN_TO_WHITE.perWhitesAndStop * Math.abs(whites) * stopsDown);
   const [white, gain] = [2 ** dimming, 2 ** (exposure + cast - dimming)];
   const shadows = bounded('shadows', recipe.toning?.shadows[channel]);
   const highlights = bounded('highlights', recipe.toning?.highlights[channel]);
   const [contrast, fade] = [bounded('contrast'), bounded('fade')];
   return (level: number) => {
-    const exposed = levelOf(amplified(lightOf(level / 255), gain, power));
+    const exposed = levelOf(amplified(lightOf(level / 255), gain, steepness));
     const toned = levelOf(
       Math.min(1, white * lightOf(withHighlights(withShadows(exposed, shadows), highlights))),
     );
