@@ -28,12 +28,12 @@ const TOOLS = (['presets', 'looks', 'match', 'copy', 'reset'] as const).map((val
 const ADVICE = {
   match: [
     'Tap the tile that they should resemble.',
-    'Each has its own sliders, which its editor can change.',
+    'Each has its own sliders, under Adjust in its editor.',
   ],
   copy: ['Tap the post whose adjustments they should take.', 'Tap another post to try its own.'],
   reset: [
-    'Takes every adjustment off these photos.',
-    'Every adjustment is off. Frames and crops stay.',
+    'Gives these photos their own colours back.',
+    'Their own colours are back. Frames, crops and straightening stay.',
   ],
 };
 
