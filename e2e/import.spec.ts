@@ -73,6 +73,9 @@ test('real files arrive upright, in sRGB and bare, and bad ones are named', asyn
   expect(await cornerError(hdr, HDR_CORNERS)).toBeLessThan(6);
   expect(await cornerError(long)).toBeLessThan(6);
   expect(await cornerError(wideP3)).toBeLessThan(6);
+  for (const thumbnail of (await storedCovers(page, 'thumbnails')).slice(4, 6)) {
+    expect(await cornerError(thumbnail)).toBeLessThan(6);
+  }
   for (const [index, stored] of rest.entries()) {
     const { width, height, exif } = await sharp(stored).metadata();
     const found = { name: good[index].name, width, height, exif, error: await cornerError(stored) };

@@ -1,10 +1,10 @@
 import { storedPosts } from './storage';
 
 /** The stored file behind each tile of the only profile, in grid order. */
-export async function storedCovers(page) {
+export async function storedCovers(page, folder = 'media') {
   const keys = (await storedPosts(page))
     .map(({ parts }) => parts[0].slides[0])
-    .map(({ sha256, format }) => `media/${sha256}.${format}`);
+    .map(({ sha256, format }) => `${folder}/${sha256}.${format}`);
   const encoded = await page.evaluate(async (keys) => {
     const settled = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));

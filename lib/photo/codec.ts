@@ -47,7 +47,7 @@ export interface PhotoCodec {
   /** How many photos are worth decoding at once. */
   lanes: number;
   /** Null if the file can't be decoded. A rejection, as for a full disk, is not the file's fault. */
-  convert(file: EncodedPhoto): Promise<ImportedPhoto | null>;
+  convert(file: EncodedPhoto, isAlone?: boolean): Promise<ImportedPhoto | null>;
   /** Takes the bytes of stored media. */
   preview(bytes: Bytes): Promise<Previews>;
   /** An address that an image view can show. It uses up the pixels. */

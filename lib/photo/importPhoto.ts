@@ -23,7 +23,8 @@ async function convert(picked: PickedPhoto, signal?: AbortSignal) {
   try {
     stopIfCancelled(signal);
     const file = await readPhotoFile(picked);
-    const photo = await photoCodec.convert(file.photo).catch(namingFile(picked));
+    const isAlone = inLane.activeCount === 1;
+    const photo = await photoCodec.convert(file.photo, isAlone).catch(namingFile(picked));
     if (!photo) throw file.undecodable;
     stopIfCancelled(signal);
     const { jpeg, width, height } = photo;

@@ -20,30 +20,24 @@ async function convertInBands(bytes: Bytes) {
     cut.bands.map(({ cutting, region }) => resampleInWorker(cutting, size, region)),
   );
   const buffers = bands.map(({ buffer }) => buffer);
-  const files = await inPhotoWorker((worker) => worker.joinBands(transfer(bands, buffers), size));
-  return { ...size, source, ...files };
+  return inPhotoWorker((worker) => worker.joinBands(transfer(bands, buffers), size, source));
 }
 
-let converting = 0;
-
-/** Every worker helps with a lone photo, so that it shows early. Sharing costs a copy of it. */
-const convertPixels = (bytes: Bytes) =>
-  (converting++ === 0
-    ? convertInBands(bytes)
-    : inPhotoWorker((worker) => worker.convertWhole(bytes))
-  ).finally(() => converting--);
-
-async function convert({ bytes, type, width, height }: EncodedPhoto) {
+async function convert({ bytes, type, width, height }: EncodedPhoto, isAlone?: boolean) {
   const suitsPlanes = type === 'jpg' && Math.max(width, height) > IMPORT_LONG_EDGE;
   const photo = suitsPlanes && (await inPhotoWorker((worker) => worker.convertPlanes(bytes)));
-  return photo || convertPixels(bytes);
+  if (photo) return photo;
+  // Every worker helps with a lone photo, so that it shows early. Sharing costs a copy of it.
+  return isAlone ? convertInBands(bytes) : inPhotoWorker((worker) => worker.convertWhole(bytes));
 }
 
 export const photoCodec: PhotoCodec = {
   // Two more are being read or stored meanwhile, so that no worker waits.
   lanes: WORKER_COUNT + 2,
-  convert: (file) =>
-    file.width * file.height > HUGE_PIXELS ? oneAtATime(convert, file) : convert(file),
+  convert: (file, isAlone) =>
+    file.width * file.height > HUGE_PIXELS
+      ? oneAtATime(convert, file, true)
+      : convert(file, isAlone),
   preview: (bytes) => inPhotoWorker((worker) => worker.preview(bytes)),
   losslessThumbnail: (picture) =>
     inPhotoWorker((worker) =>

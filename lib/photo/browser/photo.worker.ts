@@ -19,7 +19,7 @@ import {
 import { decodeBitmap } from './decodeBitmap';
 import { canvasOf, opaqueCanvas } from './opaqueCanvas';
 import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';
-import { shrinkPlanes } from './shrinkPlanes';
+import { shrinkJpeg } from './shrinkJpeg';
 import { WorkerLoadError } from './workerCalls';
 
 /** A 12-megapixel photo makes four bands. */
@@ -60,20 +60,24 @@ function pixelsOf(bitmap: ImageBitmap, longEdges: number[]) {
   );
 }
 
+async function previewsOf(thumbnail: OffscreenCanvas): Promise<Previews> {
+  const sample = rgbaAt(thumbnail, SAMPLE_SIZE);
+  return { thumbnail: await fileOf(thumbnail, 'jpg', THUMBNAIL_QUALITY), sample };
+}
+
 function thumbnailOf(bitmap: ImageBitmap) {
   const { drawn, region } = thumbnailLayoutOf(bitmap);
   return shrink(bitmap, drawn, region);
 }
 
-async function preview(bitmap: ImageBitmap): Promise<Previews> {
-  const canvas = await thumbnailOf(bitmap);
-  const sample = rgbaAt(canvas, SAMPLE_SIZE);
-  return { thumbnail: await fileOf(canvas, 'jpg', THUMBNAIL_QUALITY), sample };
-}
-
-async function filesOf(imported: OffscreenCanvas) {
-  const jpeg = await fileOf(imported, 'jpg', PHOTO_QUALITY);
-  return { jpeg, ...(await preview(imported.transferToImageBitmap())) };
+async function importedFrom(picture: OffscreenCanvas, source: Size, thumbnail?: OffscreenCanvas) {
+  const { width, height } = picture;
+  const jpeg = await fileOf(picture, 'jpg', PHOTO_QUALITY);
+  // This empties the canvas, whose memory would otherwise wait for a collection.
+  const bitmap = picture.transferToImageBitmap();
+  const previews = await previewsOf(thumbnail ?? (await thumbnailOf(bitmap)));
+  bitmap.close();
+  return transfer<ImportedPhoto>({ width, height, source, jpeg, ...previews }, [jpeg.buffer]);
 }
 
 /** Bands of a photo, top first, for several workers to shrink to its imported size at once. */
@@ -96,7 +100,7 @@ async function bandsOf(whole: ImageBitmap) {
   }
 }
 
-async function joinBands(bands: Bytes[], size: Size) {
+async function joinBands(bands: Bytes[], size: Size, source: Size) {
   const context = opaqueCanvas(size);
   let top = 0;
   for (const { buffer } of bands) {
@@ -104,13 +108,13 @@ async function joinBands(bands: Bytes[], size: Size) {
     context.putImageData(band, 0, top);
     top += band.height;
   }
-  return filesOf(context.canvas);
+  return importedFrom(context.canvas, source);
 }
 
 async function convertWhole(whole: ImageBitmap): Promise<ImportedPhoto> {
   const source = { width: whole.width, height: whole.height };
   const size = importSizeOf(source);
-  return { ...size, source, ...(await filesOf(await shrink(whole, size, rectOf(size)))) };
+  return importedFrom(await shrink(whole, size, rectOf(size)), source);
 }
 
 /** The browser compiles the resampler for speed only after it has run for a while. */
@@ -121,10 +125,8 @@ async function rehearse() {
 }
 
 async function convertPlanes(jpeg: Bytes): Promise<ImportedPhoto | undefined> {
-  const shrunk = await shrinkPlanes(jpeg);
-  if (!shrunk) return undefined;
-  const { source, canvas } = shrunk;
-  return { width: canvas.width, height: canvas.height, source, ...(await filesOf(canvas)) };
+  const shrunk = await shrinkJpeg(jpeg);
+  return shrunk && importedFrom(shrunk.picture, shrunk.source, shrunk.thumbnail);
 }
 
 function asUndecodable(error: unknown) {
@@ -138,7 +140,7 @@ const api = {
   warmUp: once(rehearse),
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
-  preview: (bytes: Bytes) => decodeBitmap(bytes).then(preview),
+  preview: (bytes: Bytes) => decodeBitmap(bytes).then(thumbnailOf).then(previewsOf),
   async thumbnailPixels({ rgba, width }: Pixels): Promise<Pixels> {
     const picture = canvasOf(new ImageData(new Uint8ClampedArray(rgba.buffer), width));
     const small = await thumbnailOf(picture.transferToImageBitmap());
