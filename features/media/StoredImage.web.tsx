@@ -11,7 +11,6 @@ export function StoredImage({ uri, contentFit, style, onError }: StoredImageProp
           key={uri}
           src={uri}
           alt=""
-          loading="lazy"
           draggable={false}
           onError={onError}
           style={{ position: 'absolute', width: '100%', height: '100%', objectFit: contentFit }}

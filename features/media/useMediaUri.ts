@@ -1,8 +1,9 @@
 import { useEffect, useReducer } from 'react';
 
 import type { Media } from '@/lib/canvas/composition';
-import { mediaUri, useMediaArrivals } from '@/lib/media/mediaFiles';
-import { thumbnailUri } from '@/lib/photo/thumbnails';
+import { idleMoment } from '@/lib/device/giveWay';
+import { hasMedia, mediaUri, useMediaArrivals } from '@/lib/media/mediaFiles';
+import { storedThumbnailUri, thumbnailUri } from '@/lib/photo/thumbnails';
 
 export type MediaSize = 'thumbnail' | 'full';
 
@@ -10,18 +11,34 @@ export type MediaSize = 'thumbnail' | 'full';
 const addresses = new Map<string, string | null>();
 const failures = new Set<string>();
 
+const keyOf = ({ sha256 }: Media, size: MediaSize, arrivals: number) =>
+  `${sha256}/${size}/${arrivals}`;
+
 async function locate(media: Media, size: MediaSize) {
-  const [full, small] = await Promise.all([
-    mediaUri(media),
-    size === 'thumbnail' ? thumbnailUri(media).catch(() => null) : null,
+  if (size === 'full') return mediaUri(media);
+  const [isStored, small] = await Promise.all([
+    hasMedia(media),
+    thumbnailUri(media).catch(() => null),
   ]);
-  return full && (small ?? full);
+  return isStored ? (small ?? mediaUri(media)) : null;
+}
+
+/** Looks up thumbnails while the app is idle, so that a scroll needn't. It makes none. */
+export async function locateThumbnails(pictures: Media[], signal: AbortSignal) {
+  for (const media of pictures) {
+    const key = keyOf(media, 'thumbnail', useMediaArrivals.getState().countOf(media.sha256));
+    if (addresses.has(key)) continue;
+    await idleMoment();
+    if (signal.aborted) return;
+    const uri = (await hasMedia(media)) && (await storedThumbnailUri(media));
+    if (uri && !addresses.has(key)) addresses.set(key, uri);
+  }
 }
 
 /** The address is undefined while it is looked up, and null while the file is missing. */
 export function useMediaUri(media: Media, size: MediaSize) {
   const arrivals = useMediaArrivals(({ countOf }) => countOf(media.sha256));
-  const key = `${media.sha256}/${size}/${arrivals}`;
+  const key = keyOf(media, size, arrivals);
   const [, refresh] = useReducer((count: number) => count + 1, 0);
   const uri = addresses.get(key);
   const isKnown = uri !== undefined;

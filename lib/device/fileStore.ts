@@ -8,6 +8,7 @@ export interface FileStore {
   /** The file appears whole or not at all. */
   write(folder: Folder, name: string, bytes: Bytes): Promise<void>;
   read(folder: Folder, name: string): Promise<Bytes | null>;
+  has(folder: Folder, name: string): Promise<boolean>;
   /** An address that an image view can show, or null if the file is missing. Never store it. */
   uri(folder: Folder, name: string): Promise<string | null>;
   list(folder: Folder): Promise<string[]>;

@@ -32,6 +32,7 @@ export const files: FileStore = {
     const file = existing(folder, name);
     return file && bytesIn(file);
   },
+  has: async (folder, name) => existing(folder, name) !== null,
   uri: async (folder, name) => existing(folder, name)?.uri ?? null,
   async list(folder) {
     const directory = directoryOf(folder);

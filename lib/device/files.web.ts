@@ -1,4 +1,4 @@
-import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import type { FileStore } from './fileStore';
 
@@ -13,6 +13,8 @@ export const files: FileStore = {
     const blob = await get<Blob>(`${folder}/${name}`, store);
     return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
   },
+  has: (folder, name) =>
+    store('readonly', (all) => promisifyRequest(all.count(`${folder}/${name}`))).then(Boolean),
   async uri(folder, name) {
     const key = `${folder}/${name}`;
     if (!addresses.has(key)) {

@@ -9,3 +9,12 @@ export async function giveWay() {
   await delay(1);
   turnBegan = performance.now();
 }
+
+/** Safari doesn't say when it is idle. */
+const GUESSED_IDLE_MS = 50;
+
+/** Resolves once a frame has time to spare. */
+export const idleMoment = () =>
+  'requestIdleCallback' in globalThis
+    ? new Promise((resolve) => requestIdleCallback(resolve))
+    : delay(GUESSED_IDLE_MS);

@@ -23,11 +23,13 @@ export async function saveMedia(bytes: Bytes, picture: Omit<Media, 'sha256'>): P
   storesBegun++;
   const { format, width, height } = picture;
   const media = { sha256: await sha256Of(bytes), format, width, height };
-  if (!(await mediaUri(media))) await files.write('media', fileNameOf(media), bytes);
+  if (!(await hasMedia(media))) await files.write('media', fileNameOf(media), bytes);
   arrivals.set(media.sha256, (arrivals.get(media.sha256) ?? 0) + 1);
   useMediaArrivals.setState({});
   return media;
 }
+
+export const hasMedia = (media: Media) => files.has('media', fileNameOf(media));
 
 /** Both give null when the file is missing. */
 export const readMedia = (media: Media) => files.read('media', fileNameOf(media));

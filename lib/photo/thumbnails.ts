@@ -37,8 +37,10 @@ export const readSample = async (media: Media) =>
   (await makePreviews(media))?.sample ??
   null;
 
+/** Null if it has not been made. */
+export const storedThumbnailUri = (media: Media) =>
+  files.uri('thumbnails', previewNameOf(media, 'thumbnail'));
+
 /** Null if the picture is missing or there is no room for its thumbnail. */
-export async function thumbnailUri(media: Media) {
-  const stored = () => files.uri('thumbnails', previewNameOf(media, 'thumbnail'));
-  return (await stored()) ?? makePreviews(media).then(stored);
-}
+export const thumbnailUri = async (media: Media) =>
+  (await storedThumbnailUri(media)) ?? makePreviews(media).then(() => storedThumbnailUri(media));

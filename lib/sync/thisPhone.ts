@@ -1,6 +1,6 @@
 import { newId, sha256Of } from '@/lib/device/crypto';
 import { files } from '@/lib/device/files';
-import { fileNameOf, mediaUri, readMedia, saveMedia } from '@/lib/media/mediaFiles';
+import { fileNameOf, hasMedia, readMedia, saveMedia } from '@/lib/media/mediaFiles';
 import type { Entry } from '@/lib/plan/kinds';
 import { profileNamed } from '@/lib/plan/queries';
 import { activeProfile, switchProfile } from '@/lib/storage/activeProfile';
@@ -40,7 +40,7 @@ export const thisPhone: Phone = {
   media: {
     nameOf: fileNameOf,
     names: () => files.list('media'),
-    has: async (media) => (await mediaUri(media)) !== null,
+    has: hasMedia,
     read: readMedia,
     save: saveMedia,
   },

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, type Ref, use, useState } from 'react';
+import { createContext, memo, type ReactNode, type Ref, use, useState } from 'react';
 import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -34,24 +34,33 @@ interface Props {
   children: ReactNode;
 }
 
-/** FlashList's container for one tile. It slides aside for a drag, and to its place on a reorder. */
-export function GlidingCell({ ref, index, children }: Props) {
+const PlacedCell = memo(function PlacedCell({ ref, index, children }: Props) {
   const { posts, total, size } = use(CellContext) as Cells;
   const id = posts[index]?.id;
   const slot = useHover((hover) => (hover ? slotAfterMove(index, hover) : index));
   const isLifted = useLift((lift) => !!lift?.block.some((post) => post.id === id));
   const wasReordered = useWasReordered(id, slot, total);
   const isStill = useReducedMotion();
-  const { tile, isWaiting } = usePacedTile({ tile: children, id, list: posts });
   return (
     <Glider
       ref={ref}
       {...cornerOf(slot, size)}
       size={size}
       glides={wasReordered && !isStill}
-      opacity={isWaiting ? 0 : isLifted ? FAINT_OPACITY : 1}
+      opacity={isLifted ? FAINT_OPACITY : 1}
     >
-      {tile}
+      {children}
     </Glider>
+  );
+});
+
+/** FlashList's container for one tile. It slides aside for a drag, and to its place on a reorder. */
+export function GlidingCell({ ref, index, children }: Props) {
+  const { posts } = use(CellContext) as Cells;
+  const shown = usePacedTile({ tile: children, index, list: posts });
+  return (
+    <PlacedCell ref={ref} index={shown.index}>
+      {shown.tile}
+    </PlacedCell>
   );
 }

@@ -16,12 +16,14 @@ import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-re
 import { ToastSpacer } from '@/components/Toast';
 import { useHoldStill } from '@/components/useHoldStill';
 import { GRID_COLUMNS } from '@/constants/instagram';
+import { locateThumbnails } from '@/features/media/useMediaUri';
 import type { Feed } from '@/lib/plan/feed';
+import { coverOf } from '@/lib/plan/queries';
 import type { Post } from '@/lib/plan/records';
 
 import { ListScroller } from './ListScroller';
 import { useReveal } from './reveal';
-import { cornerOf, slotSizeFor, TILE_GAP, within } from './slots';
+import { cornerOf, drawDistanceFor, slotSizeFor, TILE_GAP, within } from './slots';
 import { Tile } from './Tile';
 import type { TileLook } from './TileFace';
 import { useListData } from './useListData';
@@ -45,7 +47,6 @@ interface Props {
   footer?: ReactElement;
 }
 
-const DRAW_DISTANCE = 300;
 // Holding the visible tiles in place would make every reorder jump.
 const FREE_POSITION = { disabled: true };
 // While it is covered, the list may ask for a key past its end.
@@ -89,6 +90,7 @@ export function TileGrid({ feed, header, footer, ...tiles }: Props) {
   useEffect(() => abandonLift, []);
   useTileKeys(area, posts, canMove);
 
+  const [areaHeight, setAreaHeight] = useState(0);
   const [isLaidOut, setIsLaidOut] = useState(false);
   useReveal(feed, isLaidOut, (index) => {
     if (held) return;
@@ -98,6 +100,14 @@ export function TileGrid({ feed, header, footer, ...tiles }: Props) {
       index < GRID_COLUMNS ? 0 : within(scroll.get(), y + size.height - windowHeight, y);
     list.current?.scrollToOffset({ offset, animated: false });
   });
+
+  useEffect(() => {
+    if (!isLaidOut) return;
+    const search = new AbortController();
+    // A tile looks for its own picture again, and reports what is wrong.
+    locateThumbnails(posts.map(coverOf), search.signal).catch(() => undefined);
+    return () => search.abort();
+  }, [posts, isLaidOut]);
 
   const shown = held?.posts ?? posts;
   const data = useListData(shown);
@@ -132,7 +142,12 @@ export function TileGrid({ feed, header, footer, ...tiles }: Props) {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y" enableContextMenu={false}>
-      <View ref={area} collapsable={false} style={styles.area}>
+      <View
+        ref={area}
+        collapsable={false}
+        style={styles.area}
+        onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+      >
         <CellContext value={cells}>
           <FlashList
             ref={list}
@@ -145,7 +160,7 @@ export function TileGrid({ feed, header, footer, ...tiles }: Props) {
             renderItem={renderItem}
             CellRendererComponent={GlidingCell}
             renderScrollComponent={ListScroller}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={drawDistanceFor(areaHeight, size)}
             maintainVisibleContentPosition={FREE_POSITION}
             // A browser's scroll bar would take width from the tiles.
             showsVerticalScrollIndicator={Platform.OS !== 'web'}

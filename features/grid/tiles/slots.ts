@@ -26,6 +26,17 @@ export function slotSizeFor(screenWidth: number): SlotSize {
   return { width, height: Math.round((width - TILE_GAP) / TILE_ASPECT) + TILE_GAP };
 }
 
+const LEAST_DRAW_DISTANCE = 280;
+
+/**
+ * How far beyond its window the list mounts tiles. It spans whole rows, so one row leaves just as the
+ * next arrives, and the list renders once for both.
+ */
+export function drawDistanceFor(windowHeight: number, { height }: SlotSize) {
+  const rows = Math.ceil((windowHeight + 2 * LEAST_DRAW_DISTANCE) / height);
+  return (rows * height - windowHeight) / 2;
+}
+
 export function within(value: number, min: number, max: number) {
   'worklet';
   return Math.max(min, Math.min(max, value));
