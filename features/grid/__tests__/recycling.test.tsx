@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
+import { locateThumbnails, useMediaUri } from '@/features/media/useMediaUri';
+import { files } from '@/lib/device/files';
 import { moveBy } from '@/lib/plan/orderEdits';
 import { commit } from '@/lib/storage/planStore';
 import { launchApp } from '@/testing/app';
-import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+import { mediaOf, postRecord, profileRecord, storedPlan } from '@/testing/plans';
 
 test('no post is mounted twice, however the grid is scrolled and reordered', async () => {
   const posts = Array.from({ length: 60 }, (_, index) => postRecord(`p${index}`, 'demo'));
@@ -25,4 +27,20 @@ test('no post is mounted twice, however the grid is scrolled and reordered', asy
     const mounted = screen.getAllByTestId(/^tile-/).map((tile) => tile.props.testID);
     expect(mounted).toEqual([...new Set(mounted)]);
   }
+});
+
+test('a thumbnail that was looked up ahead shows at once, unless its photo is missing', async () => {
+  const [whole, lost] = [mediaOf('whole'), mediaOf('lost')];
+  await files.write('media', `${whole.sha256}.jpg`, Uint8Array.of(1));
+  for (const { sha256 } of [whole, lost]) {
+    await files.write('thumbnails', `${sha256}.jpg`, Uint8Array.of(1));
+  }
+  await locateThumbnails([whole, lost], new AbortController().signal);
+
+  const { result } = renderHook(() =>
+    [whole, lost].map((each) => useMediaUri(each, 'thumbnail').uri),
+  );
+  expect(result.current).toEqual([expect.stringContaining('thumbnails'), undefined]);
+  await act(async () => undefined);
+  expect(result.current[1]).toBeNull();
 });
