@@ -24,17 +24,15 @@ export function parseEntry(key: string, json: unknown): Entry {
 }
 
 const PROFILE_FIELD = '"profileId":"';
+// Neither can occur inside a string, such as a caption, whose quotes are escaped.
+const PROFILE_OR_DELETION = /"profileId":"[^"]*|"deletedAt":/g;
 
 /** The profile of a live post, where its text leaves no doubt without being parsed. */
 export function profileIdIn(key: string, text: string) {
-  const mayBeUnshown = text.startsWith('{"carried":') || text.includes('"deletedAt":');
-  if (!key.startsWith('post:') || mayBeUnshown) return undefined;
-  // Inside a string, such as a caption, the quotes would be escaped.
-  const field = text.indexOf(PROFILE_FIELD);
-  const start = field + PROFILE_FIELD.length;
-  if (field < 0 || text.includes(PROFILE_FIELD, start)) return undefined;
-  const id = text.slice(start, text.indexOf('"', start));
-  return id.includes('\\') ? undefined : id;
+  if (!key.startsWith('post:') || text.startsWith('{"carried":')) return undefined;
+  const found = text.match(PROFILE_OR_DELETION);
+  if (found?.length !== 1 || !found[0].startsWith(PROFILE_FIELD)) return undefined;
+  return found[0].includes('\\') ? undefined : found[0].slice(PROFILE_FIELD.length);
 }
 
 /** As `parseEntry`, but of a post it checks only what a plan needs in order to hold it. */
