@@ -5,10 +5,14 @@ const modulePathIgnorePatterns = ['<rootDir>/dist/'];
 // Looking Math up in Jest's sandbox is most of the time of a loop over pixels.
 const sandboxInjectedGlobals = ['Math'];
 const ES_MODULES = ['fractional-indexing', 'image-meta', 'p-limit', 'yocto-queue'];
+const BARRELS = ['es-toolkit/dist/index.js', 'zod/index.cjs', 'kysely/dist/cjs/index.js'];
+const bundled = {
+  [`/node_modules/(${BARRELS.join('|')})$`]: '<rootDir>/testing/bundleTransform.js',
+};
 const WITHOUT_FLOW =
   '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/|react-native/.*/ReactFabric-dev).*\\.m?[jt]sx?$';
 const untransformed = (packages) => [
-  `/node_modules/(?!(${[...packages, ...ES_MODULES].join('|')}))`,
+  `/node_modules/(?!(${[...packages, ...ES_MODULES, ...BARRELS].join('|')}))`,
   '/node_modules/react-native-reanimated/plugin/',
   '/node_modules/@react-native/babel-preset/',
 ];
@@ -38,6 +42,7 @@ function phone(platform) {
     ...preset,
     displayName: platform,
     transform: {
+      ...bundled,
       '\\.(otf|ttf)$': '<rootDir>/testing/phoneFonts.js',
       [WITHOUT_FLOW]: ['<rootDir>/testing/packageTransform.js', { platform }],
       ...preset.transform,
@@ -73,6 +78,7 @@ const node = {
     '<rootDir>/{features,lib}/**/__tests__/*.node.test.ts',
   ],
   transform: {
+    ...bundled,
     '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
   setupFilesAfterEnv: [strictConsole],
@@ -86,6 +92,7 @@ module.exports = {
   projects: [phone('ios'), phone('android'), node],
   // Jest would leave one of two cores idle.
   maxWorkers: Math.min(availableParallelism(), 8),
+  testSequencer: '<rootDir>/testing/sequencer.js',
   // The first test of a run compiles React Native.
   testTimeout: 180_000,
 };

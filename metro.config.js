@@ -8,6 +8,7 @@ config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(),
 // The browser build serves its own WebAssembly and fonts.
 config.resolver.assetExts.push('wasm', 'woff2');
 
+config.transformerPath = require.resolve('./scripts/share-transforms.cjs');
 config.transformer.minifierPath = require.resolve('./scripts/minify.cjs');
 
 // Zod's index loads its messages in every language, 300 KB that the app never shows.

@@ -18,8 +18,10 @@ const NAMES = `
 const wordsOf = (name: string) =>
   `-${name.replace(/([a-z])([A-Z])/g, '$1-$2')}-`.toLowerCase().replace(/[^a-z0-9]+/g, '-');
 
+const TRACKERS = NAMES.map(wordsOf);
+
 export const isTracker = (name: string) =>
   name === 'expo-updates' ||
-  NAMES.some((tracker) =>
-    [name, name.toLowerCase()].some((form) => wordsOf(form).includes(wordsOf(tracker))),
-  );
+  [name, name.toLowerCase()]
+    .map(wordsOf)
+    .some((words) => TRACKERS.some((tracker) => words.includes(tracker)));

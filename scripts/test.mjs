@@ -1,16 +1,25 @@
-import { runTogether } from './run.mjs';
+import path from 'node:path';
+
+import { root, runTogether } from './run.mjs';
+
+process.env.NODE_OPTIONS = [
+  // Compilers make garbage fast, and a larger young heap is swept less often.
+  '--max-semi-space-size=64',
+  `--require ${JSON.stringify(path.join(root, 'scripts', 'tune-v8.cjs'))}`,
+  process.env.NODE_OPTIONS ?? '',
+].join(' ');
 
 const BUNDLE_FOR_PHONES =
-  'expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist/phone';
+  'expo export --platform ios --platform android --no-bytecode --no-minify --max-workers 1 --output-dir dist/phone';
 
 /** In turn. The commands of one step run side by side, so that none leaves a core idle. */
 const STEPS = [
   ['node scripts/install-with-browser.mjs'],
   // Writes the types of the routes.
   ['expo customize tsconfig.json'],
-  ['prettier --check . && eslint --max-warnings 0 . && tsc', 'node scripts/build-web.mjs'],
+  ['prettier --check . && tsc', 'node scripts/build-web.mjs'],
   // Browser tests spend part of their time waiting, and only jest reads the bundles.
-  ['playwright test', BUNDLE_FOR_PHONES],
+  ['playwright test', `eslint --max-warnings 0 . && ${BUNDLE_FOR_PHONES}`],
   ['jest'],
 ];
 

@@ -1,5 +1,5 @@
 // React captures a stack for each element, and Jest would make it 100 frames deep.
-Error.stackTraceLimit = 15;
+Error.stackTraceLimit = 6;
 
 // Stand-ins that the libraries ship. Our own are in __mocks__/.
 require('react-native-gesture-handler/jestSetup');

@@ -5,10 +5,10 @@ import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-/** Starts the real server on a free loopback port, with empty data of its own. */
+/** Starts the built server on a free loopback port, with empty data of its own. */
 export async function startServer(env = {}) {
   const dataDir = mkdtempSync(path.join(os.tmpdir(), 'feed-planner-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(process.execPath, ['dist/feed-planner.mjs'], {
     env: { ...process.env, DATABASE_URL: '', PORT: '0', DATA_DIR: dataDir, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
