@@ -146,8 +146,7 @@ test('gestures render nothing per frame, the preview is the saved file, and it s
   const touch = await touchScreen(page);
   /** Fifteen frames of a drag, once it is under way. */
   async function rendersWhileDragging(from, to) {
-    await touch.down(from);
-    await touch.moveTo({ x: (2 * from.x + to.x) / 3, y: (2 * from.y + to.y) / 3 }, 3);
+    await touch.slide(from, { x: (2 * from.x + to.x) / 3, y: (2 * from.y + to.y) / 3 }, 3);
     const renders = await rendersDuring(() => touch.moveTo(to, 15));
     await touch.up();
     return renders;

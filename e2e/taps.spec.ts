@@ -56,7 +56,7 @@ for (const pointer of ['touch', 'mouse']) {
     await test.step('Get ready saves once, and its dialog lets nothing through', async () => {
       await twice(byId('publish-next'));
       await twice(button(page, 'Not yet'));
-      expect(downloads).toHaveLength(1);
+      await expect.poll(() => downloads.length).toBe(1);
       await expect(page.getByRole('dialog')).toHaveCount(0);
       await expect(byId('add-photos')).toBeVisible();
     });
@@ -78,6 +78,8 @@ for (const pointer of ['touch', 'mouse']) {
       await expect(tiles(page)).toHaveCount(10);
       await expect(page.getByRole('dialog')).toHaveCount(0);
     });
+
+    expect([choosers.length, downloads.length]).toEqual([1, 1]);
   });
 }
 

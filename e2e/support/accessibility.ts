@@ -3,7 +3,9 @@ import { expect } from '@playwright/test';
 
 /** Axe's serious and critical findings, a line each. */
 export async function seriousFindings(page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Left to itself, the builder loads axe twice for every look, which takes longer than the look.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The page has no frames, so axe needs no second page to join their results in.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -12,7 +12,7 @@ export async function touchScreen(page) {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     return session.send('Input.dispatchTouchEvent', { type, touchPoints });
   };
-  return {
+  const touch = {
     down: (...points) => send('touchStart', points),
     up: () => send('touchEnd', []),
     async moveTo(targets, steps = 12) {
@@ -28,17 +28,22 @@ export async function touchScreen(page) {
         );
       }
     },
+    /** The first move goes out with the touch, so a slow machine can't make a hold of it. */
+    slide: (from, to, steps) => Promise.all([touch.down(...[from].flat()), touch.moveTo(to, steps)]),
   };
+  return touch;
 }
 
 /** By the page's own timers, so that the app's shorter ones have fired however busy it is. */
 const rest = (page, ms) => page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), ms);
 
-export async function drag(page, from, to, { holdMs = 0 } = {}) {
+export async function drag(page, from, to, { holdMs } = {}) {
   const touch = await touchScreen(page);
-  await touch.down(from);
-  await rest(page, holdMs);
-  await touch.moveTo(to);
+  if (holdMs) {
+    await touch.down(from);
+    await rest(page, holdMs);
+    await touch.moveTo(to);
+  } else await touch.slide(from, to);
   await rest(page, 100);
   await touch.up();
 }
@@ -46,8 +51,7 @@ export async function drag(page, from, to, { holdMs = 0 } = {}) {
 export async function pinch(page, { x, y }, fromGap, toGap) {
   const pair = (gap) => [-1, 1].map((side) => ({ x: x + (side * gap) / 2, y }));
   const touch = await touchScreen(page);
-  await touch.down(...pair(fromGap));
-  await touch.moveTo(pair(toGap));
+  await touch.slide(pair(fromGap), pair(toGap));
   await touch.up();
 }
 

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { setTimeout as pause } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 import { MEGABYTE } from '@/protocol/desktop';
 import {
@@ -171,6 +173,14 @@ describe.each(DATABASES)('a full server on %s', (kind) => {
   });
 });
 
+/** Without the garbage, which a busy machine collects late. */
+function bytesInBuffers() {
+  setFlagsFromString('--expose-gc');
+  // The first collection frees its buffers in the background, and the second waits for that.
+  runInNewContext('gc(); gc();');
+  return process.memoryUsage().arrayBuffers;
+}
+
 describe('large bodies', () => {
   const server = serverForSuite('SQLite');
 
@@ -178,7 +188,7 @@ describe('large bodies', () => {
     const phone = await newPhone(server);
     const { pairingId } = await newPairing(server, phone, sharedProfile('p', SLIDES));
     const most = Buffer.alloc(29 * MEGABYTE);
-    const before = process.memoryUsage().arrayBuffers;
+    const before = bytesInBuffers();
     const stalled = Array.from({ length: 9 }, () =>
       request(`${server.url}/media/${pairingId}_${SLIDES[0]}`, {
         method: 'PUT',
@@ -188,7 +198,7 @@ describe('large bodies', () => {
     const refusal = once(stalled.at(-1), 'response');
     for (const call of stalled) await new Promise((resolve) => call.write(most, resolve));
     expect((await refusal)[0].statusCode).toBe(503);
-    expect(process.memoryUsage().arrayBuffers - before).toBeLessThan(128 * MEGABYTE);
+    expect(bytesInBuffers() - before).toBeLessThan(128 * MEGABYTE);
     await server.backend.uploadSlide(
       phone.token,
       { pairingId, sha256: SLIDES[0] },
