@@ -24,10 +24,10 @@ const ONLY_ON = {
   ios: `components/useTypedValue desktop/inbox desktop/notAdded desktop/uploads backend/httpBackend
     editor/designs grid/colour grid/recycling placeholders/placeholders privacy/usageEvents
     privacy/withoutBackend render/adjusting render/marks render/text components/readNumber
-    navigation/navigation startup/format2`,
+    navigation/navigation startup/format2 startup/launch`,
   android: `editor/posts editor/words grid/dragGeometry grid/grid grid/realProfile plan/edits
     post/relink profiles/profiles render/layers screenshots/screenshots storage/history
-    render/frame render/painting grid/savePreview startup/pausedPhone`,
+    render/frame render/painting grid/savePreview startup/pausedPhone post/postDetail`,
 };
 const leftToTheOther = (platform) =>
   ONLY_ON[platform === 'ios' ? 'android' : 'ios']
@@ -44,7 +44,7 @@ function phone(platform) {
     transform: {
       ...bundled,
       '\\.(otf|ttf)$': '<rootDir>/testing/phoneFonts.js',
-      [WITHOUT_FLOW]: ['<rootDir>/testing/packageTransform.js', { platform }],
+      [WITHOUT_FLOW]: ['<rootDir>/testing/esbuildTransform.js', { platform }],
       ...preset.transform,
       '\\.[jt]sx?$': babel,
       '\\.mjs$': babel,
@@ -79,7 +79,7 @@ const node = {
   ],
   transform: {
     ...bundled,
-    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+    '\\.m?[jt]sx?$': ['<rootDir>/testing/sharedTransform.js', { platform: 'web' }],
   },
   setupFilesAfterEnv: [strictConsole],
   transformIgnorePatterns: untransformed(['expo/virtual']),

@@ -10,6 +10,8 @@ config.resolver.assetExts.push('wasm', 'woff2');
 
 config.transformerPath = require.resolve('./scripts/share-transforms.cjs');
 config.transformer.minifierPath = require.resolve('./scripts/minify.cjs');
+// Metro would first shorten each small module's `require` and `exports`, which the minifier does too.
+config.transformer.optimizationSizeLimit = 0;
 
 // Zod's index loads its messages in every language, 300 KB that the app never shows.
 config.resolver.resolveRequest = (context, name, platform) =>

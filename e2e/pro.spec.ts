@@ -1,4 +1,5 @@
 import { addFirstProfile } from './support/actions';
+import { button } from './support/editors';
 import { expect, test } from './support/test';
 
 const answerWith = (page, answer) =>
@@ -25,7 +26,7 @@ async function reinstall(page) {
   });
 }
 
-test('Pro is bought with one event, and restored after a reinstall with none', async ({ page }) => {
+test('check 9: Pro gating, bought with one event and restored with none', async ({ page }) => {
   const events = purchaseEventsOf(page);
   await addFirstProfile(page);
   await page.getByTestId('tab-settings').tap();
@@ -36,17 +37,20 @@ test('Pro is bought with one event, and restored after a reinstall with none', a
   await expect(page.getByTestId('pairing-code')).toHaveCount(0);
 
   await page.getByTestId('buy-pro').tap();
-  await expect(page.getByTestId('pairing-code')).toHaveText(/^\w{6}$/);
+  await expect(page.getByTestId('pairing-code')).toHaveText(/^[A-Z0-9]{6}$/);
+  await expect(page.getByText(/expires in 9:\d\d/)).toBeVisible();
   await expect.poll(() => events.length).toBe(1);
 
   await reinstall(page);
   await addFirstProfile(page);
   await page.getByTestId('tab-settings').tap();
   await expect(page.getByTestId('pro-status')).toHaveText('Free');
-  await page.getByTestId('restore-purchase').tap();
-  await expect(page.getByTestId('pro-status')).toHaveText('Pro active');
   await page.getByTestId('desktop-dashboard').tap();
+  await expect(page.getByText('Locked without Pro')).toBeVisible();
+  await button(page, 'Restore purchase').tap();
   await expect(page.getByTestId('pairing-code')).toBeVisible();
+  await page.goto('/settings');
+  await expect(page.getByTestId('pro-status')).toHaveText('Pro active');
   expect(events).toHaveLength(1);
 });
 

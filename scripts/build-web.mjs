@@ -23,6 +23,7 @@ const FILES = [
   'metro.config.js',
   'scripts/build-service-worker.mjs',
   'scripts/minify.cjs',
+  'scripts/share-transforms.cjs',
   'package-lock.json',
 ];
 

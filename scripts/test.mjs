@@ -18,9 +18,8 @@ const STEPS = [
   // Writes the types of the routes.
   ['expo customize tsconfig.json'],
   ['prettier --check . && tsc', 'node scripts/build-web.mjs'],
-  // Browser tests spend part of their time waiting, and only jest reads the bundles.
-  ['playwright test', `eslint --max-warnings 0 . && ${BUNDLE_FOR_PHONES}`],
-  ['jest'],
+  // Both kinds of test spend part of their time waiting, and only jest reads the bundles.
+  ['playwright test && eslint --max-warnings 0 .', `${BUNDLE_FOR_PHONES} && jest`],
 ];
 
 for (const commands of STEPS) {

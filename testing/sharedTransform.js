@@ -1,8 +1,13 @@
-// Babel for the phone tests. Jest caches for each preset apart, and would compile everything twice.
+// Babel, for what needs it. Jest caches for each preset apart, and would compile everything twice.
 const { mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
 const { createTransformer } = require('babel-jest');
+
+const esbuild = require('./esbuildTransform');
+
+/** Only Babel hoists mocks and compiles worklets. */
+const NEEDS_BABEL = /jest\.(un)?mock|worklet|reanimated|gesture-handler/;
 
 const babelFor = (platform) =>
   createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
@@ -23,9 +28,12 @@ function remembered(file, make) {
 module.exports = {
   createTransformer({ platform }) {
     const [own, shared] = [platform, 'ios'].map(babelFor);
+    const quick = esbuild.createTransformer({ platform, sourcemap: true });
     return {
       ...own,
       process(source, file, options) {
+        if (!file.includes('node_modules') && !NEEDS_BABEL.test(source))
+          return quick.process(source, file);
         // Outside a release build, this is all that Babel writes the platform into.
         if (source.includes('EXPO_OS')) return own.process(source, file, options);
         const key = shared.getCacheKey(source, file, { ...options, configString: '' });

@@ -29,7 +29,8 @@ export async function touchScreen(page) {
       }
     },
     /** The first move goes out with the touch, so a slow machine can't make a hold of it. */
-    slide: (from, to, steps) => Promise.all([touch.down(...[from].flat()), touch.moveTo(to, steps)]),
+    slide: (from, to, steps) =>
+      Promise.all([touch.down(...[from].flat()), touch.moveTo(to, steps)]),
   };
   return touch;
 }

@@ -9,13 +9,20 @@ import { signInToEmptyCloud } from '@/testing/phoneCloud';
 import { manageColorLikeAPhone } from '@/testing/phoneColor';
 import { loadStored } from '@/testing/storedPlan';
 
-import * as cameraTags from '../cameraTags';
+import { withDisplayP3, withOrientation } from '../cameraTags';
 import { checkDevice } from '../checkDevice';
 import { checkBold, checkDisplayP3, checkOrientation } from '../pictureChecks';
 import { checkCloud, checkWrites } from '../storageChecks';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('@/components/Toast', () => ({ notify() {} }));
+jest.mock('../cameraTags', () => {
+  const real = jest.requireActual('../cameraTags');
+  return {
+    withOrientation: jest.fn(real.withOrientation),
+    withDisplayP3: jest.fn(real.withDisplayP3),
+  };
+});
 
 beforeAll(manageColorLikeAPhone);
 beforeEach(() => loadStored([]));
@@ -34,9 +41,7 @@ test('a sound phone passes, gives a timed report to copy, and keeps nothing of t
 });
 
 test('a decoder that ignores a photo’s tags fails', async () => {
-  for (const tag of ['withOrientation', 'withDisplayP3']) {
-    jest.spyOn(cameraTags, tag).mockImplementation((jpeg) => jpeg);
-  }
+  for (const tag of [withOrientation, withDisplayP3]) tag.mockImplementation((jpeg) => jpeg);
   await expect(checkOrientation()).rejects.toThrow('Orientation 2 gave RGBY');
   await expect(checkDisplayP3()).rejects.toThrow(/became (199|20\d),/);
 });

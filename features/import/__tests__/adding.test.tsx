@@ -10,7 +10,7 @@ import {
 
 import { useDialogs } from '@/components/dialogs';
 import { choosePhotos } from '@/features/photos/choosePhotos';
-import * as usageEvents from '@/lib/backend/usageEvents';
+import { reportUsage } from '@/lib/backend/usageEvents';
 import { files } from '@/lib/device/files';
 import { photoCodec } from '@/lib/photo/photoCodec';
 import { switchProfile } from '@/lib/storage/activeProfile';
@@ -20,6 +20,8 @@ import { launchApp } from '@/testing/app';
 import { importEnds, numberedPhotos, numbersOnGrid } from '@/testing/importing';
 import { badFiles } from '@/testing/photoFiles';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+
+jest.mock('@/lib/backend/usageEvents');
 
 // A phone has one lane. With more, as in a browser, photos can also finish out of order.
 jest.mock('@/lib/photo/photoCodec', () => ({
@@ -31,7 +33,6 @@ const plan = storedPlan(
   [profileRecord('demo'), profileRecord('other', { sortIndex: 1 })],
   [postRecord('old', 'demo')],
 );
-const reportUsage = jest.spyOn(usageEvents, 'reportUsage').mockImplementation();
 const { convert } = photoCodec;
 
 /** Holds each photo in the codec until `finish` is called with its number. */

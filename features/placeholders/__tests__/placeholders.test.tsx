@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { willPick } from 'expo-image-picker';
 
 import { addSlidesToPhotos } from '@/features/post/postActions';
-import * as usageEvents from '@/lib/backend/usageEvents';
+import { reportUsage } from '@/lib/backend/usageEvents';
 import { bytesOf } from '@/lib/photo/photoSource';
 import { feedOf } from '@/lib/plan/feed';
 import { coverOf, isPlaceholder } from '@/lib/plan/queries';
@@ -11,6 +11,8 @@ import { launchApp } from '@/testing/app';
 import { numberedPhotos } from '@/testing/importing';
 import { pixelsOf } from '@/testing/pictures';
 import { postRecord, profileRecord, storedPlan } from '@/testing/plans';
+
+jest.mock('@/lib/backend/usageEvents');
 
 const tap = (testID) => fireEvent.press(screen.getByTestId(testID));
 const top = () => feedOf(currentPlan(), 'demo').tiles[0];
@@ -26,7 +28,6 @@ async function save(words, swatch) {
 
 test('a placeholder is added, edited and filled in place, and is never saved or reported', async () => {
   await launchApp(storedPlan([profileRecord('demo')], [postRecord('old', 'demo')]));
-  const reportUsage = jest.spyOn(usageEvents, 'reportUsage').mockImplementation();
   tap('grid-menu');
   tap('add-placeholder');
   fireEvent.changeText(screen.getByTestId('placeholder-words'), 'x'.repeat(41));
@@ -49,5 +50,5 @@ test('a placeholder is added, edited and filled in place, and is never saved or 
   await screen.findByTestId('save-slides');
   expect(top()).toMatchObject({ id, place, caption: 'Worth the alarm' });
   expect([isPlaceholder(top()), coverOf(top()).width]).toEqual([false, 7]);
-  expect(reportUsage).not.toHaveBeenCalled();
+  expect(reportUsage.mock.calls).toEqual([['app_open']]);
 });

@@ -4,7 +4,7 @@ import { willPick } from 'expo-image-picker';
 import sharp from 'sharp';
 
 import { useDialogs } from '@/components/dialogs';
-import * as usageEvents from '@/lib/backend/usageEvents';
+import { reportUsage } from '@/lib/backend/usageEvents';
 import { files } from '@/lib/device/files';
 import { readMedia } from '@/lib/media/mediaFiles';
 import { feedOf } from '@/lib/plan/feed';
@@ -16,9 +16,10 @@ import { asFile } from '@/testing/pictures';
 import { profileRecord, storedPlan } from '@/testing/plans';
 import { drawnPhoto, drawShot, SCREENS } from '@/testing/profileShots';
 
+jest.mock('@/lib/backend/usageEvents');
+
 const PHONE = { ...SCREENS.iphone, scale: 1.5 };
 const BADGES = ['pin', undefined, 'carousel', 'reel'];
-const reportUsage = jest.spyOn(usageEvents, 'reportUsage').mockImplementation();
 const tiles = () => feedOf(currentPlan(), 'demo').tiles;
 const press = (name) => fireEvent.press(screen.getByText(name));
 const photoOf = (seed) => drawnPhoto(seed, { lightest: 170 });
