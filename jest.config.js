@@ -27,7 +27,8 @@ const ONLY_ON = {
     navigation/navigation startup/format2 startup/launch`,
   android: `editor/posts editor/words grid/dragGeometry grid/grid grid/realProfile plan/edits
     post/relink profiles/profiles render/layers screenshots/screenshots storage/history
-    render/frame render/painting grid/savePreview startup/pausedPhone post/postDetail`,
+    render/frame render/painting grid/savePreview startup/pausedPhone post/postDetail
+    render/slicing`,
 };
 const leftToTheOther = (platform) =>
   ONLY_ON[platform === 'ios' ? 'android' : 'ios']

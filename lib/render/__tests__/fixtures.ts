@@ -1,4 +1,6 @@
 import { readMedia, saveMedia } from '@/lib/media/mediaFiles';
+import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
+import { canvasOf, cropped } from '@/testing/compositions';
 import { pixelsOf } from '@/testing/pictures';
 
 import { renderPart } from '../render';
@@ -27,4 +29,10 @@ export function boundsOf({ data, width }, isInside) {
     count++;
   }
   return { x: left, y: top, width: right - left + 1, height: bottom - top + 1, count };
+}
+
+export async function sliceOf(file, { photo, ratio = '1:1', ...fields } = {}) {
+  const bytes = new Uint8Array(await (file.png?.({ compressionLevel: 1 }).toBuffer() ?? file));
+  const { media, original } = await importWithOriginal(pickedFromBytes('panorama', bytes));
+  return canvasOf('slice', [cropped(media, photo, original)], { ratio, ...fields });
 }
