@@ -18,8 +18,10 @@ const STEPS = [
   // Writes the types of the routes.
   ['expo customize tsconfig.json'],
   ['prettier --check . && tsc', 'node scripts/build-web.mjs'],
-  // Both kinds of test spend part of their time waiting, and only jest reads the bundles.
-  ['playwright test && eslint --max-warnings 0 .', `${BUNDLE_FOR_PHONES} && jest`],
+  // Tests spend part of their time waiting, and only jest reads the bundles. Beside the browser,
+  // jest would get a quarter of the processor and come near its time limits.
+  ['playwright test', BUNDLE_FOR_PHONES],
+  ['jest', 'eslint --max-warnings 0 .'],
 ];
 
 for (const commands of STEPS) {
