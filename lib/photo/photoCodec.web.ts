@@ -5,7 +5,6 @@ import { IMPORT_LONG_EDGE } from '@/constants/limits';
 import type { Bytes } from '@/lib/device/fileStore';
 
 import { inPhotoWorker, resampleInWorker, WORKER_COUNT } from './browser/photoWorkers';
-import { addressOfPixels } from './browser/pixelsAddress';
 import { type EncodedPhoto, PHOTO_QUALITY, type PhotoCodec } from './codec';
 
 // A browser decodes at full size, so several photos this large could take the tab down.
@@ -40,9 +39,9 @@ export const photoCodec: PhotoCodec = {
       : convert(file, isAlone),
   preview: (bytes) => inPhotoWorker((worker) => worker.preview(bytes)),
   losslessThumbnail: (picture) =>
-    inPhotoWorker((worker) =>
-      worker.thumbnailPixels(transfer(picture, [picture.rgba.buffer])),
-    ).then(addressOfPixels),
+    inPhotoWorker((worker) => worker.thumbnailPng(transfer(picture, [picture.rgba.buffer]))).then(
+      (png) => URL.createObjectURL(png),
+    ),
   pixels: ({ bytes }, longEdges) => inPhotoWorker((worker) => worker.pixels(bytes, longEdges)),
   encode: ({ rgba, width }) =>
     inPhotoWorker((worker) => worker.encode(rgba, width, 'jpg', PHOTO_QUALITY)),

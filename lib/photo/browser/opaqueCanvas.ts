@@ -1,3 +1,4 @@
+import type { Media } from '@/lib/canvas/composition';
 import type { Size } from '@/lib/canvas/geometry';
 
 /** An sRGB canvas in main memory, with no transparency. */
@@ -13,3 +14,9 @@ export function canvasOf(pixels: ImageData) {
   context.putImageData(pixels, 0, 0);
   return context.canvas;
 }
+
+export const blobOf = (canvas: OffscreenCanvas, format: Media['format'], quality = 100) =>
+  canvas.convertToBlob({
+    type: format === 'png' ? 'image/png' : 'image/jpeg',
+    quality: quality / 100,
+  });

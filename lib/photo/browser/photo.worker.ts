@@ -17,7 +17,7 @@ import {
   thumbnailLayoutOf,
 } from '../codec';
 import { decodeBitmap } from './decodeBitmap';
-import { canvasOf, opaqueCanvas } from './opaqueCanvas';
+import { blobOf, canvasOf, opaqueCanvas } from './opaqueCanvas';
 import { type Cutting, cuttingFor, halveTowards, resampleRegion, uncut } from './resampleBitmap';
 import { shrinkJpeg } from './shrinkJpeg';
 import { WorkerLoadError } from './workerCalls';
@@ -36,8 +36,7 @@ async function shrink(whole: ImageBitmap, drawn: Size, region: Rect) {
 }
 
 async function fileOf(canvas: OffscreenCanvas, format: Media['format'], quality: number) {
-  const type = format === 'png' ? 'image/png' : 'image/jpeg';
-  const blob = await canvas.convertToBlob({ type, quality: quality / 100 });
+  const blob = await blobOf(canvas, format, quality);
   return new Uint8Array(await blob.arrayBuffer());
 }
 
@@ -141,10 +140,9 @@ const api = {
   cutIntoBands: (bytes: Bytes) => decodeBitmap(bytes).then(bandsOf, asUndecodable),
   joinBands,
   preview: (bytes: Bytes) => decodeBitmap(bytes).then(thumbnailOf).then(previewsOf),
-  async thumbnailPixels({ rgba, width }: Pixels): Promise<Pixels> {
+  async thumbnailPng({ rgba, width }: Pixels) {
     const picture = canvasOf(new ImageData(new Uint8ClampedArray(rgba.buffer), width));
-    const small = await thumbnailOf(picture.transferToImageBitmap());
-    return { width: small.width, height: small.height, rgba: rgbaAt(small, small) };
+    return blobOf(await thumbnailOf(picture.transferToImageBitmap()), 'png');
   },
   pixels: (bytes: Bytes, longEdges: number[]) =>
     decodeBitmap(bytes).then((bitmap) => pixelsOf(bitmap, longEdges), asUndecodable),
