@@ -8,13 +8,15 @@ import { layeringSurface } from '@/lib/device/skiaLayering';
 import { withImage } from '@/lib/device/skiaObjects';
 import { buildImage } from '@/lib/device/skiaSurface';
 import { drawOn } from '@/lib/device/skiaThread';
+import { THUMBNAIL_SIZE } from '@/lib/photo/codec';
 import { addressOf } from '@/lib/photo/pictureEncoder';
 
 import { adjustedPatch } from './adjustedPatch';
+import { isCurved } from './outline';
 import { paintColor, paintPhoto, paintWords } from './paint';
-import { regionShown } from './reach';
+import { isUpright, regionShown } from './reach';
 import { layOutText } from './text';
-import { scaled, tilePatch } from './tilePatch';
+import { scaled, thumbnailPatch, tilePatch } from './tilePatch';
 
 export interface TileView {
   scene: Scene;
@@ -42,6 +44,22 @@ async function paintSmallPhoto(canvas: SkCanvas, mark: PhotoMark, size: Size) {
   await drawOn(canvas, (on) => paintPhoto(on, mark, patch, 1)).finally(() => patch.image.dispose());
 }
 
+/** A tile that is nothing but its photo's thumbnail, as most are, needs no drawing. */
+async function asThumbnail({ scene: { marks }, window }: TileView, size: Size) {
+  const [only] = marks;
+  if (marks.length !== 1 || only?.kind !== 'photo') return null;
+  const mark = inTilePixels(only, window, size);
+  const { flipped, quarterTurns, opacity = 1 } = mark;
+  const isPlain = isUpright(mark) && !isCurved(mark) && !flipped && !quarterTurns && opacity === 1;
+  const region = regionShown(mark, rectOf(size));
+  const fills =
+    size.width === THUMBNAIL_SIZE.width &&
+    region?.width === size.width &&
+    region.height === size.height;
+  const patch = isPlain && fills && (await thumbnailPatch(mark, region));
+  return patch ? (await adjustedPatch(patch, mark)).image : null;
+}
+
 /** Resolves to an address that an image view can show. */
 export function paintTile({ scene, window }: TileView, size: Size) {
   async function paintMark(canvas: SkCanvas, mark: Mark) {
@@ -63,5 +81,8 @@ export function paintTile({ scene, window }: TileView, size: Size) {
     for (const mark of scene.marks) await paintMark(canvas, mark);
   }
 
-  return withImage(buildImage(size, paintScene, layeringSurface), (tile) => addressOf(tile, 'jpg'));
+  const painting = asThumbnail({ scene, window }, size).then(
+    (thumbnail) => thumbnail ?? buildImage(size, paintScene, layeringSurface),
+  );
+  return withImage(painting, (tile) => addressOf(tile, 'jpg'));
 }

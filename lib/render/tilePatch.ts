@@ -84,14 +84,18 @@ function cropped({ rgba, width }: Pixels, crop: Rect) {
   return imageOf({ ...crop, rgba: rows });
 }
 
+/** Null if the thumbnail is of another region, or there is none. The caller disposes of the image. */
+export async function thumbnailPatch(mark: PhotoMark, region: Rect): Promise<Patch | null> {
+  if (mark.isBlurred || !isThumbnailOf(mark, region)) return null;
+  const small = await thumbnailOf(mark.file).catch(() => null);
+  return small && { image: imageOf(small), covers: region };
+}
+
 /** Gives at least `region` of the photo as it was taken, if it can at the mark's own size. The caller disposes of the image. */
 export async function tilePatch(mark: PhotoMark, region: Rect): Promise<Patch> {
   const { file, isBlurred } = mark;
-  if (!isBlurred && isThumbnailOf(mark, region)) {
-    // Without one, the photo itself will do.
-    const small = await thumbnailOf(file).catch(() => null);
-    if (small) return { image: imageOf(small), covers: region };
-  }
+  const thumbnail = await thumbnailPatch(mark, region);
+  if (thumbnail) return thumbnail;
   const drawn = drawnSize(mark);
   const size = drawn.width < file.width ? drawn : file;
   const key = `${file.sha256} ${isBlurred ? 'blurred' : `${size.width}x${size.height}`}`;
