@@ -105,12 +105,14 @@ describe('Match', () => {
     );
   });
 
-  test('does so too where a bright sky is burnt out', async () => {
+  test('uses Whites where a bright sky is burnt out', async () => {
     const sample = await sampleOf(['#fdfeff', '#fbfdff', '#b9b6b0', '#3b5a30', '#2b2b2d']);
     const sky = sample.map((level, at) => (at < 24 * 8 * 4 ? 250 + (at % 4) : level));
     const wrong = mislit(sky, [0.45, 0, 0.05]);
-    const mended = graded(wrong, matcherFor(sky)(wrong));
-    expect(differenceOf(mended, sky).mean).toBeLessThan(differenceOf(wrong, sky).mean / 3);
+    const adjust = matcherFor(sky)(wrong);
+    expect(adjust.whites).toBeGreaterThan(0);
+    const mended = graded(wrong, adjust);
+    expect(differenceOf(mended, sky).mean).toBeLessThan(differenceOf(wrong, sky).mean / 4);
   });
 
   test('takes most of a cast off a photo of something else', async () => {
