@@ -9,8 +9,6 @@ const BARRELS = ['es-toolkit/dist/index.js', 'zod/index.cjs', 'kysely/dist/cjs/i
 const bundled = {
   [`/node_modules/(${BARRELS.join('|')})$`]: '<rootDir>/testing/bundleTransform.js',
 };
-const WITHOUT_FLOW =
-  '/node_modules/(expo|@expo/|@shopify/|react-native-(reanimated|worklets|cloud-storage)/|react-native/.*/ReactFabric-dev).*\\.m?[jt]sx?$';
 const untransformed = (packages) => [
   `/node_modules/(?!(${[...packages, ...ES_MODULES, ...BARRELS].join('|')}))`,
   '/node_modules/react-native-reanimated/plugin/',
@@ -38,17 +36,16 @@ const leftToTheOther = (platform) =>
 /** The app's tests run once as an iPhone and once as an Android phone, with real Skia pixels. */
 function phone(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babel = ['<rootDir>/testing/sharedTransform.js', { platform }];
+  const compiled = ['<rootDir>/testing/sharedTransform.js', { platform }];
   return {
     ...preset,
     displayName: platform,
     transform: {
       ...bundled,
       '\\.(otf|ttf)$': '<rootDir>/testing/phoneFonts.js',
-      [WITHOUT_FLOW]: ['<rootDir>/testing/esbuildTransform.js', { platform }],
       ...preset.transform,
-      '\\.[jt]sx?$': babel,
-      '\\.mjs$': babel,
+      '\\.[jt]sx?$': compiled,
+      '\\.mjs$': compiled,
     },
     testMatch: [`<rootDir>/{components,features,lib}/**/__tests__/*.test?(.${platform}).ts?(x)`],
     testPathIgnorePatterns: ['\\.node\\.test\\.', ...leftToTheOther(platform)],
