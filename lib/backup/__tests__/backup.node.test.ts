@@ -28,6 +28,7 @@ jest.mock('@/lib/device/files', () => ({
     list: async (folder) =>
       [...mockPhone.files.keys()].flatMap((key) => key.split(`${folder}/`).slice(1)),
     read: async (folder, name) => mockPhone.files.get(`${folder}/${name}`) ?? null,
+    has: async (folder, name) => mockPhone.files.has(`${folder}/${name}`),
     uri: async (folder, name) => (mockPhone.files.has(`${folder}/${name}`) ? name : null),
     write: async (folder, name, bytes) => mockPhone.files.set(`${folder}/${name}`, bytes),
     remove: async (folder, names) =>
