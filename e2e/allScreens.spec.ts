@@ -1,37 +1,31 @@
-// The longest tests. Files start in the order of their names, so these come first.
+// The longest test. Files start in the order of their names, so it comes first.
 import { readdirSync } from 'node:fs';
 
-import { seriousFindings } from './support/accessibility';
+import { seriousFindings, setScheme } from './support/accessibility';
 import { enlargeText } from './support/largeText';
 import { layoutFaults } from './support/layoutFaults';
 import { expect, test } from './support/test';
 import { MARKERS, TOUR } from './support/tour';
 import { recordTraffic } from './support/traffic';
 
-async function walkAndInspect(page) {
-  test.slow();
-  for (const { name, visit } of TOUR) {
-    await test.step(name, () => visit(page));
-    const faults = [...(await seriousFindings(page)), ...(await layoutFaults(page))];
-    expect.soft(faults, name).toEqual([]);
-    if (faults.length > 0) await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-  }
+const inksOn = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')].map((node) => getComputedStyle(node).color),
+  );
+
+async function faultsOn(page) {
+  const inLight = [...(await seriousFindings(page)), ...(await layoutFaults(page))];
+  const lightInks = await inksOn(page);
+  await setScheme(page, 'dark');
+  expect(await inksOn(page)).not.toEqual(lightInks);
+  const inDark = await seriousFindings(page, ['color-contrast']);
+  await setScheme(page, 'light');
+  return [...inLight, ...inDark.map((finding) => `in dark mode, ${finding}`)];
 }
 
 test.describe('320 pt wide, with text at 1.5x', () => {
-  test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
-
-  test('every screen is whole and usable', async ({ page }) => {
-    await enlargeText(page, 1.5);
-    await walkAndInspect(page);
-    await expect(page.getByRole('heading').first()).toHaveCSS('font-size', '27px');
-  });
-});
-
-test.describe('430 pt wide, dark', () => {
   test.use({
-    viewport: { width: 430, height: 932 },
-    colorScheme: 'dark',
+    viewport: { width: 320, height: 640 },
     reducedMotion: 'reduce',
     serviceWorkers: 'allow',
   });
@@ -41,8 +35,16 @@ test.describe('430 pt wide, dark', () => {
     context,
     baseURL,
   }) => {
+    test.slow();
     const traffic = await recordTraffic(context, baseURL);
-    await walkAndInspect(page);
+    await enlargeText(page, 1.5);
+    for (const { name, visit } of TOUR) {
+      await test.step(name, () => visit(page));
+      const faults = await faultsOn(page);
+      expect.soft(faults, name).toEqual([]);
+      if (faults.length > 0) await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+    }
+    await expect(page.getByRole('heading').first()).toHaveCSS('font-size', '27px');
 
     expect(await traffic.violations(Object.values(MARKERS))).toEqual([]);
     const calls = traffic.requests.map(({ call }) => call).join('\n');

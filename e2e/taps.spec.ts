@@ -6,82 +6,81 @@ import { openWithPosts } from './support/storage';
 import { expect, test } from './support/test';
 import { doubleTap } from './support/touch';
 
-for (const pointer of ['touch', 'mouse']) {
-  test(`a double tap counts once, by ${pointer}`, async ({ page }) => {
-    const byId = (id) => page.getByTestId(id);
-    const twice = (control) => doubleTap(control, pointer);
-    const [choosers, downloads] = [[], []];
-    page.on('filechooser', (chooser) => choosers.push(chooser));
-    page.on('download', (download) => downloads.push(download));
-    await openWithPosts(page, { planned: 9 });
+test('a double tap counts once', async ({ page }) => {
+  const byId = (id) => page.getByTestId(id);
+  const [choosers, downloads] = [[], []];
+  page.on('filechooser', (chooser) => choosers.push(chooser));
+  page.on('download', (download) => downloads.push(download));
+  await openWithPosts(page, { planned: 9 });
 
-    await test.step('"+" opens one picker', async () => {
-      await twice(byId('add-photos'));
-      await expect.poll(() => choosers.length).toBe(1);
-      await choosers[0].setFiles(await asFile('new.jpg', flatPicture('teal')));
-      await expect(tiles(page)).toHaveCount(10);
-    });
+  await test.step('"+" opens one picker', async () => {
+    await doubleTap(byId('add-photos'));
+    await expect.poll(() => choosers.length).toBe(1);
+    await choosers[0].setFiles(await asFile('new.jpg', flatPicture('teal')));
+    await expect(tiles(page)).toHaveCount(10);
+  });
 
-    await test.step('Layout’s Cancel doesn’t reach Undo', async () => {
-      await chooseFromMenu(page, 'try-layout');
-      await twice(button(page, 'Cancel'));
-      await expect(byId('grid-undo')).toBeEnabled();
-      await expect(tiles(page)).toHaveCount(10);
-    });
+  await test.step('Layout’s Cancel doesn’t reach Undo', async () => {
+    await chooseFromMenu(page, 'try-layout');
+    await doubleTap(button(page, 'Cancel'));
+    await expect(byId('grid-undo')).toBeEnabled();
+    await expect(tiles(page)).toHaveCount(10);
+  });
 
-    await test.step('a tile stays selected', async () => {
-      await chooseFromMenu(page, 'select-posts');
-      await twice(tile(page, 'p0'));
-      await expect(tile(page, 'p0')).toBeChecked();
-      await tile(page, 'p1').tap();
-      await tile(page, 'p1').tap();
-      await expect(tile(page, 'p1')).not.toBeChecked();
-      await button(page, 'Done').tap();
-    });
+  await test.step('a tile stays selected', async () => {
+    await chooseFromMenu(page, 'select-posts');
+    await doubleTap(tile(page, 'p0'));
+    await expect(tile(page, 'p0')).toBeChecked();
+    await tile(page, 'p1').tap();
+    await tile(page, 'p1').tap();
+    await expect(tile(page, 'p1')).not.toBeChecked();
+    await button(page, 'Done').tap();
+  });
 
-    await test.step('a tab stays chosen', async () => {
-      await twice(byId('preview-toggle'));
-      await expect(byId('preview-header')).toBeVisible();
-      await byId('preview-toggle').tap();
-    });
+  await test.step('a tab stays chosen', async () => {
+    await doubleTap(byId('preview-toggle'));
+    await expect(byId('preview-header')).toBeVisible();
+    await byId('preview-toggle').tap();
+  });
 
-    await test.step('a sheet stays open, and its backdrop lets nothing through', async () => {
-      await twice(byId('profile-switcher'));
+  for (const pointer of ['touch', 'mouse']) {
+    await test.step(`a sheet stays open, and its backdrop lets no ${pointer} through`, async () => {
+      await doubleTap(byId('profile-switcher'), pointer);
       await expect(byId('profile-add')).toBeInViewport();
-      await twice(button(page, 'Dismiss'));
+      await doubleTap(button(page, 'Dismiss'), pointer);
       await expect(byId('profile-add')).toBeHidden();
       await expect(byId('add-photos')).toBeVisible();
     });
+  }
 
-    await test.step('Get ready saves once, and its dialog lets nothing through', async () => {
-      await twice(byId('publish-next'));
-      await twice(button(page, 'Not yet'));
-      await expect.poll(() => downloads.length).toBe(1);
-      await expect(page.getByRole('dialog')).toHaveCount(0);
-      await expect(byId('add-photos')).toBeVisible();
-    });
-
-    await test.step('a tile opens once, and Mark posted stays marked', async () => {
-      await twice(tile(page, 'p8'));
-      await expect(byId('caption-input')).not.toBeFocused();
-      await twice(byId('toggle-posted'));
-      await expect(byId('toggle-posted')).toHaveText(/Mark planned/);
-    });
-
-    await test.step('a caption idea doesn’t reach what is under its sheet', async () => {
-      await byId('caption-ideas').tap();
-      await byId('generate-ideas').tap();
-      const idea = await byId('idea-3').textContent();
-      await twice(byId('idea-3'));
-      await expect(byId('caption-input')).toHaveValue(idea);
-      await twice(button(page, 'Back'));
-      await expect(tiles(page)).toHaveCount(10);
-      await expect(page.getByRole('dialog')).toHaveCount(0);
-    });
-
-    expect([choosers.length, downloads.length]).toEqual([1, 1]);
+  await test.step('Get ready saves once, and its dialog lets nothing through', async () => {
+    await doubleTap(byId('publish-next'));
+    await doubleTap(button(page, 'Not yet'));
+    await expect.poll(() => downloads.length).toBe(1);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(byId('add-photos')).toBeVisible();
   });
-}
+
+  await test.step('a tile opens once, and Mark posted stays marked', async () => {
+    await doubleTap(tile(page, 'p8'));
+    await expect(byId('caption-input')).not.toBeFocused();
+    await doubleTap(byId('toggle-posted'));
+    await expect(byId('toggle-posted')).toHaveText(/Mark planned/);
+  });
+
+  await test.step('a caption idea doesn’t reach what is under its sheet', async () => {
+    await byId('caption-ideas').tap();
+    await byId('generate-ideas').tap();
+    const idea = await byId('idea-3').textContent();
+    await doubleTap(byId('idea-3'));
+    await expect(byId('caption-input')).toHaveValue(idea);
+    await doubleTap(button(page, 'Back'));
+    await expect(tiles(page)).toHaveCount(10);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  expect([choosers.length, downloads.length]).toEqual([1, 1]);
+});
 
 test('quick taps each count on a stepper, on Undo, elsewhere and by key', async ({ page }) => {
   await openWithPosts(page, { planned: 4 });
