@@ -8,6 +8,7 @@ import { releaseMedia } from '@/lib/storage/cleanUp';
 export type Importer<Stored> = (photo: PickedPhoto, signal: AbortSignal) => Promise<Stored>;
 
 const MOST_LISTED = 20;
+const LONG_RUN = 10;
 
 function reportFailures(errors: unknown[], missed: number) {
   const reasons = [...new Set(errors.map(describeError))];
@@ -17,6 +18,17 @@ function reportFailures(errors: unknown[], missed: number) {
     ...(unlisted > 0 ? [`And ${unlisted} more.`] : []),
   ];
   return tell(`${countOf(missed, 'file')} couldn’t be added`, lines.join('\n\n'));
+}
+
+/** In a long run the first photo has the processor to itself, so that something shows at once. */
+function startImports<Stored>(
+  photos: PickedPhoto[],
+  start: (photo: PickedPhoto) => Promise<Stored>,
+) {
+  if (photos.length < LONG_RUN) return photos.map(start);
+  const first = photos.slice(0, 1).map(start);
+  const headStart = Promise.allSettled(first);
+  return [...first, ...photos.slice(1).map((photo) => headStart.then(() => start(photo)))];
 }
 
 /**
@@ -31,7 +43,7 @@ export async function importInOrder<Stored>(
 ) {
   const rest = new AbortController();
   const stop = AbortSignal.any([signal, rest.signal]);
-  const imports = photos.map((photo) => importOne(photo, stop));
+  const imports = startImports(photos, (photo) => importOne(photo, stop));
   const settled = withScreenAwake(() => Promise.allSettled(imports));
   const errors: unknown[] = [];
   let taken = 0;

@@ -15,15 +15,6 @@ export { pickedFromBytes } from './picked';
 // However many are asked for, only this many photos are in memory.
 const inLane = pLimit(photoCodec.lanes);
 
-const inTurn = pLimit(1);
-
-/** Files are read side by side and go on in order, or later ones could take every worker first. */
-async function readInOrder(picked: PickedPhoto) {
-  const reading = readPhotoFile(picked);
-  const [file] = await Promise.all([reading, inTurn(() => reading)]);
-  return file;
-}
-
 function stopIfCancelled(signal?: AbortSignal) {
   if (signal?.aborted) throw new Error('The import was cancelled.');
 }
@@ -31,7 +22,7 @@ function stopIfCancelled(signal?: AbortSignal) {
 async function convert(picked: PickedPhoto, signal?: AbortSignal) {
   try {
     stopIfCancelled(signal);
-    const file = await readInOrder(picked);
+    const file = await readPhotoFile(picked);
     const isAlone = inLane.activeCount === 1;
     const photo = await photoCodec.convert(file.photo, isAlone).catch(namingFile(picked));
     if (!photo) throw file.undecodable;
