@@ -63,6 +63,8 @@ export const THUMBNAIL_QUALITY = 88;
 export const SAMPLE_SIZE = { width: 24, height: 32 };
 // A third of the widest phone, at three pixels a point.
 export const THUMBNAIL_SIZE = { width: 432, height: 576 };
+/** Of a tile's first look in another colour. It has under half the pixels, and soon gives way. */
+export const SKETCH_SIZE = { width: 288, height: 384 };
 
 export const sizeWithin = (size: Size, longEdge: number) =>
   shrunkBy(size, longEdge / longEdgeOf(size));

@@ -8,7 +8,7 @@ import { layeringSurface } from '@/lib/device/skiaLayering';
 import { withImage } from '@/lib/device/skiaObjects';
 import { buildImage } from '@/lib/device/skiaSurface';
 import { drawOn } from '@/lib/device/skiaThread';
-import { THUMBNAIL_SIZE } from '@/lib/photo/codec';
+import { SKETCH_SIZE } from '@/lib/photo/codec';
 import { addressOf } from '@/lib/photo/pictureEncoder';
 
 import { adjustedPatch } from './adjustedPatch';
@@ -53,7 +53,7 @@ async function asThumbnail({ scene: { marks }, window }: TileView, size: Size) {
   const isPlain = isUpright(mark) && !isCurved(mark) && !flipped && !quarterTurns && opacity === 1;
   const region = regionShown(mark, rectOf(size));
   const fills =
-    size.width === THUMBNAIL_SIZE.width &&
+    size.width === SKETCH_SIZE.width &&
     region?.width === size.width &&
     region.height === size.height;
   const patch = isPlain && fills && (await thumbnailPatch(mark, region));

@@ -2,12 +2,26 @@
 import { range, sumBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 
-import { inWholePixels, overlapOf, type Rect, rectOf, type Size } from '@/lib/canvas/geometry';
+import {
+  inWholePixels,
+  overlapOf,
+  type Rect,
+  rectOf,
+  shrunkBy,
+  type Size,
+} from '@/lib/canvas/geometry';
 import type { PhotoFile, PhotoMark } from '@/lib/canvas/scene';
 import { files } from '@/lib/device/files';
-import { Skia } from '@/lib/device/skia';
+import { FilterMode, MipmapMode, Skia } from '@/lib/device/skia';
 import { withDisposal, withImage } from '@/lib/device/skiaObjects';
-import { type Pixels, previewNameOf, SAMPLE_SIZE, thumbnailLayoutOf } from '@/lib/photo/codec';
+import { paintImage } from '@/lib/device/skiaSurface';
+import {
+  type Pixels,
+  previewNameOf,
+  SAMPLE_SIZE,
+  SKETCH_SIZE,
+  thumbnailLayoutOf,
+} from '@/lib/photo/codec';
 import { drawnSize, type Patch } from '@/lib/photo/photoSource';
 import { imageOf, pixelsOf } from '@/lib/photo/rgba';
 
@@ -49,11 +63,19 @@ async function readThumbnail(file: PhotoFile) {
   );
 }
 
-const thumbnailOf = (file: PhotoFile) => remembered(file.sha256, () => readThumbnail(file));
+async function shrinkToSketch(thumbnail: Pixels) {
+  const size = shrunkBy(thumbnail, SKETCH_SIZE.width / thumbnail.width);
+  const image = imageOf(thumbnail);
+  const sketch = paintImage(size, (canvas) => {
+    canvas.scale(size.width / thumbnail.width, size.height / thumbnail.height);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+  });
+  return withImage(sketch, pixelsOf).finally(() => image.dispose());
+}
 
 /** Single RGBA pixels from all over a thumbnail. Averages would hide which of them are burnt out. */
 export async function pickPixels(file: PhotoFile) {
-  const { rgba, width, height } = await thumbnailOf(file);
+  const { rgba, width, height } = await remembered(file.sha256, () => readThumbnail(file));
   const along = (length: number, count: number) =>
     range(count).map((index) => Math.floor(((index + 0.5) * length) / count));
   const starts = along(height, SAMPLE_SIZE.height).flatMap((y) =>
@@ -87,7 +109,8 @@ function cropped({ rgba, width }: Pixels, crop: Rect) {
 /** Null if the thumbnail is of another region, or there is none. The caller disposes of the image. */
 export async function thumbnailPatch(mark: PhotoMark, region: Rect): Promise<Patch | null> {
   if (mark.isBlurred || !isThumbnailOf(mark, region)) return null;
-  const small = await thumbnailOf(mark.file).catch(() => null);
+  const load = () => readThumbnail(mark.file).then(shrinkToSketch);
+  const small = await remembered(`${mark.file.sha256} sketch`, load).catch(() => null);
   return small && { image: imageOf(small), covers: region };
 }
 

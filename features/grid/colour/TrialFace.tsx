@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { themed } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { PaintedTile } from '@/features/media/PaintedTile';
-import { THUMBNAIL_SIZE } from '@/lib/photo/codec';
+import { SKETCH_SIZE } from '@/lib/photo/codec';
 import { canvasOf } from '@/lib/plan/recolouring';
 import type { Post } from '@/lib/plan/records';
 
@@ -33,7 +33,7 @@ function TriedPicture({
     <PaintedTile
       composition={composition}
       slide={part.cutFrom?.index}
-      size={THUMBNAIL_SIZE}
+      size={SKETCH_SIZE}
       settles={settles}
       style={[StyleSheet.absoluteFill, { opacity: Number(isShown) }]}
     />

@@ -6,7 +6,7 @@ import { sceneOf, spreadOf } from '@/lib/canvas/sceneOf';
 import { FilterMode, MipmapMode } from '@/lib/device/skia';
 import { withImage } from '@/lib/device/skiaObjects';
 import { paintImage } from '@/lib/device/skiaSurface';
-import { THUMBNAIL_SIZE } from '@/lib/photo/codec';
+import { SKETCH_SIZE, THUMBNAIL_SIZE } from '@/lib/photo/codec';
 import { gradeOf, gradePixels } from '@/lib/photo/grading/grade';
 import { importWithOriginal, pickedFromBytes } from '@/lib/photo/importPhoto';
 import { imageOf, rgbaOf } from '@/lib/photo/rgba';
@@ -67,9 +67,9 @@ test('an adjusted panorama joins, and one with nothing set is painted as if unad
 
 const pixelsAt = (address) => pixelsOf(Buffer.from(address.split(',')[1], 'base64'));
 
-async function sketchOf(composition) {
+async function sketchOf(composition, size = THUMBNAIL_SIZE) {
   const scene = sceneOf(composition);
-  return pixelsAt(await paintTile({ scene, window: tileWindow(scene) }, THUMBNAIL_SIZE));
+  return pixelsAt(await paintTile({ scene, window: tileWindow(scene) }, size));
 }
 
 test('a plain photo’s sketch has its colours', async () => {
@@ -77,8 +77,9 @@ test('a plain photo’s sketch has its colours', async () => {
   const media = await stored(sceneryOf(colours, 432, 576), 'jpg');
   await thumbnailUri(media);
   const composition = canvasOf('single', [{ ...cropped(media), adjust }], { ratio: '3:4' });
-  const wanted = await expected(sceneryOf(colours, 432, 576), adjust);
-  expect(differenceOf((await sketchOf(composition)).data, wanted).mean).toBeLessThan(2);
+  const wanted = await expected(sceneryOf(colours, 432, 576).resize(SKETCH_SIZE), adjust);
+  const sketch = await sketchOf(composition, SKETCH_SIZE);
+  expect(differenceOf(sketch.data, wanted).mean).toBeLessThan(2);
 });
 
 test('a tried tile is near the saved file at once, and then the same in each pixel', async () => {
